@@ -1,0 +1,59 @@
+import type { Language } from '@/constants/languages';
+
+import type { Guest } from '../event/schema';
+
+const CHINESE = /^[\p{Script=Han}·]+$/u;
+const ACCENTS = /[\u0300-\u036f]/g;
+/** Letters that Unicode does not decompose, and the apostrophe that phones type. */
+const PLAIN_FORMS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+  '’': "'",
+};
+
+export const isChinese = (text: string): boolean => CHINESE.test(text);
+
+/** A name as it is shown. In Chinese the family name comes first, with no space. */
+export function fullName({ firstName, lastName }: Pick<Guest, 'firstName' | 'lastName'>): string {
+  if (!lastName) return firstName;
+  return isChinese(firstName) && isChinese(lastName) ? lastName + firstName : `${firstName} ${lastName}`;
+}
+
+/** Text with case, accents and stray spaces taken out, for searching and matching. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(ACCENTS, '')
+    .toLowerCase()
+    .replace(/[øłđßæœı’]/g, (letter) => PLAIN_FORMS[letter])
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** A test for folded text: true when it holds every word of the query, in any order. */
+export function searchFor(query: string): (foldedText: string) => boolean {
+  const words = foldText(query).split(' ');
+  return (foldedText) => words.every((word) => foldedText.includes(word));
+}
+
+const collators = new Map<Language, Intl.Collator>();
+
+/** The language's own order (pinyin for Chinese), with "Table 2" before "Table 10". */
+export function textOrder(language: Language): (a: string, b: string) => number {
+  const collator = collators.get(language) ?? new Intl.Collator(language, { numeric: true });
+  collators.set(language, collator);
+  return (a, b) => collator.compare(a, b);
+}
+
+export function sortedByName<Item extends { name: string }>(
+  items: readonly Item[],
+  language: Language,
+): Item[] {
+  const order = textOrder(language);
+  return [...items].sort((a, b) => order(a.name, b.name));
+}

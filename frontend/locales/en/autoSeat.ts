@@ -1,0 +1,1 @@
+export const autoSeat = {} as const;

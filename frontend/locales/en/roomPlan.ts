@@ -1,0 +1,1 @@
+export const roomPlan = {} as const;
