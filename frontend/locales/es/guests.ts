@@ -1,3 +1,9 @@
 import type { Messages } from '../types';
 
-export const guests: Messages<'guests'> = {};
+export const guests: Messages<'guests'> = {
+  refused: {
+    guestGone: 'Ese invitado ya no está en la lista.',
+    groupGone: 'Ese grupo ya no existe.',
+    groupExists: 'Ya hay un grupo llamado «%{name}».',
+  },
+};

@@ -1,0 +1,95 @@
+import { newId } from '../event/ids';
+import { checkCount, optionalName, optionalNote, requiredName } from '../event/limits';
+import { byId, withoutSeat } from '../event/lookup';
+import { Refusal } from '../event/refusal';
+import type { EventDocument, Guest, Status } from '../event/schema';
+
+/** What the planner may say about a guest. Seats are given by the seating edits. */
+export type GuestChanges = Partial<Omit<Guest, 'id' | 'eventId' | 'tableId' | 'seatIndex'>>;
+export type NewGuest = GuestChanges & Pick<Guest, 'firstName'> & { id?: string };
+
+/** The guest with the changes made and tidied. Becoming absent frees the seat, and only a seat can be locked. */
+function revised(doc: EventDocument, guest: Guest, changes: GuestChanges): Guest {
+  const { firstName = guest.firstName, lastName = guest.lastName, notes = guest.notes } = changes;
+  const {
+    groupId = guest.groupId,
+    status = guest.status,
+    meal = guest.meal,
+    locked = guest.locked,
+  } = changes;
+  if (groupId !== null && !byId(doc.groups).has(groupId)) throw new Refusal('guests.refused.groupGone');
+  const next = {
+    ...guest,
+    firstName: requiredName(firstName),
+    lastName: optionalName(lastName),
+    notes: optionalNote(notes),
+    groupId,
+    status,
+    meal,
+    locked,
+  };
+  return status === 'absent' || guest.tableId === null ? withoutSeat(next) : next;
+}
+
+/** Adds unseated guests: pending, with the standard meal, unless they say otherwise. */
+export function addGuests(doc: EventDocument, newcomers: readonly NewGuest[]): EventDocument {
+  checkCount('guests', doc.guests.length + newcomers.length);
+  const added = newcomers.map((newcomer) => {
+    const blank: Guest = {
+      id: newcomer.id ?? newId(),
+      eventId: doc.event.id,
+      firstName: '',
+      lastName: null,
+      groupId: null,
+      status: 'pending',
+      meal: 'standard',
+      notes: null,
+      tableId: null,
+      seatIndex: null,
+      locked: false,
+    };
+    return revised(doc, blank, newcomer);
+  });
+  return { ...doc, guests: [...doc.guests, ...added] };
+}
+
+/** Makes each guest's own changes, given by guest id, in one pass. */
+export function updateGuests(
+  doc: EventDocument,
+  changesById: ReadonlyMap<string, GuestChanges>,
+): EventDocument {
+  const guests = doc.guests.map((guest) => {
+    const changes = changesById.get(guest.id);
+    return changes ? revised(doc, guest, changes) : guest;
+  });
+  return { ...doc, guests };
+}
+
+const updateAll = (doc: EventDocument, guestIds: readonly string[], changes: GuestChanges): EventDocument =>
+  updateGuests(doc, new Map(guestIds.map((id) => [id, changes])));
+
+export function updateGuest(doc: EventDocument, guestId: string, changes: GuestChanges): EventDocument {
+  if (!byId(doc.guests).has(guestId)) throw new Refusal('guests.refused.guestGone');
+  return updateAll(doc, [guestId], changes);
+}
+
+export const setStatus = (doc: EventDocument, guestIds: readonly string[], status: Status): EventDocument =>
+  updateAll(doc, guestIds, { status });
+
+export const setGroup = (
+  doc: EventDocument,
+  guestIds: readonly string[],
+  groupId: string | null,
+): EventDocument => updateAll(doc, guestIds, { groupId });
+
+/** Removes the guests and their separations. Their groups stay. */
+export function deleteGuests(doc: EventDocument, guestIds: readonly string[]): EventDocument {
+  const gone = new Set(guestIds);
+  return {
+    ...doc,
+    guests: doc.guests.filter(({ id }) => !gone.has(id)),
+    separations: doc.separations.filter(
+      ({ guestAId, guestBId }) => !gone.has(guestAId) && !gone.has(guestBId),
+    ),
+  };
+}

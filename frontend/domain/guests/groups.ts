@@ -1,0 +1,56 @@
+import { newId } from '../event/ids';
+import { requiredName } from '../event/limits';
+import { cachedBy, guestsByGroup } from '../event/lookup';
+import { Refusal } from '../event/refusal';
+import type { EventDocument, Group } from '../event/schema';
+import { setGroup } from './edits';
+import { foldText } from './names';
+
+const byFoldedName = cachedBy(
+  (groups: readonly Group[]) => new Map([...groups].reverse().map((group) => [foldText(group.name), group])),
+);
+
+/** The first group of that name, whatever its case and accents. */
+export const groupNamed = (doc: EventDocument, name: string): Group | undefined =>
+  byFoldedName(doc.groups).get(foldText(name));
+
+/** The event with a group for each name. Those that it lacks are created, to be kept together. */
+export function ensureGroups(doc: EventDocument, names: Iterable<string>): EventDocument {
+  const created = new Map<string, Group>();
+  for (const name of new Set(names)) {
+    const key = foldText(name);
+    if (created.has(key) || groupNamed(doc, name)) continue;
+    created.set(key, { id: newId(), eventId: doc.event.id, name: requiredName(name), keepTogether: true });
+  }
+  return created.size === 0 ? doc : { ...doc, groups: [...doc.groups, ...created.values()] };
+}
+
+/** The name, tidied, unless it is blank, too long or that of a group other than `groupId`. */
+export function freeGroupName(doc: EventDocument, text: string, groupId?: string): string {
+  const name = requiredName(text);
+  const holder = groupNamed(doc, name);
+  if (holder && holder.id !== groupId) throw new Refusal('guests.refused.groupExists', { name: holder.name });
+  return name;
+}
+
+export const addGroup = (doc: EventDocument, name: string): EventDocument =>
+  ensureGroups(doc, [freeGroupName(doc, name)]);
+
+function updateGroup(doc: EventDocument, groupId: string, changes: Partial<Group>): EventDocument {
+  return {
+    ...doc,
+    groups: doc.groups.map((group) => (group.id === groupId ? { ...group, ...changes } : group)),
+  };
+}
+
+export const renameGroup = (doc: EventDocument, groupId: string, name: string): EventDocument =>
+  updateGroup(doc, groupId, { name: freeGroupName(doc, name, groupId) });
+
+export const setKeepTogether = (doc: EventDocument, groupId: string, keepTogether: boolean): EventDocument =>
+  updateGroup(doc, groupId, { keepTogether });
+
+/** Removes the group. Its members stay, in their seats. */
+export function deleteGroup(doc: EventDocument, groupId: string): EventDocument {
+  const memberIds = (guestsByGroup(doc.guests).get(groupId) ?? []).map(({ id }) => id);
+  return { ...setGroup(doc, memberIds, null), groups: doc.groups.filter(({ id }) => id !== groupId) };
+}
