@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers';
-
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context, MiddlewareHandler } from 'hono';
 
@@ -28,19 +26,18 @@ function callerAddress(c: Context, trustProxy: boolean): string {
   return forwarded ?? getConnInfo(c).remote.address ?? '';
 }
 
-/** Counts in memory, under a salted hash of the address. Counts and salt are dropped with each window. */
+/** Counts in memory, under a salted hash of the address. Each window starts with a new salt. */
 function limiter({ requests, seconds }: Allowance, trustProxy: boolean): MiddlewareHandler {
-  let window: { endsAt: number; salt: string; counts: Map<string, number> } | null = null;
+  let window = { endsAt: 0, salt: '', counts: new Map<string, number>() };
   return (c, next) => {
-    if (!window) {
-      window = { endsAt: Date.now() + seconds * 1000, salt: randomToken(), counts: new Map() };
-      setTimeout(() => (window = null), seconds * 1000).unref();
-    }
+    const now = Date.now();
+    if (now >= window.endsAt)
+      window = { endsAt: now + seconds * 1000, salt: randomToken(), counts: new Map() };
     const caller = digest(window.salt + callerAddress(c, trustProxy)).toString('base64');
     const count = (window.counts.get(caller) ?? 0) + 1;
     window.counts.set(caller, count);
     if (count <= requests) return next();
-    c.header('Retry-After', String(Math.max(1, Math.ceil((window.endsAt - Date.now()) / 1000))));
+    c.header('Retry-After', String(Math.ceil((window.endsAt - now) / 1000)));
     throw new ApiError('too_many_requests');
   };
 }
