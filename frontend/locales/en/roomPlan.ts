@@ -1,1 +1,14 @@
-export const roomPlan = {} as const;
+export const roomPlan = {
+  tableName: 'Table %{number}',
+  element: {
+    entrance: 'Entrance',
+    stage: 'Stage',
+    danceFloor: 'Dance floor',
+    buffet: 'Buffet',
+    bar: 'Bar',
+    kidsArea: 'Kids area',
+  },
+  pinnedRefusal: 'This is pinned in place. Unpin it to move it.',
+  seatLimit: 'A table has 1 to %{limit} seats.',
+  unit: { metres: '%{length} m', feet: '%{length} ft', centimetres: '%{length} cm', inches: '%{length} in' },
+} as const;

@@ -1,0 +1,112 @@
+import type { Translate } from '@/locales';
+
+import { newId } from '../event/ids';
+import { checkCount } from '../event/limits';
+import { withoutSeat } from '../event/lookup';
+import { Refusal } from '../event/refusal';
+import { type ElementKind, type EventDocument, FARTHEST, type Room, type RoomElement } from '../event/schema';
+import { freeSpots } from './freeFloor';
+import { clamp, type Pose, type RoomPoint, type Size, wholeDegrees } from './geometry';
+import { findItem, isTable, type ItemRef, type PlanItem } from './items';
+import { smallestSize } from './tableLayout';
+import { nextTableNames } from './tableNames';
+
+const ELEMENT_SIZES: Record<ElementKind, Size> = {
+  entrance: { width: 200, height: 100 },
+  stage: { width: 500, height: 250 },
+  danceFloor: { width: 500, height: 500 },
+  buffet: { width: 370, height: 90 },
+  bar: { width: 300, height: 100 },
+  kidsArea: { width: 300, height: 300 },
+};
+
+const SMALLEST_ELEMENT: Size = { width: 40, height: 40 };
+export const LONGEST_ITEM = 5_000;
+export const ROOM_SIDE = { least: 200, most: 30_000 };
+
+/** Changes some fields of one item. An item that is gone, or already so, leaves the event as it is. */
+export function patchItem(doc: EventDocument, ref: ItemRef, patch: Partial<PlanItem>): EventDocument {
+  const item = findItem(doc, ref);
+  if (!item || Object.entries(patch).every(([field, value]) => item[field as keyof PlanItem] === value))
+    return doc;
+  const apply = <Item extends PlanItem>(items: Item[]): Item[] =>
+    items.map((other) => (other === item ? { ...other, ...patch } : other));
+  return isTable(item)
+    ? { ...doc, tables: apply(doc.tables) }
+    : { ...doc, roomElements: apply(doc.roomElements) };
+}
+
+/** A pose as it is stored: in whole centimetres and degrees, and on the floor. */
+export function storedPose({ x, y, rotation }: Pose): Pose {
+  // Adding zero turns -0, which JSON cannot hold, into 0.
+  const coordinate = (value: number): number => clamp(Math.round(value), -FARTHEST, FARTHEST) + 0;
+  return { x: coordinate(x), y: coordinate(y), rotation: wholeDegrees(rotation) };
+}
+
+/** Moves and turns an item. Drags, buttons and keys all end here. */
+export function placeItem(doc: EventDocument, ref: ItemRef, pose: Partial<Pose>): EventDocument {
+  const item = findItem(doc, ref);
+  if (!item) return doc;
+  if (item.pinned) throw new Refusal('roomPlan.pinnedRefusal');
+  return patchItem(doc, ref, storedPose({ ...item, ...pose }));
+}
+
+export const smallestItemSize = (item: PlanItem): Size =>
+  isTable(item) ? smallestSize(item) : SMALLEST_ELEMENT;
+
+/** Resizes an item about its centre. A round or square table follows the width alone. */
+export function resizeItem(doc: EventDocument, ref: ItemRef, size: Size): EventDocument {
+  const item = findItem(doc, ref);
+  if (!item) return doc;
+  const least = smallestItemSize(item);
+  const width = clamp(Math.round(size.width), least.width, LONGEST_ITEM);
+  const height = clamp(Math.round(size.height), least.height, LONGEST_ITEM);
+  return patchItem(doc, ref, { width, height: isTable(item) && item.shape !== 'rect' ? width : height });
+}
+
+export function setPinned(doc: EventDocument, ref: ItemRef, pinned: boolean): EventDocument {
+  return patchItem(doc, ref, { pinned });
+}
+
+/** The new element is the last of the event's. */
+export function addElement(doc: EventDocument, kind: ElementKind, near?: RoomPoint): EventDocument {
+  const element: RoomElement = {
+    id: newId(),
+    eventId: doc.event.id,
+    kind,
+    x: 0,
+    y: 0,
+    rotation: 0,
+    pinned: false,
+    ...ELEMENT_SIZES[kind],
+  };
+  const [spot] = freeSpots(doc, element, 1, near);
+  return { ...doc, roomElements: [...doc.roomElements, { ...element, ...spot }] };
+}
+
+/** An empty copy beside the original, last in its list. */
+export function duplicateItem(doc: EventDocument, ref: ItemRef, t: Translate): EventDocument {
+  const item = findItem(doc, ref);
+  if (!item) return doc;
+  const fresh = { id: newId(), pinned: false, ...freeSpots(doc, item, 1, item)[0] };
+  if (!isTable(item)) return { ...doc, roomElements: [...doc.roomElements, { ...item, ...fresh }] };
+  checkCount('tables', doc.tables.length + 1);
+  const [name] = nextTableNames(doc.tables, 1, t);
+  return { ...doc, tables: [...doc.tables, { ...item, ...fresh, name, locked: false }] };
+}
+
+/** A table's guests lose their seats and stay on the list. */
+export function deleteItem(doc: EventDocument, { kind, id }: ItemRef): EventDocument {
+  if (kind === 'element') return { ...doc, roomElements: doc.roomElements.filter((item) => item.id !== id) };
+  return {
+    ...doc,
+    tables: doc.tables.filter((table) => table.id !== id),
+    guests: doc.guests.map((guest) => (guest.tableId === id ? withoutSeat(guest) : guest)),
+  };
+}
+
+/** Sets the walls, or removes them with null. */
+export function setRoom(doc: EventDocument, room: Room | null): EventDocument {
+  const side = (length: number): number => clamp(Math.round(length), ROOM_SIDE.least, ROOM_SIDE.most);
+  return { ...doc, room: room && { width: side(room.width), depth: side(room.depth) } };
+}
