@@ -1,6 +1,5 @@
 import type { Guest, Table } from '../../event/schema';
-
-const chairsWrap = (table: Table): boolean => table.shape !== 'rect' || table.sides !== 'one';
+import { chairsWrap } from '../../floorPlan/tableLayout';
 
 /** Who sits on each of the real chairs. */
 type Chairs = (Guest | null)[];
