@@ -23,8 +23,8 @@ export const writeBackup = (events: readonly EventDocument[]): string =>
   JSON.stringify({ schemaVersion: SCHEMA_VERSION, events });
 
 /** Every event of a backup file, or a Refusal that says what is wrong with the file. */
-export function readBackup(text: string): EventDocument[] {
-  const events = validate(backupSchema, readVersioned(text)).events.map(checkInvariants);
+export function readBackup(bytes: Uint8Array): EventDocument[] {
+  const events = validate(backupSchema, readVersioned(decode(bytes))).events.map(checkInvariants);
   if (events.length === 0) throw new Refusal('backup.refused.empty');
   const ids = new Set<string>();
   for (const doc of events) {
@@ -41,6 +41,14 @@ export function checkStoredSize(doc: EventDocument, storedText: string): void {
   if (storedText.length * 3 <= LIMITS.eventBytes) return;
   if (new TextEncoder().encode(storedText).length <= LIMITS.eventBytes) return;
   throw new Refusal('common.limit.event', { event: doc.event.name, limit: LIMITS.eventBytes / 1e6 });
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal('backup.refused.notText');
+  }
 }
 
 function readVersioned(text: string): unknown {

@@ -1,3 +1,6 @@
+import { LIMITS } from '@/constants/limits';
+import type { Translate } from '@/locales';
+
 import { newId } from './ids';
 import { requiredName } from './limits';
 import type { EventDocument } from './schema';
@@ -22,19 +25,36 @@ export function setEventDetails(doc: EventDocument, name: string, date: string |
   return { ...doc, event: { ...doc.event, name: requiredName(name), date } };
 }
 
-/** A copy under a new id. The shared gift list, with its reservations, stays with the original. */
-export function duplicateEvent(doc: EventDocument, name: string): EventDocument {
-  const { event } = createEvent(name, doc.event.date);
-  const adopt = <Item>(items: Item[]): Item[] => items.map((item) => ({ ...item, eventId: event.id }));
+/** The same event under a new id. */
+export function withNewId(doc: EventDocument): EventDocument {
+  const id = newId();
+  const adopt = <Item>(item: Item): Item => ({ ...item, eventId: id });
   return {
     ...doc,
-    event,
-    guests: adopt(doc.guests),
-    groups: adopt(doc.groups),
-    separations: adopt(doc.separations),
-    tables: adopt(doc.tables),
-    roomElements: adopt(doc.roomElements),
-    gifts: adopt(doc.gifts).map((gift) => ({ ...gift, remoteId: null, reserved: false })),
+    event: { ...doc.event, id },
+    guests: doc.guests.map(adopt),
+    groups: doc.groups.map(adopt),
+    separations: doc.separations.map(adopt),
+    tables: doc.tables.map(adopt),
+    roomElements: doc.roomElements.map(adopt),
+    gifts: doc.gifts.map(adopt),
+    giftShare: doc.giftShare && adopt(doc.giftShare),
+  };
+}
+
+/** A new event like this one. The shared gift list, with its reservations, stays with the original. */
+export function duplicateEvent(doc: EventDocument, name: string): EventDocument {
+  const copy = withNewId(doc);
+  return {
+    ...copy,
+    event: createEvent(name, doc.event.date, copy.event.id).event,
+    gifts: copy.gifts.map((gift) => ({ ...gift, remoteId: null, reserved: false })),
     giftShare: null,
   };
+}
+
+/** "Name (copy)", shortened where that would pass the limit. */
+export function copyName({ event }: EventDocument, t: Translate): string {
+  const room = LIMITS.nameLength - t('events.copyName', { name: '' }).length;
+  return t('events.copyName', { name: event.name.slice(0, room).replace(/[\ud800-\udbff]$/, '') });
 }

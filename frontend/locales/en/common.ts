@@ -71,4 +71,5 @@ export const common = {
     file: 'This file is over the limit of %{limit} MB.',
   },
   fileUnreadable: 'The file could not be opened. Try again.',
+  dismiss: 'Dismiss',
 } as const;

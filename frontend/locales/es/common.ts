@@ -69,4 +69,5 @@ export const common: Messages<'common'> = {
     file: 'Este archivo supera el límite de %{limit} MB.',
   },
   fileUnreadable: 'No se pudo abrir el archivo. Inténtalo de nuevo.',
+  dismiss: 'Ocultar',
 };

@@ -1,3 +1,120 @@
 import type { Messages } from '../types';
 
-export const events: Messages<'events'> = {};
+export const events: Messages<'events'> = {
+  backToEvents: 'Volver a mis eventos',
+  copyName: '%{name} (copia)',
+  saveFailed:
+    'Tus últimos cambios aún no se han guardado. No cierres la aplicación, libera espacio y reinténtalo.',
+  loadFailed: {
+    title: 'No se pudieron abrir tus eventos',
+    message: 'El almacenamiento del dispositivo no responde. No se ha cambiado nada.',
+  },
+  crash: {
+    title: 'Esta pantalla ha tenido un problema',
+    message: 'Tus eventos siguen aquí. Puedes exportar una copia antes de continuar.',
+  },
+  notFound: {
+    event: {
+      title: 'Este evento no está en este dispositivo',
+      message: 'Puede que se haya eliminado o creado en otro dispositivo.',
+    },
+    page: { title: 'No hay nada en esta dirección', message: 'Puede que el enlace esté incompleto.' },
+  },
+  otherTab: {
+    title: 'Este evento ha cambiado en otra pestaña',
+    message: 'Esa versión se conserva. Tus cambios de aquí se guardan como «%{copy}».',
+  },
+  unreadable: {
+    title: 'No se puede abrir un evento',
+    message: '%{reason} Se deja intacto en este dispositivo.',
+    storage: 'El dispositivo no pudo leerlo.',
+    export: 'Exportar sus datos',
+    deleteTitle: '¿Eliminar este evento ilegible?',
+  },
+  count: { one: '%{count} evento', other: '%{count} eventos' },
+  create: 'Crear',
+  empty: {
+    title: 'Crea tu primer evento',
+    message:
+      'Convierte una lista de invitados en un plano para imprimir. Funciona sin conexión y todo queda en este dispositivo.',
+    create: 'Crear un evento',
+    sample: 'Probar una boda de ejemplo',
+  },
+  form: {
+    newTitle: 'Nuevo evento',
+    editTitle: 'Nombre y fecha',
+    name: 'Nombre del evento',
+    namePlaceholder: 'Nuestra boda',
+    date: 'Fecha (opcional)',
+    chooseDate: 'Elegir una fecha',
+    clearDate: 'Quitar la fecha',
+    badDate: 'Escribe una fecha completa, con el año de cuatro cifras.',
+    create: 'Crear evento',
+  },
+  card: {
+    open: 'Abrir %{name}',
+    action: '%{action}: %{name}',
+    seated: { one: '%{count} con asiento', other: '%{count} con asiento' },
+    absent: { one: '%{count} ausente', other: '%{count} ausentes' },
+  },
+  noDate: 'Aún sin fecha',
+  when: { today: 'Hoy', past: 'Pasado', ahead: { one: 'Mañana', other: 'En %{count} días' } },
+  duplicated: 'Se ha añadido «%{name}»',
+  remove: {
+    title: '¿Eliminar «%{name}»?',
+    message:
+      'Sus invitados, su plano y su lista de regalos se borran de este dispositivo. No se puede deshacer.',
+  },
+  hub: {
+    title: 'Resumen',
+    guests: 'Invitados',
+    tables: 'Mesas',
+    seats: 'Asientos',
+    progress: '%{seated} de %{total} con asiento',
+    next: {
+      addGuests: 'Añadir tus invitados',
+      addTables: 'Añadir mesas',
+      autoSeat: 'Sentar a todos',
+      check: 'Revisar los problemas',
+      print: 'Imprimir el plano',
+    },
+    status: { confirmed: 'Confirmados', pending: 'Pendientes', absent: 'Ausentes' },
+    shareOfInvited: '%{percent} % del total',
+    freeSeats: { one: '%{count} asiento libre', other: '%{count} asientos libres' },
+    missingSeats: { one: 'Falta %{count} asiento', other: 'Faltan %{count} asientos' },
+    issues: 'Problemas',
+    issuesOpen: 'Por revisar',
+    issuesNone: 'Todo en orden',
+    meals: 'Menús',
+    dietList: 'Lista de dietas para el catering',
+    about: {
+      guests: 'Nombres, respuestas, grupos y menús',
+      roomPlan: 'Dibuja la sala y sienta con un toque',
+      autoSeat: 'El mejor plan, con vista previa',
+      byTable: 'Mueve, intercambia y bloquea',
+      finalCheck: 'Encuentra y arregla lo pendiente',
+      exports: 'Planos, listas y tarjetas en PDF',
+      gifts: 'Compártela con un enlace',
+      settings: 'Idioma, aspecto y copia de seguridad',
+    },
+  },
+  settings: {
+    language: 'Idioma',
+    deviceLanguage: 'El del dispositivo',
+    appearance: 'Aspecto',
+    automatic: 'Automático',
+    light: 'Claro',
+    dark: 'Oscuro',
+    saveFailed: 'No se pudo guardar este ajuste.',
+    privacy: 'Todo queda en este dispositivo, salvo la lista de regalos que decidas compartir.',
+  },
+  sample: {
+    name: 'Boda de ejemplo',
+    headTable: 'Mesa presidencial',
+    family: 'Familia %{name}',
+    couple: 'Novios y testigos',
+    university: 'Amigos de la universidad',
+    colleagues: 'Compañeros de trabajo',
+    neighbours: 'Vecinos',
+  },
+};

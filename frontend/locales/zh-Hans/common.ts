@@ -64,4 +64,5 @@ export const common: Messages<'common'> = {
     file: '此文件超过 %{limit} MB 的上限。',
   },
   fileUnreadable: '无法打开文件，请重试。',
+  dismiss: '知道了',
 };

@@ -1,0 +1,1 @@
+export { EventStack as default } from '@/components/shell/EventStack';

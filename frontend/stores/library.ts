@@ -1,0 +1,40 @@
+import { create } from 'zustand';
+
+import type { Timeline } from '@/domain/event/history';
+import type { Refusal } from '@/domain/event/refusal';
+import type { EventDocument } from '@/domain/event/schema';
+
+export interface LibraryState {
+  status: 'loading' | 'ready' | 'failed';
+  events: ReadonlyMap<string, Timeline>;
+  /** Stored documents that could not be read, by id, with the reason. They are never written to. */
+  unreadable: ReadonlyMap<string, Refusal>;
+  /** True from a failed write until everything in memory is stored. */
+  saveFailed: boolean;
+}
+
+/** The planner's events as they stand in memory. `editing.ts` changes them and `persistence.ts` stores them. */
+export const useLibrary = create<LibraryState>(() => ({
+  status: 'loading',
+  events: new Map(),
+  unreadable: new Map(),
+  saveFailed: false,
+}));
+
+export const getEvent = (id: string): EventDocument | undefined => useLibrary.getState().events.get(id)?.doc;
+
+export const allEvents = (): EventDocument[] =>
+  [...useLibrary.getState().events.values()].map(({ doc }) => doc);
+
+/** Sets what is known under an id: an event, the reason it cannot be read, or nothing. */
+export function setEntry(id: string, entry: Timeline | Refusal | null): void {
+  useLibrary.setState((state) => {
+    const events = new Map(state.events);
+    const unreadable = new Map(state.unreadable);
+    events.delete(id);
+    unreadable.delete(id);
+    if (entry instanceof Error) unreadable.set(id, entry);
+    else if (entry) events.set(id, entry);
+    return { events, unreadable };
+  });
+}

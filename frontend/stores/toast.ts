@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'warning' | 'danger';
+  action?: { label: string; onPress: () => void };
+  /** True for an Undo, which must go as soon as there is a newer step. */
+  untilNextEdit?: boolean;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** The height of what the open screen pins at its foot. The toast floats above it. */
+  clearance: number;
+}
+
+export const useToast = create<ToastState>(() => ({ toast: null, clearance: 0 }));
+
+export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
+  useToast.setState({ toast: { message, ...options } });
+}
+
+export const hideToast = (): void => useToast.setState({ toast: null });

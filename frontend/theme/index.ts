@@ -1,0 +1,4 @@
+export * from './brand';
+export * from './palettes';
+export * from './provider';
+export * from './scales';
