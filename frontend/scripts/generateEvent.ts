@@ -110,7 +110,10 @@ function graph(draft: Draft, guests: number): void {
   const wanted = Math.min(9000, 0.7 * guests * circles.length);
   for (let tries = 0; tries < wanted && doc.separations.length < wanted; tries++) {
     const size = tries < 3 ? Math.min(30, circles.length) : 2 + random.below(6);
-    const clique = random.shuffle(circles).slice(0, size).map((circle) => random.pick(circle));
+    const clique = random
+      .shuffle(circles)
+      .slice(0, size)
+      .map((circle) => random.pick(circle));
     clique.forEach((a, index) => clique.slice(index + 1).forEach((b) => draft.separate(a, b)));
   }
 }
@@ -128,7 +131,15 @@ const KINDS = {
 export type EventKind = keyof typeof KINDS;
 
 /** A made-up event with this many guests. The same arguments give the same event. */
-export function generateEvent({ kind, guests, seed }: { kind: EventKind; guests: number; seed: number }): EventDocument {
+export function generateEvent({
+  kind,
+  guests,
+  seed,
+}: {
+  kind: EventKind;
+  guests: number;
+  seed: number;
+}): EventDocument {
   const draft = new Draft(`${kind}-${guests}`, seed);
   KINDS[kind](draft, guests);
   return draft.finish();

@@ -14,7 +14,9 @@ export function applySeats(doc: EventDocument, seats: ReadonlyMap<string, Seat>)
     const seat = seats.get(guest.id);
     if (!seat) return guest.tableId === null ? guest : withoutSeat(guest);
     const { tableId, seatIndex } = seat;
-    return tableId === guest.tableId && seatIndex === guest.seatIndex ? guest : { ...guest, tableId, seatIndex };
+    return tableId === guest.tableId && seatIndex === guest.seatIndex
+      ? guest
+      : { ...guest, tableId, seatIndex };
   });
   return guests.every((guest, index) => guest === doc.guests[index]) ? doc : { ...doc, guests };
 }
@@ -40,5 +42,12 @@ export function arrangeChairs(
 ): ReadonlyMap<string, Seat> {
   const effort = new Effort(Infinity);
   const model = finish(buildModel(doc, request, effort));
-  return finish(orderChairs(model, tableIndexes(model, (guestId) => tableOf.get(guestId)), request, effort));
+  return finish(
+    orderChairs(
+      model,
+      tableIndexes(model, (guestId) => tableOf.get(guestId)),
+      request,
+      effort,
+    ),
+  );
 }

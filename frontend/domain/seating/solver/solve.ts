@@ -24,4 +24,5 @@ export function finish<Result>(work: Sliced<Result>): Result {
   }
 }
 
-export const solve = (doc: EventDocument, request: SeatingRequest): Proposal => finish(solveInSlices(doc, request));
+export const solve = (doc: EventDocument, request: SeatingRequest): Proposal =>
+  finish(solveInSlices(doc, request));

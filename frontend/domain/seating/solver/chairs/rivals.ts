@@ -48,7 +48,9 @@ class Floor {
     private readonly chairOf: readonly number[],
   ) {
     this.counts = [...model.tables.map((table) => table.seats), 0];
-    tableOf.forEach((table, guest) => (this.counts[table] = Math.max(this.counts[table], chairOf[guest] + 1)));
+    tableOf.forEach(
+      (table, guest) => (this.counts[table] = Math.max(this.counts[table], chairOf[guest] + 1)),
+    );
     this.radii = model.tables.map((table) => {
       const { width, height } = tableSize(table);
       return (table.shape === 'round' ? width : Math.hypot(width, height)) / 2 + CHAIR;
@@ -60,7 +62,12 @@ class Floor {
   }
 
   /** A function that rates any order of the ring, lower being better; null when no rival is near. */
-  measureUnease(table: number, ring: Ring, withNeighbours: boolean, effort: Effort): ((order: Ring) => number) | null {
+  measureUnease(
+    table: number,
+    ring: Ring,
+    withNeighbours: boolean,
+    effort: Effort,
+  ): ((order: Ring) => number) | null {
     const { tables, rivals, nowhere } = this.model;
     const { x, y } = tables[table];
     const costs = new Map<number, number[]>();
@@ -82,7 +89,8 @@ class Floor {
           const across = chairs[chair].x - seat.x;
           const down = chairs[chair].y - seat.y;
           const squared = across * across + down * down;
-          if (squared < EARSHOT * EARSHOT) cost[chair] += Math.round((EARSHOT - Math.sqrt(squared)) ** 2 / EARSHOT);
+          if (squared < EARSHOT * EARSHOT)
+            cost[chair] += Math.round((EARSHOT - Math.sqrt(squared)) ** 2 / EARSHOT);
         }
         effort.spent += 6 * ring.length;
       }
@@ -123,7 +131,8 @@ function* reorder(ring: Ring, wraps: boolean, uneaseOf: (order: Ring) => number,
   };
 
   const start = [...ring];
-  for (let turn = 1; turn < size && unease > 0; turn++) consider([...start.slice(turn), ...start.slice(0, turn)]);
+  for (let turn = 1; turn < size && unease > 0; turn++)
+    consider([...start.slice(turn), ...start.slice(0, turn)]);
   for (let first = 0; first < size; first++) {
     if (stays[first]) continue;
     for (let last = first + 1; last < size && unease > 0; last++) {

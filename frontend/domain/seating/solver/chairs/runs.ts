@@ -61,7 +61,10 @@ export function layOutRuns(parties: Diner[][], size: number, wraps: boolean, eff
 }
 
 const chairBits = (diners: readonly Diner[], size: number): number =>
-  diners.reduce((bits, { ownChair }) => (ownChair === NONE || ownChair >= size ? bits : bits | (1 << ownChair)), 0);
+  diners.reduce(
+    (bits, { ownChair }) => (ownChair === NONE || ownChair >= size ? bits : bits | (1 << ownChair)),
+    0,
+  );
 
 function countBits(bits: number): number {
   let count = 0;
@@ -71,7 +74,10 @@ function countBits(bits: number): number {
 
 /** Branch and bound over a run for each party of two or more; single diners take what is left. */
 function chooseRuns(parties: Diner[][], size: number, wraps: boolean, effort: Effort): Run[] {
-  const bolted = chairBits(parties.flat().filter((diner) => diner.bolted), size);
+  const bolted = chairBits(
+    parties.flat().filter((diner) => diner.bolted),
+    size,
+  );
   const singles = chairBits(parties.filter((party) => party.length === 1).flat(), size);
   const options = parties.map((party) => {
     if (party.length === 1) return [];
@@ -79,7 +85,7 @@ function chooseRuns(parties: Diner[][], size: number, wraps: boolean, effort: Ef
     const runs: Run[] = [];
     for (let start = 0; start < (wraps ? size : size - party.length + 1); start++) {
       let chairs = 0;
-      for (let offset = 0; offset < party.length; offset++) chairs |= 1 << (start + offset) % size;
+      for (let offset = 0; offset < party.length; offset++) chairs |= 1 << ((start + offset) % size);
       if ((chairs & bolted) !== (own & bolted)) continue;
       runs.push({ start, chairs, cost: countBits(own & ~chairs) + countBits(singles & chairs) });
     }
