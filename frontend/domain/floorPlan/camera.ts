@@ -1,0 +1,103 @@
+import { type Box, centreOf, clamp, type RoomPoint, type Size, sizeOf } from './geometry';
+
+/** Points from the top left corner of the canvas, or of the drawing on a page. */
+export interface ScreenPoint {
+  left: number;
+  top: number;
+}
+
+/** Where the room's origin appears, and how many points a centimetre takes. */
+export interface Camera extends ScreenPoint {
+  scale: number;
+}
+
+export const CLOSEST_SCALE = 2.5;
+
+export function toScreen(camera: Camera, { x, y }: RoomPoint): ScreenPoint {
+  'worklet';
+  return { left: camera.left + x * camera.scale, top: camera.top + y * camera.scale };
+}
+
+export function toRoom(camera: Camera, { left, top }: ScreenPoint): RoomPoint {
+  'worklet';
+  return { x: (left - camera.left) / camera.scale, y: (top - camera.top) / camera.scale };
+}
+
+/** The camera that shows a point of the room at a point of the screen. */
+export function aim(point: RoomPoint, at: ScreenPoint, scale: number): Camera {
+  'worklet';
+  return { scale, left: at.left - point.x * scale, top: at.top - point.y * scale };
+}
+
+export function middleOf(frame: Size): ScreenPoint {
+  'worklet';
+  return { left: frame.width / 2, top: frame.height / 2 };
+}
+
+/** The floor that a frame shows. */
+export function visibleBox(camera: Camera, frame: Size): Box {
+  'worklet';
+  const from = toRoom(camera, { left: 0, top: 0 });
+  const to = toRoom(camera, { left: frame.width, top: frame.height });
+  return { minX: from.x, minY: from.y, maxX: to.x, maxY: to.y };
+}
+
+/** Centres a box in the frame, as large as `padding` and the `closest` scale allow. */
+export function fitCamera(box: Box, frame: Size, padding = 0, closest = Infinity): Camera {
+  const { width, height } = sizeOf(box);
+  const space = (length: number): number => Math.max(1, length - 2 * padding);
+  const scale = Math.min(closest, space(frame.width) / width, space(frame.height) / height);
+  return aim(centreOf(box), middleOf(frame), scale);
+}
+
+/** What the camera may show: the plan never leaves the frame, nor shrinks to a speck. */
+export interface CameraLimits {
+  plan: Box;
+  frame: Size;
+  farthestScale: number;
+}
+
+export function cameraLimits(plan: Box, frame: Size): CameraLimits {
+  return { plan, frame, farthestScale: Math.min(0.12, fitCamera(plan, frame).scale / 2) };
+}
+
+const KEPT_IN_VIEW = 48;
+
+export function keepInView(camera: Camera, { plan, frame }: CameraLimits): Camera {
+  'worklet';
+  const { scale } = camera;
+  return {
+    scale,
+    left: clamp(
+      camera.left,
+      KEPT_IN_VIEW - plan.maxX * scale,
+      frame.width - KEPT_IN_VIEW - plan.minX * scale,
+    ),
+    top: clamp(camera.top, KEPT_IN_VIEW - plan.maxY * scale, frame.height - KEPT_IN_VIEW - plan.minY * scale),
+  };
+}
+
+/** Zooms by `factor` and carries the floor that was under `from` to `to`. */
+export function carry(
+  camera: Camera,
+  from: ScreenPoint,
+  to: ScreenPoint,
+  factor: number,
+  limits: CameraLimits,
+): Camera {
+  'worklet';
+  const scale = clamp(camera.scale * factor, Math.min(camera.scale, limits.farthestScale), CLOSEST_SCALE);
+  return keepInView(aim(toRoom(camera, from), to, scale), limits);
+}
+
+/** The least change of camera that brings a whole box into the frame. */
+export function reveal(camera: Camera, box: Box, frame: Size, padding: number): Camera {
+  const fitted = fitCamera(box, frame, padding);
+  if (fitted.scale < camera.scale) return fitted;
+  const { scale } = camera;
+  return {
+    scale,
+    left: clamp(camera.left, padding - box.minX * scale, frame.width - padding - box.maxX * scale),
+    top: clamp(camera.top, padding - box.minY * scale, frame.height - padding - box.maxY * scale),
+  };
+}

@@ -1,0 +1,17 @@
+/** Line icons on a square of 24 units. They are paths so that paper needs no icon font. */
+export const ICONS = {
+  entrance: 'M11 4h6a2 2 0 0 1 2 2v12a2 2 0 0 1-2 2h-6M3 12h11M10.5 8.5L14 12l-3.5 3.5',
+  stage: 'M9 6a3 3 0 0 1 6 0v5a3 3 0 0 1-6 0zM6 11a6 6 0 0 0 12 0M12 17v4M8.5 21h7',
+  danceFloor:
+    'M9 17.5V6l11-2.5V15M9 10l11-2.5M9 17.5a2.5 2.5 0 0 1-5 0a2.5 2.5 0 0 1 5 0M20 15a2.5 2.5 0 0 1-5 0a2.5 2.5 0 0 1 5 0',
+  buffet: 'M4 16a8 8 0 0 1 16 0zM2.5 19.5h19M12 8V5.5M10 5.5h4',
+  bar: 'M4 4.5h16L12 13zM12 13v7M8 20h8M7.5 8h9',
+  kidsArea:
+    'M12 16c-3 0-6-3.5-6-7.5a6 6 0 0 1 12 0c0 4-3 7.5-6 7.5zM12 16c-2 2 2 3.5 0 6M9 8.5a3 3 0 0 1 3-3',
+  lock: 'M6 11h12v8H6zM8.5 11V8.5a3.5 3.5 0 0 1 7 0V11',
+  pin: 'M8 4h8M9.5 4v6L7 14h10l-2.5-4V4M12 14v6',
+  issue: 'M12 6v7M12 17.5v.1',
+  misplaced: 'M7.5 7.5l9 9M16.5 7.5l-9 9',
+} as const;
+
+export type IconName = keyof typeof ICONS;

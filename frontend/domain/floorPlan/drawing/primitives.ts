@@ -1,0 +1,53 @@
+import type { ElementKind } from '../../event/schema';
+
+/** The names are those of SVG's attributes, in camel case. Joins and caps are round. */
+export interface Paint {
+  fill?: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeOpacity?: number;
+  strokeDasharray?: string;
+}
+
+/** With no `fill` a path is not filled. */
+export interface PathPrimitive extends Paint {
+  type: 'path';
+  d: string;
+  transform?: string;
+}
+
+/** One upright line, centred on `x`, with its baseline at `y`. */
+export interface TextPrimitive {
+  type: 'text';
+  x: number;
+  y: number;
+  text: string;
+  size: number;
+  bold: boolean;
+  fill: string;
+}
+
+/** In points of the frame, from the lowest drawn to the highest. */
+export type Primitive = PathPrimitive | TextPrimitive;
+
+export interface PlanColours {
+  /** Beyond the walls. */
+  ground: string;
+  floor: string;
+  grid: string;
+  wall: string;
+  text: string;
+  quietText: string;
+  tableTop: string;
+  tableEdge: string;
+  emptyChair: string;
+  /** Also every taken chair on paper. */
+  confirmed: string;
+  pending: string;
+  locked: string;
+  action: string;
+  warning: string;
+  danger: string;
+  elements: Record<ElementKind, string>;
+}

@@ -1,0 +1,91 @@
+import { type Camera, toScreen } from '../camera';
+import { fromFrame, type RoomPoint, type Shape } from '../geometry';
+import { type IconName, ICONS } from './icons';
+import type { Paint, PathPrimitive, Primitive } from './primitives';
+
+/** From the middle of a line of text down to its baseline, in ems. */
+const BASELINE_DROP = 0.35;
+
+const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+export interface TextStyle {
+  /** In points. */
+  size: number;
+  bold: boolean;
+  fill: string;
+}
+
+/**
+ * Takes figures in the room and collects primitives in the frame. Figures that share a Paint object
+ * join one path, in the place of the first, because each path is a native view on a phone.
+ */
+export class Sketch {
+  readonly primitives: Primitive[] = [];
+  private readonly paths = new Map<Paint, PathPrimitive>();
+
+  constructor(readonly camera: Camera) {}
+
+  /** The centimetres that a length in points covers. */
+  span(points: number): number {
+    return points / this.camera.scale;
+  }
+
+  line(paint: Paint, ...points: RoomPoint[]): void {
+    this.add(paint, `M${points.map((point) => this.at(point)).join('L')}`);
+  }
+
+  circle(paint: Paint, centre: RoomPoint, radius: number): void {
+    const r = tenths(radius * this.camera.scale);
+    const start = this.at({ x: centre.x - radius, y: centre.y });
+    this.add(paint, `M${start}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0z`);
+  }
+
+  /** Clockwise between two bearings, 0 being up, over half a turn at most. */
+  arc(paint: Paint, centre: RoomPoint, radius: number, from: number, to: number): void {
+    const r = tenths(radius * this.camera.scale);
+    const end = (rotation: number): string =>
+      this.at(fromFrame({ x: centre.x, y: centre.y, rotation }, { x: 0, y: -radius }));
+    this.add(paint, `M${end(from)}A${r} ${r} 0 0 1 ${end(to)}`);
+  }
+
+  shape(paint: Paint, shape: Shape, cornerRadius = 0): void {
+    if (shape.round) return this.circle(paint, shape, shape.width / 2);
+    const [w, h] = [shape.width / 2, shape.height / 2];
+    const r = Math.min(cornerRadius, w, h);
+    const at = (x: number, y: number): string => this.at(fromFrame(shape, { x, y }));
+    this.add(
+      paint,
+      `M${at(r - w, -h)}L${at(w - r, -h)}Q${at(w, -h)} ${at(w, r - h)}L${at(w, h - r)}Q${at(w, h)} ${at(w - r, h)}` +
+        `L${at(r - w, h)}Q${at(-w, h)} ${at(-w, h - r)}L${at(-w, r - h)}Q${at(-w, -h)} ${at(r - w, -h)}z`,
+    );
+  }
+
+  /** An upright icon, `size` points wide. */
+  icon(name: IconName, centre: RoomPoint, size: number, stroke: string, strokeWidth = 1.8): void {
+    const { left, top } = toScreen(this.camera, centre);
+    const transform = `translate(${tenths(left - size / 2)} ${tenths(top - size / 2)}) scale(${(size / 24).toFixed(3)})`;
+    this.primitives.push({ type: 'path', d: ICONS[name], transform, stroke, strokeWidth });
+  }
+
+  text(text: string, centre: RoomPoint, { size, bold, fill }: TextStyle): void {
+    const { left, top } = toScreen(this.camera, centre);
+    const y = tenths(top + size * BASELINE_DROP);
+    this.primitives.push({ type: 'text', x: tenths(left), y, text, size: tenths(size), bold, fill });
+  }
+
+  private at(point: RoomPoint): string {
+    const { left, top } = toScreen(this.camera, point);
+    return `${tenths(left)} ${tenths(top)}`;
+  }
+
+  private add(paint: Paint, d: string): void {
+    const path = this.paths.get(paint);
+    if (path) {
+      path.d += d;
+      return;
+    }
+    const first: PathPrimitive = { type: 'path', d, ...paint };
+    this.paths.set(paint, first);
+    this.primitives.push(first);
+  }
+}

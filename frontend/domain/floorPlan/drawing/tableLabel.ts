@@ -1,0 +1,108 @@
+import type { Table } from '../../event/schema';
+import { type Box, boxAround, clamp, type RoomPoint, type Shape, shapeOf, type Size } from '../geometry';
+import { bodyOf, footprintOf } from '../items';
+import { CHAIR } from '../tableLayout';
+import { tableNumber } from '../tableNames';
+import { roomFor } from './fit';
+import type { Sketch } from './sketch';
+import { balanceLines, LINE_HEIGHT, textWidth, widestLine } from './textWidth';
+import { type PlanView, showsChairs, SMALLEST_LABEL } from './view';
+
+interface Wording {
+  title: string[];
+  /** Seats taken, as "7/8". */
+  count?: string;
+  countBeside?: boolean;
+}
+
+type Fitted = [wording: Wording, size: number];
+
+const COUNT_GAP_EMS = 0.5;
+
+/** Every number counts as two digits or more, so that Table 9 and Table 10 are worded alike. */
+const padded = (text: string): string => text.replace(/\b\d\b/, '00');
+
+/** In ems. */
+function measure({ title, count, countBeside }: Wording): Size {
+  const titleWidth = widestLine(title.map(padded), 1, true);
+  const countWidth = count ? textWidth(count.replace(/^\d+/, count.split('/')[1]), 1) : 0;
+  return countBeside
+    ? { width: titleWidth + COUNT_GAP_EMS + countWidth, height: LINE_HEIGHT }
+    : { width: Math.max(titleWidth, countWidth), height: (title.length + (count ? 1 : 0)) * LINE_HEIGHT };
+}
+
+/** From the fullest to the barest. */
+function* wordings(name: string, count: string): Generator<Wording> {
+  const number = tableNumber(name);
+  yield { title: [name], count };
+  yield { title: [name], count, countBeside: true };
+  if (number === null) {
+    yield { title: balanceLines(name, 2), count };
+    for (const lines of [1, 2, 3, 4]) yield { title: balanceLines(name, lines) };
+  } else {
+    yield { title: [String(number)], count };
+    yield { title: [String(number)], count, countBeside: true };
+    yield { title: [String(number)] };
+  }
+}
+
+function* shortenings(name: string): Generator<Wording> {
+  if (tableNumber(name) !== null) return;
+  const letters = [...name];
+  for (const kept of [24, 16, 12, 9, 7, 5, 4, 3, 2])
+    if (kept < letters.length) yield { title: [`${letters.slice(0, kept).join('').trim()}…`] };
+}
+
+function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView): Fitted | null {
+  const smallest = SMALLEST_LABEL[view.medium];
+  const { scale } = view.camera;
+  const preferred = view.medium === 'paper' ? clamp(scale * 24, 7, 14) : clamp(scale * 26, 12, 20);
+  // The corners of a block of text are mostly blank, so they may poke past a round top.
+  const fill = shape.round ? 1.04 : 0.92;
+  for (const wording of options) {
+    const size = Math.min(preferred, roomFor(measure(wording), shape) * scale * fill);
+    if (size >= smallest) return [wording, size];
+  }
+  return null;
+}
+
+/** A table's name and seats taken, upright and as fully as they fit. Returns the floor that they cover. */
+export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view: PlanView): Box | null {
+  const footprint = footprintOf(table);
+  const surface = showsChairs(view) ? bodyOf(table) : footprint;
+  const whole = (shape: Shape): Fitted | null =>
+    firstThatFits(wordings(table.name, `${taken}/${table.seats}`), shape, view);
+  const lastResort = (): Fitted | null =>
+    view.medium === 'paper'
+      ? [{ title: balanceLines(table.name, 3) }, SMALLEST_LABEL.paper]
+      : firstThatFits(shortenings(table.name), footprint, view);
+  const onTop = whole(surface);
+  // A name too long for the top hangs over its ends, and then over the chairs, on a plate of its own.
+  const overEnds = surface.round ? footprint : { ...surface, width: surface.width + 3 * CHAIR };
+  const fitted = onTop ?? whole(overEnds) ?? whole(footprint) ?? lastResort();
+  if (!fitted) return null;
+
+  const [wording, size] = fitted;
+  const { title, count, countBeside } = wording;
+  const { colours } = view;
+  const em = sketch.span(size);
+  const block = measure(wording);
+  const box = boxAround(surface, { width: block.width * em, height: block.height * em });
+  if (!onTop) sketch.shape({ fill: colours.tableTop }, shapeOf(box), em / 3);
+
+  const titleStyle = { size, bold: true, fill: colours.text };
+  const overfull = taken > table.seats && view.medium === 'screen';
+  const countStyle = { size, bold: overfull, fill: overfull ? colours.danger : colours.quietText };
+  const lineAt = (index: number, shift = 0): RoomPoint => ({
+    x: surface.x + shift * em,
+    y: box.minY + (index + 0.5) * LINE_HEIGHT * em,
+  });
+  if (count && countBeside) {
+    sketch.text(title[0], lineAt(0, -(textWidth(count, 1) + COUNT_GAP_EMS) / 2), titleStyle);
+    sketch.text(count, lineAt(0, (textWidth(title[0], 1, true) + COUNT_GAP_EMS) / 2), countStyle);
+  } else {
+    title.forEach((line, index) => sketch.text(line, lineAt(index), titleStyle));
+    if (count) sketch.text(count, lineAt(title.length), countStyle);
+  }
+  return box;
+}

@@ -1,0 +1,38 @@
+import type { Translate } from '@/locales';
+
+import type { Camera } from '../camera';
+import type { Size } from '../geometry';
+import type { PlanItem } from '../items';
+import type { Misplacement } from '../misplaced';
+import type { Units } from '../units';
+import type { PlanColours } from './primitives';
+
+/** The scales, in points a centimetre, from which the screen shows more. */
+export const DETAIL = { dots: 0.16, tappableDots: 0.28, names: 0.6 };
+
+/** The smallest label of a table or element, in points. */
+export const SMALLEST_LABEL = { screen: 10, paper: 5 };
+
+export interface PlanView {
+  camera: Camera;
+  /** The size of the drawing, in points. What lies beyond it is skipped. */
+  frame: Size;
+  /** On paper, chairs always show and are only taken or empty, nothing is marked and no name is shortened. */
+  medium: 'screen' | 'paper';
+  colours: PlanColours;
+  t: Translate;
+  /** The grid's squares are round lengths in these units. Without them there is no grid. */
+  units?: Units;
+  /** Writes guests' names at their chairs, `size` points high, for the given tables or else for all. */
+  names?: { size: number; tableIds?: ReadonlySet<string> };
+  issueTableIds?: ReadonlySet<string>;
+  misplaced?: ReadonlyMap<PlanItem, Misplacement>;
+  /** These tables light up, and all else dims. */
+  litTableIds?: ReadonlySet<string>;
+}
+
+export const showsChairs = (view: PlanView): boolean =>
+  view.medium === 'paper' || view.camera.scale >= DETAIL.dots;
+
+/** Hairlines suit paper; a screen needs more. */
+export const lineWeight = (view: PlanView): number => (view.medium === 'paper' ? 0.6 : 1);

@@ -1,0 +1,41 @@
+import type { Translate } from '@/locales';
+
+export type Units = 'metric' | 'imperial';
+
+/** Centimetres in the unit for rooms (metre, foot) and in the unit for furniture (centimetre, inch). */
+export const UNIT_LENGTHS = {
+  metric: { room: 100, furniture: 1 },
+  imperial: { room: 30.48, furniture: 2.54 },
+} as const;
+
+/** In metres or feet, to a tenth. */
+export const inRoomUnits = (centimetres: number, units: Units): number =>
+  Math.round((centimetres / UNIT_LENGTHS[units].room) * 10) / 10;
+
+export function roomLength(centimetres: number, units: Units, t: Translate): string {
+  const length = inRoomUnits(centimetres, units);
+  return t(units === 'metric' ? 'roomPlan.unit.metres' : 'roomPlan.unit.feet', { length });
+}
+
+export function furnitureLength(centimetres: number, units: Units, t: Translate): string {
+  const length = Math.round(centimetres / UNIT_LENGTHS[units].furniture);
+  return t(units === 'metric' ? 'roomPlan.unit.centimetres' : 'roomPlan.unit.inches', { length });
+}
+
+/** The longest round length (1, 2, 5, 10… metres or feet) within `longest` centimetres. */
+export function roundLength(longest: number, units: Units): number {
+  const unit = UNIT_LENGTHS[units].room;
+  const power = 10 ** Math.floor(Math.log10(longest / unit));
+  return ([5, 2].find((step) => step * power * unit <= longest) ?? 1) * power * unit;
+}
+
+/** A bar of a round length, at most `widest` points wide. */
+export function scaleBar(
+  scale: number,
+  widest: number,
+  units: Units,
+  t: Translate,
+): { width: number; label: string } {
+  const length = roundLength(widest / scale, units);
+  return { width: length * scale, label: roomLength(length, units, t) };
+}

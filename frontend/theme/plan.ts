@@ -1,0 +1,54 @@
+import type { PlanColours } from '@/domain/floorPlan/drawing/primitives';
+
+import { type Mode, PALETTES } from './palettes';
+
+function shared(mode: Mode): Pick<PlanColours, 'ground' | 'text' | 'action' | 'warning' | 'danger'> {
+  const { ground, text, action, warning, danger } = PALETTES[mode];
+  return { ground, text, action, warning, danger };
+}
+
+/** The floor plan's inks. */
+export const planColours: Record<Mode, PlanColours> = {
+  dark: {
+    ...shared('dark'),
+    floor: '#141922',
+    grid: '#1D2430',
+    wall: '#66768A',
+    quietText: '#A9B8BE',
+    tableTop: '#232C3A',
+    tableEdge: '#4A586C',
+    emptyChair: '#76879A',
+    confirmed: '#10B981',
+    pending: '#F59E0B',
+    locked: '#A78BFF',
+    elements: {
+      entrance: '#9FB4C7',
+      stage: '#F08BD8',
+      danceFloor: '#A78BFF',
+      buffet: '#F5B85C',
+      bar: '#5CD2F5',
+      kidsArea: '#8FD96B',
+    },
+  },
+  light: {
+    ...shared('light'),
+    floor: '#FFFFFF',
+    grid: '#EAE7DF',
+    wall: '#5A5E69',
+    quietText: '#5A5E69',
+    tableTop: '#F3EEE3',
+    tableEdge: '#B3AB9A',
+    emptyChair: '#858994',
+    confirmed: '#0B8A60',
+    pending: '#B8720A',
+    locked: '#5B3FD9',
+    elements: {
+      entrance: '#475569',
+      stage: '#A02A83',
+      danceFloor: '#5B3FD9',
+      buffet: '#8A5608',
+      bar: '#076A8F',
+      kidsArea: '#356B17',
+    },
+  },
+};
