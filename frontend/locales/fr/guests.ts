@@ -6,4 +6,9 @@ export const guests: Messages<'guests'> = {
     groupGone: 'Ce groupe n’existe plus.',
     groupExists: 'Un groupe s’appelle déjà « %{name} ».',
   },
+  bulk: {
+    tooMany: 'Ajoutez %{limit} noms au plus à la fois.',
+    longLine:
+      'La ligne %{line} est trop longue : un nom compte %{limit} caractères au plus. Mettez un nom par ligne.',
+  },
 };

@@ -1,3 +1,54 @@
 import type { Messages } from '../types';
 
-export const csvImport: Messages<'csvImport'> = {};
+export const csvImport: Messages<'csvImport'> = {
+  title: '导入 CSV',
+  intro: {
+    title: '导入你的表格',
+    message: '请另存为 CSV UTF-8 格式，每行一位宾客。导入前可以先在这里核对。',
+  },
+  choose: '选择文件',
+  chooseAnother: '选择其他文件',
+  cannotImport: '无法导入此文件',
+  hasHeader: '第一行是表头',
+  headerRow: '表头在第 %{row} 行，其上方的内容不会导入。',
+  columns: '列',
+  column: '第 %{number} 列',
+  fullName: '姓名',
+  ignore: '忽略',
+  words: {
+    title: '需要说明的词',
+    status: '状态“%{value}”表示',
+    meal: '餐食“%{value}”表示',
+    skip: '不导入这些行',
+  },
+  preview: '预览',
+  previewOf: '前 %{shown} 行，共 %{total} 行',
+  laterErrors: '后面的错误',
+  row: '第 %{row} 行',
+  outcome: { added: '新增', updated: '更新', unchanged: '不变' },
+  count: {
+    added: { other: '新增 %{count} 位' },
+    updated: { other: '更新 %{count} 位' },
+    unchanged: { other: '%{count} 位不变' },
+    errors: { other: '%{count} 行有错误' },
+  },
+  confirm: { other: '导入 %{count} 位宾客' },
+  nothing: '没有可导入的内容',
+  done: '已导入：%{added}，%{updated}',
+  fault: {
+    noFirstName: '缺少名字。',
+    status: '无法识别状态“%{value}”。',
+    meal: '无法识别餐食“%{value}”。',
+    extraCells: '单元格比表头多。请给含分隔符的文字加上引号，或为多出的列指定用途。',
+  },
+  refused: {
+    notUtf8: '此文件不是 UTF-8 文本。请用表格软件打开，并另存为 CSV UTF-8。',
+    workbook: '这是工作簿，不是 CSV 文件。请用表格软件打开，并另存为 CSV UTF-8。',
+    tooBig: '此文件超过 %{limit} MB 的上限。请只保留宾客所在的行和列，并另存为 CSV UTF-8。',
+    tooManyRows: '一次最多导入 %{limit} 行。请拆分文件后分别导入。',
+    tooManyColumns: '此文件超过 %{limit} 列。请只保留与宾客有关的列，每行一位宾客。',
+    empty: '此文件中没有宾客。请确认保存的是正确的工作表。',
+    openQuote: '第 %{row} 行的引号没有闭合。请补全或删除后重新保存文件。',
+    noNameColumn: '没有名字所在的列。请将某一列设为“名”或“姓名”，或给它加上这样的表头。',
+  },
+};

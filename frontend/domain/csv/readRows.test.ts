@@ -1,0 +1,147 @@
+import { LANGUAGES } from '@/constants/languages';
+import { MEALS, STATUSES } from '@/domain/event/schema';
+import { translator } from '@/locales';
+import { times } from '@/testing/buildEvent';
+
+import { guessMapping, mapColumn } from './mapping';
+import { readRows, validGuests } from './readRows';
+import { openSheet } from './sheet';
+
+const open = (content) => openSheet(typeof content === 'string' ? Buffer.from(content) : content);
+function read(content, meanings) {
+  const sheet = open(content);
+  return readRows(sheet, guessMapping(sheet), meanings);
+}
+const guestsIn = (content) =>
+  validGuests(read(content).rows).map((guest) =>
+    [guest.firstName, guest.lastName, guest.group, guest.status, guest.meal]
+      .map((part) => part ?? '')
+      .join('|'),
+  );
+const faultsIn = (content, meanings) =>
+  read(content, meanings).rows.flatMap((row) => row.faults.map((fault) => `${row.number} ${fault.kind}`));
+
+const HEADER = 'First name,Last name,Group,Status,Meal';
+const BODY = 'Inès,Roux,Family,confirmed,vegan\nOmar,Haddad,Work,absent,halal\n';
+const CLEAN = `${HEADER}\n${BODY}`;
+const GUESTS = ['Inès|Roux|Family|confirmed|vegan', 'Omar|Haddad|Work|absent|halal'];
+
+describe('a file as people save it reads like a clean one', () => {
+  test.each(
+    Object.entries({
+      clean: CLEAN,
+      semicolons: CLEAN.replaceAll(',', ';'),
+      tabs: CLEAN.replaceAll(',', '\t'),
+      'byte-order mark and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+      CR: CLEAN.replaceAll('\n', '\r'),
+      'sep= line': `sep=;\n${CLEAN.replaceAll(',', ';')}`,
+      'quotes and spaces': CLEAN.replace(/[^,\n]+/g, ' " $&\u00a0" '),
+      'separate accents': CLEAN.normalize('NFD'),
+      'title with commas above semicolons': `Guests, June 12, 2027\n\n${CLEAN.replaceAll(',', ';')}`,
+      'title that is a heading': `Guests\n${CLEAN}`,
+      'export details': `Event name,Roux wedding\nExported,2027-01-01\n${CLEAN}`,
+      'two header rows': `Guest,,,Reply,\n${CLEAN}`,
+      'empty rows': `\n${HEADER}\n,,,,\n  \n${BODY},,,,\n`,
+      'header in capitals': `${HEADER.toUpperCase().replaceAll(' ', '_')}\n${BODY}`,
+      'header repeated': `${HEADER}\n${BODY.replace('\n', `\n${HEADER}\n`)}`,
+      'ruled lines': `${HEADER}\n---,---\n${BODY}======`,
+      'a column named only in the title': `List,,,,,Age\n${HEADER}\n${BODY.replaceAll('\n', ',30\n')}`,
+      'no header': BODY,
+      'no header, numbered, with e-mail': BODY.replace(/^(.+)$/gm, '1,$1,a@example.com'),
+      'other columns': `Plus one first name,RSVP date,${HEADER}\n${BODY.replace(/^(?=.)/gm, 'Sam,2027-01-01,')}`,
+    }),
+  )('%s', (_, text) => expect(guestsIn(text)).toEqual(GUESTS));
+});
+
+describe('name columns', () => {
+  test.each([
+    ['Nom;Prénom\nRoux;Inès', ['Inès|Roux|||']],
+    ['Nombre,Apellidos\nAna Sofía,Gil', ['Ana Sofía|Gil|||']],
+    ['Name,Surname\nTom,Lee', ['Tom|Lee|||']],
+    ['姓,名\n王,芳', ['芳|王|||']],
+    ['王,芳', ['芳|王|||']],
+    ['Nom\nInès Roux', ['Inès|Roux|||']],
+    ['Our party\nName\nRoux, Inès\nLee, Tom', ['Inès|Roux|||', 'Tom|Lee|||']],
+    ['Guests\nName\nTom Lee', ['Tom|Lee|||']],
+    ['Tom Lee\nRoux, Inès\nOmar', ['Tom|Lee|||', 'Inès|Roux|||', 'Omar||||']],
+    ['Tom Lee,Work,yes', ['Tom|Lee|Work|confirmed|']],
+    ['Tom\nGuest\nOmar', ['Tom||||', 'Guest||||', 'Omar||||']],
+    ['Tom,Lee,Work\nGuest,Lee,Family', ['Tom|Lee|Work||', 'Guest|Lee|Family||']],
+    ['Guest,Group\nTom Lee,Work', ['Tom|Lee|Work||']],
+    ['Guest,Shoe size\nTom Lee,9', ['Tom|Lee|||']],
+    ['First name,Last name,Group\nTom', ['Tom||||']],
+  ])('%j', (text, guests) => expect(guestsIn(text)).toEqual(guests));
+
+  test('a target is fed by one column', () => {
+    expect(mapColumn({ firstName: 0, group: 1 }, 1, 'firstName')).toEqual({ firstName: 1 });
+    expect(mapColumn({ firstName: 0, group: 1 }, 1, 'ignore')).toEqual({ firstName: 0 });
+  });
+});
+
+describe('statuses and meals', () => {
+  test.each(LANGUAGES)("the app's own words in %s are understood", (language) => {
+    const t = translator(language);
+    const pairs = STATUSES.flatMap((status) => MEALS.map((meal) => [status, meal]));
+    const lines = pairs.map(
+      ([status, meal]) => `Tom,${t(`common.status.${status}`)},${t(`common.meal.${meal}`)}`,
+    );
+    expect(guestsIn(['Name,Status,Meal', ...lines].join('\n'))).toEqual(
+      pairs.map((pair) => `Tom|||${pair.join('|')}`),
+    );
+  });
+
+  test('reply words are understood in any case', () => {
+    const replies = ['ATTENDING', 'Regret', 'no response', 'Yes.', 'No', 'maybe', 'Confirmé(e)', 'n/a'];
+    const { rows } = read(['Name,RSVP', ...replies.map((reply) => `Tom,${reply}`)].join('\n'));
+    expect(rows.map((row) => row.guest.status)).toEqual([
+      'confirmed',
+      'absent',
+      'pending',
+      'confirmed',
+      'absent',
+      'pending',
+      'confirmed',
+      null,
+    ]);
+  });
+
+  test('any other word is an error until the planner explains it, once', () => {
+    const text = 'Name,Meal\nTom,Beef\nOmar,BEEF\nInès,Fish';
+    expect(faultsIn(text)).toEqual(['2 meal', '3 meal', '4 meal']);
+    expect([...read(text).unknownWords.meal.values()]).toEqual(['Beef', 'Fish']);
+    expect(faultsIn(text, { status: new Map(), meal: new Map([['beef', 'standard']]) })).toEqual(['4 meal']);
+  });
+});
+
+test('bad rows carry the number that a spreadsheet shows', () => {
+  const text = `Title\n\nFirst name,Last name,Notes\nTom,Lee,"two\nlines"\n\n-,Gil\n${'x'.repeat(121)}\nAna,Gil,late, sorry`;
+  expect(faultsIn(text)).toEqual(['6 noFirstName', '7 longName', '8 extraCells']);
+});
+
+test('two cells under a lone heading are flagged, not turned round', () => {
+  expect(faultsIn('Guests\nTom,Lee')).toEqual(['2 extraCells']);
+});
+
+describe('refusals', () => {
+  const list = (rows) => `Name\n${times(rows, (index) => `Tom ${index}`).join('\n')}`;
+
+  test.each(
+    [
+      ['workbook', Buffer.from('PK\x03\x04zip')],
+      ['workbook', Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0xa1])],
+      ['notUtf8', Buffer.from(CLEAN, 'latin1')],
+      ['notUtf8', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
+      ['tooBig', Buffer.alloc(5_000_001, 'a')],
+      ['tooManyRows', list(2001)],
+      ['tooManyRows', list(90_000)],
+      ['tooManyColumns', 'Tom,'.repeat(201)],
+      ['empty', ''],
+      ['empty', `${HEADER}\n,,,,`],
+      ['noNameColumn', 'Surname,Status\nLee,yes'],
+    ].map(([cause, content]) => ({ cause, content })),
+  )('$cause', ({ cause, content }) => {
+    expect(() => read(content)).toThrow(`csvImport.refused.${cause}`);
+  });
+
+  test('the limit itself is accepted', () => expect(guestsIn(list(2000))).toHaveLength(2000));
+});
