@@ -169,7 +169,7 @@ test('only seated guests are locked', () => {
 test('the locks that an edit overrides are known', () => {
   const doc = setTableLocked(sketch(['Ab', 'c.', '..']), 't2', true);
   const overridden = (after) =>
-    Object.values(locksOverridden(doc, after)).flatMap((items) => items.map(({ id }) => id));
+    locksOverridden(doc, after).map((hold) => (hold.reason === 'guestLock' ? hold.guest : hold.table).id);
   expect(overridden(seatParty(doc, ['A'], { tableId: 't2' }))).toEqual(['A', 't2']);
   expect(overridden(unseatGuests(doc, ['c']))).toEqual(['t2']);
   expect(overridden(seatParty(doc, ['b'], { tableId: 't3' }))).toEqual([]);

@@ -24,15 +24,17 @@ const reseated = (table: Table, chairs: ReadonlyMap<number, Guest>): Guest[] =>
     .filter(([seatIndex, guest]) => guest.tableId !== table.id || guest.seatIndex !== seatIndex)
     .map(([seatIndex, guest]) => ({ ...guest, tableId: table.id, seatIndex }));
 
-/** Hands the chairs that `leaving` gave up to guests who had none at those tables. */
-function closeUpAfter(doc: EventDocument, leaving: readonly Guest[]): EventDocument {
-  const left = new Set(leaving.map((guest) => guest.tableId));
-  const tables = doc.tables.filter((table) => left.has(table.id));
+/** Hands the free chairs at these tables to guests there who have none. */
+export function closeUpTables(doc: EventDocument, tableIds: ReadonlySet<string | null>): EventDocument {
+  const tables = doc.tables.filter((table) => tableIds.has(table.id));
   return withGuests(
     doc,
     tables.flatMap((table) => reseated(table, settledChairs(table, seatedAt(doc, table.id)))),
   );
 }
+
+const closeUpAfter = (doc: EventDocument, leaving: readonly Guest[]): EventDocument =>
+  closeUpTables(doc, new Set(leaving.map((guest) => guest.tableId)));
 
 /**
  * Seats or moves guests to one table, on consecutive chairs. It is for the caller to ask before

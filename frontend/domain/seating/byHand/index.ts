@@ -1,8 +1,7 @@
 export { hasNoChair, keepsChair } from './chairs';
-export { seatParty, type SeatTarget, swapGuests, unseatGuests } from './edits';
+export { closeUpTables, seatParty, type SeatTarget, swapGuests, unseatGuests } from './edits';
 export {
   lockConfirmedGuests,
-  type Locks,
   locksOverridden,
   setGuestsLocked,
   setTableLocked,
@@ -14,7 +13,10 @@ export {
   partyOf,
   roomiestFor,
   seatedAt,
+  tablesInOrder,
   tablesWithRoomFor,
   type Vacancy,
   vacancyFor,
 } from './room';
+export { candidatesFor, groupOf, type Party, partiesAmong, swapPartners } from './parties';
+export { type TableChoice, tableChoices } from './tableChoices';

@@ -1,5 +1,6 @@
 import { byId } from '../../event/lookup';
-import type { EventDocument, Guest, Table } from '../../event/schema';
+import type { EventDocument, Guest } from '../../event/schema';
+import { type Hold, holdsOn, tableOf } from '../preview/constraints';
 import { withGuests } from './edits';
 import { partyOf } from './room';
 
@@ -34,21 +35,14 @@ export function lockConfirmedGuests(doc: EventDocument): EventDocument {
   );
 }
 
-export interface Locks {
-  guests: Guest[];
-  tables: Table[];
-}
-
-/** The locks that a hand edit overrides: guests it takes off their chair, and tables whose seating it changes. */
-export function locksOverridden(before: EventDocument, after: EventDocument): Locks {
-  const guests: Guest[] = [];
-  const touched = new Set<string | null>();
+/** The locks that a hand edit overrides: of guests whom it moves, and of tables that they leave or join. */
+export function locksOverridden(before: EventDocument, after: EventDocument): Hold[] {
   const now = byId(after.guests);
-  for (const guest of before.guests) {
-    const { tableId, seatIndex } = now.get(guest.id) ?? guest;
-    if (tableId === guest.tableId && seatIndex === guest.seatIndex) continue;
-    if (guest.locked) guests.push(guest);
-    touched.add(guest.tableId).add(tableId);
-  }
-  return { guests, tables: before.tables.filter((table) => table.locked && touched.has(table.id)) };
+  return before.guests.flatMap((guest) => {
+    const moved = now.get(guest.id) ?? guest;
+    if (moved.tableId === guest.tableId && moved.seatIndex === guest.seatIndex) return [];
+    const joined = tableOf(before, moved);
+    const atDoor: Hold[] = joined?.locked ? [{ guest, table: joined, reason: 'tableLock' }] : [];
+    return [...holdsOn(before, [guest], {}), ...atDoor];
+  });
 }

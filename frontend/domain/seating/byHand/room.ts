@@ -1,6 +1,6 @@
 import type { Language } from '@/constants/languages';
 
-import { byId, guestsByGroup, guestsByTable, separatedFrom } from '../../event/lookup';
+import { byId, cachedBy, guestsByGroup, guestsByTable, separatedFrom } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { sortedByName } from '../../guests/names';
 import { longestFreeRun } from './chairs';
@@ -15,6 +15,15 @@ export function partyOf(doc: EventDocument, guestIds: readonly string[]): Guest[
 
 export const seatedAt = (doc: EventDocument, tableId: string): readonly Guest[] =>
   guestsByTable(doc.guests).get(tableId) ?? [];
+
+const ordersOf = cachedBy((_: readonly Table[]) => new Map<Language, Table[]>());
+
+/** The tables by name. Collating is slow on phones, so it is done once for as long as they stay the same. */
+export function tablesInOrder({ tables }: EventDocument, language: Language): readonly Table[] {
+  const orders = ordersOf(tables);
+  if (!orders.has(language)) orders.set(language, sortedByName(tables, language));
+  return orders.get(language) as Table[];
+}
 
 /** What a table offers one party. */
 export interface Vacancy {
@@ -68,12 +77,9 @@ export function firstTableWithRoom(
   language: Language = 'en',
 ): Table | null {
   const size = partyOf(doc, guestIds).length;
-  const fitting = sortedByName(
-    openVacancies(doc, guestIds)
-      .filter(({ missing, rivals }) => missing === 0 && rivals.length === 0)
-      .map((vacancy) => ({ ...vacancy, name: vacancy.table.name })),
-    language,
-  );
+  const fitting = tablesInOrder(doc, language)
+    .map(vacancyFor(doc, guestIds))
+    .filter(({ table, missing, rivals }) => !table.locked && missing === 0 && rivals.length === 0);
   const chosen =
     fitting.find(({ kin }) => kin.length > 0) ??
     fitting.find(({ table, others }) => longestFreeRun(table, others) >= size) ??

@@ -1,0 +1,101 @@
+import { type ReactElement, useCallback } from 'react';
+
+import { ListRow, PersonRow } from '@/components/ui';
+import { byId } from '@/domain/event/lookup';
+import type { Guest, Table } from '@/domain/event/schema';
+import { fullName } from '@/domain/guests/names';
+import { candidatesFor, groupOf, type Party, seatedAt, swapPartners } from '@/domain/seating/byHand';
+import { tableNames } from '@/domain/seating/preview/causeWording';
+import { useEvent } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+
+import { SearchSheet } from './SearchSheet';
+import { useSeatingActions } from './useSeatingActions';
+
+interface PickerProps {
+  title: string;
+  subtitle?: string;
+  find: (query: string) => readonly Party[];
+  /** Resolves to true when the sheet has done its job. */
+  onPick: (guestIds: string[]) => Promise<boolean>;
+  onClose: () => void;
+}
+
+function Picker({ onPick, ...sheet }: PickerProps): ReactElement {
+  const t = useT();
+  const pick = async ({ guests }: Party): Promise<void> => {
+    if (await onPick(guests.map((guest) => guest.id))) sheet.onClose();
+  };
+  return (
+    <SearchSheet
+      {...sheet}
+      searchLabel={t('seating.picker.searchGuests')}
+      emptyMessage={t('seating.picker.nobody')}
+      renderItem={(party) => <PartyRow party={party} onPress={() => pick(party)} />}
+    />
+  );
+}
+
+/** A guest or a group, with where they sit. */
+export function PartyRow({ party, onPress }: { party: Party; onPress: () => void }): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  const { group, guests } = party;
+  const tables = guests.flatMap((guest) => byId(doc.tables).get(guest.tableId ?? '') ?? []);
+  const where = tables.length > 0 ? tableNames(tables, t) : t('common.unseated');
+  const tone = tables.length > 0 ? 'quiet' : 'action';
+  if (group) {
+    const meta = `${t('common.guests', { count: guests.length })} · ${where}`;
+    return <ListRow icon="people" tone="accent" title={group.name} meta={meta} lines={1} onPress={onPress} />;
+  }
+  const meta = [where, guests[0].locked && t('common.locked'), groupOf(doc, guests[0])?.name].filter(Boolean);
+  return <PersonRow tone={tone} title={fullName(guests[0])} meta={meta.join(' · ')} onPress={onPress} />;
+}
+
+interface PartyPickerProps {
+  table: Table;
+  seatIndex?: number;
+  onClose: () => void;
+}
+
+/** Seats a guest or group, chosen from a list, at one table. */
+export function PartyPickerSheet({ table, seatIndex, onClose }: PartyPickerProps): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  const { seat } = useSeatingActions();
+  const find = useCallback((query: string) => candidatesFor(doc, table.id, query), [doc, table.id]);
+  return (
+    <Picker
+      title={t('seating.picker.seatAt', { table: table.name })}
+      subtitle={
+        seatIndex === undefined
+          ? t('seating.free', { count: Math.max(0, table.seats - seatedAt(doc, table.id).length) })
+          : t('common.chair', { number: seatIndex + 1 })
+      }
+      find={find}
+      onPick={(guestIds) => seat(guestIds, { tableId: table.id, seatIndex })}
+      onClose={onClose}
+    />
+  );
+}
+
+interface SwapPickerProps {
+  guest: Guest;
+  onClose: () => void;
+  onSwapped?: () => void;
+}
+
+/** Swaps a guest with another, chosen from a list. */
+export function SwapPickerSheet({ guest, onClose, onSwapped }: SwapPickerProps): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  const { swap } = useSeatingActions();
+  const find = useCallback((query: string) => swapPartners(doc, guest, query), [doc, guest]);
+  const swapWith = async ([otherId]: string[]): Promise<boolean> => {
+    const isDone = await swap(guest.id, otherId);
+    if (isDone) onSwapped?.();
+    return isDone;
+  };
+  const title = t('seating.picker.swapWith', { name: fullName(guest) });
+  return <Picker title={title} find={find} onPick={swapWith} onClose={onClose} />;
+}

@@ -1,0 +1,39 @@
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { SearchField, Sheet, Text } from '@/components/ui';
+import { useT } from '@/hooks/useT';
+
+interface SearchSheetProps<Item> {
+  title: string;
+  subtitle?: string;
+  searchLabel: string;
+  /** Shown when there is nothing to choose even before a search. */
+  emptyMessage: string;
+  find: (query: string) => readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  footer?: ReactElement;
+  onClose: () => void;
+}
+
+/** A sheet in which one of many things is searched for and chosen. */
+export function SearchSheet<Item extends { key: string }>(props: SearchSheetProps<Item>): ReactElement {
+  const { searchLabel, emptyMessage, find, renderItem, ...sheet } = props;
+  const t = useT();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const items = useMemo(() => find(query), [find, query]);
+  return (
+    <Sheet {...sheet} holdsList>
+      <SearchField label={searchLabel} value={typed} onChangeText={setTyped} />
+      <FlatList
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={12}
+        windowSize={5}
+        ListEmptyComponent={<Text tone="quiet">{query === '' ? emptyMessage : t('common.noMatches')}</Text>}
+      />
+    </Sheet>
+  );
+}

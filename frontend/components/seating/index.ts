@@ -1,0 +1,6 @@
+export { PartyPickerSheet, PartyRow } from './PartyPickerSheet';
+export { SeatDetails } from './SeatDetails';
+export { chairName } from './SeatRow';
+export { TablePickerSheet } from './TablePickerSheet';
+export { TableSeating } from './TableSeating';
+export { type SeatingActions, useSeatingActions } from './useSeatingActions';

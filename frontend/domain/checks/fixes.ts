@@ -1,0 +1,91 @@
+import type { EventDocument, Guest } from '../event/schema';
+import {
+  closeUpTables,
+  keepsChair,
+  seatedAt,
+  seatParty,
+  swapGuests,
+  unseatGuests,
+  vacancyFor,
+  hasNoChair,
+} from '../seating/byHand';
+import type { Cause } from '../seating/preview/causes';
+import { applySeats, compareScores, type Proposal, solveInSlices } from '../seating/solver';
+import { exchangeFor } from './exchange';
+import type { Issue, OverfullIssue, SeparationIssue, SplitIssue } from './issues';
+import { obstacleTo } from './obstacles';
+
+export type FixOutcome =
+  | { kind: 'fixed'; doc: EventDocument }
+  /** Other guests must make way, which the planner sees in the preview first. */
+  | { kind: 'preview'; groupId: string }
+  | { kind: 'blocked'; cause: Cause };
+
+/** Work that yields its progress, from 0 to 1, every few milliseconds. */
+type Sliced<Result> = Generator<number, Result>;
+
+const idsOf = (guests: readonly Guest[]): string[] => guests.map((guest) => guest.id);
+
+const proposeSeats = (doc: EventDocument, guests: readonly Guest[]): Sliced<Proposal> =>
+  solveInSlices(doc, { mode: 'fillEmpty', seed: 1, joining: new Set(idsOf(guests)) });
+
+/** Seats as many of these unseated guests as the free chairs and separations allow. Nobody else moves. */
+export function* seatInSlices(doc: EventDocument, guests: readonly Guest[]): Sliced<EventDocument> {
+  if (guests.length === 0) return doc;
+  return applySeats(doc, (yield* proposeSeats(doc, guests)).seats);
+}
+
+/** Extra guests take any free chair at their own table, then elsewhere, and otherwise lose their seat. */
+function* relieve(doc: EventDocument, { table }: OverfullIssue): Sliced<EventDocument> {
+  const settled = closeUpTables(doc, new Set([table.id]));
+  const extras = seatedAt(settled, table.id).filter((guest) => hasNoChair(guest, table));
+  return yield* seatInSlices(unseatGuests(settled, idsOf(extras)), extras);
+}
+
+/** Moves whichever of the pair leaves the better plan. */
+function* part(doc: EventDocument, issue: SeparationIssue): Sliced<EventDocument> {
+  let best: { lifted: EventDocument; proposal: Proposal } | null = null;
+  for (const guest of issue.pair.filter((one) => !keepsChair(one, issue.table))) {
+    const lifted = unseatGuests(doc, [guest.id]);
+    const proposal = yield* proposeSeats(lifted, [guest]);
+    if (!proposal.seats.has(guest.id)) continue;
+    if (!best || compareScores(proposal.score, best.proposal.score) < 0) best = { lifted, proposal };
+  }
+  if (best) return applySeats(best.lifted, best.proposal.seats);
+  const exchange = exchangeFor(doc, issue);
+  return exchange ? swapGuests(doc, exchange[0].id, exchange[1].id) : doc;
+}
+
+/** At the table with the most free seats, counting the group's own; between equals, the one where more of it sits. */
+function regroup(doc: EventDocument, { group, parts, waiting }: SplitIssue): FixOutcome {
+  const members = idsOf([...parts.flatMap(({ guests }) => guests), ...waiting]);
+  const anchor = parts.find(({ table, guests }) => guests.some((guest) => keepsChair(guest, table)));
+  const [roomiest] = (anchor ? [anchor.table] : doc.tables)
+    .filter((table) => !table.locked)
+    .map(vacancyFor(doc, members))
+    .filter(({ missing, rivals }) => missing === 0 && rivals.length === 0)
+    .map(({ table, others }) => ({
+      tableId: table.id,
+      free: table.seats - others.length,
+      present: seatedAt(doc, table.id).length - others.length,
+    }))
+    .sort((a, b) => b.free - a.free || b.present - a.present);
+  if (!roomiest) return { kind: 'preview', groupId: group.id };
+  return { kind: 'fixed', doc: seatParty(doc, members, { tableId: roomiest.tableId }) };
+}
+
+/** The one-tap fix. It moves no locked guest, and breaks no separation or capacity. */
+export function* fixInSlices(doc: EventDocument, issue: Issue): Sliced<FixOutcome> {
+  const cause = obstacleTo(doc, issue);
+  if (cause) return { kind: 'blocked', cause };
+  switch (issue.kind) {
+    case 'unseated':
+      return { kind: 'fixed', doc: yield* seatInSlices(doc, [issue.guest]) };
+    case 'overfull':
+      return { kind: 'fixed', doc: yield* relieve(doc, issue) };
+    case 'separation':
+      return { kind: 'fixed', doc: yield* part(doc, issue) };
+    case 'split':
+      return regroup(doc, issue);
+  }
+}

@@ -1,0 +1,91 @@
+import type { Translate } from '@/locales';
+
+import { byId, groupBy } from '../event/lookup';
+import type { EventDocument, Guest, Table } from '../event/schema';
+import { fullName } from '../guests/names';
+import { seatedAt } from '../seating/byHand';
+import { describeFlaw, guestNames, sentences, tableNames } from '../seating/preview/causeWording';
+import type { Flaw } from '../seating/preview/explain';
+import { type Issue, issuesCaused } from './issues';
+
+const MOST_PARTS_NAMED = 4;
+
+/** The issue as the preview knows it, for the same title and remedies. */
+export function flawOf(issue: Issue): Flaw {
+  switch (issue.kind) {
+    case 'unseated':
+      return { kind: 'unseated', guests: [issue.guest] };
+    case 'overfull':
+      return { kind: 'overfull', table: issue.table, extra: issue.extras.length };
+    case 'separation':
+      return { kind: 'sharing', pair: [...issue.pair], table: issue.table };
+    case 'split':
+      return { kind: 'split', group: issue.group };
+  }
+}
+
+export function issueTitle(doc: EventDocument, issue: Issue, t: Translate): string {
+  if (issue.kind === 'overfull' && seatedAt(doc, issue.table.id).length <= issue.table.seats) {
+    return t('finalCheck.title.noChair', { table: issue.table.name, count: issue.extras.length });
+  }
+  return describeFlaw(flawOf(issue), t);
+}
+
+/** What is wrong, by name. */
+export function explainIssue(doc: EventDocument, issue: Issue, t: Translate): string {
+  switch (issue.kind) {
+    case 'unseated': {
+      const { guest } = issue;
+      const status = guest.status === 'confirmed' ? 'confirmed' : 'pending';
+      return t(`finalCheck.explain.${status}`, { name: fullName(guest) });
+    }
+    case 'overfull':
+      return t('finalCheck.explain.overfull', {
+        guests: t('common.guests', { count: seatedAt(doc, issue.table.id).length }),
+        seats: t('common.seats', { count: issue.table.seats }),
+        names: guestNames(issue.extras, t),
+        count: issue.extras.length,
+      });
+    case 'separation':
+      return t('finalCheck.explain.separation');
+    case 'split': {
+      const who = (guests: readonly Guest[]) => ({ names: guestNames(guests, t), count: guests.length });
+      const parts = issue.parts
+        .slice(0, MOST_PARTS_NAMED)
+        .map(({ table, guests }) => t('finalCheck.explain.part', { ...who(guests), table: table.name }));
+      const count = issue.parts.length - MOST_PARTS_NAMED;
+      if (count > 0) parts.push(t('finalCheck.explain.moreParts', { count }));
+      if (issue.waiting.length > 0) parts.push(t('finalCheck.explain.waiting', who(issue.waiting)));
+      return sentences(parts, t);
+    }
+  }
+}
+
+/** Who sits elsewhere after an edit. Changes of chair are told only when nobody changed table. */
+export function describeMoves(before: EventDocument, after: EventDocument, t: Translate): string {
+  const earlier = byId(before.guests);
+  const changes = groupBy(after.guests, (guest) => {
+    const { tableId, seatIndex } = earlier.get(guest.id) ?? guest;
+    if (tableId === guest.tableId) return seatIndex === guest.seatIndex ? null : 'newChair';
+    if (guest.tableId === null) return 'unseated';
+    return tableId === null ? 'seated' : 'moved';
+  });
+  if (changes.size > 1) changes.delete('newChair');
+  const told = [...changes].map(([change, guests]) => {
+    const tables = guests.flatMap((guest): Table | [] => byId(after.tables).get(guest.tableId ?? '') ?? []);
+    const values = { names: guestNames(guests, t), tables: tableNames(tables, t), count: guests.length };
+    return t(`seating.did.${change}`, values);
+  });
+  return sentences(told, t);
+}
+
+/** What an edit broke, gravest first; null when it broke nothing. */
+export function describeHarm(before: EventDocument, after: EventDocument, t: Translate): string | null {
+  const caused = issuesCaused(before, after);
+  if (caused.length === 0) return null;
+  const told = caused
+    .slice(0, 2)
+    .map((issue) => t('seating.harm.issue', { title: issueTitle(after, issue, t) }));
+  if (caused.length > 2) told.push(t('seating.harm.more', { count: caused.length - 2 }));
+  return sentences(told, t);
+}

@@ -1,0 +1,54 @@
+import { byId, cachedBy, groupBy, needsSeat } from '../../event/lookup';
+import type { EventDocument, Group, Guest } from '../../event/schema';
+import { foldText, fullName, searchFor } from '../../guests/names';
+
+/** Guests who are seated in one go: several of a group, or one guest. */
+export interface Party {
+  key: string;
+  /** Null for one guest. */
+  group: Group | null;
+  guests: readonly Guest[];
+}
+
+export const foldedName = cachedBy((named: Guest | { name: string }): string =>
+  foldText('name' in named ? named.name : fullName(named)),
+);
+
+export const groupOf = (doc: EventDocument, guest: Guest): Group | null =>
+  guest.groupId === null ? null : (byId(doc.groups).get(guest.groupId) ?? null);
+
+/** A test for guests: true when their name and their group's hold every word of the query. */
+export function guestSearch(doc: EventDocument, query: string): (guest: Guest) => boolean {
+  if (query.trim() === '') return () => true;
+  const matches = searchFor(query);
+  return (guest) => {
+    const group = groupOf(doc, guest);
+    return matches(group ? `${foldedName(guest)} ${foldedName(group)}` : foldedName(guest));
+  };
+}
+
+const alone = (guest: Guest): Party => ({ key: `guest:${guest.id}`, group: null, guests: [guest] });
+
+/** The guests that a search finds among `guests`, those of a group after a party that holds them all. */
+export function partiesAmong(doc: EventDocument, guests: readonly Guest[], query: string): Party[] {
+  const matches = guestSearch(doc, query);
+  return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)].flatMap(([, members]) => {
+    const found = members.filter(matches).map(alone);
+    const group = groupOf(doc, members[0]);
+    if (!group || members.length < 2 || found.length === 0) return found;
+    return [{ key: `group:${group.id}:${members[0].id}`, group, guests: members }, ...found];
+  });
+}
+
+/** Whom a table could take: the unseated first, then those who would move from another table. */
+export function candidatesFor(doc: EventDocument, tableId: string, query: string): Party[] {
+  const elsewhere = doc.guests.filter((guest) => guest.tableId !== null && guest.tableId !== tableId);
+  return [doc.guests.filter(needsSeat), elsewhere].flatMap((guests) => partiesAmong(doc, guests, query));
+}
+
+/** Whom a guest could change places with: the other seated guests, then the unseated. */
+export function swapPartners(doc: EventDocument, guest: Guest, query: string): Party[] {
+  const seated = doc.guests.filter((other) => other.tableId !== null && other.id !== guest.id);
+  const waiting = guest.tableId === null ? [] : doc.guests.filter(needsSeat);
+  return [...seated, ...waiting].filter(guestSearch(doc, query)).map(alone);
+}
