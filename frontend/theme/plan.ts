@@ -1,6 +1,7 @@
 import type { PlanColours } from '@/domain/floorPlan/drawing/primitives';
 
 import { type Mode, PALETTES } from './palettes';
+import { useTheme } from './provider';
 
 function shared(mode: Mode): Pick<PlanColours, 'ground' | 'text' | 'action' | 'warning' | 'danger'> {
   const { ground, text, action, warning, danger } = PALETTES[mode];
@@ -52,3 +53,8 @@ export const planColours: Record<Mode, PlanColours> = {
     },
   },
 };
+
+export const usePlanColours = (): PlanColours => planColours[useTheme().mode];
+
+/** SVG text inherits no font on the web. A phone knows neither name, and so takes its own. */
+export const PLAN_FONT = 'system-ui, sans-serif';

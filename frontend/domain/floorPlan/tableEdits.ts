@@ -26,30 +26,37 @@ function checkSeats(seats: number): void {
 const patchTable = (doc: EventDocument, id: string, patch: Partial<Table>): EventDocument =>
   patchItem(doc, { kind: 'table', id }, patch);
 
-/** The new tables stand on free floor round `near`, and are the last of the event's. */
-export function addTables(
-  doc: EventDocument,
-  { count, shape, seats, sides = 'both' }: TableOrder,
-  t: Translate,
-  near?: RoomPoint,
-): EventDocument {
-  checkSeats(seats);
-  checkCount('tables', doc.tables.length + count);
-  const model: Table = {
+/** A table with no id, name or place yet. */
+export function blankTable(
+  eventId: string,
+  { shape, seats, sides = 'both' }: Omit<TableOrder, 'count'>,
+): Table {
+  const place = { x: 0, y: 0, rotation: 0, pinned: false };
+  return {
     id: '',
-    eventId: doc.event.id,
+    eventId,
     name: '',
     shape,
     seats,
-    x: 0,
-    y: 0,
-    rotation: 0,
-    pinned: false,
+    ...place,
     locked: false,
     sides,
     width: null,
     height: null,
   };
+}
+
+/** The new tables stand on free floor round `near`, and are the last of the event's. */
+export function addTables(
+  doc: EventDocument,
+  order: TableOrder,
+  t: Translate,
+  near?: RoomPoint,
+): EventDocument {
+  const { count } = order;
+  checkSeats(order.seats);
+  checkCount('tables', doc.tables.length + count);
+  const model = blankTable(doc.event.id, order);
   const names = nextTableNames(doc.tables, count, t);
   const added = freeSpots(doc, model, count, near).map((spot, index) => ({
     ...model,

@@ -1,5 +1,7 @@
 import type { Translate } from '@/locales';
 
+import type { Shape } from './geometry';
+
 export type Units = 'metric' | 'imperial';
 
 /** Centimetres in the unit for rooms (metre, foot) and in the unit for furniture (centimetre, inch). */
@@ -20,6 +22,12 @@ export function roomLength(centimetres: number, units: Units, t: Translate): str
 export function furnitureLength(centimetres: number, units: Units, t: Translate): string {
   const length = Math.round(centimetres / UNIT_LENGTHS[units].furniture);
   return t(units === 'metric' ? 'roomPlan.unit.centimetres' : 'roomPlan.unit.inches', { length });
+}
+
+/** A round top by its diameter, anything else by its sides. */
+export function sizeText({ width, height, round }: Shape, units: Units, t: Translate): string {
+  const length = (centimetres: number): string => furnitureLength(centimetres, units, t);
+  return round ? `Ø ${length(width)}` : `${length(width)} × ${length(height)}`;
 }
 
 /** The longest round length (1, 2, 5, 10… metres or feet) within `longest` centimetres. */

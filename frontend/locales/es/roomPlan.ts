@@ -13,4 +13,13 @@ export const roomPlan: Messages<'roomPlan'> = {
   pinnedRefusal: 'Está fijado en su sitio. Suéltalo para moverlo.',
   seatLimit: 'Una mesa tiene de 1 a %{limit} asientos.',
   unit: { metres: '%{length} m', feet: '%{length} ft', centimetres: '%{length} cm', inches: '%{length} in' },
+  shape: { label: 'Forma', round: 'Redonda', rect: 'Rectangular', square: 'Cuadrada' },
+  sides: { label: 'Sillas', both: 'Ambos lados', ends: 'Lados y extremos', one: 'Un lado' },
+  seats: 'Asientos',
+  addTables: {
+    title: 'Añadir mesas',
+    count: 'Mesas',
+    enough: 'Las que necesito (%{count})',
+    confirm: { one: 'Añadir %{count} mesa', other: 'Añadir %{count} mesas' },
+  },
 };

@@ -13,4 +13,13 @@ export const roomPlan: Messages<'roomPlan'> = {
   pinnedRefusal: 'Cet élément est épinglé. Désépinglez-le pour le déplacer.',
   seatLimit: 'Une table compte de 1 à %{limit} places.',
   unit: { metres: '%{length} m', feet: '%{length} pi', centimetres: '%{length} cm', inches: '%{length} po' },
+  shape: { label: 'Forme', round: 'Ronde', rect: 'Rectangulaire', square: 'Carrée' },
+  sides: { label: 'Chaises', both: 'Deux côtés', ends: 'Côtés et bouts', one: 'Un côté' },
+  seats: 'Places',
+  addTables: {
+    title: 'Ajouter des tables',
+    count: 'Tables',
+    enough: 'Assez pour mes invités (%{count})',
+    confirm: { one: 'Ajouter %{count} table', other: 'Ajouter %{count} tables' },
+  },
 };

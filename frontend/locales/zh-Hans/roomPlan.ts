@@ -18,4 +18,13 @@ export const roomPlan: Messages<'roomPlan'> = {
     centimetres: '%{length} 厘米',
     inches: '%{length} 英寸',
   },
+  shape: { label: '形状', round: '圆桌', rect: '长桌', square: '方桌' },
+  sides: { label: '座椅摆放', both: '两侧', ends: '两侧及两端', one: '单侧' },
+  seats: '座位数',
+  addTables: {
+    title: '添加餐桌',
+    count: '桌数',
+    enough: '够所有宾客坐（%{count} 桌）',
+    confirm: { other: '添加 %{count} 桌' },
+  },
 };
