@@ -1,4 +1,4 @@
-type EventScreen =
+export type EventScreen =
   | 'guests'
   | `guests/${'edit' | 'bulk' | 'import' | 'groups'}`
   | 'plan'

@@ -4,6 +4,7 @@ import { today } from '@/domain/event/calendar';
 import { copyName, duplicateEvent, withNewId } from '@/domain/event/create';
 import { Refusal } from '@/domain/event/refusal';
 import type { EventDocument } from '@/domain/event/schema';
+import { readEventText } from '@/services/eventStorage';
 import { pickFile, safeFileName, shareText } from '@/services/files';
 
 import { ask, inform } from './dialog';
@@ -17,13 +18,21 @@ export async function exportBackup(): Promise<void> {
   const t = currentT();
   const events = allEvents();
   if (events.length === 0) return showToast(t('backup.nothingToExport'));
+  await shareJson(t('backup.fileName', { day: today() }), async () => writeBackup(events));
+}
+
+/** Shares a stored document that this version cannot read, exactly as it is stored. */
+export function exportUnreadable(id: string): Promise<void> {
+  return shareJson(id, async () => (await readEventText(id)) ?? '');
+}
+
+async function shareJson(name: string, getText: () => Promise<string>): Promise<void> {
+  const t = currentT();
   try {
-    await shareText(safeFileName(t('backup.fileName', { day: today() }), 'json'), writeBackup(events));
+    await shareText(safeFileName(name, 'json'), await getText());
   } catch {
-    showToast(t('backup.exportFailed'), {
-      tone: 'danger',
-      action: { label: t('common.retry'), onPress: exportBackup },
-    });
+    const action = { label: t('common.retry'), onPress: () => shareJson(name, getText) };
+    showToast(t('backup.exportFailed'), { tone: 'danger', action });
   }
 }
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { EventContext, EventIdContext, useEventId } from '@/hooks/useEvent';
-import { useScreenFocus } from '@/hooks/useScreenFocus';
-import { getEvent, useLibrary } from '@/stores/library';
+import { useHeldWhileCovered } from '@/hooks/useHeldWhileCovered';
+import { useLibrary } from '@/stores/library';
 
 import { AppStack } from './AppStack';
 import { NotFound } from './NotFound';
@@ -19,12 +19,8 @@ export function EventStack(): ReactElement {
   );
 }
 
-/** A covered screen keeps the event as it last showed it, so that an edit draws one screen only. */
 function EventProvider({ children }: { children: ReactNode }): ReactElement {
   const id = useEventId();
-  const isFocused = useScreenFocus();
-  const live = useLibrary((state) => (isFocused ? state.events.get(id)?.doc : undefined));
-  const [shown, setShown] = useState(() => getEvent(id));
-  if (live && live !== shown) setShown(live);
-  return <EventContext.Provider value={live ?? shown ?? null}>{children}</EventContext.Provider>;
+  const doc = useHeldWhileCovered((state) => state.events.get(id)?.doc);
+  return <EventContext.Provider value={doc ?? null}>{children}</EventContext.Provider>;
 }

@@ -1,3 +1,5 @@
+import type { EventDocument } from './schema';
+
 const MS_PER_DAY = 86_400_000;
 
 /** The calendar day that a moment falls on where the device is, as 2027-06-12. */
@@ -17,3 +19,15 @@ export function localNoon(day: string): Date {
 
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+
+/** Coming events first, soonest on top; then those with no date, newest on top; then the past, latest on top. */
+export function inCalendarOrder(events: readonly EventDocument[], now: string): EventDocument[] {
+  const rank = ({ event: { date, createdAt } }: EventDocument): [number, number] => {
+    if (date === null) return [1, -Date.parse(createdAt)];
+    return [date < now ? 2 : 0, Math.abs(daysBetween(now, date))];
+  };
+  const createdAt = (doc: EventDocument): number => Date.parse(doc.event.createdAt);
+  return [...events].sort(
+    (a, b) => rank(a)[0] - rank(b)[0] || rank(a)[1] - rank(b)[1] || createdAt(a) - createdAt(b),
+  );
+}

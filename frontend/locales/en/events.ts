@@ -48,7 +48,6 @@ export const events = {
     create: 'Create event',
   },
   card: {
-    open: 'Open %{name}',
     action: '%{action}: %{name}',
     seated: { one: '%{count} seated', other: '%{count} seated' },
     absent: { one: '%{count} absent', other: '%{count} absent' },
@@ -83,15 +82,13 @@ export const events = {
     meals: 'Meals',
     dietList: 'Diet list for the caterer',
     about: {
-      guests: 'Names, replies, groups and meals',
-      roomPlan: 'Draw the room and seat by touch',
       autoSeat: 'The best plan, with a preview',
       byTable: 'Move, swap and lock guests',
       finalCheck: 'Find and fix what is left',
       exports: 'Plans, lists and cards as PDF',
       gifts: 'Share it by link',
-      settings: 'Language, appearance and backup',
     },
+    enoughSeats: 'Enough seats',
   },
   settings: {
     language: 'Language',

@@ -52,7 +52,6 @@ export const events: Messages<'events'> = {
     create: 'Crear evento',
   },
   card: {
-    open: 'Abrir %{name}',
     action: '%{action}: %{name}',
     seated: { one: '%{count} con asiento', other: '%{count} con asiento' },
     absent: { one: '%{count} ausente', other: '%{count} ausentes' },
@@ -88,15 +87,13 @@ export const events: Messages<'events'> = {
     meals: 'Menús',
     dietList: 'Lista de dietas para el catering',
     about: {
-      guests: 'Nombres, respuestas, grupos y menús',
-      roomPlan: 'Dibuja la sala y sienta con un toque',
       autoSeat: 'El mejor plan, con vista previa',
       byTable: 'Mueve, intercambia y bloquea',
       finalCheck: 'Encuentra y arregla lo pendiente',
       exports: 'Planos, listas y tarjetas en PDF',
       gifts: 'Compártela con un enlace',
-      settings: 'Idioma, aspecto y copia de seguridad',
     },
+    enoughSeats: 'Asientos suficientes',
   },
   settings: {
     language: 'Idioma',

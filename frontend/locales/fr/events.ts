@@ -52,7 +52,6 @@ export const events: Messages<'events'> = {
     create: 'Créer l’événement',
   },
   card: {
-    open: 'Ouvrir %{name}',
     action: '%{action} : %{name}',
     seated: { one: '%{count} placé', other: '%{count} placés' },
     absent: { one: '%{count} absent', other: '%{count} absents' },
@@ -87,15 +86,13 @@ export const events: Messages<'events'> = {
     meals: 'Repas',
     dietList: 'Liste des régimes pour le traiteur',
     about: {
-      guests: 'Noms, réponses, groupes et repas',
-      roomPlan: 'Dessiner la salle et placer du doigt',
       autoSeat: 'Le meilleur plan, avec aperçu',
       byTable: 'Déplacer, échanger, verrouiller',
       finalCheck: 'Repérer et corriger ce qui reste',
       exports: 'Plans, listes et cartes en PDF',
       gifts: 'À partager par lien',
-      settings: 'Langue, apparence et sauvegarde',
     },
+    enoughSeats: 'Assez de places',
   },
   settings: {
     language: 'Langue',

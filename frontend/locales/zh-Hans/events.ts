@@ -41,7 +41,6 @@ export const events: Messages<'events'> = {
     create: '创建活动',
   },
   card: {
-    open: '打开%{name}',
     action: '%{action}：%{name}',
     seated: { other: '%{count} 位已入座' },
     absent: { other: '%{count} 位缺席' },
@@ -73,15 +72,13 @@ export const events: Messages<'events'> = {
     meals: '餐食',
     dietList: '给餐饮方的饮食清单',
     about: {
-      guests: '姓名、回复、分组和餐食',
-      roomPlan: '绘制场地，轻点即可排座',
       autoSeat: '先预览，再应用最佳方案',
       byTable: '移动、交换和锁定宾客',
       finalCheck: '找出并解决遗留问题',
       exports: '平面图、名单和席位卡 PDF',
       gifts: '通过链接分享',
-      settings: '语言、外观和备份',
     },
+    enoughSeats: '座位充足',
   },
   settings: {
     language: '语言',

@@ -53,7 +53,11 @@ function whyLeaves(
   if (joined.length > 0) return { kind: 'joins', guests: joined };
 
   const arrivals = others.filter((other) => other.from !== from);
-  const newFoes = foesAmong(after, row.guests, arrivals.flatMap((other) => other.guests));
+  const newFoes = foesAmong(
+    after,
+    row.guests,
+    arrivals.flatMap((other) => other.guests),
+  );
   if (newFoes.length > 0) return { kind: 'apartFrom', guests: newFoes };
 
   // A party leaves whole when only one of them is in the way, so room is judged for all of it.

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Pill } from '@/components/ui';
+import { daysBetween, today } from '@/domain/event/calendar';
+import { useT } from '@/hooks/useT';
+
+export function Countdown({ date }: { date: string | null }): ReactElement | null {
+  const t = useT();
+  if (date === null) return null;
+  const count = daysBetween(today(), date);
+  if (count < 0) return <Pill tone="quiet" label={t('events.when.past')} />;
+  if (count === 0) return <Pill tone="success" label={t('events.when.today')} />;
+  return <Pill label={t('events.when.ahead', { count })} />;
+}

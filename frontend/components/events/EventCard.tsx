@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, IconButton, ProgressBar, Row, Stack, Text, Touchable } from '@/components/ui';
+import { hubRoute } from '@/constants/routes';
+import type { EventDocument } from '@/domain/event/schema';
+import { countGuests } from '@/domain/guests/counts';
+import { useT } from '@/hooks/useT';
+import { deleteEvent, duplicate } from '@/stores/eventActions';
+import { space } from '@/theme';
+
+import { Countdown } from './Countdown';
+import { EditEventSheet } from './EditEventSheet';
+
+export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
+  const t = useT();
+  const [isEditing, setEditing] = useState(false);
+  const { id, name, date } = doc.event;
+  const { attending, seated, absent } = countGuests(doc);
+  const day = date ? t.day(date) : t('events.noDate');
+  const counts = [
+    t('common.guests', { count: attending }),
+    t('events.card.seated', { count: seated }),
+    ...(absent > 0 ? [t('events.card.absent', { count: absent })] : []),
+  ].join(' · ');
+  const spoken = (action: string): string => t('events.card.action', { action, name });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={[name, day, counts].join(', ')}
+        onPress={() => router.push(hubRoute(id))}
+        style={styles.summary}
+      >
+        <Stack gap="xs">
+          <Text variant="heading">{name}</Text>
+          <Row>
+            <Text variant="small" tone="quiet" style={styles.grow}>
+              {day}
+            </Text>
+            <Countdown date={date} />
+          </Row>
+        </Stack>
+        <ProgressBar label={t('common.seated')} fraction={seated / attending} />
+        <Text variant="small">{counts}</Text>
+      </Touchable>
+      <Row style={styles.actions}>
+        <Row wrap grow>
+          <Button
+            compact
+            icon="create-outline"
+            label={t('common.edit')}
+            spokenLabel={spoken(t('common.edit'))}
+            onPress={() => setEditing(true)}
+          />
+          <Button
+            compact
+            icon="copy-outline"
+            label={t('common.duplicate')}
+            spokenLabel={spoken(t('common.duplicate'))}
+            onPress={() => duplicate(doc)}
+          />
+        </Row>
+        <IconButton
+          icon="trash-outline"
+          tone="quiet"
+          label={spoken(t('common.delete'))}
+          onPress={() => deleteEvent(doc)}
+        />
+      </Row>
+      {isEditing && <EditEventSheet event={doc.event} onClose={() => setEditing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  summary: { gap: 10, padding: space.md, paddingBottom: 12 },
+  actions: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.md },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Row, StatTile } from '@/components/ui';
+import { eventRoute } from '@/constants/routes';
+import { findIssues } from '@/domain/checks';
+import { seatCount } from '@/domain/event/nextStep';
+import { STATUSES } from '@/domain/event/schema';
+import { countGuests } from '@/domain/guests/counts';
+import { useEvent } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+
+export function CountTiles(): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  const counts = countGuests(doc);
+  const issues = findIssues(doc).length;
+  const seats = seatCount(doc);
+  const missing = counts.attending - seats;
+  const showGuests = (filter: Record<string, string>) => () =>
+    router.push(eventRoute(doc.event.id, 'guests', filter));
+
+  return (
+    <Row wrap>
+      {STATUSES.map((status) => (
+        <StatTile
+          key={status}
+          label={t(`events.hub.status.${status}`)}
+          value={t.number(counts[status])}
+          context={t('events.hub.shareOfInvited', {
+            percent: Math.round((100 * counts[status]) / doc.guests.length),
+          })}
+          onPress={showGuests({ status })}
+        />
+      ))}
+      <StatTile
+        label={t('events.hub.issues')}
+        value={t.number(issues)}
+        context={t(issues > 0 ? 'events.hub.issuesOpen' : 'events.hub.issuesNone')}
+        tone={issues > 0 ? 'warning' : 'success'}
+        onPress={() => router.push(eventRoute(doc.event.id, 'check'))}
+      />
+      <StatTile
+        label={t('common.seated')}
+        value={t.number(counts.seated)}
+        context={t('events.hub.freeSeats', { count: Math.max(0, seats - counts.seated) })}
+        onPress={showGuests({ seated: 'yes' })}
+      />
+      <StatTile
+        label={t('common.unseated')}
+        value={t.number(counts.unseated)}
+        context={missing > 0 ? t('events.hub.missingSeats', { count: missing }) : t('events.hub.enoughSeats')}
+        tone={missing > 0 ? 'warning' : 'quiet'}
+        onPress={showGuests({ seated: 'no' })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,14 @@
+import type { TextStyle, ViewStyle } from 'react-native';
+
+export interface DayInputProps {
+  label: string;
+  /** A calendar day such as 2027-06-12. */
+  day: string | null;
+  onChange: (day: string | null) => void;
+  /** The day in words, or an invitation to choose one. */
+  text: string;
+  language: string;
+  mode: 'light' | 'dark';
+  boxStyle: ViewStyle;
+  textStyle: TextStyle;
+}

@@ -1,0 +1,32 @@
+import { copyName, duplicateEvent } from '@/domain/event/create';
+import type { EventDocument } from '@/domain/event/schema';
+
+import { confirm } from './dialog';
+import { putEvent, removeEvent } from './editing';
+import { currentT } from './preferences';
+import { showToast } from './toast';
+
+export function duplicate(doc: EventDocument): void {
+  const t = currentT();
+  const copy = duplicateEvent(doc, copyName(doc, t));
+  if (putEvent(copy)) showToast(t('events.duplicated', { name: copy.event.name }), { tone: 'success' });
+}
+
+export async function deleteEvent(doc: EventDocument): Promise<void> {
+  const { id, name } = doc.event;
+  if (await confirmDeletion(currentT()('events.remove.title', { name }))) removeEvent(id);
+}
+
+export async function deleteUnreadable(id: string): Promise<void> {
+  if (await confirmDeletion(currentT()('events.unreadable.deleteTitle'))) removeEvent(id);
+}
+
+function confirmDeletion(title: string): Promise<boolean> {
+  const t = currentT();
+  return confirm({
+    title,
+    message: t('events.remove.message'),
+    label: t('common.delete'),
+    destructive: true,
+  });
+}
