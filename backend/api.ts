@@ -12,21 +12,16 @@ import {
   sharedListSchema,
 } from '@seating-planner/contract';
 import { type Context, Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { z } from 'zod';
 
 import { ApiError, toApiError } from './apiError';
+import { limitBody } from './bodyLimit';
 import type { ListStore } from './listStore';
 import type { Limiters } from './rateLimit';
 import { deriveListKeys, type ListKeys, randomToken } from './tokens';
 
-const limitBody = bodyLimit({
-  maxSize: LIST_LIMITS.bodyBytes,
-  onError: () => {
-    throw new ApiError('body_too_large', `A body holds ${LIST_LIMITS.bodyBytes} bytes at most.`);
-  },
-});
+const limitList = limitBody(LIST_LIMITS.bodyBytes);
 
 async function readList(c: Context): Promise<SharedList> {
   const json = await c.req.json().catch(() => {
@@ -60,7 +55,7 @@ export function createApi(store: ListStore, limit: Limiters, publicUrl: string |
     return next();
   });
 
-  api.on(publish.method, publish.path, limit.publish, limitBody, async (c) => {
+  api.on(publish.method, publish.path, limit.publish, limitList, async (c) => {
     const keys = deriveListKeys(readPublishKey(c));
     store.publish(keys, await readList(c));
     const url = (publicUrl ?? new URL(c.req.url).origin) + fillPath(LIST_PAGE, { id: keys.id });
@@ -69,7 +64,7 @@ export function createApi(store: ListStore, limit: Limiters, publicUrl: string |
 
   api.on(fetch.method, fetch.path, limit.read, (c) => c.json(store.read(c.req.param('id'))));
 
-  api.on(update.method, update.path, limit.edit, limitBody, async (c) =>
+  api.on(update.method, update.path, limit.edit, limitList, async (c) =>
     c.json(store.update(presentedKeys(c, c.req.param('id')), await readList(c))),
   );
 

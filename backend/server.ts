@@ -7,6 +7,7 @@ import { Hono } from 'hono';
 
 import { createApi } from './api';
 import { openListStore } from './listStore';
+import { createGuestPage } from './page/routes';
 import { ALLOWANCES, type Allowances, createLimiters } from './rateLimit';
 import type { Settings } from './settings';
 import { createWebApp } from './webApp';
@@ -26,7 +27,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const webApp = options.webRoot ? createWebApp(options.webRoot) : undefined;
   const store = openListStore(options.databasePath);
   const limiters = createLimiters(options.allowances ?? ALLOWANCES, options.trustProxy ?? false);
-  const app = new Hono().route('/', createApi(store, limiters, options.publicUrl));
+  const app = new Hono()
+    .route('/', createApi(store, limiters, options.publicUrl))
+    .route('/', createGuestPage(store, limiters));
   if (webApp) app.route('/', webApp);
 
   const server = createServer(getRequestListener(app.fetch));
@@ -34,6 +37,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
+      if (!server.listening) return;
       server.close().closeAllConnections();
       await once(server, 'close');
       store.close();

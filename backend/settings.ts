@@ -13,11 +13,18 @@ export interface Settings {
   trustProxy?: boolean;
 }
 
+export const DEFAULT_PORT = 8787;
+
 const PORT_RULE = 'must be a number from 0 to 65535';
 const URL_RULE = 'must be an address such as https://gifts.example.org';
 
 const environmentSchema = z.object({
-  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(8787),
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65_535, PORT_RULE)
+    .default(DEFAULT_PORT),
   HOST: z.string().optional(),
   DATABASE_PATH: z.string().default(join(homedir(), '.seating-planner', 'gifts.sqlite')),
   PUBLIC_URL: z

@@ -1,3 +1,4 @@
+export * from './display';
 export * from './errors';
 export * from './routes';
 export * from './schemas';

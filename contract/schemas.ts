@@ -48,6 +48,3 @@ export type SharedGift = z.output<typeof sharedGiftSchema>;
 export type SharedList = z.output<typeof sharedListSchema>;
 export type Publication = z.output<typeof publicationSchema>;
 export type Reservation = z.output<typeof reservationSchema>;
-
-/** Only these are ever shown as links: any other scheme could run code or start another app. */
-export const isWebLink = (url: string): boolean => /^https?:\/\/[^\s/?#]+\S*$/i.test(url);
