@@ -1,3 +1,4 @@
+import { LIST_LIMITS } from '@seating-planner/contract';
 import { z } from 'zod';
 
 import { flagField, idField, nameField, noteField, timestampField, withDefault } from '../event/fields';
@@ -7,11 +8,14 @@ export const giftSchema = z.object({
   eventId: idField,
   title: nameField,
   note: withDefault(noteField, null),
-  price: withDefault(z.number().min(0), null),
-  url: withDefault(z.string(), null),
+  price: withDefault(z.number().min(0).max(LIST_LIMITS.price), null),
+  url: withDefault(z.string().max(LIST_LIMITS.urlLength), null),
   reserved: flagField,
   remoteId: withDefault(idField, null),
 });
+
+/** A gift that the server may still hold, and whether the planner knew it to be reserved. */
+const deletedGiftSchema = z.object({ remoteId: idField, reserved: flagField });
 
 export const giftShareSchema = z.object({
   eventId: idField,
@@ -19,6 +23,11 @@ export const giftShareSchema = z.object({
   editSecret: idField,
   publishedAt: timestampField,
   lastSyncedAt: timestampField,
+  url: withDefault(z.url({ protocol: /^https?$/ }), null),
+  /** The event's name as the server has it. */
+  sentTitle: withDefault(z.string(), null),
+  hasUnsentGifts: flagField,
+  deletedGifts: withDefault(z.array(deletedGiftSchema), [] as z.output<typeof deletedGiftSchema>[]),
 });
 
 export type Gift = z.output<typeof giftSchema>;

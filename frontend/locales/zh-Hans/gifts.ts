@@ -1,3 +1,86 @@
 import type { Messages } from '../types';
 
-export const gifts: Messages<'gifts'> = {};
+export const gifts: Messages<'gifts'> = {
+  add: '添加礼物',
+  edit: '编辑礼物',
+  reserved: '已预订',
+  free: '可预订',
+  summary: { other: '共 %{count} 件，已预订 %{reserved} 件' },
+  empty: { title: '还没有礼物', message: '列出你想要的礼物，再把链接分享给宾客。' },
+  field: { title: '名称', note: '备注（选填）', price: '价格（选填）', url: '链接（选填）' },
+  error: {
+    title: '请输入名称。',
+    price: '请只输入数字，如 45 或 12.50。',
+    priceAmbiguous: '“%{text}”有两种读法。请写成 %{whole}，或保留两位小数。',
+    priceHigh: '价格不能超过 %{limit}。',
+    url: '请输入网址，如 https://example.com/teapot。',
+    urlLong: '链接最多 %{limit} 个字符。',
+  },
+  reservedHint: '已有宾客预订这件礼物，修改后仍保持已预订。',
+  delete: {
+    action: '删除礼物',
+    title: '删除“%{title}”？',
+    message: '此操作无法撤销。',
+    reserved: '已有宾客预订，可能已经购买。对方不会收到通知。',
+  },
+  share: {
+    title: '分享给宾客',
+    message: '宾客在浏览器中即可预订，无需留名或注册。只有活动名称和礼物会离开本设备。',
+    action: '分享礼物清单',
+    again: '重新分享',
+    forget: '移除此链接',
+  },
+  link: {
+    title: '给宾客的链接',
+    copy: '复制',
+    copied: '链接已复制',
+    send: '发送',
+    open: '打开',
+    failed: '操作未成功。请选中链接后复制。',
+    network: '此链接仅在当前网络内有效。',
+    device: '此链接仅在本设备上有效，网络中的其他设备和互联网都无法打开。',
+  },
+  refresh: '刷新',
+  state: { unsent: '部分修改尚未同步给宾客。', checked: '上次刷新：%{time}' },
+  unshare: {
+    action: '取消分享',
+    title: '取消分享这份清单？',
+    message: '链接将失效。礼物及其预订状态仍保留在本设备上。',
+  },
+  removal: {
+    title: '“%{event}”有一份已分享的礼物清单',
+    message:
+      '取消分享会将它从服务器删除；若暂时无法连接，会在连接后删除。若保留在线，今后需要备份才能修改或删除。',
+    keep: '保留在线',
+  },
+  surprise: {
+    title: { other: '已分享的清单中有 %{count} 件礼物不在本设备上' },
+    message: '宾客仍能看到%{gifts}。你的修改会在选择之后同步。',
+    freeGift: '“%{title}”',
+    reservedGift: '“%{title}”（已预订）',
+    keep: '保留在清单中',
+    remove: '从清单中移除',
+  },
+  notice: {
+    noServer: { title: '尚未设置分享', message: '此版本的应用未配置礼物服务器。你仍可在此管理清单。' },
+    badAddress: { title: '尚未设置分享', message: '此版本的应用需要以 https:// 开头的礼物服务器地址。' },
+    offline: { title: '当前处于离线状态', message: '分享和刷新需要网络连接。你仍可编辑礼物。' },
+    unreachable: { title: '无法连接礼物服务器', message: '连接恢复前无法分享或刷新。礼物仍保存在本设备上。' },
+    timeout: { title: '礼物服务器响应超时', message: '10 秒内没有响应。你的礼物没有变化。' },
+    busy: { title: '礼物服务器繁忙', message: '来自当前网络的请求过多，请稍后重试。' },
+    refused: {
+      title: '礼物服务器未接受这份清单',
+      message: '你的礼物没有变化。如再次出现，请联系服务器管理员。',
+    },
+    notSaved: { title: '清单未能分享', message: '本设备无法保存清单的编辑密钥。请清理存储空间后重试。' },
+    notYours: {
+      title: '你已无法编辑这份清单',
+      message: '服务器拒绝了本设备的密钥。你可以用新链接重新分享。',
+    },
+    gone: {
+      title: '服务器上已没有这份清单',
+      message: '重新分享即可获得新链接。此处已预订的礼物会保持已预订。',
+    },
+    removalNotSaved: '本设备无法保存清单的编辑密钥，活动已保留。请清理存储空间后重试。',
+  },
+};

@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, Field, IconButton, Sheet } from '@/components/ui';
+import { isSameData } from '@/domain/event/history';
+import { addGift, deleteGift, updateGift } from '@/domain/gifts/edits';
+import { type GiftForm, type GiftFormErrors, readGiftForm, toGiftForm } from '@/domain/gifts/form';
+import type { Gift } from '@/domain/gifts/schema';
+import { useEventId } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+import { confirm, confirmDiscard } from '@/stores/dialog';
+import { editGifts } from '@/stores/giftSharing';
+
+interface GiftEditorProps {
+  /** Null for a new gift. */
+  gift: Gift | null;
+  onClose: () => void;
+}
+
+export function GiftEditor({ gift, onClose }: GiftEditorProps): ReactElement {
+  const t = useT();
+  const eventId = useEventId();
+  const [initial] = useState(() => toGiftForm(gift, t.language));
+  const [form, setForm] = useState(initial);
+  const [errors, setErrors] = useState<GiftFormErrors>({});
+
+  const field = (name: keyof GiftForm) => ({
+    label: t(`gifts.field.${name}`),
+    value: form[name],
+    error: errors[name]?.explain(t),
+    onChangeText(text: string) {
+      setForm((typed) => ({ ...typed, [name]: text }));
+      setErrors((shown) => ({ ...shown, [name]: undefined }));
+    },
+  });
+
+  function save(): void {
+    const { details, errors: found } = readGiftForm(form);
+    setErrors(found);
+    if (!details) return;
+    const outcome = editGifts(eventId, (doc) =>
+      gift ? updateGift(doc, gift.id, details) : addGift(doc, details),
+    );
+    if (outcome !== 'refused') onClose();
+  }
+
+  async function remove({ id, title, reserved }: Gift): Promise<void> {
+    const agreed = await confirm({
+      title: t('gifts.delete.title', { title }),
+      message: t(reserved ? 'gifts.delete.reserved' : 'gifts.delete.message'),
+      label: t('common.delete'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    onClose();
+    editGifts(eventId, (doc) => deleteGift(doc, id, reserved));
+  }
+
+  async function close(): Promise<void> {
+    if (isSameData(form, initial) || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(gift ? 'gifts.edit' : 'gifts.add')}
+      subtitle={gift?.reserved ? t('gifts.reservedHint') : undefined}
+      onClose={close}
+      actions={
+        gift && (
+          <IconButton
+            icon="trash-outline"
+            tone="danger"
+            label={t('gifts.delete.action')}
+            onPress={() => remove(gift)}
+          />
+        )
+      }
+      footer={<Button label={t('common.save')} variant="primary" onPress={save} />}
+    >
+      <Field {...field('title')} autoFocus={!gift} onSubmitEditing={save} />
+      <Field {...field('price')} inputMode="decimal" onSubmitEditing={save} />
+      <Field
+        {...field('url')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={save}
+      />
+      <Field {...field('note')} multiline />
+    </Sheet>
+  );
+}
