@@ -1,0 +1,47 @@
+import { type Translate, translator } from '@/locales';
+
+import { guestsByTable, needsSeat } from '../event/lookup';
+import type { EventDocument, Guest, Table } from '../event/schema';
+import type { Size } from '../floorPlan/geometry';
+import { sortedByName } from '../guests/names';
+import { alphabetically } from './lists/alphabet';
+import { pageSize } from './page/paper';
+import type { ExportSettings } from './settings';
+
+/** All that a document is drawn from. */
+export interface PrintJob {
+  doc: EventDocument;
+  settings: ExportSettings;
+  /** In the document's language, which need not be the app's. */
+  t: Translate;
+  page: Size;
+}
+
+export const printJob = (doc: EventDocument, settings: ExportSettings): PrintJob => ({
+  doc,
+  settings,
+  t: translator(settings.language),
+  page: pageSize(settings),
+});
+
+/** Every table in name order, with its guests in chair order. */
+export const tablesInOrder = ({ doc, t }: PrintJob): { table: Table; guests: readonly Guest[] }[] =>
+  sortedByName(doc.tables, t.language).map((table) => ({
+    table,
+    guests: guestsByTable(doc.guests).get(table.id) ?? [],
+  }));
+
+export const eventDay = ({ doc, t }: PrintJob): string => (doc.event.date ? t.day(doc.event.date) : '');
+
+export const unseatedInOrder = ({ doc, t }: PrintJob): Guest[] =>
+  alphabetically(doc.guests.filter(needsSeat), t.language);
+
+export const attendingGuests = (doc: EventDocument): Guest[] =>
+  doc.guests.filter((guest) => guest.status !== 'absent');
+
+export const chairNumber = ({ seatIndex }: Guest): string | undefined =>
+  seatIndex === null ? undefined : String(seatIndex + 1);
+
+/** "120 guests · 15 tables" */
+export const headCount = ({ doc, t }: PrintJob): string =>
+  `${t('common.guests', { count: attendingGuests(doc).length })} · ${t('common.tables', { count: doc.tables.length })}`;

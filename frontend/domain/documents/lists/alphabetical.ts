@@ -1,0 +1,19 @@
+import { byId } from '../../event/lookup';
+import { attendingGuests, headCount, type PrintJob } from '../job';
+import { frame } from '../page/frame';
+import { byInitial, filedName } from './alphabet';
+import { listPages } from './list';
+
+export function alphabeticalPages(job: PrintJob): string[] {
+  const { doc, t } = job;
+  const noTable = t('documents.paper.noTable');
+  const sections = byInitial(attendingGuests(doc), t.language).map(({ letter, guests }) => ({
+    title: letter,
+    rows: guests.map((guest) => ({
+      name: filedName(guest),
+      trail: byId(doc.tables).get(guest.tableId ?? '')?.name ?? noTable,
+    })),
+  }));
+  const { body, around } = frame(job, headCount(job));
+  return around(listPages(job, body, sections, { columnEms: 18, keepSectionsWhole: false }));
+}

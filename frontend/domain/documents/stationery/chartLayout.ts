@@ -1,0 +1,145 @@
+import { clamp, type Size } from '../../floorPlan/geometry';
+import type { PaperTheme } from '../themes/theme';
+import { type FittedText, heightOf, wrapEvenly } from '../type/lines';
+import { type Face, textWidth } from '../type/measure';
+
+export const SMALLEST_CHART_TYPE = 10;
+
+export interface ChartTable {
+  name: string;
+  guests: string[];
+}
+
+export interface ChartBlock {
+  title: FittedText;
+  /** A table much larger than the rest, such as a head table, takes several columns. */
+  columns: FittedText[][];
+  height: number;
+}
+
+export interface ChartLayout {
+  size: number;
+  columnWidth: number;
+  /** Pages of rows of blocks. */
+  pages: ChartBlock[][][];
+}
+
+/** Distances, as multiples of the type size. */
+export const SPACING = { gutter: 1.6, underTitle: 1.05, betweenNames: 0.2, betweenRows: 1.7 };
+const TITLE_SCALE = 1.4;
+
+export const nameHeight = (name: FittedText): number => heightOf(name) + name.size * SPACING.betweenNames;
+export const rowHeight = (row: readonly ChartBlock[]): number => Math.max(...row.map(({ height }) => height));
+const columnHeight = (names: readonly FittedText[]): number =>
+  names.reduce((sum, name) => sum + nameHeight(name), 0);
+
+const percentile = (values: number[], share: number): number =>
+  Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)];
+
+interface Chart {
+  tables: readonly ChartTable[];
+  faces: PaperTheme['faces'];
+  area: Size;
+  /** The most names in one column of a block. */
+  depth: number;
+  continued: (tableName: string) => string;
+}
+
+/** A name on two lines can be read as two guests, so a long one first shrinks a little and leans into the gutter. */
+function setName(name: string, face: Face, usual: number, width: number): FittedText {
+  const room = width + usual * 0.5;
+  const size = clamp(room / textWidth(name, face), Math.max(SMALLEST_CHART_TYPE, usual * 0.8), usual);
+  return { lines: wrapEvenly(name, face, size, room), size };
+}
+
+/** One block, or several when the table is too long for a page. */
+function blocksOf(table: ChartTable, chart: Chart, size: number, across: number): ChartBlock[] {
+  const { faces, area, depth } = chart;
+  const columnWidth = area.width / across;
+  const gutter = size * SPACING.gutter;
+  const waiting = table.guests.map((name) => setName(name, faces.body, size, columnWidth - gutter));
+  const blocks: ChartBlock[] = [];
+  while (waiting.length > 0) {
+    const span = Math.min(across, Math.ceil(waiting.length / depth));
+    const name = blocks.length === 0 ? table.name : chart.continued(table.name);
+    const title = {
+      lines: wrapEvenly(name, faces.title, size * TITLE_SCALE, span * columnWidth - gutter),
+      size: size * TITLE_SCALE,
+    };
+    const head = heightOf(title) + size * SPACING.underTitle;
+    const each = Math.ceil(waiting.length / span);
+    const columns: FittedText[][] = [];
+    while (columns.length < span && waiting.length > 0) {
+      let count = Math.min(each, waiting.length);
+      while (count > 1 && head + columnHeight(waiting.slice(0, count)) > area.height) count -= 1;
+      columns.push(waiting.splice(0, count));
+    }
+    blocks.push({ title, columns, height: head + Math.max(...columns.map(columnHeight)) });
+  }
+  return blocks;
+}
+
+function arrange(chart: Chart, size: number, across: number): ChartLayout {
+  const rows: ChartBlock[][] = [];
+  let free = 0;
+  for (const block of chart.tables.flatMap((table) => blocksOf(table, chart, size, across))) {
+    if (block.columns.length > free) {
+      rows.push([]);
+      free = across;
+    }
+    rows[rows.length - 1].push(block);
+    free -= block.columns.length;
+  }
+
+  const pages: ChartBlock[][][] = [];
+  let room = -Infinity;
+  for (const row of rows) {
+    if (rowHeight(row) > room) {
+      pages.push([]);
+      room = chart.area.height;
+    }
+    pages[pages.length - 1].push(row);
+    room -= rowHeight(row) + size * SPACING.betweenRows;
+  }
+  return { size, columnWidth: chart.area.width / across, pages };
+}
+
+/**
+ * The fewest pages that hold every table at 10 pt or more, then the largest type that keeps to those
+ * pages, then the fewest columns that do, which fills the sheet.
+ */
+export function layOutChart(given: Omit<Chart, 'depth'>, largest: number): ChartLayout {
+  const { tables, faces, area } = given;
+  const usual = percentile(
+    tables.map(({ guests }) => guests.length),
+    0.75,
+  );
+  const chart = { ...given, depth: Math.max(10, Math.min(usual + 2, 14)) };
+  const nameWidths = tables.flatMap(({ guests }) => guests.map((name) => textWidth(name, faces.body)));
+  const titleWidths = tables.map(({ name }) => textWidth(name, faces.title, TITLE_SCALE));
+  const ems = Math.min(
+    13,
+    Math.max(5, percentile(nameWidths, 0.97), Math.min(9, percentile(titleWidths, 0.8))),
+  );
+  const mostAcross = (size: number): number =>
+    Math.max(1, Math.floor(area.width / ((ems + SPACING.gutter) * size)));
+
+  let best = arrange(chart, SMALLEST_CHART_TYPE, mostAcross(SMALLEST_CHART_TYPE));
+  const fewestPages = best.pages.length;
+  const keeps = (layout: ChartLayout): boolean =>
+    layout.pages.length <= fewestPages && layout.pages.flat().every((row) => rowHeight(row) <= area.height);
+
+  for (let tooLarge = largest; tooLarge - best.size > 0.3;) {
+    const size = (best.size + tooLarge) / 2;
+    const trial = arrange(chart, size, mostAcross(size));
+    if (keeps(trial)) best = trial;
+    else tooLarge = size;
+  }
+  const blockCount = (layout: ChartLayout): number => layout.pages.flat(2).length;
+  for (let across = mostAcross(best.size) - 1; across >= 2; across -= 1) {
+    const trial = arrange(chart, best.size, across);
+    if (!keeps(trial) || blockCount(trial) > blockCount(best)) break;
+    best = trial;
+  }
+  return best;
+}

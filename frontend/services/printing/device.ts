@@ -1,0 +1,42 @@
+import type { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { pageSize } from '@/domain/documents/page/paper';
+
+import type { Delivery, Printout } from './printout';
+
+export const DELIVERIES: readonly Delivery[] = ['share', 'print'];
+
+export async function readFont(asset: Asset): Promise<string> {
+  const { localUri } = await asset.downloadAsync();
+  return `data:font/ttf;base64,${await new File(localUri as string).base64()}`;
+}
+
+async function writePdf({ html, fileName, settings }: Printout): Promise<string> {
+  const { width, height } = pageSize(settings);
+  const { uri } = await printToFileAsync({
+    html,
+    // Android takes whole points.
+    width: Math.round(width),
+    height: Math.round(height),
+    margins: { top: 0, right: 0, bottom: 0, left: 0 },
+    // Android would otherwise follow the phone's text size.
+    textZoom: 100,
+  });
+  const named = new File(Paths.cache, fileName);
+  await new File(uri).move(named, { overwrite: true });
+  return named.uri;
+}
+
+export async function deliver(printout: Printout, delivery: Delivery): Promise<void> {
+  const uri = await writePdf(printout);
+  if (delivery === 'share') return shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  try {
+    await printAsync({ uri, orientation: printout.settings.orientation });
+  } catch (error) {
+    // iOS rejects when its dialog is cancelled.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}

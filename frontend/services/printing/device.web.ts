@@ -1,0 +1,44 @@
+import type { Asset } from 'expo-asset';
+
+import type { Delivery, Printout } from './printout';
+
+/** A browser's print dialog also saves PDFs. */
+export const DELIVERIES: readonly Delivery[] = ['print'];
+
+export async function readFont({ uri }: Asset): Promise<string> {
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`${uri} answered ${response.status}`);
+  const font = new Blob([await response.arrayBuffer()], { type: 'font/ttf' });
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(font);
+  });
+}
+
+let lastFrame: HTMLIFrameElement | undefined;
+
+/** On the web expo-print ignores its HTML and prints the app, so the document gets a frame of its own. */
+export async function deliver({ html, fileName }: Printout): Promise<void> {
+  // Phone browsers go on reading the frame after print() returns, so it stays until the next one.
+  lastFrame?.remove();
+  const frame = (lastFrame = document.createElement('iframe'));
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  frame.srcdoc = html;
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  const page = frame.contentWindow as Window;
+  await Promise.all([...page.document.fonts].map((font) => font.load()));
+
+  // Browsers name the saved file after the title of the frame or of the tab.
+  const tabTitle = document.title;
+  document.title = page.document.title = fileName.replace(/\.pdf$/, '');
+  try {
+    page.print();
+  } finally {
+    document.title = tabTitle;
+  }
+}
