@@ -26,7 +26,6 @@ export const finalCheck = {
     waiting: { one: '%{names} has no seat.', other: '%{names} have no seat.' },
   },
   fix: 'Fix',
-  about: '%{action}: %{issue}',
   accept: 'Accept the split',
   accepted: '“%{group}” is no longer kept together.',
   seatAll: 'Seat all',

@@ -95,4 +95,5 @@ export const seating = {
       action: 'Add tables',
     },
   },
+  about: '%{action}: %{subject}',
 } as const;

@@ -31,7 +31,6 @@ export const finalCheck: Messages<'finalCheck'> = {
     waiting: { one: '%{names} no tiene asiento.', other: '%{names} no tienen asiento.' },
   },
   fix: 'Corregir',
-  about: '%{action}: %{issue}',
   accept: 'Aceptar la división',
   accepted: '«%{group}» ya no tiene que estar junto.',
   seatAll: 'Sentar a todos',

@@ -97,4 +97,5 @@ export const seating: Messages<'seating'> = {
       action: 'Añadir mesas',
     },
   },
+  about: '%{action}: %{subject}',
 };

@@ -31,7 +31,6 @@ export const finalCheck: Messages<'finalCheck'> = {
     waiting: { one: '%{names} n’a pas de place.', other: '%{names} n’ont pas de place.' },
   },
   fix: 'Corriger',
-  about: '%{action} : %{issue}',
   accept: 'Accepter la répartition',
   accepted: '« %{group} » n’est plus à garder ensemble.',
   seatAll: 'Tout placer',

@@ -100,4 +100,5 @@ export const seating: Messages<'seating'> = {
       action: 'Ajouter des tables',
     },
   },
+  about: '%{action} : %{subject}',
 };

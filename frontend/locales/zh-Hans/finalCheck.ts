@@ -20,7 +20,6 @@ export const finalCheck: Messages<'finalCheck'> = {
     waiting: { other: '%{names}没有座位。' },
   },
   fix: '修复',
-  about: '%{action}：%{issue}',
   accept: '接受分开坐',
   accepted: '“%{group}”不再要求坐在一起。',
   seatAll: '全部安排',

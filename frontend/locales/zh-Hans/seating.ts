@@ -80,4 +80,5 @@ export const seating: Messages<'seating'> = {
     issues: { other: '%{count} 个问题' },
     empty: { title: '还没有桌子', message: '先在场地中添加桌子，再到这里安排宾客。', action: '添加桌子' },
   },
+  about: '%{action}：%{subject}',
 };

@@ -8,7 +8,7 @@ import { seatedAt } from './room';
 export type TableRow =
   | { kind: 'heading'; key: string; table: Table | null; guests: readonly Guest[]; open: boolean }
   | { kind: 'guest'; key: string; table: Table | null; guest: Guest }
-  | { kind: 'foot'; key: string; table: Table | null; free: number };
+  | { kind: 'foot'; key: string; table: Table | null };
 
 export interface TableListing {
   /** The tables to show, in order; null shows the unseated. */
@@ -36,12 +36,7 @@ export function tableRows(doc: EventDocument, { tables, query, isOpen }: TableLi
     rows.push({ kind: 'heading', key, table, guests, open });
     if (!open) continue;
     for (const guest of shown) rows.push({ kind: 'guest', key: `guest:${guest.id}`, table, guest });
-    rows.push({
-      kind: 'foot',
-      key: `foot:${key}`,
-      table,
-      free: table ? Math.max(0, table.seats - guests.length) : 0,
-    });
+    rows.push({ kind: 'foot', key: `foot:${key}`, table });
   }
   return rows;
 }

@@ -1,0 +1,1 @@
+export { ByTableScreen as default } from '@/components/seating/byTable/ByTableScreen';

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, Pill, Row, Stack, Text, Touchable } from '@/components/ui';
+import { tablesWithIssues } from '@/domain/checks';
+import { groupBy } from '@/domain/event/lookup';
+import type { EventDocument, Guest, Table } from '@/domain/event/schema';
+import { fullName } from '@/domain/guests/names';
+import { groupOf } from '@/domain/seating/byHand';
+import { useEvent } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+import { size, space } from '@/theme';
+
+import { useSeatingActions } from '../useSeatingActions';
+
+/** More than two lines can show. */
+const MOST_PARTIES_NAMED = 12;
+
+/** "Ruiz family (4) · Ana Petrov" */
+function whoSits(doc: EventDocument, guests: readonly Guest[]): string {
+  return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)]
+    .slice(0, MOST_PARTIES_NAMED)
+    .map(([party, members]) =>
+      'name' in party && members.length > 1 ? `${party.name}\u00a0(${members.length})` : fullName(members[0]),
+    )
+    .join(' · ');
+}
+
+interface TableHeadingProps {
+  /** Null for the unseated. */
+  table: Table | null;
+  guests: readonly Guest[];
+  open: boolean;
+  checked?: boolean;
+  onPress?: () => void;
+}
+
+/** A table's name and occupancy, and while it is closed, who sits there. */
+export function TableHeading({ table, guests, open, checked, onPress }: TableHeadingProps): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  const { lockTable } = useSeatingActions();
+  const isChoosing = checked !== undefined;
+  const title = table?.name ?? t('common.unseated');
+  const taken = guests.length;
+  const hasIssue = table !== null && tablesWithIssues(doc).has(table.id);
+  const summary = open ? '' : whoSits(doc, guests);
+  const spoken = [
+    title,
+    table ? t('seating.occupancy', { taken, seats: table.seats }) : t('common.guests', { count: taken }),
+    hasIssue && t('seating.hasIssue'),
+    table?.locked && t('common.locked'),
+    summary,
+  ];
+  const tone = !table ? 'warning' : taken > table.seats ? 'danger' : taken < table.seats ? 'action' : 'quiet';
+
+  const content = (
+    <>
+      <Row style={table && !isChoosing && styles.besideLock}>
+        {isChoosing && (
+          <Icon
+            name={table?.locked ? 'lock-closed' : checked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            tone={checked ? 'action' : 'quiet'}
+          />
+        )}
+        {!isChoosing && onPress && (
+          <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={18} tone="quiet" />
+        )}
+        <Stack grow>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        </Stack>
+        {hasIssue && <Icon name="warning" size={18} tone="warning" />}
+        <Pill tone={tone} label={table ? `${taken}/${table.seats}` : t.number(taken)} />
+      </Row>
+      {summary !== '' && (
+        <Text variant="meta" tone="quiet" numberOfLines={2}>
+          {summary}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      {onPress ? (
+        <Touchable
+          label={spoken.filter(Boolean).join(', ')}
+          role={isChoosing ? 'checkbox' : 'button'}
+          aria-checked={checked}
+          aria-expanded={isChoosing ? undefined : open}
+          disabled={isChoosing && table?.locked}
+          onPress={onPress}
+          style={styles.target}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.target}>{content}</View>
+      )}
+      {table && !isChoosing && (
+        <View style={styles.lock}>
+          <IconButton
+            icon={table.locked ? 'lock-closed' : 'lock-open-outline'}
+            tone={table.locked ? 'accent' : 'quiet'}
+            label={t(table.locked ? 'seating.step.unlock' : 'seating.step.lock', { name: table.name })}
+            onPress={() => lockTable(table, !table.locked)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 13 },
+  besideLock: { paddingRight: size.touch - space.sm },
+  lock: { position: 'absolute', top: space.xs, right: space.xs },
+});

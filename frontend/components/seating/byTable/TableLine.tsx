@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, Row } from '@/components/ui';
+import { eventRoute } from '@/constants/routes';
+import type { Table } from '@/domain/event/schema';
+import { groupOf } from '@/domain/seating/byHand';
+import type { TableRow } from '@/domain/seating/byHand/tableRows';
+import { useEvent, useEventId } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+import { radius, space, themedStyles } from '@/theme';
+
+import { SeatRow } from '../SeatRow';
+import { useSeatingActions } from '../useSeatingActions';
+import { TableHeading } from './TableHeading';
+
+export interface LineHandlers {
+  setOpen: (table: Table | null, open: boolean) => void;
+  toggleChosen: (tableId: string) => void;
+  openGuest: (guestId: string) => void;
+  seatAt: (tableId: string) => void;
+}
+
+interface TableLineProps {
+  row: TableRow;
+  /** Given while tables are being chosen. */
+  checked?: boolean;
+  canFold: boolean;
+  handlers: LineHandlers;
+}
+
+/** One slice of a table's card. The list holds slices, so that a long card is not drawn whole. */
+export function TableLine({ row, checked, canFold, handlers }: TableLineProps): ReactElement {
+  const styles = useStyles();
+  const doc = useEvent();
+  const { table } = row;
+  switch (row.kind) {
+    case 'heading': {
+      const fold = canFold ? () => handlers.setOpen(table, !row.open) : undefined;
+      const press = checked === undefined || !table ? fold : () => handlers.toggleChosen(table.id);
+      return (
+        <View style={[styles.slice, styles.top, !row.open && styles.bottom, checked && styles.chosen]}>
+          <TableHeading table={table} guests={row.guests} open={row.open} checked={checked} onPress={press} />
+        </View>
+      );
+    }
+    case 'guest':
+      return (
+        <View style={[styles.slice, styles.padded]}>
+          <SeatRow
+            guest={row.guest}
+            table={table}
+            groupName={groupOf(doc, row.guest)?.name}
+            onPress={() => handlers.openGuest(row.guest.id)}
+          />
+        </View>
+      );
+    case 'foot':
+      return (
+        <Row wrap gap="none" style={[styles.slice, styles.padded, styles.bottom, styles.foot]}>
+          {table ? <TableLinks table={table} onSeat={() => handlers.seatAt(table.id)} /> : <AutoSeatLink />}
+        </Row>
+      );
+  }
+}
+
+function TableLinks({ table, onSeat }: { table: Table; onSeat: () => void }): ReactElement {
+  const t = useT();
+  const { recalculate } = useSeatingActions();
+  const link = (action: string) =>
+    ({
+      compact: true,
+      variant: 'link',
+      label: action,
+      spokenLabel: t('seating.about', { action, subject: table.name }),
+    }) as const;
+  return (
+    <>
+      <Button {...link(t('seating.action.seatParty'))} icon="person-add-outline" onPress={onSeat} />
+      {!table.locked && (
+        <Button
+          {...link(t('seating.action.recalculate'))}
+          icon="sparkles-outline"
+          onPress={() => recalculate([table.id])}
+        />
+      )}
+    </>
+  );
+}
+
+function AutoSeatLink(): ReactElement {
+  const t = useT();
+  const eventId = useEventId();
+  return (
+    <Button
+      compact
+      variant="link"
+      icon="sparkles-outline"
+      label={t('common.screen.autoSeat')}
+      onPress={() => router.push(eventRoute(eventId, 'auto-seat'))}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slice: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  top: {
+    marginTop: space.sm,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  bottom: { borderBottomWidth: 1, borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  chosen: { borderColor: colors.action },
+  padded: { paddingHorizontal: space.md },
+  foot: { justifyContent: 'space-between', columnGap: space.md, paddingBottom: space.xs },
+}));
