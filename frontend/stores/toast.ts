@@ -12,12 +12,21 @@ interface ToastState {
   toast: Toast | null;
   /** The height of what the open screen pins at its foot. The toast floats above it. */
   clearance: number;
+  /** While a sheet or dialog is open the toast moves to the top, clear of its buttons. */
+  openModals: number;
 }
 
-export const useToast = create<ToastState>(() => ({ toast: null, clearance: 0 }));
+export const useToast = create<ToastState>(() => ({ toast: null, clearance: 0, openModals: 0 }));
 
 export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
   useToast.setState({ toast: { message, ...options } });
 }
 
 export const hideToast = (): void => useToast.setState({ toast: null });
+
+/** Notes that a sheet or dialog has opened. Returns what notes that it has closed. */
+export function makeWayForModal(): () => void {
+  const count = (change: number): void => useToast.setState(({ openModals }) => ({ openModals: openModals + change }));
+  count(1);
+  return () => count(-1);
+}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDismissKey } from '@/hooks/useDismissKey';
 import { takeFocus } from '@/services/modalBehaviour';
+import { makeWayForModal } from '@/stores/toast';
 import { motion, size, space, themedStyles } from '@/theme';
 
 const RISE = 48;
@@ -25,6 +26,7 @@ export function ModalFrame({ label, onClose, placement, tall, children }: ModalF
   const surface = useRef<View>(null);
   const shown = useSharedValue(0);
   useDismissKey(onClose);
+  useEffect(makeWayForModal, []);
   useEffect(() => takeFocus(surface.current), []);
   // Reanimated skips the animation where the system asks for reduced motion.
   useEffect(() => shown.set(withTiming(1, { duration: motion.sheet })), [shown]);

@@ -20,8 +20,9 @@ const MS_TO_ACT = 3_000;
 export function Toast(): ReactElement {
   const styles = useStyles();
   const t = useT();
-  const { toast, clearance } = useToast();
-  const { bottom } = useSafeAreaInsets();
+  const { toast, clearance, openModals } = useToast();
+  const { top, bottom } = useSafeAreaInsets();
+  const place = openModals > 0 ? { top: top + space.sm } : { bottom: bottom + clearance + space.sm };
 
   useEffect(() => {
     if (!toast) return;
@@ -32,7 +33,7 @@ export function Toast(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.stage, { bottom: bottom + clearance + space.sm }]}>
+    <View role="status" style={[styles.stage, place]}>
       {toast && (
         <Row style={styles.toast}>
           <Icon name={TONE_ICONS[toast.tone ?? 'action']} tone={toast.tone ?? 'action'} />
@@ -73,7 +74,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    boxShadow: `0 4px 20px ${colors.backdrop}`,
+    boxShadow: `0 6px 16px -6px ${colors.backdrop}`,
   },
   message: { flex: 1, paddingVertical: 12 },
 }));
