@@ -7,7 +7,7 @@ import type { Cause } from './causes';
 import type { Hold } from './constraints';
 import type { Flaw } from './explain';
 
-const MOST_NAMED = 2;
+export const MOST_NAMED = 2;
 
 export const guestNames = (guests: readonly Guest[], t: Translate): string =>
   t.list(guests.map(fullName), MOST_NAMED);

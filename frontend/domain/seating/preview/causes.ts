@@ -1,5 +1,6 @@
 import { byId, guestsByGroup } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
+import { seatedAt } from '../byHand';
 import {
   type Closure,
   closureOf,
@@ -8,7 +9,6 @@ import {
   freeSeats,
   type Hold,
   holdsOn,
-  seatedAt,
   seatsLacking,
 } from './constraints';
 
@@ -75,7 +75,7 @@ export function whyNoTable(
   const closed: Table[] = [];
   for (const table of tables) {
     if (seatsLacking(doc, table, party) > 0) continue;
-    if (foesAmong(doc, party, seatedAt(doc, table)).length > 0) hostile.push(table);
+    if (foesAmong(doc, party, seatedAt(doc, table.id)).length > 0) hostile.push(table);
     else if (closureOf(table, constraints)) closed.push(table);
     else return { kind: 'hasRoom', party, table };
   }

@@ -1,5 +1,6 @@
-import { byId, guestsByTable, separatedFrom } from '../../event/lookup';
+import { byId, separatedFrom } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
+import { seatedAt } from '../byHand';
 
 /** What binds a run besides the event's own locks. */
 export interface Constraints {
@@ -46,16 +47,13 @@ function personalHold(guest: Guest, { choices, staying }: Constraints): HoldReas
   return staying?.has(guest.id) ? 'mode' : null;
 }
 
-export const seatedAt = (doc: EventDocument, table: Table): readonly Guest[] =>
-  guestsByTable(doc.guests).get(table.id) ?? [];
-
 export const freeSeats = (doc: EventDocument, table: Table): number =>
-  Math.max(0, table.seats - seatedAt(doc, table).length);
+  Math.max(0, table.seats - seatedAt(doc, table.id).length);
 
 /** Seats that `table` lacks to hold the whole party beside its other guests; zero or less when it fits. */
 export function seatsLacking(doc: EventDocument, table: Table, party: readonly Guest[]): number {
   const arriving = party.filter((guest) => guest.tableId !== table.id);
-  return seatedAt(doc, table).length + arriving.length - table.seats;
+  return seatedAt(doc, table.id).length + arriving.length - table.seats;
 }
 
 /** Those of `others` whom someone in the party is separated from. */

@@ -1,7 +1,8 @@
 import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
+import { seatedAt } from '../byHand';
 import { type Cause, isSplit, seatShortage, whyNoneLeaves, whyNoTable, whySplit } from './causes';
-import { type Constraints, seatedAt, tableOf } from './constraints';
+import { type Constraints, tableOf } from './constraints';
 
 export type Flaw =
   | { kind: 'unseated'; guests: Guest[] }
@@ -44,7 +45,7 @@ export const explainSplit = (doc: EventDocument, group: Group, constraints: Cons
 
 function explainOverfull(doc: EventDocument, constraints: Constraints): Explanation[] {
   return doc.tables.flatMap((table): Explanation[] => {
-    const guests = seatedAt(doc, table);
+    const guests = seatedAt(doc, table.id);
     const extra = guests.length - table.seats;
     if (extra <= 0) return [];
     const cause = whyNoneLeaves(doc, guests, constraints);

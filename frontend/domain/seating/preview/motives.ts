@@ -1,6 +1,7 @@
 import { byId, groupBy, guestsByGroup } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
-import { foesAmong, seatedAt, seatsLacking } from './constraints';
+import { seatedAt } from '../byHand';
+import { foesAmong, seatsLacking } from './constraints';
 import type { Comparison, PartyRow } from './diff';
 
 /** Why someone who had a seat gives it up. */
@@ -42,7 +43,7 @@ function whyLeaves(
   others: PartyRow[],
 ): Motive | null {
   const earlier = byId(before.guests);
-  const oldFoes = foesAmong(before, row.guests, seatedAt(before, from));
+  const oldFoes = foesAmong(before, row.guests, seatedAt(before, from.id));
   const leftBehind = oldFoes.filter(({ id }) => byId(after.guests).get(id)?.tableId !== row.to?.id);
   if (row.to && leftBehind.length > 0) return { kind: 'apartFrom', guests: leftBehind };
 
@@ -63,5 +64,5 @@ function whyLeaves(
   // A party leaves whole when only one of them is in the way, so room is judged for all of it.
   if (seatsLacking(after, from, row.guests) <= 0) return null;
   if (arrivals.length > 0) return { kind: 'makesRoom', rows: arrivals };
-  return seatedAt(before, from).length > from.seats ? { kind: 'wasOverfull' } : null;
+  return seatedAt(before, from.id).length > from.seats ? { kind: 'wasOverfull' } : null;
 }

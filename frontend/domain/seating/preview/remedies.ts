@@ -2,6 +2,7 @@ import { LIMITS } from '@/constants/limits';
 
 import { groupBy } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table, TableShape } from '../../event/schema';
+import { seatedAt } from '../byHand';
 import { type Cause, membersToJoin } from './causes';
 import {
   type Closure,
@@ -10,7 +11,6 @@ import {
   foesAmong,
   type Hold,
   holdsOn,
-  seatedAt,
   seatsLacking,
 } from './constraints';
 import type { Explanation } from './explain';
@@ -81,7 +81,7 @@ function lifting(cause: Cause): Remedy[] {
 function seatAnyway(doc: EventDocument, guest: Guest, tables: Table[], constraints: Constraints): Remedy[] {
   return tables
     .filter((table) => !closureOf(table, constraints))
-    .map((table) => ({ table, foes: foesAmong(doc, [guest], seatedAt(doc, table)) }))
+    .map((table) => ({ table, foes: foesAmong(doc, [guest], seatedAt(doc, table.id)) }))
     .sort((a, b) => a.foes.length - b.foes.length || b.table.seats - a.table.seats)
     .slice(0, 1)
     .map(({ table, foes }) => ({ kind: 'seatAnyway', guest, foes, table }));
@@ -94,7 +94,7 @@ function roomForGroup(doc: EventDocument, group: Group, constraints: Constraints
   const [nearest] = doc.tables
     .filter((table) => party.some((guest) => guest.tableId === table.id))
     .filter((table) => !closureOf(table, constraints) && holds.every((hold) => hold.table === table))
-    .filter((table) => foesAmong(doc, party, seatedAt(doc, table)).length === 0)
+    .filter((table) => foesAmong(doc, party, seatedAt(doc, table.id)).length === 0)
     .map((table) => ({ table, count: seatsLacking(doc, table, party) }))
     .sort((a, b) => a.count - b.count);
   const chairs =

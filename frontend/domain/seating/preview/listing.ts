@@ -1,0 +1,55 @@
+import type { Language } from '@/constants/languages';
+
+import { cachedBy, groupBy } from '../../event/lookup';
+import type { Table } from '../../event/schema';
+import { foldText, fullName, searchFor, sortedByName } from '../../guests/names';
+import { isChange, type Outcome, type PartyRow } from './diff';
+
+/** A table's heading, or with no table the heading of those who have no seat. */
+export interface Heading {
+  key: string;
+  table: Table | null;
+}
+
+export type Line = Heading | PartyRow;
+
+export const isHeading = (line: Line): line is Heading => 'table' in line;
+
+/** Which rows to list: what changes, everyone, or everyone who comes to, stays at or leaves one table. */
+export type RowFilter = 'changes' | 'everyone' | { tableId: string };
+
+const ORDER: Outcome[] = ['lostSeat', 'moved', 'seated', 'newChair', 'stays', 'stillUnseated'];
+
+/** The rows under their tables, in the language's order. Those with no seat come first. */
+export function sectionsOf(rows: readonly PartyRow[], language: Language): [Heading, PartyRow[]][] {
+  const byTable = groupBy(rows, (row) => row.to ?? 'none');
+  const tables = sortedByName([...byTable.keys()].filter((table) => table !== 'none'), language);
+  return ['none' as const, ...tables].map((table) => [
+    table === 'none' ? { key: 'no seat', table: null } : { key: `table ${table.id}`, table },
+    (byTable.get(table) ?? []).sort((a, b) => ORDER.indexOf(a.outcome) - ORDER.indexOf(b.outcome)),
+  ]);
+}
+
+const searchText = cachedBy(({ guests, group, from, to }: PartyRow) =>
+  foldText([...guests.map(fullName), group?.name, from?.name, to?.name].join(' ')),
+);
+
+function rowTest(filter: RowFilter, query: string): (row: PartyRow) => boolean {
+  // A search is for a person, who must be found whether they move or not.
+  if (query.trim()) {
+    const matches = searchFor(query);
+    return (row) => matches(searchText(row));
+  }
+  if (filter === 'everyone') return () => true;
+  // A row that the planner has pinned stays in sight, so that the choice can be taken back.
+  if (filter === 'changes') return (row) => isChange(row) || row.hold === 'choice';
+  return (row) => row.to?.id === filter.tableId || row.from?.id === filter.tableId;
+}
+
+export function linesOf(sections: [Heading, PartyRow[]][], filter: RowFilter, query: string): Line[] {
+  const isListed = rowTest(filter, query);
+  return sections.flatMap(([heading, rows]) => {
+    const listed = rows.filter(isListed);
+    return listed.length > 0 ? [heading, ...listed] : [];
+  });
+}

@@ -1,0 +1,38 @@
+import type { Translate } from '@/locales';
+
+import { fullName } from '../../guests/names';
+import { guestNames, MOST_NAMED } from './causeWording';
+import type { PartyRow } from './diff';
+import type { Motive } from './motives';
+
+/** A whole group goes by its own name, and part of one by its members'. */
+export const rowTitle = (row: PartyRow, t: Translate): string =>
+  row.wholeGroup && row.group ? row.group.name : guestNames(row.guests, t);
+
+/** What the title leaves out: who is in the group, or which group they are in. */
+export function rowMembers(row: PartyRow, t: Translate): string | null {
+  if (!row.wholeGroup) return row.group?.name ?? null;
+  const sharesLastName = row.guests.every((guest) => guest.lastName === row.guests[0].lastName);
+  const names = row.guests.map((guest) => (sharesLastName ? guest.firstName : fullName(guest)));
+  return t.list(names, 2 * MOST_NAMED);
+}
+
+export function describeOutcome({ outcome, from, to, guests }: PartyRow, t: Translate): string {
+  const values = { count: guests.length, from: from?.name ?? '', to: to?.name ?? '' };
+  return t(`autoSeat.outcome.${outcome}`, values);
+}
+
+export function describeMotive(motive: Motive, row: PartyRow, t: Translate): string {
+  const count = row.guests.length;
+  switch (motive.kind) {
+    case 'apartFrom':
+    case 'joins':
+      return t(`autoSeat.motive.${motive.kind}`, { count, names: guestNames(motive.guests, t) });
+    case 'wasOverfull':
+      return t('autoSeat.motive.wasOverfull', { table: row.from?.name ?? '' });
+    case 'makesRoom': {
+      const titles = motive.rows.map((other) => rowTitle(other, t));
+      return t('autoSeat.motive.makesRoom', { count, names: t.list(titles, MOST_NAMED) });
+    }
+  }
+}
