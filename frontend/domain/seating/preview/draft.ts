@@ -114,7 +114,8 @@ export function canPlace(brief: Brief, party: readonly Guest[], tableId: string 
   return new Set([...idsOf(fixed), ...idsOf(party)]).size <= table.seats;
 }
 
-const onlyPlaces = ({ remedy }: Amendment): boolean => remedy.kind === 'place' || remedy.kind === 'seatAnyway';
+const onlyPlaces = ({ remedy }: Amendment): boolean =>
+  remedy.kind === 'place' || remedy.kind === 'seatAnyway';
 
 function releasing(amendments: readonly Amendment[], guests: readonly Guest[]): Amendment[] {
   const released = new Set(idsOf(guests));
@@ -158,14 +159,16 @@ export function amend(draft: Draft, remedy: Remedy, t: Translate): Draft {
     remedy.kind === 'addTables' ? addTables(doc, remedy, t).tables.slice(doc.tables.length) : [];
   const amendment = { id: newId(), remedy, newTables, ...placement(remedy, newTables) };
   const elsewhere = amendment.party.filter(
-    ({ id }) => remedy.kind !== 'seatAnyway' || briefOf(draft).constraints.choices.get(id) !== amendment.tableId,
+    ({ id }) =>
+      remedy.kind !== 'seatAnyway' || briefOf(draft).constraints.choices.get(id) !== amendment.tableId,
   );
   return withAmendments(draft, [...releasing(draft.amendments, elsewhere), amendment]);
 }
 
 export function withdraw(draft: Draft, amendmentId: string): Draft {
   const gone = byId(draft.amendments.find(({ id }) => id === amendmentId)?.newTables ?? []);
-  const leansOnIt = ({ remedy }: Amendment): boolean => remedy.kind === 'addChairs' && gone.has(remedy.table.id);
+  const leansOnIt = ({ remedy }: Amendment): boolean =>
+    remedy.kind === 'addChairs' && gone.has(remedy.table.id);
   return withAmendments(
     draft,
     draft.amendments.filter((amendment) => amendment.id !== amendmentId && !leansOnIt(amendment)),

@@ -11,6 +11,8 @@ export interface Heading {
   table: Table | null;
 }
 
+export type Section = [Heading, PartyRow[]];
+
 export type Line = Heading | PartyRow;
 
 export const isHeading = (line: Line): line is Heading => 'table' in line;
@@ -21,9 +23,12 @@ export type RowFilter = 'changes' | 'everyone' | { tableId: string };
 const ORDER: Outcome[] = ['lostSeat', 'moved', 'seated', 'newChair', 'stays', 'stillUnseated'];
 
 /** The rows under their tables, in the language's order. Those with no seat come first. */
-export function sectionsOf(rows: readonly PartyRow[], language: Language): [Heading, PartyRow[]][] {
+export function sectionsOf(rows: readonly PartyRow[], language: Language): Section[] {
   const byTable = groupBy(rows, (row) => row.to ?? 'none');
-  const tables = sortedByName([...byTable.keys()].filter((table) => table !== 'none'), language);
+  const tables = sortedByName(
+    [...byTable.keys()].filter((table) => table !== 'none'),
+    language,
+  );
   return ['none' as const, ...tables].map((table) => [
     table === 'none' ? { key: 'no seat', table: null } : { key: `table ${table.id}`, table },
     (byTable.get(table) ?? []).sort((a, b) => ORDER.indexOf(a.outcome) - ORDER.indexOf(b.outcome)),
@@ -46,7 +51,7 @@ function rowTest(filter: RowFilter, query: string): (row: PartyRow) => boolean {
   return (row) => row.to?.id === filter.tableId || row.from?.id === filter.tableId;
 }
 
-export function linesOf(sections: [Heading, PartyRow[]][], filter: RowFilter, query: string): Line[] {
+export function linesOf(sections: Section[], filter: RowFilter, query: string): Line[] {
   const isListed = rowTest(filter, query);
   return sections.flatMap(([heading, rows]) => {
     const listed = rows.filter(isListed);

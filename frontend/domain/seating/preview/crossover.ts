@@ -1,0 +1,57 @@
+import { groupBy, guestsByGroup } from '../../event/lookup';
+import type { EventDocument, Guest } from '../../event/schema';
+import { compareScores, type Proposal, scoreSeats } from '../solver';
+import type { Work } from './progress';
+
+type Seats = Proposal['seats'];
+
+/** The guests on whom two plans differ, in sets that share no table and no group with each other. */
+function independentDifferences(doc: EventDocument, a: Seats, b: Seats): Guest[][] {
+  const parents = new Map<string, string>();
+  const rootOf = (node: string): string => {
+    const parent = parents.get(node) ?? node;
+    if (parent === node) return node;
+    const root = rootOf(parent);
+    parents.set(node, root);
+    return root;
+  };
+  const linksOf = ({ id, groupId }: Guest): string[] => [
+    ...[a.get(id), b.get(id)].flatMap((seat) => (seat ? `table ${seat.tableId}` : [])),
+    ...(groupId === null ? [] : [`group ${groupId}`]),
+  ];
+
+  const differing = doc.guests.filter(({ id }) => a.get(id)?.tableId !== b.get(id)?.tableId);
+  for (const guest of differing) {
+    const [first, ...rest] = linksOf(guest).map(rootOf);
+    for (const root of rest) parents.set(root, first);
+  }
+  return [...groupBy(differing, (guest) => rootOf(linksOf(guest)[0])).values()];
+}
+
+/**
+ * Each guest's table in `kept`, except where `other` does better. A set of differences involves whole
+ * tables and whole groups, so it can be taken or left alone: the result is valid, and at least as good
+ * as either plan.
+ */
+export function* adoptImprovements(doc: EventDocument, kept: Seats, other: Seats): Work<Map<string, string>> {
+  const tableOf = new Map([...kept].map(([guestId, seat]) => [guestId, seat.tableId]));
+  const differences = independentDifferences(doc, kept, other);
+  for (const [index, guests] of differences.entries()) {
+    const groupIds = new Set(guests.map((guest) => guest.groupId));
+    const affected = [
+      ...guests.filter((guest) => guest.groupId === null),
+      ...[...groupIds].flatMap((id) => guestsByGroup(doc.guests).get(id ?? '') ?? []),
+    ];
+    const groups = doc.groups.filter((group) => groupIds.has(group.id));
+    const part = { ...doc, guests: affected, groups, separations: [] };
+    if (compareScores(scoreSeats(part, other), scoreSeats(part, kept)) < 0) {
+      for (const { id } of guests) {
+        const seat = other.get(id);
+        if (seat) tableOf.set(id, seat.tableId);
+        else tableOf.delete(id);
+      }
+    }
+    yield index / differences.length;
+  }
+  return tableOf;
+}

@@ -1,0 +1,92 @@
+import { findIssues } from '../../checks/issues';
+import { byId, withoutSeat } from '../../event/lookup';
+import type { EventDocument } from '../../event/schema';
+import {
+  applySeats,
+  arrangeChairs,
+  compareScores,
+  type Proposal,
+  scoreSeats,
+  type SeatingRequest,
+  solveInSlices,
+} from '../solver';
+import { anchoredAt } from './anchor';
+import { holdsOn } from './constraints';
+import { adoptImprovements } from './crossover';
+import { type Brief, briefOf, type Draft } from './draft';
+import { stretch, type Work } from './progress';
+import { regroup } from './regroup';
+
+const SEEDS_TO_TRY = 2;
+
+function requestFor(draft: Draft): SeatingRequest {
+  const { mode, constraints } = briefOf(draft);
+  const { tableIds, choices } = constraints;
+  return { mode, seed: draft.seed, tableIds: tableIds && [...tableIds], choices };
+}
+
+/** The best plan for a draft, with no regard to any plan shown before. */
+export function propose(draft: Draft, request = requestFor(draft)): Work<Proposal> {
+  const brief = briefOf(draft);
+  const group = byId(brief.doc.groups).get(draft.options.regroupId ?? '');
+  return group ? regroup(brief, group, request) : solveInSlices(brief.doc, request);
+}
+
+/** What moves are counted against. Start over ignores the unlocked seats. */
+function baseline({ doc, mode, constraints }: Brief): EventDocument {
+  if (mode !== 'startOver') return doc;
+  const held = byId(holdsOn(doc, doc.guests, constraints).map((hold) => hold.guest));
+  return { ...doc, guests: doc.guests.map((guest) => (held.has(guest.id) ? guest : withoutSeat(guest))) };
+}
+
+const countFaults = (doc: EventDocument, { seats }: Proposal): number =>
+  findIssues(applySeats(doc, seats)).reduce(
+    (sum, issue) =>
+      sum + (issue.kind === 'overfull' ? issue.extras.length : Number(issue.kind === 'separation')),
+    0,
+  );
+
+/**
+ * A plan for an amended draft that is as good as a new run's, yet differs from the shown one as little
+ * as it can: the shown plan is mended with the fewest changes, then takes from a new run only those
+ * parts that score better.
+ */
+export function* proposeNear(draft: Draft, shown: Proposal): Work<Proposal> {
+  if (draft.options.regroupId !== null) return yield* propose(draft);
+  const brief = briefOf(draft);
+  const request = requestFor(draft);
+  const fresh = yield* stretch(propose(draft), 0, 0.5);
+  const anchor = anchoredAt(brief, shown.seats);
+  const mended = yield* stretch(solveInSlices(anchor, { ...request, mode: 'fewestChanges' }), 0.5, 0.95);
+
+  const base = baseline(brief);
+  const tableOf = yield* stretch(adoptImprovements(base, mended.seats, fresh.seats), 0.95, 1);
+  const seats = arrangeChairs(brief.doc, request, tableOf);
+  yield 1;
+  const near = { seats, score: scoreSeats(base, seats), proven: fresh.proven };
+  yield 1;
+  // Mending an overfull table or a broken separation costs moves, so the score alone would undo it.
+  return countFaults(brief.doc, near) > countFaults(brief.doc, fresh) ? fresh : near;
+}
+
+function isSameSeating(a: Proposal, b: Proposal): boolean {
+  if (a.seats.size !== b.seats.size) return false;
+  return [...a.seats].every(([guestId, seat]) => b.seats.get(guestId)?.tableId === seat.tableId);
+}
+
+/** A plan that scores as well as the shown one and seats someone at another table, or null when none is found. */
+export function* proposeAnother(draft: Draft, shown: Proposal): Work<Proposal | null> {
+  const { doc } = briefOf(draft);
+  for (let attempt = 0; attempt < SEEDS_TO_TRY; attempt++) {
+    const request = { ...requestFor(draft), seed: draft.seed * SEEDS_TO_TRY + attempt, unlike: shown.seats };
+    const other = yield* stretch(
+      propose(draft, request),
+      attempt / SEEDS_TO_TRY,
+      (attempt + 1) / SEEDS_TO_TRY,
+    );
+    if (isSameSeating(other, shown) || compareScores(other.score, shown.score) > 0) continue;
+    if (countFaults(doc, other) <= countFaults(doc, shown))
+      return { ...other, proven: other.proven || shown.proven };
+  }
+  return null;
+}
