@@ -193,7 +193,7 @@ export const autoSeat = {
     free: { one: '%{count} free seat', other: '%{count} free seats' },
     displaces: 'Others will have to make room',
     tooSmall: 'Not enough room',
-    outOfScope: 'Not among the chosen tables',
+    scope: 'Not among the chosen tables',
     foesLeave: '%{names} will have to sit elsewhere',
     foesStay: 'Breaks the separation from %{names}',
   },

@@ -204,7 +204,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     free: { one: '%{count} asiento libre', other: '%{count} asientos libres' },
     displaces: 'Otros tendrán que hacer sitio',
     tooSmall: 'No hay sitio suficiente',
-    outOfScope: 'Fuera de las mesas elegidas',
+    scope: 'Fuera de las mesas elegidas',
     foesLeave: 'Habrá que sentar en otra mesa a %{names}',
     foesStay: 'Rompe la separación con %{names}',
   },

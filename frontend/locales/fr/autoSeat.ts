@@ -201,7 +201,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     free: { one: '%{count} place libre', other: '%{count} places libres' },
     displaces: 'D’autres devront céder leur place',
     tooSmall: 'Pas assez de place',
-    outOfScope: 'Hors des tables choisies',
+    scope: 'Hors des tables choisies',
     foesLeave: 'Il faudra placer ailleurs %{names}',
     foesStay: 'Enfreint la séparation avec %{names}',
   },

@@ -170,7 +170,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     free: { other: '%{count} 个空位' },
     displaces: '其他人需要让座',
     tooSmall: '座位不够',
-    outOfScope: '不在所选范围内',
+    scope: '不在所选范围内',
     foesLeave: '%{names}需要换到别桌',
     foesStay: '违反与%{names}的分桌规则',
   },

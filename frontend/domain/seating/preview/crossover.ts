@@ -1,4 +1,4 @@
-import { groupBy, guestsByGroup } from '../../event/lookup';
+import { byId, groupBy, guestsByGroup } from '../../event/lookup';
 import type { EventDocument, Guest } from '../../event/schema';
 import { compareScores, type Proposal, scoreSeats } from '../solver';
 import type { Work } from './progress';
@@ -17,7 +17,7 @@ function independentDifferences(doc: EventDocument, a: Seats, b: Seats): Guest[]
   };
   const linksOf = ({ id, groupId }: Guest): string[] => [
     ...[a.get(id), b.get(id)].flatMap((seat) => (seat ? `table ${seat.tableId}` : [])),
-    ...(groupId === null ? [] : [`group ${groupId}`]),
+    ...(byId(doc.groups).get(groupId ?? '')?.keepTogether ? [`group ${groupId}`] : []),
   ];
 
   const differing = doc.guests.filter(({ id }) => a.get(id)?.tableId !== b.get(id)?.tableId);

@@ -74,3 +74,9 @@ export function changedTableIds({ before, after }: Comparison, rows: readonly Pa
   const touched = rows.filter(isChange).flatMap((row) => [row.from ?? [], row.to ?? []].flat());
   return new Set([...resized, ...touched].map((table) => table.id));
 }
+
+/** How many guests have another table, or gain or lose one, from one proposal to the next. */
+export function countReseated(earlier: EventDocument, later: EventDocument): number {
+  const was = byId(earlier.guests);
+  return later.guests.filter((guest) => guest.tableId !== was.get(guest.id)?.tableId).length;
+}

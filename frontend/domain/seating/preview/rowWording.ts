@@ -4,6 +4,7 @@ import { fullName } from '../../guests/names';
 import { guestNames, MOST_NAMED } from './causeWording';
 import type { PartyRow } from './diff';
 import type { Motive } from './motives';
+import type { Prospect } from './tableOptions';
 
 /** A whole group goes by its own name, and part of one by its members'. */
 export const rowTitle = (row: PartyRow, t: Translate): string =>
@@ -34,5 +35,19 @@ export function describeMotive(motive: Motive, row: PartyRow, t: Translate): str
       const titles = motive.rows.map((other) => rowTitle(other, t));
       return t('autoSeat.motive.makesRoom', { count, names: t.list(titles, MOST_NAMED) });
     }
+  }
+}
+
+export function describeProspect(prospect: Prospect, t: Translate): string {
+  switch (prospect.kind) {
+    case 'foesStay':
+    case 'foesLeave':
+      return t(`autoSeat.choose.${prospect.kind}`, { names: guestNames(prospect.foes, t) });
+    case 'free':
+      return t('autoSeat.choose.free', { count: prospect.count });
+    case 'tableLock':
+      return t('common.locked');
+    default:
+      return t(`autoSeat.choose.${prospect.kind}`);
   }
 }
