@@ -29,9 +29,11 @@ const DIVIDER = /^[-=_*`]{3,}$/;
 
 const filledCells = (row: Row): string[] => row.cells.filter(Boolean);
 
+export const tooBig = (): Refusal =>
+  new Refusal('csvImport.refused.tooBig', { limit: LIMITS.csvBytes / 1e6 });
+
 function decode(bytes: Uint8Array): string {
-  if (bytes.length > LIMITS.csvBytes)
-    throw new Refusal('csvImport.refused.tooBig', { limit: LIMITS.csvBytes / 1e6 });
+  if (bytes.length > LIMITS.csvBytes) throw tooBig();
   if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte))) {
     throw new Refusal('csvImport.refused.workbook');
   }

@@ -33,9 +33,6 @@ export function freeGroupName(doc: EventDocument, text: string, groupId?: string
   return name;
 }
 
-export const addGroup = (doc: EventDocument, name: string): EventDocument =>
-  ensureGroups(doc, [freeGroupName(doc, name)]);
-
 function updateGroup(doc: EventDocument, groupId: string, changes: Partial<Group>): EventDocument {
   return {
     ...doc,
@@ -54,3 +51,20 @@ export function deleteGroup(doc: EventDocument, groupId: string): EventDocument 
   const memberIds = (guestsByGroup(doc.guests).get(groupId) ?? []).map(({ id }) => id);
   return { ...setGroup(doc, memberIds, null), groups: doc.groups.filter(({ id }) => id !== groupId) };
 }
+
+/** A group's id, null for no group, or the name of one that may not exist yet. */
+export type GroupChoice = string | null | { name: string };
+
+/** Makes an edit that needs the chosen group, first creating the group if it is new. */
+export function inGroup(
+  doc: EventDocument,
+  choice: GroupChoice,
+  edit: (doc: EventDocument, groupId: string | null) => EventDocument,
+): EventDocument {
+  if (choice === null || typeof choice === 'string') return edit(doc, choice);
+  const grouped = ensureGroups(doc, [requiredName(choice.name)]);
+  return edit(grouped, (groupNamed(grouped, choice.name) as Group).id);
+}
+
+export const lacksGroupName = (choice: GroupChoice): boolean =>
+  choice !== null && typeof choice === 'object' && choice.name.trim() === '';

@@ -26,6 +26,7 @@ export interface GuestFilters {
 
 /** A guest as the list shows them, with all that a search needs worked out. */
 export interface ListEntry {
+  key: string;
   guest: Guest;
   name: string;
   groupName: string | null;
@@ -64,6 +65,7 @@ export function listGuests(doc: ListedParts, sort: Sort, language: Language): Li
     .map((guest) => {
       const group = groups.get(guest.groupId ?? '');
       const entry = {
+        key: guest.id,
         guest,
         name: shownName(guest),
         groupName: group?.name ?? null,
@@ -94,4 +96,12 @@ export function narrow(
 ): ListEntry[] {
   const matches = searchFor(query);
   return entries.filter(({ guest, searchText }) => passes(guest, filters) && matches(searchText));
+}
+
+export function sortedGroups(groups: readonly Group[], language: Language): Group[] {
+  const ranks = rankSections.group(
+    groups.map(({ name }) => name),
+    language,
+  );
+  return [...groups].sort((a, b) => (ranks.get(a.name) ?? 0) - (ranks.get(b.name) ?? 0));
 }

@@ -19,18 +19,18 @@ export const csvImport: Messages<'csvImport'> = {
     title: 'Palabras por aclarar',
     status: 'El estado «%{value}» significa',
     meal: 'El menú «%{value}» significa',
-    skip: 'Omitir estas filas',
+    skip: 'Omitir',
   },
   preview: 'Vista previa',
   previewOf: 'Primeras %{shown} filas de %{total}',
   laterErrors: 'Errores más abajo',
   row: 'Fila %{row}',
-  outcome: { added: 'Nuevo', updated: 'Actualizado', unchanged: 'Sin cambios' },
+  outcome: { added: 'Nuevo', updated: 'Actualizado', unchanged: 'Sin cambios', error: 'Error' },
   count: {
     added: { one: '%{count} nuevo', other: '%{count} nuevos' },
     updated: { one: '%{count} actualizado', other: '%{count} actualizados' },
     unchanged: { one: '%{count} sin cambios', other: '%{count} sin cambios' },
-    errors: { one: '%{count} fila con error', other: '%{count} filas con errores' },
+    errors: { one: 'Se omite %{count} fila con error', other: 'Se omiten %{count} filas con errores' },
   },
   confirm: { one: 'Importar %{count} invitado', other: 'Importar %{count} invitados' },
   nothing: 'Nada que importar',
@@ -56,4 +56,5 @@ export const csvImport: Messages<'csvImport'> = {
     noNameColumn:
       'Ninguna columna contiene los nombres. Asigna una a Nombre o a Nombre completo, o ponle ese encabezado.',
   },
+  nowAbsent: 'Ahora ausentes: %{names}',
 };

@@ -20,18 +20,18 @@ export const csvImport: Messages<'csvImport'> = {
     title: 'Mots à préciser',
     status: 'Le statut « %{value} » signifie',
     meal: 'Le repas « %{value} » signifie',
-    skip: 'Ignorer ces lignes',
+    skip: 'Ignorer',
   },
   preview: 'Aperçu',
   previewOf: '%{shown} premières lignes sur %{total}',
   laterErrors: 'Erreurs plus bas',
   row: 'Ligne %{row}',
-  outcome: { added: 'Nouveau', updated: 'Mis à jour', unchanged: 'Inchangé' },
+  outcome: { added: 'Nouveau', updated: 'Mis à jour', unchanged: 'Inchangé', error: 'Erreur' },
   count: {
     added: { one: '%{count} nouveau', other: '%{count} nouveaux' },
     updated: { one: '%{count} mis à jour', other: '%{count} mis à jour' },
     unchanged: { one: '%{count} inchangé', other: '%{count} inchangés' },
-    errors: { one: '%{count} ligne en erreur', other: '%{count} lignes en erreur' },
+    errors: { one: '%{count} ligne en erreur est ignorée', other: '%{count} lignes en erreur sont ignorées' },
   },
   confirm: { one: 'Importer %{count} invité', other: 'Importer %{count} invités' },
   nothing: 'Rien à importer',
@@ -59,4 +59,5 @@ export const csvImport: Messages<'csvImport'> = {
     noNameColumn:
       'Aucune colonne ne contient les prénoms. Associez-en une à Prénom ou à Nom complet, ou donnez-lui cet en-tête.',
   },
+  nowAbsent: 'Désormais absents : %{names}',
 };

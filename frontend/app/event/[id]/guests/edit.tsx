@@ -1,0 +1,1 @@
+export { GuestEditor as default } from '@/components/guests/editor/GuestEditor';

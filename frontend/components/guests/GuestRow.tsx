@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from 'react';
+
+import { Icon, PersonRow, Pill, STATUS_LOOKS } from '@/components/ui';
+import type { ListEntry } from '@/domain/guests/listing';
+import { useT } from '@/hooks/useT';
+
+interface GuestRowProps {
+  entry: ListEntry;
+  /** Given while guests are being chosen. */
+  checked?: boolean;
+  onPress: (guestId: string) => void;
+  onLongPress?: (guestId: string) => void;
+}
+
+export const GuestRow = memo(function GuestRow(props: GuestRowProps): ReactElement {
+  const { entry, checked, onPress, onLongPress } = props;
+  const { guest, name, groupName, tableName, duplicate } = entry;
+  const t = useT();
+  const isAbsent = guest.status === 'absent';
+  const look = STATUS_LOOKS[guest.status];
+  const status = t(`common.status.${guest.status}`);
+  const details = [
+    !isAbsent && (tableName ?? t('common.unseated')),
+    groupName,
+    guest.meal !== 'standard' && t(`common.meal.${guest.meal}`),
+  ];
+  const marks = [guest.locked && t('common.locked'), duplicate && t('guests.duplicate')];
+  return (
+    <PersonRow
+      title={name}
+      meta={[guest.status !== 'confirmed' && status, ...details].filter(Boolean).join(' · ')}
+      spokenLabel={[name, status, ...details, ...marks].filter(Boolean).join(', ')}
+      tone={isAbsent ? 'quiet' : 'action'}
+      checked={checked}
+      onPress={() => onPress(guest.id)}
+      onLongPress={onLongPress && (() => onLongPress(guest.id))}
+      trailing={
+        <>
+          {duplicate && <Pill tone="warning" label={t('guests.duplicate')} />}
+          {guest.locked && <Icon name="lock-closed" size={16} tone="quiet" />}
+          {checked === undefined && <Icon name={look.icon} tone={look.tone} />}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,164 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList } from 'react-native';
+
+import { Button, Divider, EmptyState, HistoryButtons, IconButton, Row, Screen } from '@/components/ui';
+import { eventRoute } from '@/constants/routes';
+import { byId } from '@/domain/event/lookup';
+import { type ListEntry, listGuests, narrow } from '@/domain/guests/listing';
+import { useEvent } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+
+import { GuestRow } from '../GuestRow';
+import { LIST_LAYOUT } from '../listLayout';
+import { filtersIn } from './filterChoices';
+import { ListControls, type ListView } from './ListControls';
+import { SelectionActions } from './SelectionActions';
+
+export function GuestsScreen(): ReactElement {
+  const t = useT();
+  const { event, guests, groups, tables } = useEvent();
+  const params = useLocalSearchParams<{ status?: string; meal?: string; seated?: string }>();
+  const [view, setView] = useState<ListView>(() => ({ query: '', sort: 'name', filters: filtersIn(params) }));
+  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  const list = useRef<FlatList<ListEntry>>(null);
+
+  const filteredGroup = view.filters.groupId;
+  if (filteredGroup && !byId(groups).has(filteredGroup)) {
+    setView({ ...view, filters: { ...view.filters, groupId: undefined } });
+  }
+
+  const { query, sort, filters } = useDeferredValue(view);
+  const entries = useMemo(
+    () => listGuests({ guests, groups, tables }, sort, t.language),
+    [guests, groups, tables, sort, t],
+  );
+  const shown = useMemo(() => narrow(entries, query, filters), [entries, query, filters]);
+  const selected = useMemo(() => guests.filter(({ id }) => selection?.has(id)), [guests, selection]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, sort, filters]);
+
+  const openGuest = useCallback(
+    (guest: string) => router.push(eventRoute(event.id, 'guests/edit', { guest })),
+    [event.id],
+  );
+  const toggle = useCallback((guestId: string) => {
+    setSelection((before) => {
+      const after = new Set(before);
+      if (!after.delete(guestId)) after.add(guestId);
+      return after;
+    });
+  }, []);
+  const renderItem = useCallback(
+    ({ item }: { item: ListEntry }) => (
+      <GuestRow
+        entry={item}
+        checked={selection?.has(item.guest.id)}
+        onPress={selection ? toggle : openGuest}
+        onLongPress={toggle}
+      />
+    ),
+    [selection, toggle, openGuest],
+  );
+
+  const go = (screen: 'edit' | 'bulk' | 'import' | 'groups') => () =>
+    router.push(eventRoute(event.id, `guests/${screen}`));
+  const addOne = { label: t('guests.list.addOne'), icon: 'add', onPress: go('edit') } as const;
+  const addMany = { label: t('guests.bulk.title'), onPress: go('bulk') };
+  const importFile = { label: t('csvImport.title'), onPress: go('import') };
+  const endSelection = (): void => setSelection(null);
+  const hasAllShown =
+    selection !== null && shown.length > 0 && shown.every(({ guest }) => selection.has(guest.id));
+
+  const browsing = {
+    title: t('common.screen.guests'),
+    subtitle:
+      shown.length === guests.length
+        ? t('common.guests', { count: guests.length })
+        : t('guests.list.shownOf', { shown: shown.length, total: guests.length }),
+    actions: (
+      <>
+        <HistoryButtons />
+        <IconButton icon="people-outline" label={t('guests.groups.title')} onPress={go('groups')} />
+        <IconButton
+          icon="checkbox-outline"
+          label={t('guests.list.select')}
+          disabled={guests.length === 0}
+          onPress={() => setSelection(new Set())}
+        />
+      </>
+    ),
+    footer:
+      guests.length > 0 ? (
+        <Row wrap>
+          <Button
+            {...addOne}
+            compact
+            grow
+            variant="action"
+            label={t('common.add')}
+            spokenLabel={addOne.label}
+          />
+          <Button {...addMany} compact grow label={t('guests.list.addMany')} />
+          <Button {...importFile} compact grow label={t('guests.list.import')} />
+        </Row>
+      ) : undefined,
+  };
+  const selecting = selection && {
+    title: t('guests.list.selected', { count: selected.length }),
+    onBack: endSelection,
+    actions: (
+      <Button
+        compact
+        label={t(hasAllShown ? 'guests.list.selectNone' : 'guests.list.selectAll')}
+        onPress={() =>
+          setSelection(new Set(hasAllShown ? [] : [...selection, ...shown.map(({ guest }) => guest.id)]))
+        }
+      />
+    ),
+    footer: <SelectionActions guests={selected} onDone={endSelection} />,
+  };
+
+  const emptyState =
+    guests.length === 0 ? (
+      <EmptyState
+        icon="people-outline"
+        title={t('guests.list.emptyTitle')}
+        message={t('guests.list.emptyMessage')}
+        action={addOne}
+      >
+        <Button {...addMany} icon="list-outline" />
+        <Button {...importFile} icon="document-text-outline" />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title={t('guests.list.noMatches')}
+        action={{
+          label: t('guests.list.showAll'),
+          onPress: () => setView({ ...view, query: '', filters: {} }),
+        }}
+      />
+    );
+
+  return (
+    <Screen layout="list" {...(selecting ?? browsing)}>
+      {guests.length > 0 && <ListControls view={view} onChange={setView} shownCount={shown.length} />}
+      <FlatList
+        {...LIST_LAYOUT}
+        ref={list}
+        data={shown}
+        renderItem={renderItem}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={emptyState}
+      />
+    </Screen>
+  );
+}
