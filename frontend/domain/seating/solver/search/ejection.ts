@@ -1,0 +1,193 @@
+import { emptyLists, filled, remove } from '../lists';
+import { NONE } from '../model';
+import type { Party, Venue } from '../parties';
+import type { Random } from '../random';
+import type { Sliced } from '../types';
+
+const BARRED = 1 << 28;
+/** Weight for each guest whom an ejection would take from their home table. */
+const PER_MOVE = 3;
+
+/**
+ * Seats whole parties by ejection chains. A waiting party takes the table where those who must make way
+ * for it weigh least, and they wait in turn. A party gains weight each time that it has to push in, so the
+ * hard ones end up seated and the easy ones do the moving. This suits tight packing and dense separations.
+ */
+export class EjectionSearch {
+  /** Each party's table, or NONE. */
+  private readonly tableOf: number[];
+  private readonly sizes: number[];
+  private readonly weights: number[];
+  private readonly rivals: number[][] = [];
+  private readonly barred: number[][] = [];
+  private readonly free: number[];
+  private readonly sitting: number[][];
+  private readonly waiting: number[] = [];
+  private guestsWaiting = 0;
+
+  // Scratch space for one step: by table, the weight and the seats of the party's rivals.
+  private readonly rivalWeight: number[];
+  private readonly rivalSeats: number[];
+  private readonly isRival: number[];
+  private stamp = 0;
+  private coverWeight = 0;
+  private cover = 0;
+
+  constructor(
+    private readonly venue: Venue,
+    private readonly parties: readonly Party[],
+    private readonly random: Random,
+  ) {
+    this.tableOf = filled(parties.length, NONE);
+    this.sizes = parties.map((party) => party.guests.length);
+    this.weights = [...this.sizes];
+    this.free = [...venue.room];
+    this.sitting = emptyLists(venue.room.length);
+    this.rivalWeight = filled(venue.room.length, 0);
+    this.rivalSeats = filled(venue.room.length, 0);
+    this.isRival = filled(parties.length, 0);
+  }
+
+  /** Seats each party at its suggested table if it can sit there, and has the others wait. */
+  *start(suggested: readonly number[]): Sliced {
+    const { model, effort } = this.venue;
+    const partyOf = filled(model.guests.length, NONE);
+    this.parties.forEach((party, index) => party.guests.forEach((guest) => (partyOf[guest] = index)));
+    for (let party = 0; party < this.parties.length; party++) {
+      const table = suggested[party];
+      const rivals: number[] = [];
+      const barred: number[] = [];
+      let isWelcome = table !== NONE && this.free[table] >= this.sizes[party];
+      this.stamp++;
+      for (const guest of this.parties[party].guests) {
+        if (this.venue.barred[guest].length > 0) barred.push(...this.venue.barred[guest]);
+        const others = model.rivals[guest];
+        for (let index = 0; index < others.length; index++) {
+          const rival = partyOf[others[index]];
+          if (rival === NONE || this.isRival[rival] === this.stamp) continue;
+          this.isRival[rival] = this.stamp;
+          rivals.push(rival);
+          if (this.tableOf[rival] === table) isWelcome = false;
+        }
+        effort.spent += 15 + 3 * others.length;
+      }
+      this.rivals.push(rivals);
+      this.barred.push(barred);
+      if (isWelcome && !barred.includes(table)) this.seat(party, table);
+      else this.wait(party);
+      if (effort.sliceIsOver) yield effort.pause();
+    }
+  }
+
+  /** Searches until nobody waits or the effort reaches `limit`. Returns the tables that seated the most. */
+  *run(limit: number): Sliced<number[]> {
+    const { effort } = this.venue;
+    let best = this.tableOf.slice();
+    let fewest = this.guestsWaiting;
+    while (this.waiting.length > 0 && effort.spent < limit) {
+      this.pushIn(this.random.pick(this.waiting));
+      if (this.guestsWaiting < fewest) {
+        fewest = this.guestsWaiting;
+        best = this.tableOf.slice();
+      }
+      if (effort.sliceIsOver) yield effort.pause();
+    }
+    return best;
+  }
+
+  private seat(party: number, table: number): void {
+    this.tableOf[party] = table;
+    this.free[table] -= this.sizes[party];
+    this.sitting[table].push(party);
+    if (table === this.parties[party].home) this.weights[party] += PER_MOVE * this.parties[party].attachment;
+  }
+
+  private wait(party: number): void {
+    this.waiting.push(party);
+    this.guestsWaiting += this.sizes[party];
+  }
+
+  private eject(party: number): void {
+    const table = this.tableOf[party];
+    this.tableOf[party] = NONE;
+    this.free[table] += this.sizes[party];
+    remove(this.sitting[table], party);
+    if (table === this.parties[party].home) this.weights[party] -= PER_MOVE * this.parties[party].attachment;
+    this.wait(party);
+  }
+
+  private pushIn(party: number): void {
+    const { tableOf, weights, sizes, free, rivalWeight, rivalSeats, isRival } = this;
+    const { room, model } = this.venue;
+    const { anchor, home, attachment } = this.parties[party];
+    const rivals = this.rivals[party];
+    const size = sizes[party];
+    const stamp = ++this.stamp;
+    rivalWeight.fill(0);
+    rivalSeats.fill(0);
+    for (let index = 0; index < rivals.length; index++) {
+      const rival = rivals[index];
+      const table = tableOf[rival];
+      if (table === NONE) continue;
+      isRival[rival] = stamp;
+      rivalWeight[table] += weights[rival];
+      rivalSeats[table] += sizes[rival];
+    }
+    const barred = this.barred[party];
+    for (let index = 0; index < barred.length; index++) rivalWeight[barred[index]] = BARRED;
+    const homeBonus = PER_MOVE * attachment;
+
+    const tables = anchor === NONE ? model.openTables : [anchor];
+    let best = NONE;
+    let bestCost = BARRED / 2;
+    let bestCover = 0;
+    let index = this.random.below(tables.length);
+    for (let tried = 0; tried < tables.length; tried++) {
+      if (++index === tables.length) index = 0;
+      const table = tables[index];
+      let cost = table === home ? rivalWeight[table] - homeBonus : rivalWeight[table];
+      if (cost >= bestCost) continue;
+      const short = size - free[table] - rivalSeats[table];
+      this.cover = 0;
+      if (short > 0) {
+        if (cost + short >= bestCost || room[table] < size) continue;
+        this.coverWeight = bestCost - cost;
+        this.findCover(this.sitting[table], 0, short, 0, 0);
+        if (this.cover === 0) continue;
+        cost += this.coverWeight;
+      }
+      best = table;
+      bestCost = cost;
+      bestCover = this.cover;
+    }
+    this.venue.effort.spent += 60 + 2 * (rivals.length + tables.length);
+
+    remove(this.waiting, party);
+    // With no table at all, the party is given up on, and still counts as waiting.
+    if (best === NONE) return;
+    this.guestsWaiting -= size;
+    const sitting = this.sitting[best];
+    for (let place = sitting.length - 1; place >= 0; place--)
+      if (bestCover & (1 << place) || isRival[sitting[place]] === stamp) this.eject(sitting[place]);
+    if (bestCost > 0) weights[party] += size;
+    this.seat(party, best);
+  }
+
+  /** Looks for the lightest parties, rivals aside, that free `short` seats; `cover` gets their places as bits. */
+  private findCover(sitting: number[], from: number, short: number, weight: number, places: number): void {
+    const { weights, sizes } = this;
+    this.venue.effort.spent += 4 + 2 * (sitting.length - from);
+    for (let place = from; place < sitting.length; place++) {
+      const party = sitting[place];
+      const total = weight + weights[party];
+      if (total >= this.coverWeight || this.isRival[party] === this.stamp) continue;
+      const left = short - sizes[party];
+      if (left <= 0) {
+        this.coverWeight = total;
+        this.cover = places | (1 << place);
+      } else if (total + left < this.coverWeight) {
+        this.findCover(sitting, place + 1, left, total, places | (1 << place));
+      }
+    }
+  }
+}
