@@ -3,7 +3,11 @@ import { join } from 'node:path';
 
 // What Expo would write into the native projects, worked out with no platform SDK.
 const { android, ios } = JSON.parse(
-  execSync('npx expo config --type introspect --json', { cwd: join(__dirname, '..'), encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1' } }),
+  execSync('npx expo config --type introspect --json', {
+    cwd: join(__dirname, '..'),
+    encoding: 'utf8',
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+  }),
 )._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -18,5 +22,9 @@ test("guest data stays out of Android's cloud backup", () => {
 });
 
 test("Android's storage is raised past its 6 MB", () => {
-  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' });
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  });
 });

@@ -9,7 +9,8 @@ import { getEvent, useLibrary } from './library';
 import { loadEvents, saveNow } from './persistence';
 import { useToast } from './toast';
 
-const add = (firstName, more = {}) => editEvent('event', `Add ${firstName}`, (doc) => addGuests(doc, [{ firstName, ...more }]));
+const add = (firstName, more = {}) =>
+  editEvent('event', `Add ${firstName}`, (doc) => addGuests(doc, [{ firstName, ...more }]));
 const names = (doc) => doc.guests.map((guest) => guest.firstName);
 const storedNames = async () => names(readStoredEvent(await AsyncStorage.getItem('event:event')));
 const write = AsyncStorage.setItem.getMockImplementation();
@@ -64,7 +65,10 @@ test('a failed write keeps the state in memory and is reported until a retry sto
 
 test('an unreadable document is reported and left alone, and the others open', async () => {
   const newer = JSON.stringify({ schemaVersion: 99 });
-  await AsyncStorage.multiSet([['event:cut', '{"schemaVersion":1,"eve'], ['event:newer', newer]]);
+  await AsyncStorage.multiSet([
+    ['event:cut', '{"schemaVersion":1,"eve'],
+    ['event:newer', newer],
+  ]);
   await loadEvents();
   add('Ana');
   await saveNow();
@@ -78,7 +82,10 @@ test('an unreadable document is reported and left alone, and the others open', a
 test('an edit that would make the event too large to read back is refused', async () => {
   const note = { notes: '字'.repeat(1000) };
   let count = 560;
-  while (Buffer.byteLength(writeStoredEvent(buildEvent({ guests: times(count + 1, () => note) }))) <= 1_800_000) count++;
+  while (
+    Buffer.byteLength(writeStoredEvent(buildEvent({ guests: times(count + 1, () => note) }))) <= 1_800_000
+  )
+    count++;
   putEvent(buildEvent({ guests: times(count, () => note) }));
   expect(add('One more guest', note)).toBe('refused');
   expect(useToast.getState().toast.message).toContain('1.8 MB');

@@ -26,7 +26,8 @@ export const hideToast = (): void => useToast.setState({ toast: null });
 
 /** Notes that a sheet or dialog has opened. Returns what notes that it has closed. */
 export function makeWayForModal(): () => void {
-  const count = (change: number): void => useToast.setState(({ openModals }) => ({ openModals: openModals + change }));
+  const count = (change: number): void =>
+    useToast.setState(({ openModals }) => ({ openModals: openModals + change }));
   count(1);
   return () => count(-1);
 }

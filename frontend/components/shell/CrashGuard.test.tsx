@@ -16,7 +16,12 @@ test('a screen that fails to draw offers a backup and a way back', async () => {
     throw new Error('Broken');
   };
   const doc = buildEvent({ guests: [{ firstName: 'Ana' }] });
-  renderInApp(<CrashGuard><Broken /></CrashGuard>, doc);
+  renderInApp(
+    <CrashGuard>
+      <Broken />
+    </CrashGuard>,
+    doc,
+  );
 
   fireEvent.press(screen.getByLabelText('Export a backup'));
   await waitFor(() => expect(JSON.parse(shareText.mock.calls[0][1]).events).toEqual([doc]));

@@ -48,7 +48,10 @@ test("Android's back closes the dialog first, then the sheet, and only the top o
 });
 
 test('a dropdown says its label and its choice, also when that is null', () => {
-  const options = [{ value: null, label: 'No group' }, { value: 'f1', label: 'Ruiz' }];
+  const options = [
+    { value: null, label: 'No group' },
+    { value: 'f1', label: 'Ruiz' },
+  ];
   renderInApp(<Dropdown label="Group" options={options} value={null} onChange={() => {}} />);
   expect(screen.getByRole('combobox', { name: 'Group' })).toHaveAccessibilityValue({ text: 'No group' });
 });

@@ -56,7 +56,9 @@ test('a backup that an editor saved again, indented and with a byte-order mark, 
 
 test('an absent guest loses the seat, and a lock without a seat is cleared', () => {
   const free = { tableId: null, seatIndex: null, locked: false };
-  expect(readBackup(bytes(withSecondGuest({ status: 'absent', locked: true })))[0].guests[1]).toMatchObject(free);
+  expect(readBackup(bytes(withSecondGuest({ status: 'absent', locked: true })))[0].guests[1]).toMatchObject(
+    free,
+  );
   expect(readBackup(bytes(withSecondGuest({ ...free, locked: true })))[0].guests[1]).toMatchObject(free);
 });
 
@@ -75,14 +77,34 @@ test.each([
   ['a missing table', withSecondGuest({ tableId: 't9' }), 'g2 refers to something'],
   ['half a seat', withSecondGuest({ seatIndex: null }), 'incomplete seat'],
   ['two on a chair', withSecondGuest({ seatIndex: 0 }), 'shares a chair'],
-  ['a day that does not exist', writeBackup([{ ...seated, event: { ...seated.event, date: '2027-02-30' } }]), 'event.date'],
+  [
+    'a day that does not exist',
+    writeBackup([{ ...seated, event: { ...seated.event, date: '2027-02-30' } }]),
+    'event.date',
+  ],
   [
     'a repeated separation',
-    writeBackup([{ ...seated, separations: [...seated.separations, { ...seated.separations[0], id: 's2', guestAId: 'g2', guestBId: 'g1' }] }]),
+    writeBackup([
+      {
+        ...seated,
+        separations: [
+          ...seated.separations,
+          { ...seated.separations[0], id: 's2', guestAId: 'g2', guestBId: 'g1' },
+        ],
+      },
+    ]),
     's2 is repeated',
   ],
-  ['too many guests', writeBackup([{ ...seated, guests: times(3001, (n) => ({ ...seated.guests[0], id: `g${n}` })) }]), 'limit of 3,000'],
-  ['an event too large to store', writeBackup([buildEvent({ guests: times(700, () => ({ notes: '字'.repeat(1000) })) })]), '1.8 MB'],
+  [
+    'too many guests',
+    writeBackup([{ ...seated, guests: times(3001, (n) => ({ ...seated.guests[0], id: `g${n}` })) }]),
+    'limit of 3,000',
+  ],
+  [
+    'an event too large to store',
+    writeBackup([buildEvent({ guests: times(700, () => ({ notes: '字'.repeat(1000) })) })]),
+    '1.8 MB',
+  ],
 ])('%s is refused with the reason', (_, input, reason) => {
   expect(reasonFor(input)).toContain(reason);
 });

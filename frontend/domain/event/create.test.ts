@@ -14,7 +14,13 @@ test('a duplicate has the plan but not the share, the remote ids or the reservat
     tables: times(1),
     guests: [{ tableId: 't1', seatIndex: 3 }],
     gifts: [{ remoteId: 'r1', reserved: true }],
-    giftShare: { eventId: 'event', remoteListId: 'list', editSecret: 'secret', publishedAt: STAMP, lastSyncedAt: STAMP },
+    giftShare: {
+      eventId: 'event',
+      remoteListId: 'list',
+      editSecret: 'secret',
+      publishedAt: STAMP,
+      lastSyncedAt: STAMP,
+    },
   });
   const copy = duplicateEvent(original, 'Copy');
   expect(copy.event.id).not.toBe('event');
@@ -36,8 +42,17 @@ test('a day survives the trip through the date picker', () => {
 
 test('coming events lead, then undated ones, then the past', () => {
   const days = ['2026-01-01', null, '2027-09-01', '2026-12-01', '2027-01-06'];
-  const ordered = inCalendarOrder(days.map((day) => createEvent('Event', day)), '2027-01-06');
-  expect(ordered.map(({ event }) => event.date)).toEqual(['2027-01-06', '2027-09-01', null, '2026-12-01', '2026-01-01']);
+  const ordered = inCalendarOrder(
+    days.map((day) => createEvent('Event', day)),
+    '2027-01-06',
+  );
+  expect(ordered.map(({ event }) => event.date)).toEqual([
+    '2027-01-06',
+    '2027-09-01',
+    null,
+    '2026-12-01',
+    '2026-01-01',
+  ]);
 });
 
 test('the next step follows the state of the plan', () => {
@@ -49,5 +64,11 @@ test('the next step follows the state of the plan', () => {
     { guests: seated, tables: times(1), separations: [['g1', 'g2']] },
     { guests: seated, tables: times(1) },
   ];
-  expect(stages.map((parts) => nextStep(buildEvent(parts)))).toEqual(['addGuests', 'addTables', 'autoSeat', 'check', 'print']);
+  expect(stages.map((parts) => nextStep(buildEvent(parts)))).toEqual([
+    'addGuests',
+    'addTables',
+    'autoSeat',
+    'check',
+    'print',
+  ]);
 });

@@ -14,7 +14,9 @@ const LATE_EVENING = new Date(2027, 6, 3, 23, 30);
 
 function openPicker() {
   const onChange = jest.fn();
-  render(<DayInput label="Date" day="2027-06-12" text="June 12" language="fr" mode="dark" onChange={onChange} />);
+  render(
+    <DayInput label="Date" day="2027-06-12" text="June 12" language="fr" mode="dark" onChange={onChange} />,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Date, June 12' }));
   return onChange;
 }

@@ -5,7 +5,14 @@ import type { DayInputProps } from './props';
 export function DayInput({ label, day, onChange, boxStyle, textStyle }: DayInputProps): ReactElement {
   const { paddingHorizontal, ...box } = boxStyle;
   const { color, fontSize } = textStyle;
-  const style = { ...box, color, fontSize, paddingInline: paddingHorizontal, borderStyle: 'solid', fontFamily: 'sans-serif' };
+  const style = {
+    ...box,
+    color,
+    fontSize,
+    paddingInline: paddingHorizontal,
+    borderStyle: 'solid',
+    fontFamily: 'sans-serif',
+  };
   return (
     <input
       type="date"

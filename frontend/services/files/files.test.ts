@@ -24,7 +24,10 @@ jest.mock('expo-file-system', () => ({
 
 const pick = (content) => {
   if (content) mockDisk.set('file:///cache/picked', content);
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/picked', name: 'list.csv' }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///cache/picked', name: 'list.csv' }],
+  });
 };
 
 beforeEach(() => mockDisk.clear());
@@ -51,7 +54,10 @@ test('a file that is too large or unreadable is refused', async () => {
 test('text is shared as a named file', async () => {
   await shareText('Backup.json', '{}');
   expect(mockDisk.get('file:///cache/Backup.json')).toBe('{}');
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/Backup.json', { mimeType: 'application/json', UTI: 'public.json' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/Backup.json', {
+    mimeType: 'application/json',
+    UTI: 'public.json',
+  });
 });
 
 test.each([
