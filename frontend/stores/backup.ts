@@ -4,11 +4,13 @@ import { today } from '@/domain/event/calendar';
 import { copyName, duplicateEvent, withNewId } from '@/domain/event/create';
 import { Refusal } from '@/domain/event/refusal';
 import type { EventDocument } from '@/domain/event/schema';
+import { takeReservations, toSharedList } from '@/domain/gifts/sharing';
 import { readEventText } from '@/services/eventStorage';
 import { pickFile, safeFileName, shareText } from '@/services/files';
 
 import { ask, inform } from './dialog';
 import { putEvent } from './editing';
+import { settleShareBeforeRemoval } from './giftRemoval';
 import { allEvents, getEvent, useLibrary } from './library';
 import { currentT } from './preferences';
 import { showToast } from './toast';
@@ -71,5 +73,7 @@ async function chooseVersion(doc: EventDocument): Promise<EventDocument | null> 
     ],
   });
   if (answer === 'both') return duplicateEvent(doc, copyName(doc, t));
-  return answer === 'replace' ? doc : null;
+  if (answer === null || !(await settleShareBeforeRemoval(existing, doc))) return null;
+  // An old backup must not free a gift that has been bought since.
+  return takeReservations(doc, toSharedList(existing));
 }

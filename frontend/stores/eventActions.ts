@@ -3,6 +3,7 @@ import type { EventDocument } from '@/domain/event/schema';
 
 import { confirm } from './dialog';
 import { putEvent, removeEvent } from './editing';
+import { settleShareBeforeRemoval } from './giftRemoval';
 import { currentT } from './preferences';
 import { showToast } from './toast';
 
@@ -14,7 +15,8 @@ export function duplicate(doc: EventDocument): void {
 
 export async function deleteEvent(doc: EventDocument): Promise<void> {
   const { id, name } = doc.event;
-  if (await confirmDeletion(currentT()('events.remove.title', { name }))) removeEvent(id);
+  const isConfirmed = await confirmDeletion(currentT()('events.remove.title', { name }));
+  if (isConfirmed && (await settleShareBeforeRemoval(doc))) removeEvent(id);
 }
 
 export async function deleteUnreadable(id: string): Promise<void> {

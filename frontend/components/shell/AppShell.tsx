@@ -10,7 +10,9 @@ import { Dialog } from '@/components/ui/Dialog';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { Toast } from '@/components/ui/Toast';
 import { useT } from '@/hooks/useT';
+import { loadPaperFonts } from '@/services/printing/fonts';
 import { followConnection } from '@/stores/connection';
+import { followGiftShares } from '@/stores/giftSync';
 import { useLibrary } from '@/stores/library';
 import { followOtherTabs, loadEvents } from '@/stores/persistence';
 import { loadPreferences } from '@/stores/preferences';
@@ -25,8 +27,14 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
   const hasFailed = useLibrary((state) => state.status === 'failed');
   useEffect(followConnection, []);
   useEffect(followOtherTabs, []);
+  useEffect(followGiftShares, []);
   useEffect(() => {
-    void Promise.allSettled([loadPreferences(), loadEvents(), loadAsync(Ionicons.font)]).then(() => {
+    void Promise.allSettled([
+      loadPreferences(),
+      loadEvents(),
+      loadAsync(Ionicons.font),
+      loadPaperFonts(),
+    ]).then(() => {
       setStarted(true);
       void SplashScreen.hideAsync();
     });
