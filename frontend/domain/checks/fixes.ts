@@ -1,3 +1,5 @@
+import type { Translate } from '@/locales';
+
 import type { EventDocument, Guest } from '../event/schema';
 import {
   closeUpTables,
@@ -10,7 +12,10 @@ import {
   hasNoChair,
 } from '../seating/byHand';
 import type { Cause } from '../seating/preview/causes';
+import { amend, briefOf, startDraft } from '../seating/preview/draft';
+import type { Remedy } from '../seating/preview/remedies';
 import { applySeats, compareScores, type Proposal, solveInSlices } from '../seating/solver';
+import type { Sliced } from '../seating/solver/types';
 import { exchangeFor } from './exchange';
 import type { Issue, OverfullIssue, SeparationIssue, SplitIssue } from './issues';
 import { obstacleTo } from './obstacles';
@@ -20,9 +25,6 @@ export type FixOutcome =
   /** Other guests must make way, which the planner sees in the preview first. */
   | { kind: 'preview'; groupId: string }
   | { kind: 'blocked'; cause: Cause };
-
-/** Work that yields its progress, from 0 to 1, every few milliseconds. */
-type Sliced<Result> = Generator<number, Result>;
 
 const idsOf = (guests: readonly Guest[]): string[] => guests.map((guest) => guest.id);
 
@@ -88,4 +90,19 @@ export function* fixInSlices(doc: EventDocument, issue: Issue): Sliced<FixOutcom
     case 'split':
       return regroup(doc, issue);
   }
+}
+
+/** Takes a remedy as the preview would, except that nobody moves but those whom it names. */
+export function* remedyInSlices(doc: EventDocument, remedy: Remedy, t: Translate): Sliced<EventDocument> {
+  const draft = startDraft(doc, { mode: 'fillEmpty', tableIds: null, regroupId: null });
+  const { doc: amended, mode, constraints } = briefOf(amend(draft, remedy, t));
+  const { choices } = constraints;
+  if (choices.size === 0) return amended;
+  const { seats } = yield* solveInSlices(amended, {
+    mode,
+    seed: draft.seed,
+    choices,
+    joining: new Set(choices.keys()),
+  });
+  return applySeats(amended, seats);
 }

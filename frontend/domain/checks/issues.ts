@@ -1,6 +1,7 @@
 import { byId, cachedBy, groupBy, guestsByGroup, needsSeat } from '../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../event/schema';
 import { hasNoChair, seatedAt } from '../seating/byHand';
+import type { Flaw } from '../seating/preview/explain';
 
 export interface UnseatedIssue {
   kind: 'unseated';
@@ -86,7 +87,21 @@ export const findIssues = cachedBy((doc: EventDocument): readonly Issue[] => {
   return [...overfullTables(doc), ...brokenSeparations(doc), ...unseated, ...splits];
 });
 
-export function tablesOf(issue: Issue): Table[] {
+/** The issue as the preview knows it, for the same title and remedies. */
+export function flawOf(issue: Issue): Flaw {
+  switch (issue.kind) {
+    case 'unseated':
+      return { kind: 'unseated', guests: [issue.guest] };
+    case 'overfull':
+      return { kind: 'overfull', table: issue.table, extra: issue.extras.length };
+    case 'separation':
+      return { kind: 'sharing', pair: [...issue.pair], table: issue.table };
+    case 'split':
+      return { kind: 'split', group: issue.group };
+  }
+}
+
+function tablesOf(issue: Issue): Table[] {
   if (issue.kind === 'unseated') return [];
   return issue.kind === 'split' ? issue.parts.map((part) => part.table) : [issue.table];
 }

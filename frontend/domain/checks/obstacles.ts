@@ -1,15 +1,19 @@
 import type { EventDocument } from '../event/schema';
+import { countGuests } from '../guests/counts';
 import { keepsChair, seatedAt } from '../seating/byHand';
 import { type Cause, seatShortage, whyNoneLeaves, whyNoTable, whySplit } from '../seating/preview/causes';
 import { holdsOn } from '../seating/preview/constraints';
-import type { Issue, SplitIssue } from './issues';
+import { type Remedy, remediesFor } from '../seating/preview/remedies';
 import { exchangeFor } from './exchange';
+import { flawOf, type Issue, type SplitIssue } from './issues';
 
 /** Why the issue's fix cannot be made, or null when it can. It runs no solver, so every card can ask. */
 export function obstacleTo(doc: EventDocument, issue: Issue): Cause | null {
   switch (issue.kind) {
     case 'unseated':
-      return seatShortage(doc, 1) ?? unlessRoom(whyNoTable(doc, [issue.guest]));
+      return seatShortage(doc, 1)
+        ? seatShortage(doc, countGuests(doc).unseated)
+        : unlessRoom(whyNoTable(doc, [issue.guest]));
     case 'overfull': {
       const holds = holdsOn(doc, issue.extras, {});
       return holds.length > 0 ? { kind: 'held', holds } : null;
@@ -40,4 +44,13 @@ function obstacleToRegrouping(doc: EventDocument, { group, parts, waiting }: Spl
     return !table.locked && fixed.length + size <= table.seats;
   });
   return canBeCleared ? seatShortage(doc, waiting.length) : cause;
+}
+
+/** What would help where there is no fix. */
+export function helpFor(doc: EventDocument, issue: Issue, cause: Cause): Remedy[] {
+  if (issue.kind !== 'split' || cause.kind !== 'shortOfSeats')
+    return remediesFor(doc, { flaw: flawOf(issue), cause });
+  // The group is split for want of seats, so what helps its unseated members comes first.
+  const [moreSeats] = remediesFor(doc, { flaw: { kind: 'unseated', guests: [...issue.waiting] }, cause });
+  return [moreSeats, { kind: 'acceptSplit', group: issue.group }];
 }

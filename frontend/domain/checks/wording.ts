@@ -2,27 +2,14 @@ import type { Translate } from '@/locales';
 
 import { byId, groupBy } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
+import { countGuests } from '../guests/counts';
 import { fullName } from '../guests/names';
 import { seatedAt } from '../seating/byHand';
 import { describeFlaw, guestNames, sentences, tableNames } from '../seating/preview/causeWording';
-import type { Flaw } from '../seating/preview/explain';
-import { type Issue, issuesCaused } from './issues';
+import type { Remedy } from '../seating/preview/remedies';
+import { flawOf, type Issue, issuesCaused } from './issues';
 
 const MOST_PARTS_NAMED = 4;
-
-/** The issue as the preview knows it, for the same title and remedies. */
-export function flawOf(issue: Issue): Flaw {
-  switch (issue.kind) {
-    case 'unseated':
-      return { kind: 'unseated', guests: [issue.guest] };
-    case 'overfull':
-      return { kind: 'overfull', table: issue.table, extra: issue.extras.length };
-    case 'separation':
-      return { kind: 'sharing', pair: [...issue.pair], table: issue.table };
-    case 'split':
-      return { kind: 'split', group: issue.group };
-  }
-}
 
 export function issueTitle(doc: EventDocument, issue: Issue, t: Translate): string {
   if (issue.kind === 'overfull' && seatedAt(doc, issue.table.id).length <= issue.table.seats) {
@@ -88,4 +75,37 @@ export function describeHarm(before: EventDocument, after: EventDocument, t: Tra
     .map((issue) => t('seating.harm.issue', { title: issueTitle(after, issue, t) }));
   if (caused.length > 2) told.push(t('seating.harm.more', { count: caused.length - 2 }));
   return sentences(told, t);
+}
+
+export function describeSeatAll(before: EventDocument, after: EventDocument, t: Translate): string {
+  const count = countGuests(after).unseated;
+  const left = count > 0 ? t('finalCheck.stillWaiting', { count }) : '';
+  return sentences([describeMoves(before, after, t), left].filter(Boolean), t);
+}
+
+export function describeRemedyTaken(
+  remedy: Remedy,
+  before: EventDocument,
+  after: EventDocument,
+  t: Translate,
+): string {
+  const change = (): string => {
+    switch (remedy.kind) {
+      case 'addTables':
+        return t('finalCheck.did.tables', {
+          tables: tableNames(after.tables.slice(before.tables.length), t),
+        });
+      case 'addChairs':
+        return t('finalCheck.did.chairs', { count: remedy.count, table: remedy.table.name });
+      case 'unlock': {
+        const names = remedy.tables.length > 0 ? tableNames(remedy.tables, t) : guestNames(remedy.guests, t);
+        return t('finalCheck.did.unlocked', { names });
+      }
+      case 'acceptSplit':
+        return t('finalCheck.did.accepted', { group: remedy.group.name });
+      default:
+        return '';
+    }
+  };
+  return sentences([change(), describeMoves(before, after, t)].filter(Boolean), t);
 }

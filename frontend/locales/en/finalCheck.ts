@@ -26,12 +26,16 @@ export const finalCheck = {
     waiting: { one: '%{names} has no seat.', other: '%{names} have no seat.' },
   },
   fix: 'Fix',
-  accept: 'Accept the split',
-  accepted: '“%{group}” is no longer kept together.',
   seatAll: 'Seat all',
   showEach: 'Show each guest',
   hideEach: 'Hide the list',
   working: 'Finding seats…',
   stillWaiting: { one: '%{count} guest could not be seated.', other: '%{count} guests could not be seated.' },
   stale: 'The event changed meanwhile, so nothing was moved. Try again.',
+  did: {
+    accepted: '“%{group}” is no longer kept together.',
+    tables: 'Added %{tables}.',
+    chairs: { one: 'Added %{count} chair to %{table}.', other: 'Added %{count} chairs to %{table}.' },
+    unlocked: 'Unlocked %{names}.',
+  },
 } as const;

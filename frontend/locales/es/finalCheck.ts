@@ -31,8 +31,6 @@ export const finalCheck: Messages<'finalCheck'> = {
     waiting: { one: '%{names} no tiene asiento.', other: '%{names} no tienen asiento.' },
   },
   fix: 'Corregir',
-  accept: 'Aceptar la división',
-  accepted: '«%{group}» ya no tiene que estar junto.',
   seatAll: 'Sentar a todos',
   showEach: 'Ver cada invitado',
   hideEach: 'Ocultar la lista',
@@ -42,4 +40,13 @@ export const finalCheck: Messages<'finalCheck'> = {
     other: '%{count} invitados siguen sin asiento.',
   },
   stale: 'El evento ha cambiado mientras tanto y no se ha movido a nadie. Inténtalo de nuevo.',
+  did: {
+    accepted: '«%{group}» ya no tiene que estar junto.',
+    tables: 'Se ha añadido: %{tables}.',
+    chairs: {
+      one: 'Se ha añadido %{count} silla a %{table}.',
+      other: 'Se han añadido %{count} sillas a %{table}.',
+    },
+    unlocked: 'Bloqueo quitado: %{names}.',
+  },
 };

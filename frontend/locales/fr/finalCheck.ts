@@ -31,12 +31,16 @@ export const finalCheck: Messages<'finalCheck'> = {
     waiting: { one: '%{names} n’a pas de place.', other: '%{names} n’ont pas de place.' },
   },
   fix: 'Corriger',
-  accept: 'Accepter la répartition',
-  accepted: '« %{group} » n’est plus à garder ensemble.',
   seatAll: 'Tout placer',
   showEach: 'Voir chaque invité',
   hideEach: 'Masquer la liste',
   working: 'Recherche de places…',
   stillWaiting: { one: '%{count} invité reste sans place.', other: '%{count} invités restent sans place.' },
   stale: 'L’événement a changé entre-temps ; rien n’a été déplacé. Réessayez.',
+  did: {
+    accepted: '« %{group} » n’est plus à garder ensemble.',
+    tables: 'Ajout : %{tables}.',
+    chairs: { one: '%{count} chaise ajoutée (%{table}).', other: '%{count} chaises ajoutées (%{table}).' },
+    unlocked: 'Verrou retiré : %{names}.',
+  },
 };

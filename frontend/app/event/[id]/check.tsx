@@ -1,0 +1,1 @@
+export { FinalCheckScreen as default } from '@/components/finalCheck/FinalCheckScreen';
