@@ -43,11 +43,11 @@ export async function inform(title: string, message: string): Promise<void> {
   await ask({ title, message, answers: [], cancelLabel: currentT()('common.ok') });
 }
 
-export function confirmDiscard(): Promise<boolean> {
+export function confirmDiscard(message?: string): Promise<boolean> {
   const t = currentT();
   return confirm({
     title: t('common.discard.title'),
-    message: t('common.discard.message'),
+    message: message ?? t('common.discard.message'),
     label: t('common.discard.confirm'),
     cancelLabel: t('common.discard.keep'),
     destructive: true,

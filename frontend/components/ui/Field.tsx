@@ -60,7 +60,10 @@ export function Field(props: FieldProps): ReactElement {
   );
 }
 
-type SearchFieldProps = Pick<FieldProps, 'label' | 'value' | 'onChangeText' | 'autoFocus' | 'grow'>;
+type SearchFieldProps = Pick<
+  FieldProps,
+  'label' | 'value' | 'onChangeText' | 'autoFocus' | 'onFocus' | 'grow'
+>;
 
 export function SearchField({ grow, ...field }: SearchFieldProps): ReactElement {
   const t = useT();
