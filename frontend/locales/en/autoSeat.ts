@@ -131,7 +131,7 @@ export const autoSeat = {
   },
   preview: {
     title: 'Preview',
-    unsaved: 'Nothing changes until you apply',
+    unsaved: 'Not applied yet',
     apply: 'Apply',
     applied: {
       one: 'Seating applied: %{count} guest changed.',
@@ -208,6 +208,7 @@ export const autoSeat = {
       other: 'Preview updated: %{count} guests changed table.',
     },
     noted: 'Preview updated. Nobody changed table.',
+    unsaved: 'Your choices in this preview have not been applied.',
   },
   stale: { title: 'The event has changed since this preview', action: 'Run again' },
 } as const;

@@ -142,7 +142,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   },
   preview: {
     title: 'Vista previa',
-    unsaved: 'Nada cambia hasta que apliques',
+    unsaved: 'Aún sin aplicar',
     apply: 'Aplicar',
     applied: {
       one: 'Asignación aplicada: %{count} invitado afectado.',
@@ -219,6 +219,7 @@ export const autoSeat: Messages<'autoSeat'> = {
       other: 'Vista previa actualizada: %{count} invitados cambian de mesa.',
     },
     noted: 'Vista previa actualizada. Nadie cambia de mesa.',
+    unsaved: 'Tus elecciones en esta vista previa no se han aplicado.',
   },
   stale: { title: 'El evento ha cambiado desde esta vista previa', action: 'Volver a calcular' },
 };

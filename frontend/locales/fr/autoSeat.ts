@@ -139,7 +139,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   },
   preview: {
     title: 'Aperçu',
-    unsaved: 'Rien ne change avant d’appliquer',
+    unsaved: 'Pas encore appliqué',
     apply: 'Appliquer',
     applied: {
       one: 'Placement appliqué : %{count} invité concerné.',
@@ -216,6 +216,7 @@ export const autoSeat: Messages<'autoSeat'> = {
       other: 'Aperçu mis à jour : %{count} invités changent de table.',
     },
     noted: 'Aperçu mis à jour. Personne ne change de table.',
+    unsaved: 'Vos choix dans cet aperçu n’ont pas été appliqués.',
   },
   stale: { title: 'L’événement a changé depuis cet aperçu', action: 'Relancer' },
 };

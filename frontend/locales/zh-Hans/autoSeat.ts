@@ -111,7 +111,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   },
   preview: {
     title: '预览',
-    unsaved: '应用前不会有任何改动',
+    unsaved: '尚未应用',
     apply: '应用',
     applied: { other: '已应用排座：涉及 %{count} 位宾客。' },
     saved: '更改已应用。',
@@ -182,6 +182,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     takeBack: '撤回',
     updated: { other: '预览已更新：%{count} 位宾客的桌位有变。' },
     noted: '预览已更新，没有人换桌。',
+    unsaved: '你在此预览中的选择尚未应用。',
   },
   stale: { title: '生成预览后，活动已有改动', action: '重新计算' },
 };

@@ -18,7 +18,13 @@ export type Line = Heading | PartyRow;
 export const isHeading = (line: Line): line is Heading => 'table' in line;
 
 /** Which rows to list: what changes, everyone, or everyone who comes to, stays at or leaves one table. */
-export type RowFilter = 'changes' | 'everyone' | { tableId: string };
+export type RowFilter = 'changes' | 'everyone' | 'table';
+
+export interface ListView {
+  filter: RowFilter;
+  tableId: string | null;
+  query: string;
+}
 
 const ORDER: Outcome[] = ['lostSeat', 'moved', 'seated', 'newChair', 'stays', 'stillUnseated'];
 
@@ -39,7 +45,7 @@ const searchText = cachedBy(({ guests, group, from, to }: PartyRow) =>
   foldText([...guests.map(fullName), group?.name, from?.name, to?.name].join(' ')),
 );
 
-function rowTest(filter: RowFilter, query: string): (row: PartyRow) => boolean {
+function rowTest({ filter, tableId, query }: ListView): (row: PartyRow) => boolean {
   // A search is for a person, who must be found whether they move or not.
   if (query.trim()) {
     const matches = searchFor(query);
@@ -48,11 +54,11 @@ function rowTest(filter: RowFilter, query: string): (row: PartyRow) => boolean {
   if (filter === 'everyone') return () => true;
   // A row that the planner has pinned stays in sight, so that the choice can be taken back.
   if (filter === 'changes') return (row) => isChange(row) || row.hold === 'choice';
-  return (row) => row.to?.id === filter.tableId || row.from?.id === filter.tableId;
+  return (row) => row.to?.id === tableId || row.from?.id === tableId;
 }
 
-export function linesOf(sections: Section[], filter: RowFilter, query: string): Line[] {
-  const isListed = rowTest(filter, query);
+export function linesOf(sections: Section[], view: ListView): Line[] {
+  const isListed = rowTest(view);
   return sections.flatMap(([heading, rows]) => {
     const listed = rows.filter(isListed);
     return listed.length > 0 ? [heading, ...listed] : [];
