@@ -1,6 +1,6 @@
 import { newId } from '../event/ids';
 import { requiredName } from '../event/limits';
-import { cachedBy, guestsByGroup } from '../event/lookup';
+import { byId, cachedBy, guestsByGroup } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, Group } from '../event/schema';
 import { setGroup } from './edits';
@@ -28,6 +28,8 @@ export function ensureGroups(doc: EventDocument, names: Iterable<string>): Event
 /** The name, tidied, unless it is blank, too long or that of a group other than `groupId`. */
 export function freeGroupName(doc: EventDocument, text: string, groupId?: string): string {
   const name = requiredName(text);
+  // A backup may hold two groups of one name, and each may keep it.
+  if (byId(doc.groups).get(groupId ?? '')?.name === name) return name;
   const holder = groupNamed(doc, name);
   if (holder && holder.id !== groupId) throw new Refusal('guests.refused.groupExists', { name: holder.name });
   return name;

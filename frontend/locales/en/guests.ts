@@ -33,7 +33,7 @@ export const guests = {
     message: 'Guests with the same name are all kept, and marked on the list.',
   },
   list: {
-    search: 'Search names and groups',
+    search: 'Search name or group',
     sortAndFilter: 'Sort and filter',
     sortBy: 'Sort by',
     all: 'All',

@@ -36,7 +36,7 @@ export const guests: Messages<'guests'> = {
     message: 'Los invitados con el mismo nombre se conservan y se marcan en la lista.',
   },
   list: {
-    search: 'Buscar nombres y grupos',
+    search: 'Nombre o grupo',
     sortAndFilter: 'Ordenar y filtrar',
     sortBy: 'Ordenar por',
     all: 'Todos',

@@ -19,7 +19,7 @@ export const guests: Messages<'guests'> = {
   field: {
     name: 'Nom',
     firstName: 'Prénom',
-    lastName: 'Nom de famille',
+    lastName: 'Nom',
     group: 'Groupe',
     status: 'Statut',
     meal: 'Repas',
@@ -36,7 +36,7 @@ export const guests: Messages<'guests'> = {
     message: 'Les homonymes sont tous conservés et signalés dans la liste.',
   },
   list: {
-    search: 'Chercher un nom, un groupe',
+    search: 'Nom ou groupe',
     sortAndFilter: 'Trier et filtrer',
     sortBy: 'Trier par',
     all: 'Tous',

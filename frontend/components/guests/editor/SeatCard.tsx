@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, Text, Toggle } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
@@ -23,7 +24,7 @@ export function SeatCard({ guest, isAbsent, locked, onLock }: SeatCardProps): Re
   return (
     <Card>
       {guest && table && (
-        <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Row wrap style={styles.place}>
           <Text bold>{table.name}</Text>
           <Button
             compact
@@ -43,3 +44,5 @@ export function SeatCard({ guest, isAbsent, locked, onLock }: SeatCardProps): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ place: { justifyContent: 'space-between' } });

@@ -1,0 +1,81 @@
+import { buildEvent, times } from '@/testing/buildEvent';
+
+import { button, choose, dialog, expect, openEvent, pickFile, storedEvent, test } from './support';
+
+async function openFile(page, content, doc = buildEvent()) {
+  await openEvent(page, doc, 'guests');
+  await button(page, 'Import CSV').click();
+  await pickFile(page, () => button(page, 'Choose a file').click(), 'guests.csv', content);
+}
+
+async function storedGuests(page) {
+  const { guests } = await storedEvent(page);
+  return guests.map(
+    ({ firstName, lastName, status, meal }) => `${firstName}|${lastName ?? ''}|${status}|${meal}`,
+  );
+}
+
+test('Acceptance 2: a row with no first name is flagged, and the others are imported after mapping', async ({
+  page,
+}) => {
+  await openFile(page, 'Called;Last name;Answer\nAna;Gil;yes\n;Okoro;yes\nTom;Lee;no\n');
+  await expect(page.getByRole('alert')).toContainText('No column holds first names');
+  await choose(page, 'Called', 'First name');
+  await choose(page, 'Answer', 'Status');
+  await expect(page.getByText('Row 3 · No first name.')).toBeVisible();
+  await button(page, 'Import 2 guests').click();
+
+  await expect(page.getByRole('button', { name: /^Ana Gil, Confirmed/ })).toBeVisible();
+  expect(await storedGuests(page)).toEqual(['Ana|Gil|confirmed|standard', 'Tom|Lee|absent|standard']);
+  await button(page, 'Undo').first().click();
+  await expect.poll(() => storedGuests(page)).toEqual([]);
+});
+
+test('errors past the preview are listed, and an unknown word is explained once', async ({ page }) => {
+  const lines = times(30, (index) => `Tom ${index},${index > 27 ? 'Beef' : ''}`);
+  await page.setViewportSize({ width: 390, height: 2200 });
+  await openFile(page, ['Name,Meal', ...lines].join('\r\n'));
+  await expect(page.getByText('Row 31 · Unknown meal “Beef”.')).toBeVisible();
+  await expect(page.getByText(/^Row \d+/)).toHaveCount(22);
+  await choose(page, 'Meal “Beef” means', 'Standard');
+  await expect(page.getByText(/Unknown meal/)).toHaveCount(0);
+  await button(page, 'Import 30 guests').click();
+  await expect.poll(() => storedGuests(page)).toHaveLength(30);
+});
+
+test('the switch says whether the first row is a header', async ({ page }) => {
+  await openFile(page, 'Vorname,Nachname\nJan,Beck');
+  await expect(button(page, 'Import 2 guests')).toBeVisible();
+  await page.getByRole('switch', { name: 'The first row is a header' }).click();
+  await button(page, 'Import 1 guest').click();
+  await expect.poll(() => storedGuests(page)).toEqual(['Jan|Beck|pending|standard']);
+});
+
+test('an updated list doubles nobody, and asks before it frees a locked seat', async ({ page }) => {
+  const guests = [{ firstName: 'Zoé', tableId: 't1', seatIndex: 0, locked: true }, { firstName: 'Tom' }];
+  await openFile(page, 'Name,RSVP\nZOE,Regret\nTom,\nTom,maybe', buildEvent({ tables: [{}], guests }));
+  await expect(page.getByText('1 new · 1 updated · 1 unchanged')).toBeVisible();
+  await button(page, 'Import 2 guests').click();
+  await button(dialog(page), 'Mark absent').click();
+
+  await expect(page.getByRole('button', { name: /^Tom,.*Duplicate/ })).toHaveCount(2);
+  expect(await storedGuests(page)).toEqual([
+    'Zoé||absent|standard',
+    'Tom||confirmed|standard',
+    'Tom||pending|standard',
+  ]);
+});
+
+test('a file that cannot be read gets its cause and its cure', async ({ page }) => {
+  await openFile(page, Buffer.from('Prénom\nZoé', 'latin1'));
+  await expect(page.getByText(/not UTF-8 text.*save it as CSV UTF-8/)).toBeVisible();
+  for (const [content, message] of [
+    ['PK\x03\x04', /is a workbook.*save it as CSV UTF-8/],
+    ['Tom\n'.repeat(2001), /2,000 rows at most. Split the file/],
+    ['a'.repeat(5_000_001), /limit of 5 MB. Keep only/],
+  ]) {
+    await pickFile(page, () => button(page, 'Choose another file').click(), 'guests.csv', content);
+    await expect(page.getByText(message)).toBeVisible();
+  }
+  expect(await storedGuests(page)).toEqual([]);
+});
