@@ -8,7 +8,14 @@ export type EventScreen =
   | 'exports'
   | 'gifts';
 
-export const hubRoute = (eventId: string): string => `/event/${encodeURIComponent(eventId)}`;
+// An imported id can hold anything, and the router decodes percent signs twice, so it gets an escape of our own.
+const toSegment = (eventId: string): string =>
+  eventId.replace(/[^A-Za-z0-9-]/g, (character) => `_${character.charCodeAt(0)}_`);
+
+export const eventIdIn = (segment: string): string =>
+  segment.replace(/_(\d+)_/g, (_, code) => String.fromCharCode(Number(code)));
+
+export const hubRoute = (eventId: string): string => `/event/${toSegment(eventId)}`;
 
 export function eventRoute(
   eventId: string,

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
+import { eventIdIn } from '@/constants/routes';
 import { EventContext, EventIdContext, useEventId } from '@/hooks/useEvent';
 import { useHeldWhileCovered } from '@/hooks/useHeldWhileCovered';
 import { useLibrary } from '@/stores/library';
@@ -10,7 +11,7 @@ import { NotFound } from './NotFound';
 
 /** The screens of the event that the address names. */
 export function EventStack(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = eventIdIn(useLocalSearchParams<{ id: string }>().id ?? '');
   if (!useLibrary((state) => state.events.has(id))) return <NotFound what="event" />;
   return (
     <EventIdContext.Provider value={id}>
