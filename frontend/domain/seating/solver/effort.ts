@@ -5,9 +5,12 @@ const STEPS_PER_SLICE = 60_000;
 export class Effort {
   spent = 0;
   private sliceEnd = STEPS_PER_SLICE;
+  private stage = { from: 0, to: 0, start: 0, steps: 1 };
 
-  /** `expected` is the most that the whole run should spend, and only scales the progress. */
-  constructor(private readonly expected: number) {}
+  /** From here the progress runs on to `to`, which it reaches after `steps` more. */
+  beginStage(to: number, steps: number): void {
+    this.stage = { from: this.stage.to, to, start: this.spent, steps: Math.max(1, steps) };
+  }
 
   get sliceIsOver(): boolean {
     return this.spent >= this.sliceEnd;
@@ -16,6 +19,7 @@ export class Effort {
   /** Starts a new slice, and returns the progress to yield. */
   pause(): number {
     this.sliceEnd = this.spent + STEPS_PER_SLICE;
-    return Math.min(0.99, this.spent / this.expected);
+    const { from, to, start, steps } = this.stage;
+    return Math.min(to, from + ((to - from) * (this.spent - start)) / steps);
   }
 }

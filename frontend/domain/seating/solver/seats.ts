@@ -1,5 +1,6 @@
 import { withoutSeat } from '../../event/lookup';
 import type { EventDocument } from '../../event/schema';
+import { budgetFor } from './budget';
 import { orderChairs } from './chairs';
 import { Effort } from './effort';
 import { buildModel, type Model } from './model';
@@ -28,7 +29,7 @@ function tableIndexes(model: Model, tableIdOf: (guestId: string) => string | und
 
 /** The score of any seating, against the event as it stands. */
 export function scoreSeats(doc: EventDocument, seats: ReadonlyMap<string, Seat>): Score {
-  const effort = new Effort(Infinity);
+  const effort = new Effort();
   const model = finish(buildModel(doc, { mode: 'fewestChanges', seed: 0 }, effort));
   const heldAt = tableIndexes(model, (guestId) => seats.get(guestId)?.tableId);
   return scoreOf(finish(Plan.ofHeldGuests({ ...model, heldAt }, effort)));
@@ -40,14 +41,8 @@ export function arrangeChairs(
   request: SeatingRequest,
   tableOf: ReadonlyMap<string, string>,
 ): ReadonlyMap<string, Seat> {
-  const effort = new Effort(Infinity);
+  const effort = new Effort();
   const model = finish(buildModel(doc, request, effort));
-  return finish(
-    orderChairs(
-      model,
-      tableIndexes(model, (guestId) => tableOf.get(guestId)),
-      request,
-      effort,
-    ),
-  );
+  const tables = tableIndexes(model, (guestId) => tableOf.get(guestId));
+  return finish(orderChairs(model, tables, request, effort, budgetFor(doc).chairs));
 }

@@ -1,7 +1,9 @@
 import type { EventDocument } from '../../event/schema';
 import { countFloor } from './bounds';
+import { budgetFor } from './budget';
 import { orderChairs } from './chairs';
 import { construct } from './construction';
+import { breakTies, differFrom } from './courtesy';
 import { Effort } from './effort';
 import { buildModel } from './model';
 import { surveyVenue } from './parties';
@@ -11,23 +13,28 @@ import { scoreOf } from './score';
 import { improve } from './search';
 import type { Proposal, SeatingRequest, Sliced } from './types';
 
-function searchSteps(doc: EventDocument): number {
-  const guests = doc.guests.length;
-  if (guests > 400 || doc.separations.length > 2 * guests) return 40_000_000;
-  return Math.min(6_000_000, 200_000 + 80_000 * guests);
-}
-
+/** The whole run, stage by stage. The same event and request always give the same proposal. */
 export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sliced<Proposal> {
-  const steps = searchSteps(doc);
-  const effort = new Effort(1.1 * steps);
+  const budget = budgetFor(doc);
+  const effort = new Effort();
   const random = new Random(request.seed);
+
   const model = yield* buildModel(doc, request, effort);
   const plan = yield* Plan.ofHeldGuests(model, effort);
   const venue = surveyVenue(plan);
+  effort.beginStage(0.1, 500 * doc.guests.length);
   const floor = yield* countFloor(venue, plan);
   yield* construct(plan, random);
-  const proven = yield* improve(venue, plan, floor, random, steps);
-  const seats = yield* orderChairs(model, plan.tableOf, request, effort);
+
+  effort.beginStage(0.8, budget.search);
+  const proven = yield* improve(venue, plan, floor, random, budget.search);
+
+  effort.beginStage(0.92, budget.ties);
+  yield* breakTies(plan, random, budget.ties);
+  if (request.unlike) yield* differFrom(request.unlike, plan, random, budget.ties);
+
+  effort.beginStage(1, budget.chairs);
+  const seats = yield* orderChairs(model, plan.tableOf, request, effort, budget.chairs);
   return { seats, score: scoreOf(plan), proven };
 }
 

@@ -12,6 +12,8 @@ export interface SeatingRequest {
   choices?: ReadonlyMap<string, string | null>;
   /** When given, only these unseated guests may be newly seated. */
   joining?: ReadonlySet<string>;
+  /** Seats already proposed. Someone ends at another table, wherever that can be had at the same score. */
+  unlike?: ReadonlyMap<string, Seat>;
 }
 
 export interface Seat {

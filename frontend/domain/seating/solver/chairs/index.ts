@@ -13,6 +13,7 @@ export function* orderChairs(
   tableOf: readonly number[],
   request: SeatingRequest,
   effort: Effort,
+  steps: number,
 ): Sliced<Map<string, Seat>> {
   const { guests, tables, nowhere } = model;
   const seated = emptyLists(nowhere + 1);
@@ -26,7 +27,7 @@ export function* orderChairs(
     ring?.forEach((diner, chair) => diner && (chairOf[diner.guest] = chair));
     if (effort.sliceIsOver) yield effort.pause();
   }
-  yield* keepRivalsApart(model, tableOf, rings, chairOf, effort);
+  yield* keepRivalsApart(model, tableOf, rings, chairOf, effort, steps);
 
   const seats = new Map<string, Seat>();
   tableOf.forEach((table, guest) => {

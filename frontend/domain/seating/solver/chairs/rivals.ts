@@ -1,17 +1,15 @@
 import { distance, type RoomPoint } from '../../../floorPlan/geometry';
-import { CHAIR, chairPositions, chairsWrap, tableSize } from '../../../floorPlan/tableLayout';
+import { chairPositions, chairsWrap } from '../../../floorPlan/tableLayout';
 import type { Effort } from '../effort';
 import { filled } from '../lists';
 import type { Model } from '../model';
+import { EARSHOT, Nearness } from '../nearness';
 import type { Sliced } from '../types';
 import { countBreaks, type Ring } from './runs';
 
-/** Centimetres between chairs at two tables, below which their guests sit back to back or nearly. */
-const EARSHOT = 250;
 /** At one table, every centimetre between rivals counts, and for more than those at other tables. */
 const SHARED_TABLE_WEIGHT = 20;
 const PASSES = 2;
-const MOST_STEPS = 4_000_000;
 
 /**
  * Reorders the rings so that separated people are not back to back, and are as far apart as they can be
@@ -23,9 +21,10 @@ export function* keepRivalsApart(
   rings: ReadonlyMap<number, Ring>,
   chairOf: number[],
   effort: Effort,
+  steps: number,
 ): Sliced {
   const floor = new Floor(model, tableOf, chairOf);
-  const limit = effort.spent + Math.min(MOST_STEPS, 4000 * model.guests.length + 200_000);
+  const limit = effort.spent + steps;
   for (let pass = 0; pass < PASSES; pass++) {
     for (const [table, ring] of rings) {
       // Past the limit, only a table that rivals share is still worth the work.
@@ -40,7 +39,7 @@ export function* keepRivalsApart(
 class Floor {
   private readonly chairs: (RoomPoint[] | undefined)[] = [];
   private readonly counts: number[];
-  private readonly radii: number[];
+  private readonly nearness: Nearness;
 
   constructor(
     private readonly model: Model,
@@ -51,10 +50,7 @@ class Floor {
     tableOf.forEach(
       (table, guest) => (this.counts[table] = Math.max(this.counts[table], chairOf[guest] + 1)),
     );
-    this.radii = model.tables.map((table) => {
-      const { width, height } = tableSize(table);
-      return (table.shape === 'round' ? width : Math.hypot(width, height)) / 2 + CHAIR;
-    });
+    this.nearness = new Nearness(model.tables);
   }
 
   private chairsAt(table: number): RoomPoint[] {
@@ -68,8 +64,7 @@ class Floor {
     withNeighbours: boolean,
     effort: Effort,
   ): ((order: Ring) => number) | null {
-    const { tables, rivals, nowhere } = this.model;
-    const { x, y } = tables[table];
+    const { rivals, nowhere } = this.model;
     const costs = new Map<number, number[]>();
     const pairs: [number, number][] = [];
     for (const diner of ring) {
@@ -79,8 +74,7 @@ class Floor {
         const other = this.tableOf[rival];
         if (other === table && rival > diner.guest) pairs.push([diner.guest, rival]);
         if (other === table || other === nowhere || !withNeighbours) continue;
-        const reach = this.radii[table] + this.radii[other] + EARSHOT;
-        if ((tables[other].x - x) ** 2 + (tables[other].y - y) ** 2 > reach * reach) continue;
+        if (!this.nearness.areNeighbours(table, other)) continue;
         const seat = this.chairsAt(other)[this.chairOf[rival]];
         const chairs = this.chairsAt(table);
         const cost = costs.get(diner.guest) ?? filled(ring.length, 0);
