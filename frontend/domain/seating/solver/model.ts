@@ -14,6 +14,7 @@ export interface Model {
   nowhere: number;
   /** The unlocked tables in scope. */
   openTables: number[];
+  isOpen: boolean[];
 
   confirmed: boolean[];
   /** A guest's table before the run, or nowhere. */
@@ -48,6 +49,7 @@ export function* buildModel(doc: EventDocument, request: SeatingRequest, effort:
     tables,
     nowhere: tables.length,
     openTables: range(tables.length).filter((table) => isOpen[table]),
+    isOpen,
     confirmed: guests.map((guest) => guest.status === 'confirmed'),
     home,
     heldAt,

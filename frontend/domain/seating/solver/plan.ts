@@ -77,7 +77,9 @@ export class Plan implements Tally {
 
   /** Whether the guest can join the table without a fault. */
   admits(guest: number, table: number): boolean {
-    return this.free[table] > 0 && this.rivalsAt[guest * this.columns + table] === 0;
+    return (
+      this.model.isOpen[table] && this.free[table] > 0 && this.rivalsAt[guest * this.columns + table] === 0
+    );
   }
 
   /** Whether an unseated guest can go back home with no fault but those that the planner made. */

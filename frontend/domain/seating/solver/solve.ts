@@ -47,3 +47,16 @@ export function finish<Result>(work: Sliced<Result>): Result {
 
 export const solve = (doc: EventDocument, request: SeatingRequest): Proposal =>
   finish(solveInSlices(doc, request));
+
+/** The first plan with no search after it: the baseline of the benchmark and the tests. */
+export function solveByFiveStepsAlone(doc: EventDocument, request: SeatingRequest): Proposal {
+  const effort = new Effort();
+  const model = finish(buildModel(doc, request, effort));
+  const plan = finish(Plan.ofHeldGuests(model, effort));
+  finish(construct(plan, new Random(request.seed)));
+  return {
+    seats: finish(orderChairs(model, plan.tableOf, request, effort, 0)),
+    score: scoreOf(plan),
+    proven: false,
+  };
+}

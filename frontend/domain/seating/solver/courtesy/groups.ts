@@ -87,12 +87,12 @@ export function drawPartsTogether(host: Host, group: number): void {
 /** Gathers the members of a group whose keep-together is off at as few tables as will cost nothing. */
 export function gatherFriends(host: Host, circle: readonly number[]): void {
   const { plan, discomfort, random } = host;
-  const { tables, openTables } = plan.model;
+  const { tables, openTables, isOpen } = plan.model;
   const parts = discomfort.partsOf(circle);
   if (parts.size < 2) return;
   const mayMakeWay = (table: number): number[][] =>
     host.partiesAt(table).filter(([guest]) => !circle.includes(guest));
-  const meeting = [...parts.keys()].filter((table) => openTables.includes(table));
+  const meeting = [...parts.keys()].filter((table) => isOpen[table]);
   const strongest = random
     .shuffle(meeting)
     .sort((a, b) => (parts.get(b)?.length ?? 0) - (parts.get(a)?.length ?? 0));

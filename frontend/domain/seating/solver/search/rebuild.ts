@@ -68,15 +68,10 @@ export class Rebuilder {
   /** The tables of the focus's group, those that moved guests came from, some with free seats, and any. */
   private chooseTables(focus: number): number[] {
     const { plan, random } = this;
-    const { members, groupOf, home, openTables, nowhere } = plan.model;
+    const { members, groupOf, home, openTables, isOpen, nowhere } = plan.model;
     const tables: number[] = [];
     const add = (table: number): void => {
-      if (
-        table !== nowhere &&
-        tables.length < MOST_TABLES &&
-        !tables.includes(table) &&
-        openTables.includes(table)
-      )
+      if (table !== nowhere && tables.length < MOST_TABLES && !tables.includes(table) && isOpen[table])
         tables.push(table);
     };
     add(plan.tableOf[focus]);
