@@ -43,7 +43,7 @@ function TablePreview({ table }: { table: Table }): ReactElement {
 interface AddTablesSheetProps {
   onClose: () => void;
   /** Where on the floor the tables should stand. */
-  near?: RoomPoint;
+  near?: () => RoomPoint;
   onAdded?: (count: number) => void;
 }
 
@@ -62,7 +62,7 @@ export function AddTablesSheet({ onClose, near, onAdded }: AddTablesSheetProps):
   const label = t('roomPlan.addTables.confirm', { count });
 
   function add(): void {
-    if (edit(label, (current) => addTables(current, { ...form, count }, t, near)) !== 'changed') return;
+    if (edit(label, (current) => addTables(current, { ...form, count }, t, near?.())) !== 'changed') return;
     onClose();
     onAdded?.(count);
   }

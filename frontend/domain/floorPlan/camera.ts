@@ -11,7 +11,8 @@ export interface Camera extends ScreenPoint {
   scale: number;
 }
 
-export const CLOSEST_SCALE = 2.5;
+const CLOSEST_SCALE = 2.5;
+const MOST_ENLARGED = 2.2;
 
 export function toScreen(camera: Camera, { x, y }: RoomPoint): ScreenPoint {
   'worklet';
@@ -100,4 +101,27 @@ export function reveal(camera: Camera, box: Box, frame: Size, padding: number): 
     left: clamp(camera.left, padding - box.minX * scale, frame.width - padding - box.maxX * scale),
     top: clamp(camera.top, padding - box.minY * scale, frame.height - padding - box.maxY * scale),
   };
+}
+
+/**
+ * Whether a picture of the plan, drawn with one camera `margin` points past the frame on every side,
+ * no longer serves for another: it has grown blurred, or a part of the plan that it lacks is in view.
+ */
+export function isOutgrown(
+  drawn: Camera,
+  camera: Camera,
+  { plan, frame }: CameraLimits,
+  margin: number,
+): boolean {
+  'worklet';
+  if (camera.scale > drawn.scale * MOST_ENLARGED) return true;
+  const held = visibleBox(drawn, frame);
+  const seen = visibleBox(camera, frame);
+  const slack = margin / drawn.scale;
+  return (
+    Math.max(seen.minX, plan.minX) < held.minX - slack ||
+    Math.max(seen.minY, plan.minY) < held.minY - slack ||
+    Math.min(seen.maxX, plan.maxX) > held.maxX + slack ||
+    Math.min(seen.maxY, plan.maxY) > held.maxY + slack
+  );
 }

@@ -16,6 +16,7 @@ import {
 import { bodyOf, type Floor, isTable, itemsOf, type PlanItem, planBounds, roomBounds } from './items';
 
 const WHOLE_FLOOR: Box = { minX: -FARTHEST, minY: -FARTHEST, maxX: FARTHEST, maxY: FARTHEST };
+const STEPS_TO_A_PITCH = 4;
 
 /** The points of a lattice, ring by ring from its origin, until a ring lies wholly outside the area. */
 function* latticeAround(origin: RoomPoint, step: Size, area: Box): Generator<RoomPoint> {
@@ -32,56 +33,34 @@ function* latticeAround(origin: RoomPoint, step: Size, area: Box): Generator<Roo
   }
 }
 
-interface Search {
-  area: Box;
-  spacing: Spacing;
-  /** Lattice points to a pitch. One keeps a batch in rows; more find the gaps between other things. */
-  fineness: number;
-}
+/** The middle of the room, or of whatever stands on a floor with no walls. */
+export const middleOfFloor = (floor: Floor): RoomPoint =>
+  centreOf(floor.room ? roomBounds(floor.room) : planBounds(floor));
 
-/**
- * Where `count` copies of an item can stand clear of everything, as close to `near` as may be and in
- * reading order. They go inside the walls while there is space, and beside them after that.
- */
-export function freeSpots(floor: Floor, item: PlanItem, count: number, near?: RoomPoint): RoomPoint[] {
+/** Where an item can stand clear of everything, as close to `near` as may be: inside the walls while there is space. */
+export function freeSpot(floor: Floor, item: PlanItem, near: RoomPoint = middleOfFloor(floor)): RoomPoint {
   const body = bodyOf(item);
   const size = uprightSize(body);
   const table = isTable(item);
-  const wanted = near ?? centreOf(floor.room ? roomBounds(floor.room) : planBounds(floor));
-  const standing = itemsOf(floor);
-  const spots: RoomPoint[] = [];
 
-  function search({ area, spacing, fineness }: Search, keepOut?: Box): void {
-    const clearance = new Clearance(standing, spacing);
-    for (const spot of spots) clearance.take({ ...body, ...spot }, table);
+  function search(area: Box, spacing: Spacing, keepOut?: Box): RoomPoint | undefined {
+    const clearance = new Clearance(itemsOf(floor), spacing);
     if (keepOut) clearance.take(shapeOf(keepOut), false);
-    const pitch = (length: number): number => Math.ceil((length + spacing.tables) / fineness);
+    // Whole steps make up a pitch, so that a copy lands in line with its original.
+    const step = (length: number): number => Math.ceil((length + spacing.tables) / STEPS_TO_A_PITCH);
     const origin = {
-      x: Math.round(clamp(wanted.x, area.minX + size.width / 2, area.maxX - size.width / 2)),
-      y: Math.round(clamp(wanted.y, area.minY + size.height / 2, area.maxY - size.height / 2)),
+      x: Math.round(clamp(near.x, area.minX + size.width / 2, area.maxX - size.width / 2)),
+      y: Math.round(clamp(near.y, area.minY + size.height / 2, area.maxY - size.height / 2)),
     };
-    for (const spot of latticeAround(
-      origin,
-      { width: pitch(size.width), height: pitch(size.height) },
-      area,
-    )) {
-      if (spots.length === count) return;
-      const placed = { ...body, ...spot };
-      if (!boxHolds(grow(area, 1), boxAround(spot, size)) || !clearance.allows(placed, table)) continue;
-      clearance.take(placed, table);
-      spots.push(spot);
-    }
+    for (const spot of latticeAround(origin, { width: step(size.width), height: step(size.height) }, area))
+      if (boxHolds(grow(area, 1), boxAround(spot, size)) && clearance.allows({ ...body, ...spot }, table))
+        return spot;
+    return undefined;
   }
 
-  const fineness = count === 1 ? 4 : 1;
   const walls = floor.room ? roomBounds(floor.room) : undefined;
-  if (walls) {
-    const inside = (spacing: Spacing): Box => grow(walls, table ? -spacing.walls : 0);
-    search({ area: inside(COMFORTABLE), spacing: COMFORTABLE, fineness });
-    search({ area: inside(TIGHTEST), spacing: TIGHTEST, fineness: 4 });
-  }
-  search({ area: WHOLE_FLOOR, spacing: COMFORTABLE, fineness }, walls);
+  const inside = (spacing: Spacing): RoomPoint | undefined =>
+    walls && search(grow(walls, table ? -spacing.walls : 0), spacing);
   // Only an item as large as the whole floor leaves no space at all.
-  while (spots.length < count) spots.push({ x: 0, y: 0 });
-  return spots.sort((a, b) => a.y - b.y || a.x - b.x);
+  return inside(COMFORTABLE) ?? inside(TIGHTEST) ?? search(WHOLE_FLOOR, COMFORTABLE, walls) ?? { x: 0, y: 0 };
 }

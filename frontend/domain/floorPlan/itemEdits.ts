@@ -4,9 +4,9 @@ import { newId } from '../event/ids';
 import { checkCount } from '../event/limits';
 import { withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
-import { type ElementKind, type EventDocument, FARTHEST, type Room, type RoomElement } from '../event/schema';
-import { freeSpots } from './freeFloor';
-import { clamp, type Pose, type RoomPoint, type Size, wholeDegrees } from './geometry';
+import { type ElementKind, type EventDocument, FARTHEST, type RoomElement } from '../event/schema';
+import { freeSpot } from './freeFloor';
+import { clamp, type Pose, type RoomPoint, type Shape, type Size, wholeDegrees } from './geometry';
 import { findItem, isTable, type ItemRef, type PlanItem } from './items';
 import { smallestSize } from './tableLayout';
 import { nextTableNames } from './tableNames';
@@ -20,9 +20,8 @@ const ELEMENT_SIZES: Record<ElementKind, Size> = {
   kidsArea: { width: 300, height: 300 },
 };
 
-const SMALLEST_ELEMENT: Size = { width: 40, height: 40 };
+export const SHORTEST_ELEMENT = 40;
 export const LONGEST_ITEM = 5_000;
-export const ROOM_SIDE = { least: 200, most: 30_000 };
 
 /** Changes some fields of one item. An item that is gone, or already so, leaves the event as it is. */
 export function patchItem(doc: EventDocument, ref: ItemRef, patch: Partial<PlanItem>): EventDocument {
@@ -52,7 +51,7 @@ export function placeItem(doc: EventDocument, ref: ItemRef, pose: Partial<Pose>)
 }
 
 export const smallestItemSize = (item: PlanItem): Size =>
-  isTable(item) ? smallestSize(item) : SMALLEST_ELEMENT;
+  isTable(item) ? smallestSize(item) : { width: SHORTEST_ELEMENT, height: SHORTEST_ELEMENT };
 
 /** Resizes an item about its centre. A round or square table follows the width alone. */
 export function resizeItem(doc: EventDocument, ref: ItemRef, size: Size): EventDocument {
@@ -62,6 +61,14 @@ export function resizeItem(doc: EventDocument, ref: ItemRef, size: Size): EventD
   const width = clamp(Math.round(size.width), least.width, LONGEST_ITEM);
   const height = clamp(Math.round(size.height), least.height, LONGEST_ITEM);
   return patchItem(doc, ref, { width, height: isTable(item) && item.shape !== 'rect' ? width : height });
+}
+
+/** Gives an item the place and turn in which a finger left it, and a room element the size too. */
+export function dropItem(doc: EventDocument, ref: ItemRef, body: Shape): EventDocument {
+  const placed = placeItem(doc, ref, storedPose(body));
+  const element = ref.kind === 'element' ? (findItem(doc, ref) as RoomElement | undefined) : undefined;
+  const isResized = element && (element.width !== body.width || element.height !== body.height);
+  return isResized ? resizeItem(placed, ref, body) : placed;
 }
 
 export function setPinned(doc: EventDocument, ref: ItemRef, pinned: boolean): EventDocument {
@@ -80,7 +87,7 @@ export function addElement(doc: EventDocument, kind: ElementKind, near?: RoomPoi
     pinned: false,
     ...ELEMENT_SIZES[kind],
   };
-  const [spot] = freeSpots(doc, element, 1, near);
+  const spot = freeSpot(doc, element, near);
   return { ...doc, roomElements: [...doc.roomElements, { ...element, ...spot }] };
 }
 
@@ -88,7 +95,7 @@ export function addElement(doc: EventDocument, kind: ElementKind, near?: RoomPoi
 export function duplicateItem(doc: EventDocument, ref: ItemRef, t: Translate): EventDocument {
   const item = findItem(doc, ref);
   if (!item) return doc;
-  const fresh = { id: newId(), pinned: false, ...freeSpots(doc, item, 1, item)[0] };
+  const fresh = { id: newId(), pinned: false, ...freeSpot(doc, item, item) };
   if (!isTable(item)) return { ...doc, roomElements: [...doc.roomElements, { ...item, ...fresh }] };
   checkCount('tables', doc.tables.length + 1);
   const [name] = nextTableNames(doc.tables, 1, t);
@@ -103,10 +110,4 @@ export function deleteItem(doc: EventDocument, { kind, id }: ItemRef): EventDocu
     tables: doc.tables.filter((table) => table.id !== id),
     guests: doc.guests.map((guest) => (guest.tableId === id ? withoutSeat(guest) : guest)),
   };
-}
-
-/** Sets the walls, or removes them with null. */
-export function setRoom(doc: EventDocument, room: Room | null): EventDocument {
-  const side = (length: number): number => clamp(Math.round(length), ROOM_SIDE.least, ROOM_SIDE.most);
-  return { ...doc, room: room && { width: side(room.width), depth: side(room.depth) } };
 }

@@ -6,9 +6,11 @@ import { checkCount, requiredName } from '../event/limits';
 import { byId, guestsByTable, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, Guest, SeatingSides, Table, TableShape } from '../event/schema';
-import { freeSpots } from './freeFloor';
+import { freeSpot, middleOfFloor } from './freeFloor';
 import type { RoomPoint } from './geometry';
-import { patchItem } from './itemEdits';
+import { patchItem, storedPose } from './itemEdits';
+import { bodyOf } from './items';
+import { type Anchor, layRows } from './rows';
 import { nextTableNames } from './tableNames';
 
 export interface TableOrder {
@@ -46,7 +48,7 @@ export function blankTable(
   };
 }
 
-/** The new tables stand on free floor round `near`, and are the last of the event's. */
+/** The new tables stand on free floor, several in rows, and are the last of the event's. */
 export function addTables(
   doc: EventDocument,
   order: TableOrder,
@@ -58,9 +60,18 @@ export function addTables(
   checkCount('tables', doc.tables.length + count);
   const model = blankTable(doc.event.id, order);
   const names = nextTableNames(doc.tables, count, t);
-  const added = freeSpots(doc, model, count, near).map((spot, index) => ({
+  const anchor: Anchor = { ...(near ?? middleOfFloor(doc)), from: 'centre' };
+  const spots =
+    count === 1
+      ? [freeSpot(doc, model, anchor)]
+      : layRows(
+          doc,
+          names.map(() => bodyOf(model)),
+          anchor,
+        ).spots;
+  const added = spots.map((spot, index) => ({
     ...model,
-    ...spot,
+    ...storedPose({ ...spot, rotation: 0 }),
     id: newId(),
     name: names[index],
   }));

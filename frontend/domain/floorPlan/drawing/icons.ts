@@ -12,6 +12,8 @@ export const ICONS = {
   pin: 'M8 4h8M9.5 4v6L7 14h10l-2.5-4V4M12 14v6',
   issue: 'M12 6v7M12 17.5v.1',
   misplaced: 'M7.5 7.5l9 9M16.5 7.5l-9 9',
+  turn: 'M18.5 12a6.5 6.5 0 1 1-2.2-4.9M17 3.5v4h-4',
+  resize: 'M7 7l10 10M7 12V7h5M17 12v5h-5',
 } as const;
 
 export type IconName = keyof typeof ICONS;

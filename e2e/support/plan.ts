@@ -1,0 +1,90 @@
+import type { CDPSession, Page } from '@playwright/test';
+
+import { type Camera, type ScreenPoint, toScreen } from '@/domain/floorPlan/camera';
+import type { RoomPoint } from '@/domain/floorPlan/geometry';
+
+/** The plan's camera in the window's own pixels, read from the page as it is drawn now. */
+export function cameraNow(page: Page): Promise<Camera> {
+  return page.getByTestId('camera').evaluate((element) => {
+    const { left, top } = element.getBoundingClientRect();
+    return { left, top, scale: new DOMMatrix(getComputedStyle(element).transform).a };
+  });
+}
+
+/** Waits until no glide is under way. */
+export async function cameraAtRest(page: Page): Promise<Camera> {
+  for (let last = ''; ; await page.waitForTimeout(150)) {
+    const camera = await cameraNow(page);
+    if (JSON.stringify(camera) === last) return camera;
+    last = JSON.stringify(camera);
+  }
+}
+
+export async function onScreen(page: Page, point: RoomPoint): Promise<ScreenPoint> {
+  return toScreen(await cameraAtRest(page), point);
+}
+
+export async function tapFloor(page: Page, point: RoomPoint): Promise<void> {
+  const { left, top } = await onScreen(page, point);
+  await page.touchscreen.tap(left, top);
+}
+
+export const shifted = ({ left, top }: ScreenPoint, right: number, down: number): ScreenPoint => ({
+  left: left + right,
+  top: top + down,
+});
+
+/** Real touches, sent through the browser's own input pipeline. */
+export class Fingers {
+  private points: ScreenPoint[] = [];
+
+  private constructor(
+    private readonly page: Page,
+    private readonly session: CDPSession,
+  ) {}
+
+  static async on(page: Page): Promise<Fingers> {
+    return new Fingers(page, await page.context().newCDPSession(page));
+  }
+
+  down(...points: ScreenPoint[]): Promise<void> {
+    return this.send('touchStart', points);
+  }
+
+  async moveTo(targets: ScreenPoint[], steps = 10): Promise<void> {
+    const starts = this.points;
+    for (let step = 1; step <= steps; step++) {
+      const along = (from: ScreenPoint, to: ScreenPoint): ScreenPoint =>
+        shifted(from, ((to.left - from.left) * step) / steps, ((to.top - from.top) * step) / steps);
+      await this.send(
+        'touchMove',
+        starts.map((start, index) => along(start, targets[index])),
+      );
+    }
+  }
+
+  /** Holds still first, so that the floor is set down and not thrown. */
+  async up(): Promise<void> {
+    await this.page.waitForTimeout(120);
+    await this.send('touchEnd', []);
+  }
+
+  cancel(): Promise<void> {
+    return this.send('touchCancel', []);
+  }
+
+  async drag(from: ScreenPoint, to: ScreenPoint): Promise<void> {
+    await this.down(from);
+    await this.moveTo([to]);
+    await this.up();
+  }
+
+  private async send(
+    type: `touch${'Start' | 'Move' | 'End' | 'Cancel'}`,
+    points: ScreenPoint[],
+  ): Promise<void> {
+    this.points = points;
+    const touchPoints = points.map(({ left, top }, id) => ({ x: left, y: top, id }));
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}

@@ -1,0 +1,1 @@
+export { RoomPlanScreen as default } from '@/components/roomPlan/RoomPlanScreen';

@@ -1,0 +1,122 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Easing,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  type Camera,
+  type CameraLimits,
+  cameraLimits,
+  carry,
+  fitCamera,
+  isOutgrown,
+  middleOf,
+  type ScreenPoint,
+} from '@/domain/floorPlan/camera';
+import type { Box, Size } from '@/domain/floorPlan/geometry';
+
+/** The picture of the plan reaches this many points past the canvas, so that a pan has something to show. */
+export const PICTURE_MARGIN = 120;
+/** The strip at the top of the canvas where its buttons float. */
+const CONTROLS_HEIGHT = 44;
+const FIT = { padding: 14, closest: 0.7 };
+const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
+
+export interface PlanCamera {
+  /** Follows fingers and glides on the UI thread. */
+  live: SharedValue<Camera>;
+  /** What the picture was drawn with. It catches up when movement stops, or when the picture no longer serves. */
+  drawn: Camera | null;
+  limits: CameraLimits;
+  /** Where the camera is, or where it is gliding to. */
+  heading: () => Camera;
+  /** Whether the planner last asked for the whole plan, and has not moved since. */
+  showsAll: () => boolean;
+  fit: () => void;
+  zoom: (factor: number, at?: ScreenPoint) => void;
+  /** With `borrowed`, the move is the app's own, and the whole plan comes back afterwards. */
+  glideTo: (camera: Camera, borrowed?: boolean) => void;
+  /** A finger has stopped any glide, so the picture catches up. */
+  rest: () => void;
+  /** As `rest`, after fingers have moved the plan or something on it. */
+  release: () => void;
+}
+
+function fitted({ plan, frame }: CameraLimits): Camera {
+  const camera = fitCamera(
+    plan,
+    { ...frame, height: frame.height - CONTROLS_HEIGHT },
+    FIT.padding,
+    FIT.closest,
+  );
+  return { ...camera, top: camera.top + CONTROLS_HEIGHT };
+}
+
+export function useCamera(plan: Box, frame: Size): PlanCamera {
+  const limits = useMemo(() => cameraLimits(plan, frame), [plan, frame]);
+  const live = useSharedValue<Camera>({ scale: 1, left: 0, top: 0 });
+  const [drawn, setDrawn] = useState<Camera | null>(null);
+  const destination = useRef<Camera | null>(null);
+  const isWhole = useRef(true);
+
+  // Null while a new picture is on its way, so that a slow phone is never asked for several.
+  const picture = useSharedValue<Camera | null>(null);
+  useEffect(() => picture.set(drawn), [picture, drawn]);
+  useAnimatedReaction(
+    () => live.get(),
+    (camera) => {
+      const current = picture.get();
+      if (!current || !isOutgrown(current, camera, limits, PICTURE_MARGIN)) return;
+      picture.set(null);
+      scheduleOnRN(setDrawn, { ...camera });
+    },
+  );
+
+  const arrive = useCallback((camera: Camera) => {
+    destination.current = null;
+    setDrawn(camera);
+  }, []);
+
+  const isDrawn = drawn !== null;
+  const controls = useMemo(() => {
+    const heading = (): Camera => destination.current ?? live.get();
+    const glideTo = (camera: Camera, borrowed = false): void => {
+      if (!borrowed) isWhole.current = false;
+      const from = heading();
+      if (from.scale === camera.scale && from.left === camera.left && from.top === camera.top) return;
+      destination.current = camera;
+      const onEnd = (finished?: boolean): void => {
+        'worklet';
+        if (finished) scheduleOnRN(arrive, camera);
+      };
+      live.set(withTiming({ ...camera }, GLIDE, onEnd));
+    };
+    return {
+      heading,
+      glideTo,
+      showsAll: () => isWhole.current,
+      fit: () => {
+        isWhole.current = true;
+        if (isDrawn) return glideTo(fitted(limits), true);
+        // A phone applies the shared value a moment later, so until then the destination answers for it.
+        destination.current = fitted(limits);
+        live.set(destination.current);
+        setDrawn(destination.current);
+      },
+      zoom: (factor: number, at = middleOf(limits.frame)) =>
+        glideTo(carry(heading(), at, at, factor, limits)),
+      rest: () => arrive({ ...live.get() }),
+      release: () => {
+        isWhole.current = false;
+        arrive({ ...live.get() });
+      },
+    };
+  }, [live, limits, arrive, isDrawn]);
+
+  return { live, drawn, limits, ...controls };
+}

@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { Gesture, type PanGesture, type TouchData } from 'react-native-gesture-handler';
+import { cancelAnimation, type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Camera, ScreenPoint } from '@/domain/floorPlan/camera';
+import type { Shape } from '@/domain/floorPlan/geometry';
+import {
+  type Finger,
+  fingersDown,
+  fingersMoved,
+  fingersUp,
+  slideAfter,
+  type Stage,
+  type Touch,
+} from '@/domain/floorPlan/touch/fingers';
+import type { Grab } from '@/domain/floorPlan/touch/targets';
+
+/** Called on the JavaScript thread. Each must keep its identity, or the gesture is rebuilt. */
+export interface FingerHandlers {
+  onTap: (at: ScreenPoint, camera: Camera) => void;
+  /** An item is picked up, or its turn or size changes. A move alone needs no new picture. */
+  onHold: (grab: Grab, body: Shape) => void;
+  onDrop: (grab: Grab, body: Shape) => void;
+  onPutBack: () => void;
+  /** The fingers have left the camera, and may have thrown it. */
+  onCameraRest: (slideTo: Camera | null) => void;
+}
+
+function fingersOf(touches: TouchData[]): Finger[] {
+  'worklet';
+  return touches.map(({ id, x, y }) => ({ id, left: x, top: y }));
+}
+
+function looksDifferent(was: Shape | undefined, now: Shape): boolean {
+  'worklet';
+  return was?.rotation !== now.rotation || was.width !== now.width || was.height !== now.height;
+}
+
+/**
+ * Reads raw touches, since the recognisers' own translation and scale start late and differ by platform.
+ * The callbacks run on a phone's UI thread: they may call only worklets, and the rest through scheduleOnRN.
+ */
+function buildGesture(
+  camera: SharedValue<Camera>,
+  stage: SharedValue<Stage>,
+  touch: SharedValue<Touch | null>,
+  { onTap, onHold, onDrop, onPutBack, onCameraRest }: FingerHandlers,
+): PanGesture {
+  return Gesture.Pan()
+    .withTestId('plan')
+    .onTouchesDown(({ changedTouches, numberOfTouches }) => {
+      'worklet';
+      const before = numberOfTouches > changedTouches.length ? touch.get() : null;
+      if (touch.get()?.mode === 'item') scheduleOnRN(onPutBack);
+      cancelAnimation(camera);
+      touch.set(fingersDown(before, fingersOf(changedTouches), stage.get(), camera.get()));
+    })
+    .onTouchesMove(({ changedTouches }) => {
+      'worklet';
+      const before = touch.get();
+      if (!before?.fingers.length) return;
+      const next = fingersMoved(before, fingersOf(changedTouches), stage.get(), camera.get(), Date.now());
+      const { mode, grab, held } = next.touch;
+      touch.set(next.touch);
+      if (mode === 'camera') camera.set(next.camera);
+      if (grab && held && looksDifferent(before.held?.body, held.body)) scheduleOnRN(onHold, grab, held.body);
+    })
+    .onTouchesUp(({ changedTouches }) => {
+      'worklet';
+      const last = touch.get();
+      if (!last?.fingers.length) return;
+      const rest = fingersUp(last, fingersOf(changedTouches));
+      // A dropped item stays where it was left until the plan is drawn with it there.
+      touch.set(rest ?? { ...last, mode: 'resting', fingers: [] });
+      if (rest) return;
+      if (last.grab && last.held) scheduleOnRN(onDrop, last.grab, last.held.body);
+      else if (last.mode === 'resting') scheduleOnRN(onTap, last.start, camera.get());
+      else scheduleOnRN(onCameraRest, slideAfter(last, stage.get(), camera.get(), Date.now()));
+    })
+    .onTouchesCancelled(() => {
+      'worklet';
+      if (!touch.get()?.fingers.length) return;
+      touch.set(null);
+      scheduleOnRN(onPutBack);
+      scheduleOnRN(onCameraRest, null);
+    });
+}
+
+export function useFingers(
+  camera: SharedValue<Camera>,
+  stage: SharedValue<Stage>,
+  { onTap, onHold, onDrop, onPutBack, onCameraRest }: FingerHandlers,
+): { gesture: PanGesture; touch: SharedValue<Touch | null> } {
+  const touch = useSharedValue<Touch | null>(null);
+  const gesture = useMemo(
+    () => buildGesture(camera, stage, touch, { onTap, onHold, onDrop, onPutBack, onCameraRest }),
+    [camera, stage, touch, onTap, onHold, onDrop, onPutBack, onCameraRest],
+  );
+  return { gesture, touch };
+}

@@ -1,0 +1,25 @@
+import type { EventDocument } from '@/domain/event/schema';
+import { bodyOf, isTable, type PlanItem } from '@/domain/floorPlan/items';
+import { sizeText } from '@/domain/floorPlan/units';
+import { seatedAt } from '@/domain/seating/byHand';
+import type { Translate } from '@/locales';
+import { deviceUnits } from '@/services/measurement';
+
+import type { Marks } from './canvas/PlanPicture';
+
+/** In words, what the plan shows of an item: how full or how large it is, its turn and its marks. */
+export function describeItem(item: PlanItem, doc: EventDocument, marks: Marks, t: Translate): string {
+  const misplacement = marks.misplaced?.get(item);
+  return [
+    isTable(item)
+      ? `${seatedAt(doc, item.id).length}/${t('common.seats', { count: item.seats })}`
+      : sizeText(bodyOf(item), deviceUnits(), t),
+    item.rotation !== 0 && `${item.rotation}°`,
+    misplacement && t(`roomPlan.mark.${misplacement}`),
+    isTable(item) && marks.issueTableIds?.has(item.id) && t('roomPlan.mark.issue'),
+    isTable(item) && item.locked && t('common.locked'),
+    item.pinned && t('roomPlan.mark.pin'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from 'react';
+
+import { TablePickerSheet, useSeatingActions } from '@/components/seating';
+import { SwapPickerSheet } from '@/components/seating/PartyPickerSheet';
+import { Button, Row, SheetSurface } from '@/components/ui';
+import type { EventDocument, Guest } from '@/domain/event/schema';
+import { fullName } from '@/domain/guests/names';
+import { groupOf } from '@/domain/seating/byHand';
+import { useEvent } from '@/hooks/useEvent';
+import { useT } from '@/hooks/useT';
+
+/** One guest by name, several by their group. */
+export function partyName(doc: EventDocument, guests: readonly Guest[]): string {
+  const group = guests.length > 1 && groupOf(doc, guests[0]);
+  return group ? `${group.name} (${guests.length})` : fullName(guests[0]);
+}
+
+/** The ways to seat guests in hand without tapping the plan. */
+export function TableChoices({
+  guests,
+  onSeated,
+}: {
+  guests: readonly Guest[];
+  onSeated: () => void;
+}): ReactElement {
+  const t = useT();
+  const { seat } = useSeatingActions();
+  const [isListOpen, setListOpen] = useState(false);
+  const guestIds = guests.map((guest) => guest.id);
+  return (
+    <Row>
+      {guests[0].tableId === null && (
+        <Button
+          compact
+          grow
+          variant="action"
+          label={t('seating.picker.first')}
+          onPress={async () => (await seat(guestIds)) && onSeated()}
+        />
+      )}
+      <Button
+        compact
+        grow
+        icon="list-outline"
+        label={t('roomPlan.pick.fromList')}
+        onPress={() => setListOpen(true)}
+      />
+      {isListOpen && (
+        <TablePickerSheet guestIds={guestIds} onSeated={onSeated} onClose={() => setListOpen(false)} />
+      )}
+    </Row>
+  );
+}
+
+interface PickSheetProps {
+  purpose: 'move' | 'swap';
+  guests: readonly Guest[];
+  hasRoom: boolean;
+  onClose: () => void;
+}
+
+/** Waits for the tap on the plan that says where seated guests move, or with whom one swaps. */
+export function PickSheet({ purpose, guests, hasRoom, onClose }: PickSheetProps): ReactElement {
+  const t = useT();
+  const name = partyName(useEvent(), guests);
+  const [isListOpen, setListOpen] = useState(false);
+  if (purpose === 'move') {
+    const subtitle = t(hasRoom ? 'roomPlan.pick.table' : 'roomPlan.pick.noRoom');
+    return (
+      <SheetSurface title={t('roomPlan.step.move', { name })} subtitle={subtitle} onClose={onClose}>
+        <TableChoices guests={guests} onSeated={onClose} />
+      </SheetSurface>
+    );
+  }
+  return (
+    <SheetSurface
+      title={t('seating.picker.swapWith', { name })}
+      subtitle={t('roomPlan.pick.partner')}
+      onClose={onClose}
+    >
+      <Button
+        compact
+        icon="list-outline"
+        label={t('roomPlan.pick.fromList')}
+        onPress={() => setListOpen(true)}
+      />
+      {isListOpen && (
+        <SwapPickerSheet guest={guests[0]} onSwapped={onClose} onClose={() => setListOpen(false)} />
+      )}
+    </SheetSurface>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Divider, Row, Sheet, Text } from '@/components/ui';
+import { drawBadgeSample, drawChairSample } from '@/domain/floorPlan/drawing/drawLegend';
+import type { Primitive } from '@/domain/floorPlan/drawing/primitives';
+import { useT } from '@/hooks/useT';
+import { usePlanColours } from '@/theme/plan';
+
+import { Drawing } from '../Drawing';
+
+const SAMPLE = 22;
+const CHAIRS = [
+  { state: 'empty', label: 'roomPlan.emptyChair' },
+  { state: 'confirmed', label: 'common.status.confirmed' },
+  { state: 'pending', label: 'common.status.pending' },
+  { state: 'locked', label: 'common.locked' },
+] as const;
+const BADGES = ['issue', 'misplaced', 'lock', 'pin'] as const;
+
+function Entry({ sample, label }: { sample: Primitive[]; label: string }): ReactElement {
+  return (
+    <Row gap="md">
+      <Drawing width={SAMPLE} height={SAMPLE} primitives={sample} />
+      <Text>{label}</Text>
+    </Row>
+  );
+}
+
+export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const t = useT();
+  const colours = usePlanColours();
+  return (
+    <Sheet title={t('roomPlan.legend.title')} subtitle={t('roomPlan.legend.hint')} onClose={onClose}>
+      {CHAIRS.map(({ state, label }) => (
+        <Entry key={state} sample={drawChairSample(state, SAMPLE, colours)} label={t(label)} />
+      ))}
+      <Divider />
+      {BADGES.map((badge) => (
+        <Entry
+          key={badge}
+          sample={drawBadgeSample(badge, SAMPLE, colours)}
+          label={t(`roomPlan.mark.${badge}`)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Language } from '@/constants/languages';
+
+import type { EventDocument, Table } from '../event/schema';
+import { sortedByName } from '../guests/names';
+import { COMFORTABLE } from './clearance';
+import { boxOf, centreOf, unite, wholeDegrees } from './geometry';
+import { storedPose } from './itemEdits';
+import { bodyOf, itemsOf } from './items';
+import { type Anchor, layRows, type Rows } from './rows';
+
+export interface Arrangement extends Omit<Rows, 'spots'> {
+  doc: EventDocument;
+}
+
+/** A rectangle or square turns to the nearest right angle. */
+const squaredUp = (table: Table): Table =>
+  table.shape === 'round'
+    ? table
+    : { ...table, rotation: wholeDegrees(Math.round(table.rotation / 90) * 90) };
+
+/** Puts the tables that are not pinned in rows, by name, round the pinned ones and the room elements. */
+export function arrangeInGrid(doc: EventDocument, language: Language): Arrangement {
+  const floor = { ...doc, tables: doc.tables.filter((table) => table.pinned) };
+  const loose = sortedByName(
+    doc.tables.filter((table) => !table.pinned),
+    language,
+  ).map(squaredUp);
+  if (loose.length === 0) return { doc, spacing: COMFORTABLE, outside: 0 };
+  // With no walls, the rows start level with what stays put, or else where the tables are now.
+  const landmarks = itemsOf(floor).length > 0 ? itemsOf(floor) : loose;
+  const bounds = unite(landmarks.map((item) => boxOf(bodyOf(item))));
+  const anchor: Anchor = { x: centreOf(bounds).x, y: bounds.minY, from: 'top' };
+  const { spots, ...outcome } = layRows(floor, loose.map(bodyOf), anchor);
+  const poses = new Map(
+    loose.map(({ id, rotation }, index) => [id, storedPose({ ...spots[index], rotation })]),
+  );
+  const tables = doc.tables.map((table) =>
+    poses.has(table.id) ? { ...table, ...poses.get(table.id) } : table,
+  );
+  return { doc: { ...doc, tables }, ...outcome };
+}

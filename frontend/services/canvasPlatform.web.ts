@@ -1,0 +1,30 @@
+import type * as Phone from './canvasPlatform';
+
+const PIXELS_TO_DOUBLE = { wheel: 400, trackpadPinch: 70 };
+const PIXELS_PER_LINE = 32;
+
+export const onKeyPress: typeof Phone.onKeyPress = (handle) => {
+  const listener = (event: KeyboardEvent): void => {
+    if (event.altKey || (event.target as Element).closest('input, textarea, [role="dialog"]')) return;
+    if (handle({ key: event.key, command: event.ctrlKey || event.metaKey, shift: event.shiftKey }))
+      event.preventDefault();
+  };
+  window.addEventListener('keydown', listener);
+  return () => window.removeEventListener('keydown', listener);
+};
+
+export const onWheelZoom: typeof Phone.onWheelZoom = (canvas, zoom) => {
+  const element = canvas as unknown as HTMLElement;
+  const listener = (event: WheelEvent): void => {
+    event.preventDefault();
+    const { left, top } = element.getBoundingClientRect();
+    const pixels = event.deltaY * (event.deltaMode === event.DOM_DELTA_PIXEL ? 1 : PIXELS_PER_LINE);
+    // Browsers report a pinch on a trackpad as a wheel with Ctrl held.
+    const toDouble = event.ctrlKey ? PIXELS_TO_DOUBLE.trackpadPinch : PIXELS_TO_DOUBLE.wheel;
+    zoom(2 ** (-pixels / toDouble), { left: event.clientX - left, top: event.clientY - top });
+  };
+  element.addEventListener('wheel', listener, { passive: false });
+  return () => element.removeEventListener('wheel', listener);
+};
+
+export const OWN_LAYER: typeof Phone.OWN_LAYER = { willChange: 'transform' };
