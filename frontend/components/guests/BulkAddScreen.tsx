@@ -18,6 +18,10 @@ import { useFinish } from './useFinish';
 
 const NAMES_SHOWN = 5;
 
+/** How the first lines were read. Not joined by commas, which a name may hold. */
+const previewOf = (names: readonly Name[]): string =>
+  names.slice(0, NAMES_SHOWN).map(fullName).join(' · ') + (names.length > NAMES_SHOWN ? ' …' : '');
+
 function readNames(text: string, guestCount: number): Name[] | Refusal {
   return attempt(() => {
     const names = readPastedNames(text);
@@ -74,7 +78,7 @@ export function BulkAddScreen(): ReactElement {
         placeholder={t('guests.bulk.example')}
         value={text}
         onChangeText={setText}
-        hint={names.length > 0 ? t.list(names.map(fullName), NAMES_SHOWN) : t('guests.bulk.hint')}
+        hint={names.length > 0 ? previewOf(names) : t('guests.bulk.hint')}
         error={reading instanceof Refusal ? reading.explain(t) : null}
         style={styles.names}
       />

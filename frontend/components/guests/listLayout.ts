@@ -4,6 +4,6 @@ import { space } from '@/theme';
 export const LIST_LAYOUT = {
   keyboardShouldPersistTaps: 'handled',
   initialNumToRender: 14,
-  windowSize: 7,
+  windowSize: 5,
   contentContainerStyle: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.md },
 } as const;

@@ -80,7 +80,7 @@ const HINTS: [Heading, RegExp][] = [
   ['meal', /\b(meal|menu|diet|dietary|repas|regime|comida|dieta)\b|餐|饮食/],
   ['status', /\b(rsvp|attend(ing|ance)?|reponse|presence|asistencia)\b|出席|回复/],
   ['group', /\b(group|groupe|grupo|household)\b|分组/],
-  ['name', /^(your|guest|votre|tu) (full )?(name|nom|nombre)\b|^(full )?(name|nom|nombre) ?\(|姓名/],
+  ['name', /(^guest|\b(your|votre|tu|su)) (full )?(name|nom|nombre)\b|^(full )?(name|nom|nombre) ?\(|姓名/],
 ];
 
 export const exactHeading = (cell: string): Heading | undefined => HEADINGS.get(wordKey(cell));
@@ -103,3 +103,9 @@ export function certainHeading(cell: string): Heading | undefined {
   const hinted = hintedHeading(cell);
   return HEADINGS.get(key) ?? (isNameHeading(hinted) ? hinted : undefined);
 }
+
+/** True for a title such as "Our guest list", which no guest is called. */
+export const isListTitle = (cell: string): boolean =>
+  /\b(guest ?list|\w+ guests|liste? (of|des?) \w+|lista de \w+|invites du|invitados de)\b|名单/.test(
+    foldText(cell),
+  );

@@ -9,7 +9,7 @@ export type Mapping = Partial<Record<Exclude<Target, 'ignore'>, number>>;
 const SAMPLE_ROWS = 50;
 
 /** True for an e-mail address, a phone number or a row number. */
-export const cannotBeName = (cell: string): boolean => /^[\d\s+\-.()/#]+$|^[^\s@]+@\S+$/.test(cell);
+export const cannotBeName = (cell: string): boolean => /^[\d\s+\-.:()/#]+$|^[^\s@]+@\S+$/.test(cell);
 
 function fromHeadings(headings: readonly string[]): Mapping {
   const found: Partial<Record<Heading, number>> = {};

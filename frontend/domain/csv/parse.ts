@@ -1,6 +1,7 @@
 import { Refusal } from '../event/refusal';
 
-export const DELIMITERS = ['\t', ';', ','] as const;
+/** The last is the comma that a Chinese keyboard types. */
+export const DELIMITERS = ['\t', ';', ',', '，'] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
 export interface Row {
@@ -28,6 +29,7 @@ function closingQuote(text: string, opening: number): number {
 /** The rows that hold anything, with their cells trimmed. Lazy, so that a caller can stop at a limit. */
 export function* parseCsv(text: string, delimiter: Delimiter): Generator<Row> {
   const plainCell = new RegExp(`[^${delimiter}\\r\\n]*`, 'y');
+  const blankLine = new RegExp(`[ ${delimiter}]*(\\r\\n?|\\n|$)`, 'y');
   const endsCell = (index: number): boolean => endOfMatch(plainCell, text, index) === index;
   let at = 0;
   let number = 1;
@@ -63,6 +65,12 @@ export function* parseCsv(text: string, delimiter: Delimiter): Generator<Row> {
   }
 
   for (; at < text.length; number += 1) {
+    // A spreadsheet may save a million empty rows, so they are passed over without being split.
+    const nextLine = endOfMatch(blankLine, text, at);
+    if (nextLine > at) {
+      at = nextLine;
+      continue;
+    }
     const cells = readCells().map((cell) => cell.trim());
     if (cells.some(Boolean)) yield { number, cells };
     at += text.startsWith('\r\n', at) ? 2 : 1;

@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 
 import { Refusal } from '../event/refusal';
 import { cleanText } from '../guests/splitName';
-import { certainHeading, exactHeading, isNameHeading } from './headings';
+import { certainHeading, exactHeading, isListTitle, isNameHeading } from './headings';
 import { type Delimiter, DELIMITERS, parseCsv, type Row } from './parse';
 
 export interface Sheet {
@@ -128,10 +128,12 @@ export function openSheet(bytes: Uint8Array): Sheet {
 export const headerOf = (sheet: Sheet): Row | null =>
   sheet.hasHeader ? sheet.rows[sheet.headerIndex] : null;
 
-/** The rows below the header, without ruled lines or, where lists were joined end to end, the header's repeats. */
+/** The rows below any title and header, without ruled lines or, where lists were joined end to end, the header's repeats. */
 export function bodyOf(sheet: Sheet): Row[] {
   const heading = headerOf(sheet)?.cells.join('');
-  return sheet.rows.slice(sheet.hasHeader ? sheet.headerIndex + 1 : 0).filter(({ cells }) => {
+  const top = sheet.rows.slice(0, 1).flatMap(filledCells);
+  const titleRows = top.length === 1 && isListTitle(top[0]) ? 1 : 0;
+  return sheet.rows.slice(sheet.hasHeader ? sheet.headerIndex + 1 : titleRows).filter(({ cells }) => {
     const text = cells.join('');
     return text !== heading && !DIVIDER.test(text);
   });

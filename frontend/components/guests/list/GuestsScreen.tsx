@@ -23,6 +23,9 @@ import { filtersIn } from './filterChoices';
 import { ListControls, type ListView } from './ListControls';
 import { SelectionActions } from './SelectionActions';
 
+/** A search then refills the rows on screen, which costs less than building new ones. */
+const byPosition = (_: ListEntry, index: number): string => `${index}`;
+
 export function GuestsScreen(): ReactElement {
   const t = useT();
   const { event, guests, groups, tables } = useEvent();
@@ -155,9 +158,10 @@ export function GuestsScreen(): ReactElement {
         {...LIST_LAYOUT}
         ref={list}
         data={shown}
+        keyExtractor={byPosition}
         renderItem={renderItem}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={shown.length === 0 ? emptyState : null}
       />
     </Screen>
   );
