@@ -13,8 +13,13 @@ const isInstallInClone =
   realpathSync(project) === realpathSync('.');
 
 if (!isInstallInClone) {
-  // The outer command's flags reach this script as variables, and must not steer the commands below.
-  const env = { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false' };
+  // Neither the outer command's flags, which arrive as variables, nor a server set in the shell may steer this.
+  const env = {
+    ...process.env,
+    npm_config_global: 'false',
+    npm_config_dry_run: 'false',
+    EXPO_PUBLIC_GIFT_SERVER_URL: '/',
+  };
   // Standard output is left to `npm pack`, whose callers read the tarball's name from it.
   const run = (line) => execSync(line, { env, stdio: ['ignore', process.stderr, process.stderr] });
   run('node scripts/install-if-needed.mjs');

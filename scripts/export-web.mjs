@@ -1,9 +1,9 @@
-// The web build that the `seating-planner` command serves. "/" makes it share gifts through its own origin.
+// The web build. Unless another gift server is set, "/" makes it share gifts through its own origin.
 import { spawnSync } from 'node:child_process';
 
 const { status } = spawnSync('npm run export:web -w frontend', {
   shell: true,
   stdio: 'inherit',
-  env: { ...process.env, EXPO_PUBLIC_GIFT_SERVER_URL: '/' },
+  env: { EXPO_PUBLIC_GIFT_SERVER_URL: '/', ...process.env },
 });
 process.exitCode = status ?? 1;
