@@ -127,7 +127,7 @@ test('place cards fold to 85 by 55 mm on every paper, however many pixels wide t
   for (const { points, ...sheet } of SHEETS) {
     await show(page, html({ ...sheet, document: 'placeCards', theme: 1 }));
     const [front, back, next] = await page
-      .locator('use')
+      .locator('use[href="#border"]')
       .evaluateAll((borders) => borders.slice(0, 3).map((border) => border.getBoundingClientRect().toJSON()));
     const millimetres = (pixels) => ((pixels / 1200) * points[0] * 25.4) / 72;
     expect(millimetres(next.x - front.x)).toBeCloseTo(85, 0);

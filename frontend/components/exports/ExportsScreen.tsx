@@ -1,28 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card, ChipGroup, type IconName, Row, Screen, Text, Toggle } from '@/components/ui';
+import { Card, ChipGroup, Row, Screen, Toggle } from '@/components/ui';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
 import { isThemed } from '@/domain/documents';
-import { DOCUMENT_KINDS, type DocumentKind, ORIENTATIONS, PAPERS } from '@/domain/documents/settings';
+import { ORIENTATIONS, PAPERS } from '@/domain/documents/settings';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
-import { space } from '@/theme';
 
+import { DocumentPicker } from './DocumentPicker';
 import { GenerateButtons } from './GenerateButtons';
 import { Readiness } from './Readiness';
 import { ThemePicker } from './ThemePicker';
 import { useExportSettings } from './useExportSettings';
-
-const ICONS: Record<DocumentKind, IconName> = {
-  floorPlan: 'map-outline',
-  byTable: 'list-outline',
-  alphabetical: 'text-outline',
-  meals: 'restaurant-outline',
-  placeCards: 'id-card-outline',
-  tents: 'triangle-outline',
-  chart: 'easel-outline',
-};
 
 export function ExportsScreen(): ReactElement {
   const t = useT();
@@ -36,21 +25,7 @@ export function ExportsScreen(): ReactElement {
       subtitle={event.name}
       footer={<GenerateButtons settings={settings} />}
     >
-      <Card>
-        <ChipGroup
-          label={t('documents.choice.document')}
-          options={DOCUMENT_KINDS.map((value) => ({
-            value,
-            label: t(`documents.kind.${value}`),
-            icon: ICONS[value],
-          }))}
-          value={kind}
-          onChange={(document) => choose({ document })}
-        />
-        <Text variant="small" aria-live="polite">
-          {t(`documents.about.${kind}`)}
-        </Text>
-      </Card>
+      <DocumentPicker value={kind} onChange={(document) => choose({ document })} />
       <Readiness kind={kind} />
       <Card>
         {isThemed(kind) && <ThemePicker value={settings.theme} onChange={(theme) => choose({ theme })} />}
@@ -61,7 +36,7 @@ export function ExportsScreen(): ReactElement {
             onChange={(mealOnCards) => choose({ mealOnCards })}
           />
         )}
-        <Row wrap style={styles.pair}>
+        <Row wrap gap="md">
           <ChipGroup
             label={t('documents.choice.paper')}
             options={PAPERS.map((value) => ({ value, label: value }))}
@@ -85,5 +60,3 @@ export function ExportsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start', columnGap: space.md, rowGap: 12 } });

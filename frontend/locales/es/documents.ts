@@ -21,7 +21,7 @@ export const documents: Messages<'documents'> = {
   },
   choice: {
     document: 'Documento',
-    paper: 'Tamaño del papel',
+    paper: 'Tamaño',
     orientation: 'Orientación',
     language: 'Idioma del documento',
     theme: 'Tema',
@@ -58,7 +58,7 @@ export const documents: Messages<'documents'> = {
     findYourSeat: 'Encuentra tu mesa',
     taken: 'Silla ocupada',
     empty: 'Silla libre',
-    onPage: 'pág. %{page}',
+    onPage: 'p. %{page}',
     byChair: 'por número de silla',
     notShown: { one: '%{count} sin mesa', other: '%{count} sin mesa' },
   },

@@ -21,7 +21,7 @@ export const documents: Messages<'documents'> = {
   },
   choice: {
     document: 'Document',
-    paper: 'Format du papier',
+    paper: 'Format',
     orientation: 'Orientation',
     language: 'Langue du document',
     theme: 'Thème',
@@ -34,9 +34,9 @@ export const documents: Messages<'documents'> = {
   failed: { title: 'Le PDF n’a pas pu être créé', message: 'Votre plan est intact. Réessayez.' },
   missing: {
     title: 'Rien à imprimer pour l’instant',
-    guests: 'Ce document demande des invités attendus.',
-    tables: 'Ce document demande des tables.',
-    seats: 'Ce document demande des invités placés.',
+    guests: 'Il faut des invités pour ce document.',
+    tables: 'Il faut des tables pour ce document.',
+    seats: 'Il faut des invités placés pour ce document.',
   },
   next: { guests: 'Ajouter des invités', tables: 'Ajouter des tables', seats: 'Placer les invités' },
   leftOut: {

@@ -55,7 +55,7 @@ export const documents: Messages<'documents'> = {
     findYourSeat: '敬请入席',
     taken: '已安排座位',
     empty: '空座位',
-    onPage: '第 %{page} 页',
+    onPage: '%{page}页',
     byChair: '按座位号',
     notShown: { other: '%{count} 位尚未分桌' },
   },

@@ -15,5 +15,5 @@ export function alphabeticalPages(job: PrintJob): string[] {
     })),
   }));
   const { body, around } = frame(job, headCount(job));
-  return around(listPages(job, body, sections, { columnEms: 18, keepSectionsWhole: false }));
+  return around(listPages(job, body, sections, { columnEms: 16, keepSectionsWhole: false }));
 }

@@ -98,7 +98,7 @@ export function mealsPages(job: PrintJob): string[] {
       color: PAPER.ink,
     });
   const [first, ...rest] = listPages(job, body, sections, {
-    columnEms: 18,
+    columnEms: 16,
     keepSectionsWhole: true,
     firstPageTaken: totals.height + size * 3.9,
   });

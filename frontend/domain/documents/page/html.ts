@@ -13,7 +13,7 @@ const SYSTEM_SANS = '"PingFang SC","Noto Sans CJK SC","Noto Sans SC",sans-serif'
 /** A page as tall as the sheet spills over by a rounding error, which adds a blank sheet. */
 const SHORT_BY = 3;
 
-/** The italic is declared upright, so that Chinese, which has no italic, is not slanted to match it. */
+/** The italic is declared upright, so that other scripts are not slanted to match it. */
 function faceCss(face: Face, source: string): string {
   const weight = `font-weight:${face === 'bold' ? 600 : 400}`;
   const fallback = face === 'serif' || face === 'italic' ? SYSTEM_SERIF : SYSTEM_SANS;

@@ -1,5 +1,5 @@
 import { type FittedText, LEADING } from '../type/lines';
-import type { Face } from '../type/measure';
+import { type Face, faceFor } from '../type/measure';
 import type { Box } from './paper';
 
 type Attributes = Record<string, string | number | undefined>;
@@ -30,7 +30,14 @@ export function element(name: string, attributes: Attributes, content = ''): str
 export const text = (content: string, x: number, y: number, size: number, style: TextStyle): string =>
   element(
     'text',
-    { x, y, class: style.face, 'font-size': size, fill: style.color, 'text-anchor': style.anchor },
+    {
+      x,
+      y,
+      class: faceFor(content, style.face),
+      'font-size': size,
+      fill: style.color,
+      'text-anchor': style.anchor,
+    },
     escapeText(content),
   );
 
@@ -63,3 +70,11 @@ export const placed = (content: string, x: number, y: number, degrees = 0, scale
     },
     content,
   );
+
+/** Markup that a document holds once, on its first page, and shows wherever `use` stands. */
+export function sharedMarkup(id: string, markup: string): { use: string; onPage: (index: number) => string } {
+  return {
+    use: element('use', { href: `#${id}` }),
+    onPage: (index) => (index === 0 ? element('defs', {}, element('g', { id }, markup)) : ''),
+  };
+}

@@ -34,9 +34,20 @@ export function cutInTwo(tables: readonly Table[], floor: Size): Table[][] {
     for (let at = 1; at < sorted.length; at++) {
       const [head, tail] = [heads[at - 1], tails[at]];
       const fullest = Math.max(...fill(head, floor), ...fill(tail, floor));
-      const cost = (pages(head) + pages(tail)) * (boxesMeet(head, tail) ? 2 : 1) + fullest / (1 + fullest);
+      // Breaks ties, so that tables piled on one spot are not peeled off one by one.
+      const lopsided = Math.abs(at / sorted.length - 0.5);
+      const cost =
+        (pages(head) + pages(tail)) * (boxesMeet(head, tail) ? 2 : 1) +
+        fullest / (1 + fullest) +
+        lopsided / 1000;
       if (cost < best.cost) best = { cost, sorted, at };
     }
   }
   return [best.sorted.slice(0, best.at), best.sorted.slice(best.at)];
+}
+
+/** Whether the tables stand on top of one another, which leaves no floor for names. */
+export function arePiled(tables: readonly Table[]): boolean {
+  const floorOf = (box: Box): number => sizeOf(box).width * sizeOf(box).height;
+  return tables.reduce((sum, table) => sum + floorOf(itemBounds(table)), 0) > 2 * floorOf(boundsOf(tables));
 }

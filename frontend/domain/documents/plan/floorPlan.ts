@@ -7,7 +7,8 @@ import { chairsAt } from '../../floorPlan/chairs';
 import { DOT_RADIUS } from '../../floorPlan/drawing/drawChairs';
 import { drawPlan } from '../../floorPlan/drawing/drawPlan';
 import type { Primitive } from '../../floorPlan/drawing/primitives';
-import { grow, type Size } from '../../floorPlan/geometry';
+import { boxesMeet, clamp, grow, type Size } from '../../floorPlan/geometry';
+import { itemBounds } from '../../floorPlan/items';
 import { fullName } from '../../guests/names';
 import { chairNumber, headCount, type PrintJob, tablesInOrder } from '../job';
 import { listPages } from '../lists/list';
@@ -46,25 +47,32 @@ function areaFrames({ t }: PrintJob, room: PlanPage, details: readonly PlanPage[
   const frames = areas.map((area) =>
     rect(area, { ...stroke(PAPER.quiet, 0.5), 'stroke-dasharray': '2.5 2', rx: 3 }),
   );
+  // A tag stands in the aisle above its area, which is narrow in a very large room.
+  const size = clamp(room.camera.scale * 50, SMALLEST_NUMBER, 7);
   const tags = areas.map(({ x, y }, index) => {
     const label = t('documents.paper.onPage', { page: index + 2 });
-    const tag = { x, y: y - 6, width: textWidth(label, 'bold', 7) + 6, height: 9.5 };
+    const tag = {
+      x,
+      y: y - size * 1.3,
+      width: textWidth(label, 'bold', size) + size * 0.8,
+      height: size * 1.3,
+    };
     return (
-      rect(tag, { fill: PAPER.ink, rx: 2 }) +
-      text(label, x + 3, y + 1, 7, { face: 'bold', color: PAPER.white })
+      rect(tag, { fill: PAPER.ink, rx: 1.5 }) +
+      text(label, x + size * 0.4, y - size * 0.32, size, { face: 'bold', color: PAPER.white })
     );
   });
   return [...frames, ...tags].join('');
 }
 
-/** A detail page shows the tables of other pages faintly, and drops a caption that its edge would cut. */
+/** A detail page shows the tables around its area faintly, and drops a caption that its edge would cut. */
 function detailPrimitives({ doc, t }: PrintJob, page: PlanPage, size: Size): Primitive[] {
-  const own = new Set(page.tables);
+  const area = boundsOf(page.tables);
   const others = {
     room: null,
     roomElements: [],
     guests: [],
-    tables: doc.tables.filter((table) => !own.has(table)),
+    tables: doc.tables.filter((table) => !boxesMeet(area, itemBounds(table))),
   };
   const faded = drawPlan(others, {
     camera: page.camera,

@@ -4,11 +4,11 @@ import { guestsByTable } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { type Camera, fitCamera } from '../../floorPlan/camera';
 import { drawPlan, type PlanDrawing } from '../../floorPlan/drawing/drawPlan';
-import type { Size } from '../../floorPlan/geometry';
+import { clamp, type Size } from '../../floorPlan/geometry';
 import { planBounds } from '../../floorPlan/items';
 import { sortedByName } from '../../guests/names';
 import type { PrintJob } from '../job';
-import { boundsOf, cutInTwo, fitsPage } from './areas';
+import { arePiled, boundsOf, cutInTwo, fitsPage } from './areas';
 
 /** What one page shows. */
 export interface PlanPage extends PlanDrawing {
@@ -18,16 +18,14 @@ export interface PlanPage extends PlanDrawing {
 
 /** Scales are in points a centimetre. */
 const CLOSEST = 1.1;
-/** At this scale a round of ten takes a fifth of an A4 page's width, and most names fit round it. */
-const DETAIL_SCALE = 0.36;
+/** At this scale the usual aisle is wide enough for two names, one from the table on each side. */
+const DETAIL_SCALE = 0.5;
 /** Below this scale, type of the smallest size is so wide that names stray from their chairs. */
 const FARTHEST_NAMED = 0.24;
 /** Points kept free at the edges, for the names of the outermost chairs. */
 const NAME_MARGIN = 42;
 const EDGE_MARGIN = 14;
 const SMALLEST_NAME = 7;
-
-const namesAll = ({ namesLeftOut }: PlanDrawing): boolean => namesLeftOut.length === 0;
 
 function draw(
   { doc, t }: PrintJob,
@@ -48,28 +46,33 @@ function withEveryName(
   tables: readonly Table[],
   cameras: Camera[],
 ): PlanPage | null {
+  if (arePiled(tables)) return null;
   for (const camera of cameras.filter(({ scale }) => scale >= FARTHEST_NAMED)) {
-    const smallest = draw(job, frame, tables, camera, SMALLEST_NAME);
-    if (!namesAll(smallest)) continue;
-    for (let size = Math.min(12, Math.round(camera.scale * 17)); size > SMALLEST_NAME; size -= 1) {
-      const larger = draw(job, frame, tables, camera, size);
-      if (namesAll(larger)) return larger;
+    const largest = clamp(Math.round(camera.scale * 17), SMALLEST_NAME, 12);
+    for (const size of new Set([largest, Math.floor((largest + SMALLEST_NAME) / 2), SMALLEST_NAME])) {
+      const page = draw(job, frame, tables, camera, size);
+      if (page.namesLeftOut.length === 0) return page;
     }
-    return smallest;
   }
   return null;
 }
 
 function detailsOf(job: PrintJob, frame: Size, tables: readonly Table[]): PlanPage[] {
   if (!tables.some((table) => guestsByTable(job.doc.guests).has(table.id))) return [];
-  const cameras = [1, 2].map((margins) => fitCamera(boundsOf(tables), frame, margins * NAME_MARGIN, CLOSEST));
+  // A table by itself cannot be divided, so it gets more tries, from farther off.
+  const cameras = (tables.length === 1 ? [1, 2, 3] : [1]).map((margins) =>
+    fitCamera(boundsOf(tables), frame, margins * NAME_MARGIN, CLOSEST),
+  );
   const span = (points: number): number => (points - 2 * NAME_MARGIN) / DETAIL_SCALE;
   const floor = { width: span(frame.width), height: span(frame.height) };
   const page =
     tables.length === 1 || fitsPage(tables, floor) ? withEveryName(job, frame, tables, cameras) : null;
   if (page) return [page];
   if (tables.length > 1) return cutInTwo(tables, floor).flatMap((half) => detailsOf(job, frame, half));
-  return [draw(job, frame, tables, cameras[0], SMALLEST_NAME)];
+  const [closest] = cameras;
+  if (closest.scale >= FARTHEST_NAMED) return [draw(job, frame, tables, closest, SMALLEST_NAME)];
+  const seated = guestsByTable(job.doc.guests).get(tables[0].id) ?? [];
+  return [{ ...draw(job, frame, tables, closest), namesLeftOut: [...seated] }];
 }
 
 /**

@@ -5,12 +5,10 @@ import { type Box, inset, mm } from '../page/paper';
 import { element, placed, rect, text, textBlock } from '../page/svg';
 import { anchorIn, borderAround, themeOf } from '../themes';
 import { BORDER, type PaperTheme } from '../themes/theme';
-import { heightOf } from '../type/lines';
 import {
   type ChartBlock,
   type ChartLayout,
   layOutChart,
-  nameHeight,
   rowHeight,
   SMALLEST_CHART_TYPE,
   SPACING,
@@ -32,22 +30,30 @@ function drawBlock(
   const { faces, palette, anchor } = theme;
   const gutter = size * SPACING.gutter;
   const whole = { x: gutter / 2, width: block.columns.length * columnWidth - gutter };
-  const titleHeight = heightOf(block.title);
+  const { title } = block;
   const ruleScale = size / 13;
   const names = block.columns.flatMap((column, at) => {
     const x = anchorIn(theme, { x: at * columnWidth + gutter / 2, width: columnWidth - gutter });
-    let top = titleHeight + size * SPACING.underTitle;
+    let top = title.height + size * SPACING.underTitle;
     return column.map((name) => {
-      top += nameHeight(name);
-      return textBlock(name, x, top - nameHeight(name), { face: faces.body, color: palette.ink, anchor });
+      top += name.height;
+      return textBlock(name, x, top - name.height + name.drop, {
+        face: faces.body,
+        color: palette.ink,
+        anchor,
+      });
     });
   });
   return (
-    textBlock(block.title, anchorIn(theme, whole), 0, { face: faces.title, color: palette.accent, anchor }) +
+    textBlock(title, anchorIn(theme, whole), title.drop, {
+      face: faces.title,
+      color: palette.accent,
+      anchor,
+    }) +
     placed(
       theme.underline(whole.width / ruleScale, index),
       whole.x,
-      titleHeight + size * 0.42,
+      title.height + size * 0.15,
       0,
       ruleScale,
     ) +

@@ -1,6 +1,7 @@
 import { clamp, type Size } from '../../floorPlan/geometry';
+import { baseline } from '../page/svg';
 import type { PaperTheme } from '../themes/theme';
-import { type FittedText, heightOf, wrapEvenly } from '../type/lines';
+import { type FittedText, LEADING, wrapEvenly } from '../type/lines';
 import { type Face, textWidth } from '../type/measure';
 
 export const SMALLEST_CHART_TYPE = 10;
@@ -10,10 +11,16 @@ export interface ChartTable {
   guests: string[];
 }
 
+/** A name that has shrunk keeps the baseline and the height of the others. */
+export interface ChartName extends FittedText {
+  drop: number;
+  height: number;
+}
+
 export interface ChartBlock {
-  title: FittedText;
+  title: ChartName;
   /** A table much larger than the rest, such as a head table, takes several columns. */
-  columns: FittedText[][];
+  columns: ChartName[][];
   height: number;
 }
 
@@ -25,13 +32,12 @@ export interface ChartLayout {
 }
 
 /** Distances, as multiples of the type size. */
-export const SPACING = { gutter: 1.6, underTitle: 1.05, betweenNames: 0.2, betweenRows: 1.7 };
+export const SPACING = { gutter: 1.6, underTitle: 0.8, betweenNames: 0.2, betweenRows: 1.7 };
 const TITLE_SCALE = 1.4;
 
-export const nameHeight = (name: FittedText): number => heightOf(name) + name.size * SPACING.betweenNames;
 export const rowHeight = (row: readonly ChartBlock[]): number => Math.max(...row.map(({ height }) => height));
-const columnHeight = (names: readonly FittedText[]): number =>
-  names.reduce((sum, name) => sum + nameHeight(name), 0);
+const columnHeight = (names: readonly ChartName[]): number =>
+  names.reduce((sum, name) => sum + name.height, 0);
 
 const percentile = (values: number[], share: number): number =>
   Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)];
@@ -46,10 +52,12 @@ interface Chart {
 }
 
 /** A name on two lines can be read as two guests, so a long one first shrinks a little and leans into the gutter. */
-function setName(name: string, face: Face, usual: number, width: number): FittedText {
+function setName(name: string, face: Face, usual: number, width: number): ChartName {
   const room = width + usual * 0.5;
   const size = clamp(room / textWidth(name, face), Math.max(SMALLEST_CHART_TYPE, usual * 0.8), usual);
-  return { lines: wrapEvenly(name, face, size, room), size };
+  const lines = wrapEvenly(name, face, size, room);
+  const height = usual * (LEADING + SPACING.betweenNames) + (lines.length - 1) * size * LEADING;
+  return { lines, size, drop: baseline(0, usual) - baseline(0, size), height };
 }
 
 /** One block, or several when the table is too long for a page. */
@@ -62,13 +70,10 @@ function blocksOf(table: ChartTable, chart: Chart, size: number, across: number)
   while (waiting.length > 0) {
     const span = Math.min(across, Math.ceil(waiting.length / depth));
     const name = blocks.length === 0 ? table.name : chart.continued(table.name);
-    const title = {
-      lines: wrapEvenly(name, faces.title, size * TITLE_SCALE, span * columnWidth - gutter),
-      size: size * TITLE_SCALE,
-    };
-    const head = heightOf(title) + size * SPACING.underTitle;
+    const title = setName(name, faces.title, size * TITLE_SCALE, span * columnWidth - gutter);
+    const head = title.height + size * SPACING.underTitle;
     const each = Math.ceil(waiting.length / span);
-    const columns: FittedText[][] = [];
+    const columns: ChartName[][] = [];
     while (columns.length < span && waiting.length > 0) {
       let count = Math.min(each, waiting.length);
       while (count > 1 && head + columnHeight(waiting.slice(0, count)) > area.height) count -= 1;

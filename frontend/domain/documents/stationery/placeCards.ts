@@ -5,8 +5,9 @@ import { fullName } from '../../guests/names';
 import { type PrintJob, tablesInOrder, unseatedInOrder } from '../job';
 import { pageNumber } from '../page/frame';
 import { type Box, inset, mm } from '../page/paper';
-import { element, line, stroke, text } from '../page/svg';
+import { line, sharedMarkup, stroke, text } from '../page/svg';
 import { borderAround, themeOf } from '../themes';
+import type { PaperTheme } from '../themes/theme';
 import { bothSides, foldMark } from './fold';
 import { drawStack, flourish, space, words } from './stack';
 
@@ -15,8 +16,7 @@ const FLAT_HEIGHT = 2 * CARD.height;
 /** Room round the cards for the marks and the foot, inside what a home printer can reach. */
 const MARGIN = mm(18);
 
-function face(job: PrintJob, guest: Guest, tableName: string): string {
-  const theme = themeOf(job.settings);
+function face(job: PrintJob, theme: PaperTheme, guest: Guest, tableName: string): string {
   const box = inset(CARD, mm(9));
   const meal = job.settings.mealOnCards ? job.t(`common.meal.${guest.meal}`) : '';
   const storeys = [
@@ -69,9 +69,15 @@ function marks({ x, y }: Box, columns: number, rows: number): string {
 
 export function placeCardPages(job: PrintJob): string[] {
   const { t, page } = job;
+  const chosen = themeOf(job.settings);
+  const border = sharedMarkup('border', borderAround(chosen, inset(CARD, mm(2.5)), 0.42));
+  const ornament = sharedMarkup('flourish', chosen.flourish);
+  const theme = { ...chosen, flourish: ornament.use };
   const faces = [
-    ...tablesInOrder(job).flatMap(({ table, guests }) => guests.map((guest) => face(job, guest, table.name))),
-    ...unseatedInOrder(job).map((guest) => face(job, guest, '')),
+    ...tablesInOrder(job).flatMap(({ table, guests }) =>
+      guests.map((guest) => face(job, theme, guest, table.name)),
+    ),
+    ...unseatedInOrder(job).map((guest) => face(job, theme, guest, '')),
   ];
   const room = inset(page, MARGIN);
   const columns = Math.floor(room.width / CARD.width);
@@ -80,16 +86,13 @@ export function placeCardPages(job: PrintJob): string[] {
   const sheet = { ...grid, x: (page.width - grid.width) / 2, y: (page.height - grid.height) / 2 };
   const perPage = columns * rows;
   const total = Math.ceil(faces.length / perPage);
-  const border = borderAround(themeOf(job.settings), inset(CARD, mm(2.5)), 0.42);
   const quiet = { face: 'sans', color: PAPER.quiet } as const;
 
   return Array.from({ length: total }, (_, index) => {
     const own = faces.slice(index * perPage, (index + 1) * perPage);
-    // The border is most of a card's markup, so a page holds it once.
-    const id = `border-${index}`;
     const cards = own.map((card, at) =>
       bothSides(
-        element('use', { href: `#${id}` }) + card,
+        border.use + card,
         CARD,
         sheet.x + (at % columns) * CARD.width,
         sheet.y + Math.floor(at / columns) * FLAT_HEIGHT,
@@ -97,7 +100,8 @@ export function placeCardPages(job: PrintJob): string[] {
     );
     const footY = page.height - mm(11);
     return (
-      element('defs', {}, element('g', { id }, border)) +
+      border.onPage(index) +
+      ornament.onPage(index) +
       cards.join('') +
       marks(sheet, Math.min(columns, own.length), Math.ceil(own.length / columns)) +
       text(t('documents.paper.cardsHelp'), sheet.x, footY, 8.5, quiet) +

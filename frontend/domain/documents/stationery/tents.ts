@@ -1,5 +1,6 @@
 import { eventDay, type PrintJob, tablesInOrder } from '../job';
 import { inset, mm } from '../page/paper';
+import { sharedMarkup } from '../page/svg';
 import { borderAround, themeOf } from '../themes';
 import { BORDER } from '../themes/theme';
 import { bothSides, foldMark } from './fold';
@@ -12,7 +13,7 @@ export function tentPages(job: PrintJob): string[] {
   const scale = Math.sqrt(side.width * side.height) / 560;
   const edge = inset(side, mm(7));
   const box = inset(edge, (BORDER + 10) * scale);
-  const border = borderAround(theme, edge, scale);
+  const border = sharedMarkup('border', borderAround(theme, edge, scale));
   const note = (content: string, size: number) =>
     words(theme, 'note', content, size * scale, { width: box.width, height: box.height * 0.15 });
   const under = [
@@ -25,11 +26,15 @@ export function tentPages(job: PrintJob): string[] {
   const folds =
     foldMark(mm(4), mm(14), side.height) + foldMark(side.width - mm(14), side.width - mm(4), side.height);
 
-  return tablesInOrder(job).map(({ table }) => {
+  return tablesInOrder(job).map(({ table }, index) => {
     const name = words(theme, 'title', table.name, 124 * scale, {
       width: box.width,
       height: box.height * 0.56,
     });
-    return bothSides(border + drawStack(theme, [name, ...under], box), side, 0, 0) + folds;
+    return (
+      border.onPage(index) +
+      bothSides(border.use + drawStack(theme, [name, ...under], box), side, 0, 0) +
+      folds
+    );
   });
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fitText, heightOf, widest, wrap, wrapEvenly } from './lines';
 import { FACES, textWidth } from './measure';

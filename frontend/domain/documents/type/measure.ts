@@ -20,9 +20,13 @@ function systemWidth(character: string): number {
   return /\p{Extended_Pictographic}/u.test(character) ? 1.35 : 1.05;
 }
 
+/** Chinese has no italic, and slanted digits look stray beside it. */
+export const faceFor = (text: string, face: Face): Face =>
+  face === 'italic' && /\p{Script=Han}/u.test(text) ? 'serif' : face;
+
 /** The width of one line, in the unit of `size`. */
 export function textWidth(text: string, face: Face, size = 1): number {
-  const widths = widthsOf(face);
+  const widths = widthsOf(faceFor(text, face));
   let total = 0;
   for (const character of text) {
     if (!widths.has(character)) widths.set(character, systemWidth(character));
