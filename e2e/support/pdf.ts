@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import type { Browser, Page } from '@playwright/test';
 
-export interface PdfPage {
+interface PdfPage {
   /** In points. */
   width: number;
   height: number;
@@ -10,7 +10,7 @@ export interface PdfPage {
   text: string;
 }
 
-export interface Pdf {
+interface Pdf {
   bytes: Buffer;
   pages: PdfPage[];
   text: string;

@@ -60,7 +60,7 @@ function pour<Item extends { height: number }>(
   return columns;
 }
 
-export interface PageColumns {
+interface PageColumns {
   perPage: number;
   height: number;
   /** How much of the first page is taken by something above the columns. */

@@ -6,7 +6,7 @@ import { textWidth } from '../type/measure';
 import { type Box, inset, mm } from './paper';
 import { line, stroke, text, textBlock } from './svg';
 
-export interface Frame {
+interface Frame {
   /** The space between heading and foot. */
   body: Box;
   /** Puts the heading and a numbered foot on each page. */

@@ -6,13 +6,13 @@ import { type Face, textWidth } from '../type/measure';
 
 export const SMALLEST_CHART_TYPE = 10;
 
-export interface ChartTable {
+interface ChartTable {
   name: string;
   guests: string[];
 }
 
 /** A name that has shrunk keeps the baseline and the height of the others. */
-export interface ChartName extends FittedText {
+interface ChartName extends FittedText {
   drop: number;
   height: number;
 }

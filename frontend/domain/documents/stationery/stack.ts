@@ -5,7 +5,7 @@ import { FLOURISH, type PaperTheme } from '../themes/theme';
 import { fitText, heightOf } from '../type/lines';
 
 /** One storey of a card, a tent or the chart's heading. */
-export interface Storey {
+interface Storey {
   height: number;
   draw: (x: number, top: number) => string;
 }
