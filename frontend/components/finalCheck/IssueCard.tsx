@@ -22,16 +22,18 @@ const LOOKS: Record<Issue['kind'], { icon: IconName; tone: Tone }> = {
   split: { icon: 'git-branch', tone: 'warning' },
 };
 
+type Action = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+
 interface CardProps {
   kind: Issue['kind'];
   title: string;
   message: string;
   /** What stands in the way of a fix. */
   cause: Cause | null;
-  fix: Pick<ButtonProps, 'label' | 'onPress'> | null;
+  fix: Action | null;
   remedies: readonly Remedy[];
   fixes: Fixes;
-  more?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  more?: Action;
 }
 
 function CheckCard({ kind, title, message, cause, fix, remedies, fixes, more }: CardProps): ReactElement {
@@ -73,7 +75,9 @@ export const IssueCard = memo(function IssueCard({
       title={issueTitle(doc, issue, t)}
       message={explainIssue(doc, issue, t)}
       cause={cause}
-      fix={cause ? null : { label: t('finalCheck.fix'), onPress: () => fixes.fix(issue) }}
+      fix={
+        cause ? null : { label: t('finalCheck.fix'), icon: 'build-outline', onPress: () => fixes.fix(issue) }
+      }
       remedies={cause ? helpFor(doc, issue, cause) : accept}
       fixes={fixes}
     />
@@ -100,7 +104,11 @@ export function UnseatedCard({ issues, fixes, isExpanded, onToggle }: UnseatedCa
       title={describeFlaw(flaw, t)}
       message={guestNames(flaw.guests, t)}
       cause={cause}
-      fix={isAnySeatFree ? { label: t('finalCheck.seatAll'), onPress: fixes.seatAll } : null}
+      fix={
+        isAnySeatFree
+          ? { label: t('finalCheck.seatAll'), icon: 'build-outline', onPress: fixes.seatAll }
+          : null
+      }
       remedies={cause ? remediesFor(doc, { flaw, cause }) : []}
       fixes={fixes}
       more={{

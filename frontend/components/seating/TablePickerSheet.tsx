@@ -2,7 +2,7 @@ import { type ReactElement, useCallback } from 'react';
 
 import { Button, ListRow, Pill } from '@/components/ui';
 import type { Guest } from '@/domain/event/schema';
-import { partyOf, type TableChoice, tableChoices } from '@/domain/seating/byHand';
+import { partyOf, type TableChoice, tableChoices, whoSits } from '@/domain/seating/byHand';
 import { guestNames } from '@/domain/seating/preview/causeWording';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -62,19 +62,17 @@ interface ChoiceRowProps {
 
 function ChoiceRow({ choice, party, onPress }: ChoiceRowProps): ReactElement {
   const t = useT();
-  const { table, others, missing, rivals, kin, isPresent } = choice;
+  const doc = useEvent();
+  const { table, others, missing, rivals, isPresent } = choice;
   const taken = others.length + party.filter((guest) => guest.tableId === table.id).length;
   const room =
     missing > 0
       ? t('seating.picker.short', { count: missing })
       : t('seating.free', { count: table.seats - taken });
-  const company = kin.length > 0 ? kin : others;
   const meta = [
     isPresent ? t('seating.picker.present') : room,
     table.locked && t('common.locked'),
-    rivals.length > 0
-      ? t('seating.picker.rivals', { names: guestNames(rivals, t) })
-      : company.length > 0 && t('seating.picker.kin', { names: guestNames(company, t) }),
+    rivals.length > 0 ? t('seating.picker.rivals', { names: guestNames(rivals, t) }) : whoSits(doc, others),
   ];
   const tone = isPresent || missing > 0 ? 'quiet' : rivals.length > 0 || table.locked ? 'warning' : 'success';
   const icons = { quiet: 'remove', warning: 'warning-outline', success: 'checkmark' } as const;

@@ -5,7 +5,6 @@ import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
 import { setSeatCount } from '@/domain/floorPlan/tableEdits';
 import {
   firstTableWithRoom,
-  locksOverridden,
   partyOf,
   roomiestFor,
   seatParty,
@@ -14,6 +13,7 @@ import {
   unseatGuests,
   vacancyFor,
 } from '@/domain/seating/byHand';
+import { locksOverridden } from '@/domain/seating/byHand/overrides';
 import { describeHolds, guestNames, sentences } from '@/domain/seating/preview/causeWording';
 import type { Translate } from '@/locales';
 import { ask, confirm } from '@/stores/dialog';

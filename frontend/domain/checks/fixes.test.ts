@@ -2,8 +2,12 @@ import * as fc from 'fast-check';
 
 import { findBrokenInvariant } from '@/domain/event/invariants';
 import { needsSeat } from '@/domain/event/lookup';
-import { locksOverridden } from '@/domain/seating/byHand';
+import { locksOverridden } from '@/domain/seating/byHand/overrides';
+import { isSplit, whySplit } from '@/domain/seating/preview/causes';
 import { describeCause } from '@/domain/seating/preview/causeWording';
+import { startDraft } from '@/domain/seating/preview/draft';
+import { propose } from '@/domain/seating/preview/propose';
+import { applySeats } from '@/domain/seating/solver';
 import { finish } from '@/domain/seating/solver/solve';
 import { translator } from '@/locales';
 import { buildEvent, times } from '@/testing/buildEvent';
@@ -33,7 +37,13 @@ describe('on any event', () => {
             expect(outcome.cause.kind).not.toBe('hasRoom');
             expect(describeCause(outcome.cause, t)).toMatch(/\w.*\.$/);
             expect(helpFor(doc, issue, outcome.cause)).not.toEqual([]);
-          } else if (outcome.kind === 'fixed') {
+          } else if (outcome.kind === 'preview') {
+            const options = { mode: 'fewestChanges', tableIds: null, regroupId: outcome.groupId } as const;
+            const after = applySeats(doc, finish(propose(startDraft(doc, options))).seats);
+            expect(locksOverridden(doc, after)).toEqual([]);
+            // A group that stays split is explained by the preview, and never while a table could take it.
+            if (isSplit(after, issue.group)) expect(whySplit(after, issue.group).kind).not.toBe('hasRoom');
+          } else {
             const after = outcome.doc;
             expect(findBrokenInvariant(after)).toBeNull();
             expect(findIssues(after).map(({ key }) => key)).not.toContain(issue.key);

@@ -20,7 +20,7 @@ export const finalCheck = {
       one: 'It has %{guests} and %{seats}. %{names} has no chair.',
       other: 'It has %{guests} and %{seats}. %{names} have no chair.',
     },
-    separation: 'You marked them as not to sit at the same table.',
+    separation: 'You asked for them to sit at different tables.',
     part: { one: '%{names} sits at %{table}.', other: '%{names} sit at %{table}.' },
     moreParts: { one: 'Others sit at %{count} more table.', other: 'Others sit at %{count} more tables.' },
     waiting: { one: '%{names} has no seat.', other: '%{names} have no seat.' },

@@ -70,7 +70,6 @@ export const seating = {
     short: { one: '%{count} seat short', other: '%{count} seats short' },
     present: 'Present table',
     rivals: 'Separated from %{names}',
-    kin: 'With %{names}',
     seatAt: 'Seat at %{table}',
     swapWith: 'Swap %{name} with…',
     searchGuests: 'Search guests or groups',

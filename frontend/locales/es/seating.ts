@@ -72,7 +72,6 @@ export const seating: Messages<'seating'> = {
     short: { one: 'Falta %{count} asiento', other: 'Faltan %{count} asientos' },
     present: 'Mesa actual',
     rivals: 'Separación con %{names}',
-    kin: 'Con %{names}',
     seatAt: 'Sentar en %{table}',
     swapWith: 'Intercambiar a %{name} con…',
     searchGuests: 'Buscar invitados o grupos',

@@ -70,15 +70,14 @@ export const seating: Messages<'seating'> = {
   hasIssue: 'À vérifier',
   picker: {
     tableTitle: 'Choisir une table',
-    searchTables: 'Rechercher une table ou un invité',
+    searchTables: 'Chercher table ou invité',
     first: 'Première table avec de la place',
     short: { one: 'Il manque %{count} place', other: 'Il manque %{count} places' },
     present: 'Table actuelle',
     rivals: 'À séparer de %{names}',
-    kin: 'Avec %{names}',
     seatAt: 'Placer : %{table}',
     swapWith: 'Échanger %{name} avec…',
-    searchGuests: 'Rechercher un invité ou un groupe',
+    searchGuests: 'Chercher invité ou groupe',
     nobody: 'Il n’y a personne d’autre à choisir.',
   },
   list: {

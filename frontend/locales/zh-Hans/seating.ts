@@ -59,7 +59,6 @@ export const seating: Messages<'seating'> = {
     short: { other: '差 %{count} 个座位' },
     present: '当前桌',
     rivals: '需与%{names}分开',
-    kin: '与%{names}同桌',
     seatAt: '安排到%{table}',
     swapWith: '将%{name}与谁互换',
     searchGuests: '搜索宾客或分组',

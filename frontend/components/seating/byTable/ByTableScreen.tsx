@@ -5,6 +5,7 @@ import { Button, EmptyState, HistoryButtons, IconButton, Row, Screen } from '@/c
 import { eventRoute } from '@/constants/routes';
 import { byId } from '@/domain/event/lookup';
 import { countGuests } from '@/domain/guests/counts';
+import { useDismissKey } from '@/hooks/useDismissKey';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
@@ -22,7 +23,6 @@ type OpenSheet = { kind: 'menu' } | { kind: 'guest'; guestId: string } | { kind:
 export function ByTableScreen(): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const actions = useSeatingActions();
   const { isOpen, setOpen, areAllOpen, setAllOpen } = useFolding(doc);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   /** The tables picked for a recalculation; null when not picking. */
@@ -60,20 +60,7 @@ export function ByTableScreen(): ReactElement {
   }
 
   const footer = chosen ? (
-    <Button
-      variant="primary"
-      icon="sparkles"
-      label={
-        chosen.size > 0
-          ? t('seating.list.recalculate', { count: chosen.size })
-          : t('seating.action.recalculate')
-      }
-      disabled={chosen.size === 0}
-      onPress={() => {
-        setChosen(null);
-        actions.recalculate([...chosen]);
-      }}
-    />
+    <RecalculateButton tableIds={[...chosen]} onEnd={() => setChosen(null)} />
   ) : (
     <Row>
       <Button
@@ -141,5 +128,25 @@ export function ByTableScreen(): ReactElement {
       )}
       {seatingAt && <PartyPickerSheet table={seatingAt} onClose={close} />}
     </Screen>
+  );
+}
+
+/** Shown while tables are being chosen, which it ends, as does Android's back. */
+function RecalculateButton({ tableIds, onEnd }: { tableIds: string[]; onEnd: () => void }): ReactElement {
+  const t = useT();
+  const { recalculate } = useSeatingActions();
+  const count = tableIds.length;
+  useDismissKey(onEnd);
+  return (
+    <Button
+      variant="primary"
+      icon="sparkles"
+      label={count > 0 ? t('seating.list.recalculate', { count }) : t('seating.action.recalculate')}
+      disabled={count === 0}
+      onPress={() => {
+        onEnd();
+        recalculate(tableIds);
+      }}
+    />
   );
 }

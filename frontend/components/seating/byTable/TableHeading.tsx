@@ -3,28 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Pill, Row, Stack, Text, Touchable } from '@/components/ui';
 import { tablesWithIssues } from '@/domain/checks';
-import { groupBy } from '@/domain/event/lookup';
-import type { EventDocument, Guest, Table } from '@/domain/event/schema';
-import { fullName } from '@/domain/guests/names';
-import { groupOf } from '@/domain/seating/byHand';
+import type { Guest, Table } from '@/domain/event/schema';
+import { whoSits } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { size, space } from '@/theme';
 
 import { useSeatingActions } from '../useSeatingActions';
-
-/** More than two lines can show. */
-const MOST_PARTIES_NAMED = 12;
-
-/** "Ruiz family (4) · Ana Petrov" */
-function whoSits(doc: EventDocument, guests: readonly Guest[]): string {
-  return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)]
-    .slice(0, MOST_PARTIES_NAMED)
-    .map(([party, members]) =>
-      'name' in party && members.length > 1 ? `${party.name}\u00a0(${members.length})` : fullName(members[0]),
-    )
-    .join(' · ');
-}
 
 interface TableHeadingProps {
   /** Null for the unseated. */

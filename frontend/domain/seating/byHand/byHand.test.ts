@@ -7,7 +7,6 @@ import { buildEvent, times } from '@/testing/buildEvent';
 import {
   firstTableWithRoom,
   lockConfirmedGuests,
-  locksOverridden,
   roomiestFor,
   seatedAt,
   seatParty,
@@ -17,6 +16,7 @@ import {
   tablesWithRoomFor,
   unseatGuests,
 } from '.';
+import { locksOverridden } from './overrides';
 
 /**
  * An event from one picture a table: a letter is a guest, a capital a locked one, a dot a free chair,

@@ -1,12 +1,6 @@
 export { hasNoChair, keepsChair } from './chairs';
 export { closeUpTables, seatParty, type SeatTarget, swapGuests, unseatGuests } from './edits';
-export {
-  lockConfirmedGuests,
-  locksOverridden,
-  setGuestsLocked,
-  setTableLocked,
-  unlockedConfirmedGuests,
-} from './locks';
+export { lockConfirmedGuests, setGuestsLocked, setTableLocked, unlockedConfirmedGuests } from './locks';
 export {
   attendingMembers,
   firstTableWithRoom,
@@ -18,5 +12,5 @@ export {
   type Vacancy,
   vacancyFor,
 } from './room';
-export { candidatesFor, groupOf, type Party, partiesAmong, swapPartners } from './parties';
+export { candidatesFor, groupOf, type Party, partiesAmong, swapPartners, whoSits } from './parties';
 export { type TableChoice, tableChoices } from './tableChoices';

@@ -52,3 +52,16 @@ export function swapPartners(doc: EventDocument, guest: Guest, query: string): P
   const waiting = guest.tableId === null ? [] : doc.guests.filter(needsSeat);
   return [...seated, ...waiting].filter(guestSearch(doc, query)).map(alone);
 }
+
+/** More than two lines can show. */
+const MOST_PARTIES_NAMED = 12;
+
+/** A table's company in brief: "Ruiz family (4) · Ana Petrov". */
+export function whoSits(doc: EventDocument, guests: readonly Guest[]): string {
+  return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)]
+    .slice(0, MOST_PARTIES_NAMED)
+    .map(([party, members]) =>
+      'name' in party && members.length > 1 ? `${party.name}\u00a0(${members.length})` : fullName(members[0]),
+    )
+    .join(' · ');
+}
