@@ -1,7 +1,6 @@
 import type { PlanColours } from '@/domain/floorPlan/drawing/primitives';
 
 import { type Mode, PALETTES } from './palettes';
-import { useTheme } from './provider';
 
 function shared(mode: Mode): Pick<PlanColours, 'ground' | 'text' | 'action' | 'warning' | 'danger'> {
   const { ground, text, action, warning, danger } = PALETTES[mode];
@@ -54,7 +53,6 @@ export const planColours: Record<Mode, PlanColours> = {
   },
 };
 
-export const usePlanColours = (): PlanColours => planColours[useTheme().mode];
-
-/** SVG text inherits no font on the web. A phone knows neither name, and so takes its own. */
-export const PLAN_FONT = 'system-ui, sans-serif';
+/** SVG text inherits no font on the web. A phone reads only the first name, does not know it, and takes its own. */
+export const PLAN_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

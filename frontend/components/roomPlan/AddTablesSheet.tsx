@@ -15,10 +15,10 @@ import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { deviceUnits } from '@/services/measurement';
 import { space } from '@/theme';
-import { usePlanColours } from '@/theme/plan';
 
 import { Drawing } from './Drawing';
 import { TableShapeChips } from './TableShapeChips';
+import { usePlanColours } from './usePlanColours';
 
 const PREVIEW = { width: 280, height: 96 };
 const QUICK_COUNTS = [5, 10, 20];

@@ -9,9 +9,9 @@ import { hitTest } from '@/domain/floorPlan/hitTest';
 import { planBounds } from '@/domain/floorPlan/items';
 import { useT } from '@/hooks/useT';
 import { radius, space, themedStyles } from '@/theme';
-import { usePlanColours } from '@/theme/plan';
 
 import { Drawing } from './Drawing';
+import { usePlanColours } from './usePlanColours';
 
 const CLOSEST_SCALE = 0.4;
 

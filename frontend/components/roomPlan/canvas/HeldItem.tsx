@@ -12,9 +12,9 @@ import type { Touch } from '@/domain/floorPlan/touch/fingers';
 import { useT } from '@/hooks/useT';
 import { OWN_LAYER } from '@/services/canvasPlatform';
 import { themedStyles } from '@/theme';
-import { usePlanColours } from '@/theme/plan';
 
 import { Drawing } from '../Drawing';
+import { usePlanColours } from '../usePlanColours';
 
 /** Points round an item for its outline and handles. */
 const SURROUND = 56;

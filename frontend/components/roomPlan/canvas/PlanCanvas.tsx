@@ -18,9 +18,9 @@ import { useT } from '@/hooks/useT';
 import { onWheelZoom } from '@/services/canvasPlatform';
 import { deviceUnits } from '@/services/measurement';
 import { space } from '@/theme';
-import { usePlanColours } from '@/theme/plan';
 
 import type { Subject } from '../focus';
+import { usePlanColours } from '../usePlanColours';
 import { Guides, HeldItem } from './HeldItem';
 import { InRoom, type Marks, PlanPicture } from './PlanPicture';
 import type { PlanCamera } from './useCamera';

@@ -11,9 +11,9 @@ import { clamp, type Size } from '@/domain/floorPlan/geometry';
 import { useT } from '@/hooks/useT';
 import { OWN_LAYER } from '@/services/canvasPlatform';
 import { deviceUnits } from '@/services/measurement';
-import { usePlanColours } from '@/theme/plan';
 
 import { Drawing, Figures } from '../Drawing';
+import { usePlanColours } from '../usePlanColours';
 import { PICTURE_MARGIN } from './useCamera';
 
 export type Marks = Pick<PlanView, 'issueTableIds' | 'misplaced' | 'litTableIds'>;

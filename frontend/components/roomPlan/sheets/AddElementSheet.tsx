@@ -8,9 +8,9 @@ import { addElement } from '@/domain/floorPlan/itemEdits';
 import { useEdit } from '@/hooks/useEdit';
 import { useT } from '@/hooks/useT';
 import { radius, space, themedStyles } from '@/theme';
-import { usePlanColours } from '@/theme/plan';
 
 import { Drawing } from '../Drawing';
+import { usePlanColours } from '../usePlanColours';
 
 interface AddElementSheetProps {
   near: () => RoomPoint;

@@ -4,9 +4,9 @@ import { Divider, Row, Sheet, Text } from '@/components/ui';
 import { drawBadgeSample, drawChairSample } from '@/domain/floorPlan/drawing/drawLegend';
 import type { Primitive } from '@/domain/floorPlan/drawing/primitives';
 import { useT } from '@/hooks/useT';
-import { usePlanColours } from '@/theme/plan';
 
 import { Drawing } from '../Drawing';
+import { usePlanColours } from '../usePlanColours';
 
 const SAMPLE = 22;
 const CHAIRS = [

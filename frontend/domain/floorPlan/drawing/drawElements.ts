@@ -1,4 +1,4 @@
-import type { RoomElement } from '../../event/schema';
+import type { Room, RoomElement } from '../../event/schema';
 import { type Box, boxAround, clamp, type Size } from '../geometry';
 import { bodyOf, itemName } from '../items';
 import { roomFor } from './fit';
@@ -11,7 +11,7 @@ const MARGIN_EMS = 0.7;
 const SMALLEST_ICON = 7;
 
 /** The icon above the name where there is space, else beside it, else alone. Returns the floor that they cover. */
-function drawCaption(sketch: Sketch, element: RoomElement, view: PlanView): Box {
+function drawCaption(sketch: Sketch, element: RoomElement, room: Room | null, view: PlanView): Box {
   const { x, y, kind } = element;
   const name = itemName(element, view.t);
   const colour = view.colours.elements[kind];
@@ -45,14 +45,20 @@ function drawCaption(sketch: Sketch, element: RoomElement, view: PlanView): Box 
   if (across < SMALLEST_ICON && view.medium === 'screen') return boxAround(element, { width: 0, height: 0 });
   const iconSize = clamp(across * 0.8, smallest / 2, ICON_EMS * smallest);
   sketch.icon(kind, element, iconSize, colour);
-  // The name hangs below the icon, past the element's edge if need be.
-  const drop = sketch.span(Math.min(across / 2, iconSize) + 0.75 * size);
+  // The name hangs below the icon, past the element's edge, or above it where it would cross the wall.
+  const reach = sketch.span(Math.min(across / 2, iconSize) + 0.75 * size);
+  const drop = room && Math.abs(y + reach - room.depth) < em ? -reach : reach;
   sketch.text(name, { x, y: y + drop }, style);
-  return boxAround({ x, y: y + drop / 2 }, { width: nameEms * em, height: drop + 1.5 * em });
+  return boxAround({ x, y: y + drop / 2 }, { width: nameEms * em, height: reach + 1.5 * em });
 }
 
 /** Returns the floor that the captions cover. */
-export function drawElements(sketch: Sketch, elements: readonly RoomElement[], view: PlanView): Box[] {
+export function drawElements(
+  sketch: Sketch,
+  elements: readonly RoomElement[],
+  room: Room | null,
+  view: PlanView,
+): Box[] {
   for (const element of elements) {
     const colour = view.colours.elements[element.kind];
     const open = element.kind === 'danceFloor' || element.kind === 'kidsArea';
@@ -71,5 +77,5 @@ export function drawElements(sketch: Sketch, elements: readonly RoomElement[], v
       20,
     );
   }
-  return elements.map((element) => drawCaption(sketch, element, view));
+  return elements.map((element) => drawCaption(sketch, element, room, view));
 }

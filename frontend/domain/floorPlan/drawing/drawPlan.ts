@@ -38,7 +38,10 @@ export function drawPlan(plan: Floor & Pick<EventDocument, 'guests'>, view: Plan
   const [lit, unlit] = [tables.filter(isLit), tables.filter((table) => !isLit(table))];
 
   drawFloor(sketch, plan.room, view);
-  const labels = [...drawElements(sketch, elements, view), ...drawTables(sketch, unlit, plan.guests, view)];
+  const labels = [
+    ...drawElements(sketch, elements, plan.room, view),
+    ...drawTables(sketch, unlit, plan.guests, view),
+  ];
   if (view.litTableIds) {
     lightUp(sketch, lit, view);
     labels.push(...drawTables(sketch, lit, plan.guests, view));

@@ -1,12 +1,26 @@
 import { guestsByTable } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { chairsAt } from '../chairs';
-import type { Box } from '../geometry';
+import { type Box, clamp, fromFrame, type RoomPoint, type Shape } from '../geometry';
 import { bodyOf, footprintOf } from '../items';
+import { CHAIR } from '../tableLayout';
 import { drawChairs } from './drawChairs';
+import type { Paint } from './primitives';
 import type { Sketch } from './sketch';
 import { drawTableLabel } from './tableLabel';
 import { lineWeight, type PlanView, showsChairs } from './view';
+
+/** A `share` of a shape's outline: clockwise from the top of a disc, or along a rectangle from its left end. */
+function drawFilledRim(sketch: Sketch, paint: Paint, shape: Shape, share: number): void {
+  if (share >= 1) sketch.shape(paint, shape, CHAIR / 2);
+  else if (share > 0 && shape.round) sketch.arc(paint, shape, shape.width / 2, 0, 360 * share);
+  else if (share > 0) {
+    const length = shape.width - CHAIR;
+    const along = (part: number): RoomPoint =>
+      fromFrame(shape, { x: length * (part - 0.5), y: shape.height / 2 });
+    sketch.line(paint, along(0), along(share));
+  }
+}
 
 /** Returns the floor that the labels cover. */
 export function drawTables(
@@ -24,12 +38,10 @@ export function drawTables(
     const chairs = tables.flatMap((table) => chairsAt(table, guests));
     drawChairs(sketch, chairs, view);
   } else {
-    // From afar a table and its chairs are one shape, tinted as it fills.
-    const filling = { fill: colours.confirmed, fillOpacity: 0.12 };
-    const full = { fill: colours.confirmed, fillOpacity: 0.2, stroke: colours.confirmed, strokeWidth: 1.25 };
-    for (const table of tables) sketch.shape(top, footprintOf(table), 46);
-    for (const table of tables)
-      if (taken(table) > 0) sketch.shape(taken(table) < table.seats ? filling : full, footprintOf(table), 46);
+    // From afar a table and its chairs are one shape, whose rim fills as the seats do.
+    const rim = { stroke: colours.confirmed, strokeWidth: clamp(view.camera.scale * 16, 1, 2.5) };
+    for (const table of tables) sketch.shape(top, footprintOf(table), CHAIR / 2);
+    for (const table of tables) drawFilledRim(sketch, rim, footprintOf(table), taken(table) / table.seats);
   }
   return tables.flatMap((table) => drawTableLabel(sketch, table, taken(table), view) ?? []);
 }

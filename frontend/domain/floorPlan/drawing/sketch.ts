@@ -40,12 +40,12 @@ export class Sketch {
     this.add(paint, `M${start}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0z`);
   }
 
-  /** Clockwise between two bearings, 0 being up, over half a turn at most. */
+  /** Clockwise between two bearings, 0 being up. */
   arc(paint: Paint, centre: RoomPoint, radius: number, from: number, to: number): void {
     const r = tenths(radius * this.camera.scale);
     const end = (rotation: number): string =>
       this.at(fromFrame({ x: centre.x, y: centre.y, rotation }, { x: 0, y: -radius }));
-    this.add(paint, `M${end(from)}A${r} ${r} 0 0 1 ${end(to)}`);
+    this.add(paint, `M${end(from)}A${r} ${r} 0 ${to - from > 180 ? 1 : 0} 1 ${end(to)}`);
   }
 
   shape(paint: Paint, shape: Shape, cornerRadius = 0): void {

@@ -25,7 +25,7 @@ const padded = (text: string): string => text.replace(/\b\d\b/, '00');
 /** In ems. */
 function measure({ title, count, countBeside }: Wording): Size {
   const titleWidth = widestLine(title.map(padded), 1, true);
-  const countWidth = count ? textWidth(count.replace(/^\d+/, count.split('/')[1]), 1) : 0;
+  const countWidth = count ? textWidth(count, 1) : 0;
   return countBeside
     ? { width: titleWidth + COUNT_GAP_EMS + countWidth, height: LINE_HEIGHT }
     : { width: Math.max(titleWidth, countWidth), height: (title.length + (count ? 1 : 0)) * LINE_HEIGHT };
@@ -58,7 +58,7 @@ function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView)
   const { scale } = view.camera;
   const preferred = view.medium === 'paper' ? clamp(scale * 24, 7, 14) : clamp(scale * 26, 12, 20);
   // The corners of a block of text are mostly blank, so they may poke past a round top.
-  const fill = shape.round ? 1.04 : 0.92;
+  const fill = shape.round ? 1.08 : 0.92;
   for (const wording of options) {
     const size = Math.min(preferred, roomFor(measure(wording), shape) * scale * fill);
     if (size >= smallest) return [wording, size];

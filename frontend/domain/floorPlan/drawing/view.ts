@@ -8,7 +8,7 @@ import type { Units } from '../units';
 import type { PlanColours } from './primitives';
 
 /** The scales, in points a centimetre, from which the screen shows more. */
-export const DETAIL = { dots: 0.16, tappableDots: 0.28, names: 0.6 };
+export const DETAIL = { dots: 0.17, tappableDots: 0.28, names: 0.6 };
 
 /** The smallest label of a table or element, in points. */
 export const SMALLEST_LABEL = { screen: 10, paper: 5 };
