@@ -125,6 +125,12 @@ test('two cells under a lone heading are flagged, not turned round', () => {
   expect(faultsIn('Guests\nTom,Lee')).toEqual(['2 extraCells']);
 });
 
+test('what may be a title above a list with no header is flagged', () => {
+  expect(faultsIn('Summer dinner\n\nTom,Lee')).toEqual(['1 title']);
+  expect(faultsIn('Exported: today\nTom,Lee')).toEqual(['1 title']);
+  expect(faultsIn('Omar\nTom,Lee')).toEqual([]);
+});
+
 describe('refusals', () => {
   const list = (rows) => `Name\n${times(rows, (index) => `Tom ${index}`).join('\n')}`;
 

@@ -6,7 +6,7 @@ import type { Meal, Status } from '../event/schema';
 import { type Name, saysSomething, splitName } from '../guests/splitName';
 import { type Mapping, targetOf } from './mapping';
 import type { Row } from './parse';
-import { guestRowsOf, type Sheet } from './sheet';
+import { guestRowsOf, mayBeTitle, type Sheet } from './sheet';
 import { MEAL_WORDS, STATUS_WORDS, wordKey } from './vocabulary';
 
 /** A guest as a file tells of them. Null is a cell left blank, which changes nothing for a known guest. */
@@ -18,7 +18,7 @@ export interface ListedGuest extends Name {
 }
 
 export type Fault =
-  | { kind: 'noFirstName' | 'longName' | 'longNote' | 'extraCells' }
+  | { kind: 'noFirstName' | 'longName' | 'longNote' | 'extraCells' | 'title' }
   | { kind: 'status' | 'meal'; value: string };
 
 /** A row, and its guest. It can be imported when it has no faults. */
@@ -101,6 +101,7 @@ export function readRows(
     }
     if (text('notes').length > LIMITS.noteLength) faults.push({ kind: 'longNote' });
     if (strayColumns.some((column) => row.cells[column])) faults.push({ kind: 'extraCells' });
+    if (mayBeTitle(sheet, row)) faults.push({ kind: 'title' });
     return { ...row, guest, faults };
   });
   return { rows, unknownWords };

@@ -17,6 +17,8 @@ export interface Sheet {
 
 /** A header is looked for in this many rows. */
 const TOP_ROWS = 20;
+/** More lone cells than this at the top are guests with one name. */
+const TITLE_ROWS = 3;
 const MOST_COLUMNS = 200;
 /** How .xlsx, .ods and .numbers files begin, and .xls files. */
 const WORKBOOK_SIGNATURES = [
@@ -145,4 +147,11 @@ export function guestRowsOf(sheet: Sheet): Row[] {
   if (rows.length === 0) throw new Refusal('csvImport.refused.empty');
   if (rows.length > LIMITS.importRows) throw tooManyRows();
   return rows;
+}
+
+/** With no header, a lone cell above wider rows may be a title: when a blank row sets it off, or it is a remark. */
+export function mayBeTitle({ rows, hasHeader, headerIndex }: Sheet, row: Row): boolean {
+  const table = rows[headerIndex];
+  if (hasHeader || row.number >= table.number || headerIndex > TITLE_ROWS) return false;
+  return rows[headerIndex - 1].number < table.number - 1 || /^#|[:：]/.test(filledCells(row)[0]);
 }

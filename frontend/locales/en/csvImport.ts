@@ -42,6 +42,7 @@ export const csvImport = {
     meal: 'Unknown meal “%{value}”.',
     extraCells:
       'More cells than the header has. Put quotes round text that holds the separator, or map the extra column.',
+    title: 'This looks like a title. If it is a guest, move it down among the others.',
   },
   refused: {
     notUtf8: 'This file is not UTF-8 text. Open it in your spreadsheet and save it as CSV UTF-8.',

@@ -41,6 +41,7 @@ export const csvImport: Messages<'csvImport'> = {
     meal: 'Menú desconocido: «%{value}».',
     extraCells:
       'Hay más celdas que en el encabezado. Pon entre comillas el texto que contiene el separador o asigna la columna sobrante.',
+    title: 'Parece un título. Si es un invitado, bájalo junto a los demás.',
   },
   refused: {
     notUtf8: 'Este archivo no es texto UTF-8. Ábrelo en tu hoja de cálculo y guárdalo como CSV UTF-8.',

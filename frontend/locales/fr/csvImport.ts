@@ -42,6 +42,7 @@ export const csvImport: Messages<'csvImport'> = {
     meal: 'Repas inconnu : « %{value} ».',
     extraCells:
       'Plus de cellules que dans l’en-tête. Mettez entre guillemets le texte qui contient le séparateur, ou associez la colonne en trop.',
+    title: 'Cela ressemble à un titre. Si c’est un invité, descendez-le parmi les autres.',
   },
   refused: {
     notUtf8:

@@ -35,6 +35,7 @@ export const csvImport: Messages<'csvImport'> = {
     status: '无法识别状态“%{value}”。',
     meal: '无法识别餐食“%{value}”。',
     extraCells: '单元格比表头多。请给含分隔符的文字加上引号，或为多出的列指定用途。',
+    title: '这一行像是标题。如果是宾客，请移到其他宾客之间。',
   },
   refused: {
     notUtf8: '此文件不是 UTF-8 文本。请用表格软件打开，并另存为 CSV UTF-8。',
