@@ -95,7 +95,7 @@ export function ChooseSheet({ review, row, onChoose, onClose }: ChooseSheetProps
         )}
         {from && atHome && (
           <ListRow
-            icon="pin"
+            icon="bookmark"
             title={t('autoSeat.choose.keep', { table: from.name })}
             meta={isPlain ? t('autoSeat.choose.keepDetail') : describeProspect(atHome, t)}
             disabled={isBarred(atHome)}

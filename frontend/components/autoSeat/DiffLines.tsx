@@ -67,31 +67,31 @@ export const PartyLine = memo(function PartyLine({
   const isLocked = hold === 'guestLock' || hold === 'tableLock';
   const isChosen = hold === 'choice';
   const note = isLocked ? t('common.locked') : isChosen && t('autoSeat.list.chosen');
-  const lines = [
-    rowMembers(row, t),
-    note ? `${describeOutcome(row, t)} · ${note}` : describeOutcome(row, t),
-    motive && describeMotive(motive, row, t),
-  ].filter(Boolean);
   const { icon, tone } = LOOKS[outcome];
   const title = rowTitle(row, t);
+  const members = rowMembers(row, t);
+  const change = note ? `${describeOutcome(row, t)} · ${note}` : describeOutcome(row, t);
+  const reason = motive && describeMotive(motive, row, t);
+  const ink = isChosen ? 'action' : tone;
   return (
     <View style={[styles.band, isLast && styles.bottom]}>
       <PersonRow
         title={title}
-        meta={lines.join('\n')}
-        spokenLabel={[title, ...lines].join(', ')}
-        lines={6}
-        tone={tone}
+        meta={members}
+        spokenLabel={[title, members, change, reason].filter(Boolean).join(', ')}
+        lines={2}
+        tone={ink}
         initial={guests.length > 1 ? t.number(guests.length) : undefined}
         trailing={
-          <Icon
-            name={isLocked ? 'lock-closed' : isChosen ? 'pin' : icon}
-            size={22}
-            tone={isChosen ? 'action' : tone}
-          />
+          <Icon name={isLocked ? 'lock-closed' : isChosen ? 'bookmark' : icon} size={22} tone={ink} />
         }
         onPress={isLocked || hold === 'scope' ? undefined : () => onPress(row)}
-      />
+      >
+        <Text variant="meta" tone={ink} bold={ink !== 'quiet'}>
+          {change}
+        </Text>
+        {Boolean(reason) && <Text variant="meta">{reason}</Text>}
+      </PersonRow>
     </View>
   );
 });

@@ -125,7 +125,7 @@ export function Preview({ run, review, isErrand, onCancel, onOptions, onRerun }:
         <>
           {choices > 0 && (
             <Touchable label={choicesLabel} onPress={() => openSheet('choices')} style={styles.choices}>
-              <Icon name="pin" size={18} tone="action" />
+              <Icon name="bookmark" size={18} tone="action" />
               <Text variant="small" bold style={styles.grow}>
                 {choicesLabel}
               </Text>

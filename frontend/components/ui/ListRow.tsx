@@ -12,6 +12,8 @@ interface RowProps {
   title: string;
   meta?: string;
   tone?: Tone;
+  /** Further lines under the meta. A pressable row needs a `spokenLabel` that includes them. */
+  children?: ReactNode;
   /** Shown at the end of the row, inside its target. */
   trailing?: ReactNode;
   /** Controls of their own, beside the row's target. */
@@ -43,6 +45,7 @@ function BadgedRow(props: RowProps & { badge: ReactNode }): ReactElement {
             {meta}
           </Text>
         )}
+        {props.children}
       </Stack>
       {trailing}
       {checked !== undefined && (

@@ -1,6 +1,6 @@
 import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
-import { seatedAt } from '../byHand';
+import { hasNoChair, seatedAt } from '../byHand';
 import { type Cause, isSplit, seatShortage, whyNoneLeaves, whyNoTable, whySplit } from './causes';
 import { type Constraints, tableOf } from './constraints';
 
@@ -46,9 +46,11 @@ export const explainSplit = (doc: EventDocument, group: Group, constraints: Cons
 function explainOverfull(doc: EventDocument, constraints: Constraints): Explanation[] {
   return doc.tables.flatMap((table): Explanation[] => {
     const guests = seatedAt(doc, table.id);
-    const extra = guests.length - table.seats;
-    if (extra <= 0) return [];
-    const cause = whyNoneLeaves(doc, guests, constraints);
+    const standing = guests.filter((guest) => hasNoChair(guest, table));
+    const extra = standing.length;
+    if (extra === 0) return [];
+    // With a chair free at the table, only what holds the standing guests is in the way.
+    const cause = whyNoneLeaves(doc, guests.length > table.seats ? guests : standing, constraints);
     return [{ key: `overfull ${table.id}`, flaw: { kind: 'overfull', table, extra }, cause }];
   });
 }

@@ -35,7 +35,7 @@ export function propose(draft: Draft, request = requestFor(draft)): Work<Proposa
 /** What moves are counted against. Start over ignores the unlocked seats. */
 function baseline({ doc, mode, constraints }: Brief): EventDocument {
   if (mode !== 'startOver') return doc;
-  const held = byId(holdsOn(doc, doc.guests, constraints).map((hold) => hold.guest));
+  const held = byId(holdsOn(doc, doc.guests, { tableIds: constraints.tableIds }).map((hold) => hold.guest));
   return { ...doc, guests: doc.guests.map((guest) => (held.has(guest.id) ? guest : withoutSeat(guest))) };
 }
 

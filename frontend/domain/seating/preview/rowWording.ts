@@ -11,8 +11,8 @@ export const rowTitle = (row: PartyRow, t: Translate): string =>
   row.wholeGroup && row.group ? row.group.name : guestNames(row.guests, t);
 
 /** What the title leaves out: who is in the group, or which group they are in. */
-export function rowMembers(row: PartyRow, t: Translate): string | null {
-  if (!row.wholeGroup) return row.group?.name ?? null;
+export function rowMembers(row: PartyRow, t: Translate): string | undefined {
+  if (!row.wholeGroup) return row.group?.name;
   const sharesLastName = row.guests.every((guest) => guest.lastName === row.guests[0].lastName);
   const names = row.guests.map((guest) => (sharesLastName ? guest.firstName : fullName(guest)));
   return t.list(names, 2 * MOST_NAMED);
