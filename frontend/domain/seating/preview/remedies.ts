@@ -123,8 +123,14 @@ export function remediesFor(
       const room = LACK_OF_ROOM.includes(cause.kind) ? roomForGroup(doc, flaw.group, constraints) : [];
       return [...[...room, ...direct].slice(0, 1), { kind: 'acceptSplit', group: flaw.group }];
     }
-    case 'overfull':
-      return [...chairsAt(flaw.table, flaw.extra, []), direct[0] ?? tablesFor(doc, flaw.extra)];
+    case 'overfull': {
+      // Up to the last place in use, since a locked guest cannot shift to an earlier chair.
+      const places = Math.max(...seatedAt(doc, flaw.table.id).map((guest) => (guest.seatIndex ?? 0) + 1));
+      return [
+        ...chairsAt(flaw.table, places - flaw.table.seats, []),
+        direct[0] ?? tablesFor(doc, flaw.extra),
+      ];
+    }
     case 'sharing':
       return [direct[0] ?? tablesFor(doc, 1)];
   }
