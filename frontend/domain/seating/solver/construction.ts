@@ -1,6 +1,10 @@
+import { groupBy } from '../../event/lookup';
 import type { Plan } from './plan';
 import type { Random } from './random';
 import type { Sliced } from './types';
+
+/** A vast group is seated in batches, to keep each slice of work short. */
+const MOST_AT_ONCE = 60;
 
 /**
  * The first plan, by five steps: locks stay (1) and only tables in scope are used (5), both of which the
@@ -10,8 +14,8 @@ import type { Sliced } from './types';
 export function* construct(plan: Plan, random: Random): Sliced {
   const { effort, model } = plan;
   const { movable, movableMembers, openTables, home, confirmed, nowhere } = model;
-  for (const guest of movable) {
-    if (plan.canGoHome(guest)) plan.move(guest, home[guest]);
+  for (const members of movableMembers) {
+    plan.sendHome(members);
     if (effort.sliceIsOver) yield effort.pause();
   }
 
@@ -23,9 +27,17 @@ export function* construct(plan: Plan, random: Random): Sliced {
   for (const hasTurn of turns) {
     const parties = movableMembers.map((group) => group.filter(hasTurn)).filter((party) => party.length > 0);
     yield effort.pause();
-    for (const party of random.shuffle(parties).sort((a, b) => b.length - a.length)) {
-      seatAtBestTables(plan, party, openTables, random, 0);
-      if (effort.sliceIsOver) yield effort.pause();
+    // Single guests of one loose group come in a row, and so tend to fill the same table.
+    const circles = groupBy(random.shuffle(parties), ([guest]) => model.guests[guest].groupId ?? guest);
+    for (const party of [...circles.values()].flat().sort((a, b) => b.length - a.length)) {
+      // Likewise namesakes, in a group that may have to be split.
+      const families = groupBy(party, (guest) => model.guests[guest].lastName ?? '');
+      const inOrder = families.size > 1 ? [...families.values()].flat() : party;
+      effort.spent += 30;
+      for (let start = 0; start < inOrder.length; start += MOST_AT_ONCE) {
+        seatAtBestTables(plan, inOrder.slice(start, start + MOST_AT_ONCE), openTables, random, 0);
+        if (effort.sliceIsOver) yield effort.pause();
+      }
     }
   }
 }

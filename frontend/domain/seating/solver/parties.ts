@@ -26,10 +26,10 @@ export interface Party {
   anchor: number;
   /** The table where most of them sit now, if they may stay there, or NONE. */
   home: number;
-  /** The moves that it takes to leave home, beyond `sureMoves`. */
-  attachment: number;
-  /** The moves that it takes wherever they sit. */
-  sureMoves: number;
+  /** How many of them sit there. */
+  atHome: number;
+  /** The most of them at any other table where they may stay. */
+  atSecondHome: number;
 }
 
 /** `plan` seats the held guests and nobody else. */
@@ -69,7 +69,7 @@ export function formParty(venue: Venue, guests: number[], anchor: number = NONE)
   const { home, nowhere } = venue.model;
   venue.effort.spent += 8 + 2 * guests.length;
   const seated = guests.filter((guest) => home[guest] !== nowhere);
-  if (seated.length === 0) return { guests, anchor, home: NONE, attachment: 0, sureMoves: 0 };
+  if (seated.length === 0) return { guests, anchor, home: NONE, atHome: 0, atSecondHome: 0 };
 
   const homes = new Map<number, number>();
   for (const guest of seated) homes.set(home[guest], (homes.get(home[guest]) ?? 0) + 1);
@@ -83,5 +83,5 @@ export function formParty(venue: Venue, guests: number[], anchor: number = NONE)
     if (count > most) [first, most] = [table, count];
   });
   venue.effort.spent += 25 + 6 * guests.length;
-  return { guests, anchor, home: first, attachment: most - second, sureMoves: seated.length - most };
+  return { guests, anchor, home: first, atHome: most, atSecondHome: second };
 }

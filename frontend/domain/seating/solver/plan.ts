@@ -82,8 +82,15 @@ export class Plan implements Tally {
     );
   }
 
-  /** Whether an unseated guest can go back home with no fault but those that the planner made. */
-  canGoHome(guest: number): boolean {
+  /** Puts back at their own tables those of the guests who are unseated and can go. */
+  sendHome(guests: readonly number[]): void {
+    const { home, nowhere } = this.model;
+    for (const guest of guests)
+      if (this.tableOf[guest] === nowhere && this.canGoHome(guest)) this.move(guest, home[guest]);
+  }
+
+  /** Whether going back makes no fault but those that the planner made. */
+  private canGoHome(guest: number): boolean {
     const { home, rivals, heldAt, nowhere } = this.model;
     const table = home[guest];
     if (table === nowhere || (this.free[table] <= 0 && this.newcomers[table] > 0)) return false;

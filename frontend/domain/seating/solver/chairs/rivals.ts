@@ -1,3 +1,5 @@
+import { LIMITS } from '@/constants/limits';
+
 import { distance, type RoomPoint } from '../../../floorPlan/geometry';
 import { chairPositions, chairsWrap } from '../../../floorPlan/tableLayout';
 import type { Effort } from '../effort';
@@ -27,6 +29,7 @@ export function* keepRivalsApart(
   const limit = effort.spent + steps;
   for (let pass = 0; pass < PASSES; pass++) {
     for (const [table, ring] of rings) {
+      if (ring.length > 2 * LIMITS.seatsAtTable) continue;
       // Past the limit, only a table that rivals share is still worth the work.
       const unease = floor.measureUnease(table, ring, effort.spent < limit, effort);
       if (unease) yield* reorder(ring, chairsWrap(model.tables[table]), unease, effort);

@@ -1,15 +1,15 @@
 import { groupBy } from '../../../event/lookup';
 import { foldText } from '../../../guests/names';
-import { filled, sum } from '../lists';
+import { emptyLists, filled } from '../lists';
 import { NONE } from '../model';
 import { Nearness } from '../nearness';
 import type { Plan } from '../plan';
 
 // What a host minds among plans of one score, the worst first.
 const CHILD_WITHOUT_ADULT = 5000;
-const NAME_SPLIT = 1000;
-const FRIENDS_SPLIT = 150;
-/** For each pair of namesakes or friends at one table: it rewards the steps toward ending a split. */
+const PER_TABLE_OF_NAMESAKES = 1000;
+const PER_TABLE_OF_FRIENDS = 150;
+/** For each pair of a circle at one table: it rewards the steps toward ending a split. */
 const PAIR_TOGETHER = -8;
 const PER_CENTIMETRE_BETWEEN_PARTS = 0.2;
 /** Times the empty seats squared over the seats, which is least when few tables are evenly filled. */
@@ -18,52 +18,117 @@ const RIVAL_NEXT_TABLE = 2;
 /** By place in the list of tables, so that those not needed are the last ones. */
 const LATE_TABLE = 0.001;
 
+/** A group spread over more tables than this fills a whole side of the room, wherever they stand. */
+export const MOST_PARTS_TO_JOIN = 16;
+
+/** People who should share a table, though the score does not say so. */
+export interface Circle {
+  guests: number[];
+  /** Those of one last name in a split group; otherwise a group whose keep-together is off. */
+  areNamesakes: boolean;
+}
+
 /** Rates what the score does not see. Lower is better. */
 export class Discomfort {
   readonly nearness: Nearness;
-  /** The members of each group whose keep-together is off. */
-  readonly circles: number[][];
+  readonly circles: Circle[] = [];
   readonly circleOf: number[];
-  private readonly names: (string | undefined)[] = [];
+  readonly isChild: boolean[];
+  /** The keep-together groups that are not all in one place. */
+  readonly splitGroups: number[] = [];
+  private readonly held: number[][];
 
   constructor(private readonly plan: Plan) {
-    const { guests, tables, members, groupOf } = plan.model;
+    const { guests, tables, members, heldAt, nowhere } = plan.model;
     this.nearness = new Nearness(tables);
-    const singles = members.filter((group) => group.length === 1).flat();
-    const circles = groupBy(singles, (guest) => guests[guest].groupId);
-    this.circles = [...circles.values()].filter((circle) => circle.length > 1);
-    this.circleOf = filled(groupOf.length, NONE);
-    this.circles.forEach((circle, index) => circle.forEach((guest) => (this.circleOf[guest] = index)));
+    this.isChild = guests.map((guest) => guest.meal === 'kids');
+    this.held = emptyLists(nowhere + 1);
+    heldAt.forEach((table, guest) => table !== NONE && this.held[table].push(guest));
+    this.circleOf = filled(guests.length, NONE);
+
+    const singles: number[] = [];
+    members.forEach((group, index) => {
+      if (group.length === 1) singles.push(group[0]);
+      if (group.every((guest) => plan.tableOf[guest] === plan.tableOf[group[0]])) return;
+      this.splitGroups.push(index);
+      const spellings = groupBy(group, (guest) => guests[guest].lastName || null);
+      const names = groupBy(spellings.keys(), foldText);
+      for (const name of names.values())
+        this.addCircle(
+          name.flatMap((spelling) => spellings.get(spelling) ?? []),
+          true,
+          group.length,
+        );
+    });
+    for (const friends of groupBy(singles, (guest) => guests[guest].groupId).values())
+      this.addCircle(friends, false, Infinity);
+    plan.effort.spent += 15 * guests.length;
   }
 
-  lastName(guest: number): string {
-    return (this.names[guest] ??= foldText(this.plan.model.guests[guest].lastName ?? ''));
+  /** A name that the whole group shares has nothing to say about how it is split. */
+  private addCircle(guests: number[], areNamesakes: boolean, groupSize: number): void {
+    if (guests.length < 2 || guests.length === groupSize) return;
+    for (const guest of guests) this.circleOf[guest] = this.circles.length;
+    this.circles.push({ guests, areNamesakes });
   }
 
-  isChild(guest: number): boolean {
-    return this.plan.model.guests[guest].meal === 'kids';
-  }
-
-  ofTable(table: number, free: number = this.plan.free[table]): number {
+  ofEmptySeats(table: number, free: number): number {
     const { seats } = this.plan.model.tables[table];
     return free === seats ? 0 : (EMPTY_SEATS * free * free) / seats + LATE_TABLE * table;
   }
 
-  /** Everything but the tables' own share that moving these guests could change. */
-  ofGuests(guests: readonly number[]): number {
-    const { groupOf } = this.plan.model;
-    const groups: number[] = [];
+  /** A table's empty seats, its circles and its children. */
+  ofTable(table: number): number {
+    const { free, effort } = this.plan;
+    const seated = this.plan.sitting[table].concat(this.held[table]);
     const circles: number[] = [];
-    let total = 0;
-    for (const guest of guests) {
+    const counts: number[] = [];
+    let total = this.ofEmptySeats(table, free[table]);
+    for (let index = 0; index < seated.length; index++) {
+      const guest = seated[index];
+      if (this.isChild[guest] && this.isStranded(guest)) total += CHILD_WITHOUT_ADULT;
       const circle = this.circleOf[guest];
-      total += RIVAL_NEXT_TABLE * this.rivalsNear(guest);
-      if (circle !== NONE && !circles.includes(circle)) circles.push(circle);
-      if (!groups.includes(groupOf[guest])) groups.push(groupOf[guest]);
+      if (circle === NONE) continue;
+      const place = circles.indexOf(circle);
+      if (place !== NONE) {
+        total += PAIR_TOGETHER * counts[place]++;
+        continue;
+      }
+      total += this.circles[circle].areNamesakes ? PER_TABLE_OF_NAMESAKES : PER_TABLE_OF_FRIENDS;
+      circles.push(circle);
+      counts.push(1);
     }
-    for (const group of groups) total += this.ofGroup(group);
-    for (const circle of circles) total += this.ofSpread(this.circles[circle], FRIENDS_SPLIT);
-    this.plan.effort.spent += 10 + 8 * guests.length;
+    effort.spent += 15 + 4 * seated.length;
+    return total;
+  }
+
+  /** Whether a seated child of a group has no adult of it at their table. */
+  isStranded(child: number): boolean {
+    const { tableOf, sitting, model, effort } = this.plan;
+    const { groupId } = model.guests[child];
+    const isOwnAdult = (guest: number): boolean =>
+      !this.isChild[guest] && model.guests[guest].groupId === groupId;
+    effort.spent += 15;
+    return (
+      groupId !== null &&
+      !sitting[tableOf[child]].some(isOwnAdult) &&
+      !this.held[tableOf[child]].some(isOwnAdult)
+    );
+  }
+
+  /** What depends on where these guests' tables stand: their rivals, and the other parts of their groups. */
+  ofPlaces(guests: readonly number[]): number {
+    const { parts, model } = this.plan;
+    const groups: number[] = [];
+    let total = 0;
+    for (let index = 0; index < guests.length; index++) {
+      const group = model.groupOf[guests[index]];
+      total += RIVAL_NEXT_TABLE * this.rivalsNear(guests[index]);
+      if (parts[group] < 2 || parts[group] > MOST_PARTS_TO_JOIN || groups.includes(group)) continue;
+      groups.push(group);
+      total += PER_CENTIMETRE_BETWEEN_PARTS * this.span([...this.partsOf(model.members[group]).keys()]);
+    }
+    this.plan.effort.spent += 10 + 6 * guests.length;
     return total;
   }
 
@@ -85,31 +150,6 @@ export class Discomfort {
     const { tableOf, model, effort } = this.plan;
     effort.spent += 10 + 5 * guests.length;
     return groupBy(guests, (guest) => (tableOf[guest] === model.nowhere ? null : tableOf[guest]));
-  }
-
-  isTogether(group: number): boolean {
-    const { tableOf, model } = this.plan;
-    const members = model.members[group];
-    return members.every((guest) => tableOf[guest] === tableOf[members[0]]);
-  }
-
-  private ofGroup(group: number): number {
-    if (this.isTogether(group)) return 0;
-    const members = this.plan.model.members[group];
-    const parts = this.partsOf(members);
-    let total = PER_CENTIMETRE_BETWEEN_PARTS * this.span([...parts.keys()]);
-    for (const part of parts.values())
-      if (part.every((guest) => this.isChild(guest))) total += CHILD_WITHOUT_ADULT * part.length;
-    for (const namesakes of groupBy(members, (guest) => this.lastName(guest) || null).values())
-      total += this.ofSpread(namesakes, NAME_SPLIT);
-    this.plan.effort.spent += 30 + 8 * members.length;
-    return total;
-  }
-
-  private ofSpread(guests: readonly number[], perSplit: number): number {
-    const sizes = [...this.partsOf(guests).values()].map((part) => part.length);
-    const pairs = sum(sizes.map((size) => (size * (size - 1)) / 2));
-    return perSplit * Math.max(0, sizes.length - 1) + PAIR_TOGETHER * pairs;
   }
 
   /** The length of the shortest tree that joins the tables, by Prim's method. */

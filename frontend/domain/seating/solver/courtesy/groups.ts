@@ -1,63 +1,27 @@
 import { groupBy } from '../../../event/lookup';
 import { NONE } from '../model';
+import { type Circle, MOST_PARTS_TO_JOIN } from './discomfort';
 import type { Host } from './host';
 
 const CLOSEST_TABLES = 6;
 /** Pairs of parts and of members grow with the square, so a vast group is looked at a sample at a time. */
-const MOST_PARTS = 6;
-const MOST_SWAPS = 40;
+const MOST_PARTS = 5;
+const MOST_SWAPS = 12;
 
-/** Within a split group, gives children an adult and brings namesakes into one part. */
-export function reuniteFamilies(host: Host, group: number): void {
+/** Gives a child who has no adult of the group at their table one, by a swap or a move within the group. */
+export function accompanyChild(host: Host, child: number): void {
   const { plan, discomfort, random } = host;
   const { tableOf, model } = plan;
-  const movable = model.movableMembers[group];
-  const byName = (guests: readonly number[]): number[][] => [
-    ...groupBy(guests, (guest) => discomfort.lastName(guest)).values(),
-  ];
-
-  const families = byName(model.members[group]);
-  for (const family of families.length > 1 ? families : []) {
-    const tables = [...discomfort.partsOf(family).keys()];
-    const going = family.filter((guest) => model.heldAt[guest] === NONE && tableOf[guest] !== model.nowhere);
-    if (tables.length < 2) continue;
-    random
-      .shuffle(tables)
-      .slice(0, MOST_PARTS)
-      .some((table) => {
-        const relatives = movable.filter((guest) => tableOf[guest] === table && !family.includes(guest));
-        const others = host.partiesAt(table).filter((party) => model.groupOf[party[0]] !== group);
-        return (
-          host.send(going, table, [...others, ...byName(relatives)]) ||
-          host.send(
-            going,
-            table,
-            relatives.map((guest) => [guest]),
-          )
-        );
-      });
-  }
-
-  // Members alike in table, name and age are interchangeable, so one of each stands for the rest.
-  const kindOf = (guest: number): string => `${discomfort.isChild(guest)} ${discomfort.lastName(guest)}`;
-  const alike = groupBy(random.shuffle([...movable]), (guest) => `${tableOf[guest]} ${kindOf(guest)}`);
-  const samples = [...alike.values()].map(([guest]) => guest);
-  const isStranded = (guest: number): boolean => {
-    const company = model.members[group].filter((other) => tableOf[other] === tableOf[guest]);
-    return company.every((other) => discomfort.isChild(other));
-  };
-  const isParted = (guest: number): boolean =>
-    families.length > 1 &&
-    families.some((family) => family.includes(guest) && discomfort.partsOf(family).size > 1);
-  plan.effort.spent += 30 * movable.length;
-  let swaps = 0;
-  for (const a of samples) {
-    if (swaps >= MOST_SWAPS || tableOf[a] === model.nowhere || !(isStranded(a) || isParted(a))) continue;
-    samples.some((b) => {
-      if (tableOf[a] === tableOf[b] || kindOf(a) === kindOf(b) || ++swaps > MOST_SWAPS) return false;
-      const canJoin = tableOf[b] !== model.nowhere && plan.free[tableOf[a]] > 0;
-      return host.exchange([a], tableOf[b], [b]) || (canJoin && host.exchange([b], tableOf[a], []));
-    });
+  const table = tableOf[child];
+  if (table === model.nowhere || !discomfort.isStranded(child)) return;
+  const relatives = model.movableMembers[model.groupOf[child]];
+  const adults = relatives.filter((guest) => !discomfort.isChild[guest]);
+  const children = relatives.filter((guest) => tableOf[guest] === table);
+  plan.effort.spent += 8 * relatives.length;
+  for (const adult of random.shuffle(adults).slice(0, MOST_SWAPS)) {
+    const from = tableOf[adult];
+    if (children.length > 0 && host.exchange([random.pick(children)], from, [adult])) return;
+    if (from !== model.nowhere && (host.send([adult], table) || host.send(children, from))) return;
   }
 }
 
@@ -66,6 +30,7 @@ export function drawPartsTogether(host: Host, group: number): void {
   const { plan, discomfort, random } = host;
   const { nearness } = discomfort;
   const { members, openTables } = plan.model;
+  if (plan.parts[group] > MOST_PARTS_TO_JOIN) return;
   const parts = random.shuffle([...discomfort.partsOf(members[group]).values()]);
   for (const part of parts.slice(0, MOST_PARTS)) {
     const from = plan.tableOf[part[0]];
@@ -84,33 +49,50 @@ export function drawPartsTogether(host: Host, group: number): void {
   }
 }
 
-/** Gathers the members of a group whose keep-together is off at as few tables as will cost nothing. */
-export function gatherFriends(host: Host, circle: readonly number[]): void {
+/** Gathers a circle at as few tables as will cost nothing. */
+export function gather(host: Host, { guests, areNamesakes }: Circle): void {
   const { plan, discomfort, random } = host;
-  const { tables, openTables, isOpen } = plan.model;
-  const parts = discomfort.partsOf(circle);
+  const { tables, openTables, isOpen, groupOf, heldAt } = plan.model;
+  const { circleOf } = discomfort;
+  const parts = discomfort.partsOf(guests);
   if (parts.size < 2) return;
-  const mayMakeWay = (table: number): number[][] =>
-    host.partiesAt(table).filter(([guest]) => !circle.includes(guest));
-  const meeting = [...parts.keys()].filter((table) => isOpen[table]);
+
+  // Within a split group it may cost nothing to change who moves, so there even those at home are tried.
+  const mayGo = areNamesakes ? (guest: number): boolean => heldAt[guest] === NONE : host.isLoose;
+  const isOutsider = (guest: number): boolean => circleOf[guest] !== circleOf[guests[0]];
+  const isRelative = (guest: number): boolean => groupOf[guest] === groupOf[guests[0]];
+  const sendTo = (going: number[], table: number): boolean => {
+    const strangers = host.partiesAt(table).filter(([guest]) => isOutsider(guest) && !isRelative(guest));
+    const relatives = plan.sitting[table].filter((guest) => isOutsider(guest) && isRelative(guest));
+    const families = groupBy(relatives, (guest) => (circleOf[guest] === NONE ? -1 - guest : circleOf[guest]));
+    return (
+      host.send(going, table, [...strangers, ...families.values()]) ||
+      (relatives.length > 0 &&
+        host.send(
+          going,
+          table,
+          relatives.map((guest) => [guest]),
+        ))
+    );
+  };
+
+  const countAt = (table: number): number => parts.get(table)?.length ?? 0;
+  const meeting = [...parts.keys()].filter((table) => isOpen[table] && countAt(table) < tables[table].seats);
   const strongest = random
     .shuffle(meeting)
-    .sort((a, b) => (parts.get(b)?.length ?? 0) - (parts.get(a)?.length ?? 0));
-  const empty = openTables.filter((table) => plan.free[table] === tables[table].seats);
-  const everyone = [...parts.values()].flat().filter(host.isLoose);
-  plan.effort.spent += 6 * openTables.length;
-  const roomiest = empty.filter((table) => tables[table].seats >= everyone.length).slice(0, 1);
-  if ([...strongest.slice(0, 2), ...roomiest].some((table) => host.send(everyone, table, mayMakeWay(table))))
-    return;
-
-  const open = strongest
-    .filter((table) => (parts.get(table)?.length ?? 0) < tables[table].seats)
+    .sort((a, b) => countAt(b) - countAt(a))
     .slice(0, MOST_PARTS);
-  for (const part of random.shuffle([...parts.values()]).slice(0, 2 * MOST_PARTS)) {
-    const going = part.filter(host.isLoose);
-    const sendTo = (table: number): boolean =>
-      host.send(going, table, mayMakeWay(table)) ||
-      (going.length > 1 && host.send([random.pick(going)], table, mayMakeWay(table)));
-    if (going.length > 0) open.some((table) => table !== plan.tableOf[going[0]] && sendTo(table));
+  const everyone = [...parts.values()].flat().filter(mayGo);
+  const holdsAll = (table: number): boolean =>
+    plan.free[table] === tables[table].seats && plan.free[table] >= everyone.length;
+  const empty = areNamesakes ? [] : openTables.filter(holdsAll).slice(0, 1);
+  plan.effort.spent += 4 * (openTables.length + guests.length);
+  if ([...strongest.slice(0, 2), ...empty].some((table) => sendTo(everyone, table))) return;
+
+  for (const from of random.shuffle(meeting).slice(0, MOST_PARTS)) {
+    const going = (parts.get(from) ?? []).filter((guest) => mayGo(guest) && plan.tableOf[guest] === from);
+    const joins = (table: number): boolean =>
+      table !== from && (sendTo(going, table) || (going.length > 1 && sendTo([random.pick(going)], table)));
+    if (going.length > 0) strongest.some(joins);
   }
 }

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../event/lookup';
 import { seatAtBestTables } from '../construction';
+import { sum } from '../lists';
 import { NONE } from '../model';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
@@ -13,12 +14,15 @@ export class Host {
   readonly discomfort: Discomfort;
   /** How many changes have been kept. */
   changes = 0;
+  /** The discomfort of each table as it stands. */
+  private readonly rated: number[];
 
   constructor(
     readonly plan: Plan,
     readonly random: Random,
   ) {
     this.discomfort = new Discomfort(plan);
+    this.rated = plan.model.isOpen.map((isOpen, table) => (isOpen ? this.discomfort.ofTable(table) : 0));
   }
 
   /** Whether the guest can change table without it counting as one more move. */
@@ -50,24 +54,21 @@ export class Host {
     const { nowhere } = plan.model;
     const tally = plan.tally();
     const from = guests.map((guest) => plan.tableOf[guest]);
-    const before = discomfort.ofGuests(guests);
+    const placesBefore = discomfort.ofPlaces(guests);
     plan.begin();
     plan.moveAll(guests, nowhere);
-    plan.effort.spent += 60;
+    plan.effort.spent += 60 + 4 * guests.length;
     if (reseat() && compareTallies(plan, tally) <= 0) {
-      const arrivals = new Map<number, number>();
-      const count = (table: number, change: number): void => {
-        if (table !== nowhere) arrivals.set(table, (arrivals.get(table) ?? 0) + change);
-      };
-      guests.forEach((guest, index) => {
-        count(from[index], -1);
-        count(plan.tableOf[guest], 1);
-      });
-      let change = discomfort.ofGuests(guests) - before;
-      for (const [table, arrived] of arrivals)
-        change += discomfort.ofTable(table) - discomfort.ofTable(table, plan.free[table] + arrived);
-      plan.effort.spent += 30 + 10 * guests.length;
+      const touched = new Set([...from, ...guests.map((guest) => plan.tableOf[guest])]);
+      const tables = [...touched].filter((table) => table !== nowhere);
+      const ratings = tables.map((table) => discomfort.ofTable(table));
+      const change =
+        discomfort.ofPlaces(guests) -
+        placesBefore +
+        sum(ratings) -
+        sum(tables.map((table) => this.rated[table]));
       if (change <= allowance) {
+        tables.forEach((table, index) => (this.rated[table] = ratings[index]));
         plan.commit();
         this.changes++;
         return true;

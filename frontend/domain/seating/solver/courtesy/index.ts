@@ -1,8 +1,7 @@
-import { range } from '../lists';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
 import type { Seat, Sliced } from '../types';
-import { drawPartsTogether, gatherFriends, reuniteFamilies } from './groups';
+import { accompanyChild, drawPartsTogether, gather } from './groups';
 import { Host } from './host';
 import { avoidRivals, topUp, vacate } from './tables';
 
@@ -12,10 +11,14 @@ const QUIET_PASSES = 3;
 /** Among plans of the same score, chooses as a careful host would, for up to `steps` of effort. */
 export function* breakTies(plan: Plan, random: Random, steps: number): Sliced {
   const { effort, model } = plan;
-  const host = new Host(plan, random);
-  if (!model.movable.some((guest) => plan.tableOf[guest] !== model.nowhere && host.isLoose(guest))) return;
+  const { tableOf } = plan;
+  // With nobody newly placed, any change would be one more move.
+  if (model.movable.every((guest) => tableOf[guest] === model.home[guest])) return;
   const limit = effort.spent + steps;
-  const split = range(model.members.length).filter((group) => !host.discomfort.isTogether(group));
+  yield effort.pause();
+  const host = new Host(plan, random);
+  const { splitGroups, circles, isChild } = host.discomfort;
+  const children = splitGroups.flatMap((group) => model.members[group].filter((guest) => isChild[guest]));
   const withRivals = model.movable.filter((guest) => model.rivals[guest].length > 0);
   const emptiestFirst = (): number[] =>
     host.tablesInUse().sort((a, b) => plan.free[b] - plan.free[a] || b - a);
@@ -33,11 +36,11 @@ export function* breakTies(plan: Plan, random: Random, steps: number): Sliced {
 
   for (let pass = 0, quiet = 0; quiet < QUIET_PASSES && effort.spent < limit; pass++) {
     const changes = host.changes;
-    yield* sweep(random.shuffle(split), reuniteFamilies);
-    yield* sweep(random.shuffle([...host.discomfort.circles]), gatherFriends);
+    yield* sweep(random.shuffle(children), accompanyChild);
+    yield* sweep(random.shuffle([...circles]), gather);
     yield* sweep(emptiestFirst(), vacate);
     yield* sweep(emptiestFirst(), topUp);
-    yield* sweep(split, drawPartsTogether);
+    yield* sweep(random.shuffle(splitGroups), drawPartsTogether);
     if (pass < QUIET_PASSES) yield* sweep(random.shuffle(withRivals), avoidRivals);
     quiet = host.changes === changes ? quiet + 1 : 0;
   }

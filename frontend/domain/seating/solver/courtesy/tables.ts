@@ -1,6 +1,7 @@
 import type { Host } from './host';
 
 const FAR_TABLES_TRIED = 4;
+const STEPS_PER_TABLE = 30_000;
 const MOST_RIVALS = 3;
 
 /** Empties a table that has spare seats into the others in use, or moves it to an earlier empty one. */
@@ -30,8 +31,10 @@ export function topUp(host: Host, table: number): void {
   const evensOut = (donor: number, guests: number): boolean =>
     guests > 0 &&
     guests <= free[table] &&
-    discomfort.ofTable(table, free[table] - guests) + discomfort.ofTable(donor, free[donor] + guests) <
-      discomfort.ofTable(table) + discomfort.ofTable(donor);
+    discomfort.ofEmptySeats(table, free[table] - guests) +
+      discomfort.ofEmptySeats(donor, free[donor] + guests) <
+      discomfort.ofEmptySeats(table, free[table]) + discomfort.ofEmptySeats(donor, free[donor]);
+  const limit = plan.effort.spent + STEPS_PER_TABLE;
   let own = [[], ...host.partiesAt(table)];
   for (const donor of random.shuffle(host.tablesInUse())) {
     plan.effort.spent += 15;
@@ -43,7 +46,7 @@ export function topUp(host: Host, table: number): void {
       );
     });
     if (traded) own = [[], ...host.partiesAt(table)];
-    if (plan.effort.sliceIsOver) return;
+    if (plan.effort.spent > limit) return;
   }
 }
 

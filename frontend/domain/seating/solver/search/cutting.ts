@@ -7,10 +7,29 @@ import type { Random } from '../random';
 import { LARGEST_PARTY } from '../sizes/problem';
 import type { Sliced } from '../types';
 
+/** How much of the present plan a repack builds on: nothing, who is left out, or also the groups' parts. */
+export type Reuse = 'nothing' | 'leftOut' | 'parts';
+
 /** Picks who is to be seated, and cuts into parties the groups that cannot sit whole whatever the packing. */
-export function* cutIntoParties(venue: Venue, plan: Plan, floor: Floor, random: Random): Sliced<Party[]> {
+export function* cutIntoParties(
+  venue: Venue,
+  plan: Plan,
+  floor: Floor,
+  reuse: Reuse,
+  random: Random,
+): Sliced<Party[]> {
   const { model, effort } = venue;
-  const leftOut = chooseLeftOut(venue, random);
+  const { home, rivals, nowhere } = model;
+  const { tableOf } = plan;
+  const keepsLeftOut = reuse !== 'nothing' && plan.unseated <= floor.tally.unseated;
+  const leftOut = keepsLeftOut
+    ? new Set(model.movable.filter((guest) => tableOf[guest] === nowhere))
+    : chooseLeftOut(venue, random);
+  const sitsInPeace = (guest: number): boolean =>
+    tableOf[guest] !== nowhere &&
+    plan.free[tableOf[guest]] >= 0 &&
+    rivals[guest].every((rival) => tableOf[rival] !== tableOf[guest]);
+
   const parties: Party[] = [];
   for (let group = 0; group < model.movableMembers.length; group++) {
     if (effort.sliceIsOver) yield effort.pause();
@@ -18,27 +37,23 @@ export function* cutIntoParties(venue: Venue, plan: Plan, floor: Floor, random: 
     const going = leftOut.size > 0 ? members.filter((guest) => !leftOut.has(guest)) : members;
     if (going.length === 0) continue;
     const anchors = venue.anchors[group];
-    if (floor.groupHarm[group] > 0 && isSettled(plan, floor, group, going)) {
-      for (const [table, guests] of groupBy(going, (guest) => plan.tableOf[guest]))
+    const harm = plan.harmOf(group);
+    // A group that came split as well as it can be is left so, since a new cut would cost moves.
+    const isSettled = harm <= floor.groupHarm[group] && going.some((guest) => home[guest] !== nowhere);
+    const keepsParts = harm > 0 && (reuse === 'parts' || (reuse === 'nothing' && isSettled));
+    if (going.length > LARGEST_PARTY || (keepsParts && going.every(sitsInPeace))) {
+      for (const [table, guests] of groupBy(going.filter(sitsInPeace), (guest) => tableOf[guest]))
         parties.push(formParty(venue, guests, anchors?.has(table) ? table : NONE));
-    } else if (anchors || venue.hasFeud[group] || going.length > LARGEST_PARTY) {
+      for (const guest of going) if (!sitsInPeace(guest)) parties.push(formParty(venue, [guest]));
+    } else if (anchors || venue.hasFeud[group]) {
       parties.push(...cutAroundObstacles(venue, group, going, random));
-    } else parties.push(formParty(venue, going));
+    } else {
+      // With ties between homes, the first member's wins: that of someone who is still there, if any.
+      const first = going.find((guest) => home[guest] === tableOf[guest]) ?? random.pick(going);
+      parties.push(formParty(venue, harm > 0 || plan.moves > 0 ? [...new Set([first, ...going])] : going));
+    }
   }
   return parties;
-}
-
-/** A group that came split as well as it can be is left in its parts, since a new cut would cost moves. */
-function isSettled(plan: Plan, floor: Floor, group: number, going: readonly number[]): boolean {
-  const { home, nowhere, rivals } = plan.model;
-  const { tableOf } = plan;
-  const sitsInPeace = (guest: number): boolean =>
-    tableOf[guest] !== nowhere && rivals[guest].every((rival) => tableOf[rival] !== tableOf[guest]);
-  return (
-    plan.harmOf(group) <= floor.groupHarm[group] &&
-    going.some((guest) => home[guest] !== nowhere) &&
-    going.every(sitsInPeace)
-  );
 }
 
 /** When seats are short: pending guests first, as they do no harm, then whole groups of confirmed ones. */

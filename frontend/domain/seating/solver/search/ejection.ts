@@ -7,6 +7,8 @@ import type { Sliced } from '../types';
 const BARRED = 1 << 28;
 /** Weight for each guest whom an ejection would take from their home table. */
 const PER_MOVE = 3;
+/** A long table of single guests has millions of subsets, and the first few hundred are enough. */
+const MOST_COVERS = 200;
 
 /**
  * Seats whole parties by ejection chains. A waiting party takes the table where those who must make way
@@ -23,7 +25,9 @@ export class EjectionSearch {
   private readonly free: number[];
   private readonly sitting: number[][];
   private readonly waiting: number[] = [];
-  private guestsWaiting = 0;
+  /** What it costs to leave each party waiting, and the sum over those that are. */
+  private readonly stakes: number[];
+  private atStake = 0;
 
   // Scratch space for one step: by table, the weight and the seats of the party's rivals.
   private readonly rivalWeight: number[];
@@ -32,6 +36,7 @@ export class EjectionSearch {
   private stamp = 0;
   private coverWeight = 0;
   private cover = 0;
+  private coversTried = 0;
 
   constructor(
     private readonly venue: Venue,
@@ -41,6 +46,10 @@ export class EjectionSearch {
     this.tableOf = filled(parties.length, NONE);
     this.sizes = parties.map((party) => party.guests.length);
     this.weights = [...this.sizes];
+    const { home, confirmed, nowhere } = venue.model;
+    const stakeOf = (guest: number): number =>
+      home[guest] !== nowhere ? 10_000 : confirmed[guest] ? 100 : 1;
+    this.stakes = parties.map(({ guests }) => guests.reduce((total, guest) => total + stakeOf(guest), 0));
     this.free = [...venue.room];
     this.sitting = emptyLists(venue.room.length);
     this.rivalWeight = filled(venue.room.length, 0);
@@ -79,15 +88,15 @@ export class EjectionSearch {
     }
   }
 
-  /** Searches until nobody waits or the effort reaches `limit`. Returns the tables that seated the most. */
+  /** Searches until nobody waits or the effort reaches `limit`. Returns the tables that left least at stake. */
   *run(limit: number): Sliced<number[]> {
     const { effort } = this.venue;
     let best = this.tableOf.slice();
-    let fewest = this.guestsWaiting;
+    let least = this.atStake;
     while (this.waiting.length > 0 && effort.spent < limit) {
       this.pushIn(this.random.pick(this.waiting));
-      if (this.guestsWaiting < fewest) {
-        fewest = this.guestsWaiting;
+      if (this.atStake < least) {
+        least = this.atStake;
         best = this.tableOf.slice();
       }
       if (effort.sliceIsOver) yield effort.pause();
@@ -99,12 +108,12 @@ export class EjectionSearch {
     this.tableOf[party] = table;
     this.free[table] -= this.sizes[party];
     this.sitting[table].push(party);
-    if (table === this.parties[party].home) this.weights[party] += PER_MOVE * this.parties[party].attachment;
+    if (table === this.parties[party].home) this.weights[party] += PER_MOVE * this.parties[party].atHome;
   }
 
   private wait(party: number): void {
     this.waiting.push(party);
-    this.guestsWaiting += this.sizes[party];
+    this.atStake += this.stakes[party];
   }
 
   private eject(party: number): void {
@@ -112,14 +121,14 @@ export class EjectionSearch {
     this.tableOf[party] = NONE;
     this.free[table] += this.sizes[party];
     remove(this.sitting[table], party);
-    if (table === this.parties[party].home) this.weights[party] -= PER_MOVE * this.parties[party].attachment;
+    if (table === this.parties[party].home) this.weights[party] -= PER_MOVE * this.parties[party].atHome;
     this.wait(party);
   }
 
   private pushIn(party: number): void {
     const { tableOf, weights, sizes, free, rivalWeight, rivalSeats, isRival } = this;
     const { room, model } = this.venue;
-    const { anchor, home, attachment } = this.parties[party];
+    const { anchor, home, atHome } = this.parties[party];
     const rivals = this.rivals[party];
     const size = sizes[party];
     const stamp = ++this.stamp;
@@ -135,7 +144,7 @@ export class EjectionSearch {
     }
     const barred = this.barred[party];
     for (let index = 0; index < barred.length; index++) rivalWeight[barred[index]] = BARRED;
-    const homeBonus = PER_MOVE * attachment;
+    const homeBonus = PER_MOVE * atHome;
 
     const tables = anchor === NONE ? model.openTables : [anchor];
     let best = NONE;
@@ -152,6 +161,7 @@ export class EjectionSearch {
       if (short > 0) {
         if (cost + short >= bestCost || room[table] < size) continue;
         this.coverWeight = bestCost - cost;
+        this.coversTried = 0;
         this.findCover(this.sitting[table], 0, short, 0, 0);
         if (this.cover === 0) continue;
         cost += this.coverWeight;
@@ -165,7 +175,7 @@ export class EjectionSearch {
     remove(this.waiting, party);
     // With no table at all, the party is given up on, and still counts as waiting.
     if (best === NONE) return;
-    this.guestsWaiting -= size;
+    this.atStake -= this.stakes[party];
     const sitting = this.sitting[best];
     for (let place = sitting.length - 1; place >= 0; place--)
       if (bestCover & (1 << place) || isRival[sitting[place]] === stamp) this.eject(sitting[place]);
@@ -185,7 +195,7 @@ export class EjectionSearch {
       if (left <= 0) {
         this.coverWeight = total;
         this.cover = places | (1 << place);
-      } else if (total + left < this.coverWeight) {
+      } else if (total + left < this.coverWeight && ++this.coversTried < MOST_COVERS) {
         this.findCover(sitting, place + 1, left, total, places | (1 << place));
       }
     }

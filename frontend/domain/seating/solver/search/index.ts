@@ -4,8 +4,11 @@ import type { Plan } from '../plan';
 import type { Random } from '../random';
 import { compareTallies } from '../score';
 import type { Sliced } from '../types';
+import type { Reuse } from './cutting';
 import { Rebuilder } from './rebuild';
 import { repack } from './repack';
+
+const REUSES: Reuse[] = ['leftOut', 'nothing', 'parts'];
 
 /**
  * Improves the plan for up to `steps` of effort, by turns of repacking and rebuilding, and never leaves it
@@ -36,7 +39,11 @@ export function* improve(
   const rebuilder = new Rebuilder(plan, floor, random);
   for (let turn = 1; !isProven() && effort.spent < limit; turn++) {
     const start = effort.spent;
-    yield* repack(venue, plan, floor, random, (steps / 16) * (turn & -turn), limit);
+    const reuse = REUSES[turn % REUSES.length];
+    // With the same parts, a repack can only save moves.
+    if (reuse === 'parts' && best.moves === 0) continue;
+    // Mostly short runs, with a twice as long one half as often, as no one length suits every event.
+    yield* repack(venue, plan, floor, random, { reuse, chainSteps: (steps / 16) * (turn & -turn), limit });
     keepIfBest();
     if (plan.evicted > best.evicted || random.oneIn(2)) yield* plan.adopt(bestTables);
     const turnEnd = Math.min(limit, effort.spent + (effort.spent - start) / 2);

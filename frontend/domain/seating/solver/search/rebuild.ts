@@ -7,6 +7,8 @@ import { compareTallies, type Tally } from '../score';
 
 const ROUNDS_PER_SURVEY = 25;
 const MOST_TABLES = 9;
+/** Bounds a round's work at a table that was crammed far past its seats. */
+const MOST_AT_TABLE = 40;
 const NOISES = [1, 30, 30, 150, 400, 4000];
 /** One worse plan in this many is kept, if it is worse by a single point of harm or a few moves. */
 const SETBACK_ODDS = 30;
@@ -75,7 +77,7 @@ export class Rebuilder {
         tables.push(table);
     };
     add(plan.tableOf[focus]);
-    for (const guest of members[groupOf[focus]].slice(0, 40)) {
+    for (const guest of members[groupOf[focus]].slice(0, MOST_AT_TABLE)) {
       add(plan.tableOf[guest]);
       add(home[guest]);
     }
@@ -109,7 +111,8 @@ export class Rebuilder {
     };
     lift(focus, 0);
     const spareOdds = random.pick([0, 0, 2, 3]);
-    for (const table of tables) for (const guest of plan.sitting[table].slice()) lift(guest, spareOdds);
+    for (const table of tables)
+      for (const guest of plan.sitting[table].slice(0, MOST_AT_TABLE)) lift(guest, spareOdds);
     for (let count = Math.min(4, this.unseated.length); count > 0; count--)
       lift(random.pick(this.unseated), 0);
     return parties;
@@ -140,8 +143,7 @@ export class Rebuilder {
           if (party.length === 0) continue;
           if (!maySplit && !tables.some((table) => plan.free[table] >= party.length)) continue;
           seatAtBestTables(plan, party, tables, random, noise);
-          for (const guest of party)
-            if (plan.tableOf[guest] === nowhere && plan.canGoHome(guest)) plan.move(guest, home[guest]);
+          plan.sendHome(party);
         }
       }
     }

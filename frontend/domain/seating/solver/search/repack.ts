@@ -9,35 +9,47 @@ import { dive } from '../sizes/dive';
 import { describeBySize, type SizeProblem } from '../sizes/problem';
 import { type Decision, Relaxation } from '../sizes/relaxation';
 import type { Sliced } from '../types';
-import { cutIntoParties } from './cutting';
+import { cutIntoParties, type Reuse } from './cutting';
 import { EjectionSearch } from './ejection';
 
 /** In moves: more than any chain of them that could keep a group whole. */
 const HARM_COST = 100;
 
+type Placed = [party: Party, table: number];
+
+interface RepackOptions {
+  reuse: Reuse;
+  /** The effort that the ejection chains may take. */
+  chainSteps: number;
+  /** The effort spent at which everything stops. */
+  limit: number;
+}
+
 /**
  * Replaces the plan with one made afresh: sizes decide which groups split and who changes table, then
- * ejection chains settle the separations that the sizes ignore, within `steps` of effort.
+ * ejection chains settle the separations that the sizes ignore.
  */
 export function* repack(
   venue: Venue,
   plan: Plan,
   floor: Floor,
   random: Random,
-  steps: number,
-  limit: number,
+  { reuse, chainSteps, limit }: RepackOptions,
 ): Sliced {
   const { model, effort } = venue;
-  const whole = yield* cutIntoParties(venue, plan, floor, random);
+  const whole = yield* cutIntoParties(venue, plan, floor, reuse, random);
   const problem = describeBySize(venue, random.shuffle(whole), HARM_COST);
   const decisions = yield* dive(new Relaxation(problem, effort), random, effort, limit);
-  const suggested = followDecisions(venue, problem, decisions, random);
-  for (const party of whole) if (party.anchor !== NONE) suggested.unshift([party, party.anchor]);
+  const anchored = whole
+    .filter(({ anchor }) => anchor !== NONE)
+    .map((party): Placed => [party, party.anchor]);
+  const suggested = [...anchored, ...followDecisions(venue, problem, decisions, random)];
+  yield effort.pause();
 
   const parties = suggested.map(([party]) => party);
   const search = new EjectionSearch(venue, parties, random);
   yield* search.start(suggested.map(([, table]) => table));
-  const tables = yield* search.run(Math.min(limit, effort.spent + steps));
+  const tables = yield* search.run(Math.min(limit, effort.spent + chainSteps));
 
   const tableOf = model.heldAt.map((table) => (table === NONE ? model.nowhere : table));
   parties.forEach(({ guests }, index) => {
@@ -46,6 +58,7 @@ export function* repack(
   yield* plan.adopt(tableOf);
   for (const { guests } of parties.filter((_, index) => tables[index] === NONE)) {
     seatAtBestTables(plan, guests, model.openTables, random, 0);
+    plan.sendHome(guests);
     if (effort.sliceIsOver) yield effort.pause();
   }
 }
@@ -56,8 +69,8 @@ function followDecisions(
   { kinds, homeless }: SizeProblem,
   decisions: readonly Decision[],
   random: Random,
-): [Party, number][] {
-  const placed: [Party, number][] = [];
+): Placed[] {
+  const placed: Placed[] = [];
   const waiting = homeless.map((parties) => [...parties]);
   const slots = emptyLists(homeless.length);
   const unfilled = kinds.map((kind) => random.shuffle([...kind.tables]));
@@ -75,16 +88,29 @@ function followDecisions(
 
   const cuts = decisions.flatMap(({ cut }) => cut ?? []).sort((a, b) => b.size - a.size);
   for (const { size, part } of cuts) {
-    const guests = waiting[size].shift()?.guests;
-    if (!guests) continue;
-    for (const half of [guests.slice(0, part), guests.slice(part)])
-      waiting[half.length].push(formParty(venue, half));
+    const hasSuchPart = (party: Party): boolean => party.atHome === part || party.atHome === size - part;
+    const [party] = waiting[size].splice(Math.max(0, waiting[size].findIndex(hasSuchPart)), 1);
+    for (const half of party ? cutInTwo(venue, party, part) : []) waiting[half.guests.length].push(half);
   }
 
   for (let size = waiting.length - 1; size > 0; size--) {
-    random.shuffle(slots[size]);
-    for (const party of waiting[size]) placed.push([party, slots[size].pop() ?? NONE]);
+    const tables = random.shuffle(slots[size]);
+    // The halves of a cut may find a slot at their own table, so those with a home choose first.
+    for (const party of waiting[size].sort((a, b) => b.atHome - a.atHome)) {
+      const [table = NONE] = tables.splice(party.home === NONE ? -1 : tables.indexOf(party.home), 1);
+      placed.push([party, table]);
+    }
   }
   venue.effort.spent += 25 * placed.length;
   return placed;
+}
+
+/** Cuts off `part` guests, along the line between those at the party's home and the rest where it can. */
+function cutInTwo(venue: Venue, party: Party, part: number): Party[] {
+  const { home } = venue.model;
+  const size = party.guests.length;
+  const isAway = (guest: number): number => Number(home[guest] !== party.home);
+  const guests = [...party.guests].sort((a, b) => isAway(a) - isAway(b) || home[a] - home[b]);
+  const first = 2 * party.atHome > size ? size - part : part;
+  return [formParty(venue, guests.slice(0, first)), formParty(venue, guests.slice(first))];
 }

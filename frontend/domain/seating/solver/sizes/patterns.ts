@@ -54,7 +54,7 @@ export class PatternFinder {
     const { residents } = kind.tables[0];
     let ifAllGo = 0;
     for (let index = 0; index < residents.length; index++)
-      ifAllGo += residents[index].attachment + this.prices[residents[index].guests.length];
+      ifAllGo += residents[index].atHome + this.prices[residents[index].guests.length];
 
     let best = -1;
     for (let banned = hasFeud ? 0 : -1; banned < (hasFeud ? 2 : 0); banned++) {
@@ -64,7 +64,7 @@ export class PatternFinder {
       for (let index = 0; index < residents.length; index++) {
         if (index === banned) continue;
         const size = residents[index].guests.length;
-        const saving = residents[index].attachment + this.prices[size];
+        const saving = residents[index].atHome + this.prices[size];
         for (let seats = room; seats >= size; seats--) {
           if (value[seats - size] + saving < value[seats]) continue;
           value[seats] = value[seats - size] + saving;

@@ -51,13 +51,13 @@ export function describeBySize(
   const residentOf = filled(model.guests.length, NONE);
   for (const table of model.openTables) {
     const bySize = residentsAt[table].sort(
-      (a, b) => b.guests.length - a.guests.length || b.attachment - a.attachment,
+      (a, b) => b.guests.length - a.guests.length || b.atHome - a.atHome,
     );
     const feud = findFeud(bySize, model.rivals, residentOf);
     const residents =
       feud.length > 0 ? [...feud, ...bySize.filter((party) => !feud.includes(party))] : bySize;
     const seats = Math.max(0, room[table]);
-    const key = `${seats} ${feud.length} ${residents.map((party) => party.guests.length * 100_000 + party.attachment)}`;
+    const key = `${seats} ${feud.length} ${residents.map((party) => party.guests.length * 100_000 + party.atHome)}`;
     const kind = kinds.get(key) ?? { room: seats, tables: [], hasFeud: feud.length > 0 };
     kind.tables.push({ table, residents });
     kinds.set(key, kind);

@@ -109,7 +109,7 @@ export class Relaxation {
     };
     this.problem.kinds[kind].tables[0].residents.forEach((party, index) => {
       if (pattern.kept & (1 << index)) return;
-      column.cost += party.attachment;
+      column.cost += party.atHome;
       column.rows.push(party.guests.length);
       column.amounts.push(-1);
     });

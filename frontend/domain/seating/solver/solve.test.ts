@@ -1,0 +1,147 @@
+import { generateEvent } from '@/scripts/generateEvent';
+import { buildEvent, times } from '@/testing/buildEvent';
+
+import { applySeats, arrangeChairs, solve, solveInSlices } from '.';
+import { family, forEachSeed, seatedAt, tablesSeating } from './testing/helpers';
+import { brokenChairRule, brokenRule, readRequest, tablesOf } from './testing/reference';
+
+const FEWEST = { mode: 'fewestChanges', seed: 1 };
+const PERFECT = { evicted: 0, confirmedOut: 0, unseated: 0, harm: 0, moves: 0 };
+
+describe('generated events', () => {
+  it.each([
+    ['wedding', 200, {}],
+    ['banquet', 250, { unseated: 0 }],
+    ['late-change', 300, { unseated: 0, harm: 0 }],
+    ['full-house', 300, PERFECT],
+    ['overbooked', 260, { ...PERFECT, unseated: 26 }],
+    ['networking', 240, PERFECT],
+    ['graph', 450, PERFECT],
+  ])('reaches a proven optimum on a %s of %i', (kind, guests, planted) => {
+    for (const seed of [1, 2, 3]) {
+      const doc = generateEvent({ kind, guests, seed });
+      const { seats, score, proven } = solve(doc, FEWEST);
+      const situation = readRequest(doc, FEWEST);
+      expect(brokenRule(situation, tablesOf(doc, seats)) ?? brokenChairRule(situation, seats)).toBeNull();
+      expect({ ...score, proven }).toMatchObject({ evicted: 0, confirmedOut: 0, ...planted, proven: true });
+    }
+  });
+
+  it('gives the same plan for the same seed, in slices or not, and another for another', () => {
+    const doc = generateEvent({ kind: 'wedding', guests: 500, seed: 1 });
+    const progress = [];
+    const run = solveInSlices(doc, FEWEST);
+    let slice = run.next();
+    for (; !slice.done; slice = run.next()) progress.push(slice.value);
+    expect(slice.value).toEqual(solve(doc, FEWEST));
+    expect(progress.length).toBeGreaterThan(5);
+    expect([0, ...progress, 1]).toEqual([0, ...progress, 1].sort((a, b) => a - b));
+
+    const other = solve(doc, { ...FEWEST, seed: 2 });
+    expect(other.score).toEqual(slice.value.score);
+    expect(tablesOf(doc, other.seats)).not.toEqual(tablesOf(doc, slice.value.seats));
+  });
+});
+
+describe('modes', () => {
+  // A couple fits only if one of the two single guests changes table.
+  const guests = [...seatedAt('t1', [{}]), ...seatedAt('t2', [{}]), ...family('f1', 2)];
+  const doc = buildEvent({ groups: times(1), guests, tables: tablesSeating(2, 2) });
+
+  it.each([
+    ['fewestChanges', { harm: 0, moves: 1 }],
+    ['fillEmpty', { harm: 3, moves: 0 }],
+    ['startOver', { harm: 0, moves: 0 }],
+  ])('%s scores %j', (mode, score) => {
+    expect(solve(doc, { mode, seed: 1 })).toMatchObject({ score: { ...PERFECT, ...score }, proven: true });
+  });
+
+  it('gives a pending guest’s seat to a confirmed one only when starting over', () => {
+    const full = buildEvent({
+      guests: [...seatedAt('t1', [{ status: 'pending' }]), {}],
+      tables: tablesSeating(1),
+    });
+    expect([...solve(full, FEWEST).seats.keys()]).toEqual(['g1']);
+    expect([...solve(full, { mode: 'startOver', seed: 1 }).seats.keys()]).toEqual(['g2']);
+  });
+
+  it('seats only those who are joining, and only in scope', () => {
+    const { seats } = solve(doc, { ...FEWEST, tableIds: ['t2'], joining: new Set(['g4']) });
+    expect(Object.fromEntries(tablesOf(doc, seats))).toEqual({ g1: 't1', g2: 't2', g3: null, g4: 't2' });
+  });
+
+  it('has nothing to do with no tables or no guests', () => {
+    for (const empty of [buildEvent({ guests: times(3) }), buildEvent({ tables: times(2) })])
+      expect(solve(empty, FEWEST)).toMatchObject({ seats: new Map(), proven: true });
+  });
+});
+
+describe('faults that the planner made', () => {
+  const guests = seatedAt('t1', times(3));
+
+  it('mends an overfull table and a broken separation with one move', () => {
+    const doc = buildEvent({ guests, separations: [['g1', 'g2']], tables: tablesSeating(2, 2) });
+    forEachSeed(doc, {}, ({ tableOf, score }) => {
+      expect(tableOf('g1')).not.toBe(tableOf('g2'));
+      expect(score).toEqual({ ...PERFECT, moves: 1 });
+    });
+  });
+
+  it('leaves them when mending would cost someone their seat', () => {
+    const doc = buildEvent({ guests, separations: [['g1', 'g2']], tables: tablesSeating(2) });
+    expect(applySeats(doc, solve(doc, FEWEST).seats)).toBe(doc);
+  });
+
+  it('never breaks a separation to seat someone', () => {
+    const doc = buildEvent({ guests: [...guests, {}], separations: [['g1', 'g4']], tables: times(1) });
+    expect(solve(doc, FEWEST).seats.has('g4')).toBe(false);
+  });
+});
+
+describe('choices', () => {
+  const guests = [...seatedAt('t1', [{}, { locked: true }]), ...seatedAt('t2', [{}, {}])];
+  const doc = buildEvent({ guests, tables: tablesSeating(2, 2) });
+  const tablesWith = (mode, choices) => [
+    ...tablesOf(doc, solve(doc, { mode, seed: 1, choices: new Map(Object.entries(choices)) }).seats).values(),
+  ];
+
+  it('re-solves the rest around them', () => {
+    expect(tablesWith('fewestChanges', { g3: 't1' })).toEqual(['t2', 't1', 't1', 't2']);
+  });
+
+  it('lets two guests change places though nobody else may move', () => {
+    expect(tablesWith('fillEmpty', { g1: 't2', g3: 't1' })).toEqual(['t2', 't1', 't1', 't2']);
+  });
+
+  it('ignores one that would overfill a table or move a locked guest', () => {
+    expect(tablesWith('fillEmpty', { g3: 't1', g2: 't2' })).toEqual(['t1', 't1', 't2', 't2']);
+  });
+});
+
+describe('unlike', () => {
+  it('finds another plan of the same score where the tie-breaks would always choose the same', () => {
+    const doc = buildEvent({ groups: times(1), guests: family('f1', 4), tables: times(2) });
+    const first = solve(doc, FEWEST);
+    forEachSeed(doc, { unlike: first.seats }, ({ tableOf, score }) => {
+      expect([first.seats.get('g1').tableId, tableOf('g1')]).toEqual(['t1', 't2']);
+      expect(score).toEqual(first.score);
+    });
+  });
+
+  it('keeps the plan when every other scores worse', () => {
+    const doc = buildEvent({ groups: times(1), guests: family('f1', 4), tables: tablesSeating(3, 4) });
+    const first = solve(doc, FEWEST);
+    expect(tablesOf(doc, solve(doc, { ...FEWEST, unlike: first.seats }).seats)).toEqual(
+      tablesOf(doc, first.seats),
+    );
+  });
+});
+
+it('arranges chairs for tables that are already settled', () => {
+  const doc = buildEvent({ guests: [...seatedAt('t1', [{}]), {}, {}], tables: tablesSeating(2) });
+  const seats = arrangeChairs(doc, FEWEST, new Map(['g1', 'g2'].map((id) => [id, 't1'])));
+  expect([...seats].map(([id, seat]) => [id, seat.seatIndex])).toEqual([
+    ['g1', 0],
+    ['g2', 1],
+  ]);
+});
