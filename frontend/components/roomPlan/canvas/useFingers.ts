@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture, type PanGesture, type TouchData } from 'react-native-gesture-handler';
-import { cancelAnimation, type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Camera, ScreenPoint } from '@/domain/floorPlan/camera';
@@ -53,7 +53,8 @@ function buildGesture(
       'worklet';
       const before = numberOfTouches > changedTouches.length ? touch.get() : null;
       if (touch.get()?.mode === 'item') scheduleOnRN(onPutBack);
-      cancelAnimation(camera);
+      // Setting a value stops its glide.
+      camera.set(camera.get());
       touch.set(fingersDown(before, fingersOf(changedTouches), stage.get(), camera.get()));
     })
     .onTouchesMove(({ changedTouches }) => {

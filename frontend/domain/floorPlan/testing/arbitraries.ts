@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ELEMENT_KINDS, SEATING_SIDES, TABLE_SHAPES } from '../../event/schema';
 
