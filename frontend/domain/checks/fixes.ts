@@ -28,8 +28,11 @@ export type FixOutcome =
 
 const idsOf = (guests: readonly Guest[]): string[] => guests.map((guest) => guest.id);
 
-const proposeSeats = (doc: EventDocument, guests: readonly Guest[]): Sliced<Proposal> =>
-  solveInSlices(doc, { mode: 'fillEmpty', seed: 1, joining: new Set(idsOf(guests)) });
+function proposeSeats(doc: EventDocument, guests: readonly Guest[]): Sliced<Proposal> {
+  // Full tables could take nobody, and leaving them out of scope spares the solver most of a large room.
+  const tableIds = doc.tables.flatMap(({ id, seats }) => (seatedAt(doc, id).length < seats ? id : []));
+  return solveInSlices(doc, { mode: 'fillEmpty', seed: 1, tableIds, joining: new Set(idsOf(guests)) });
+}
 
 /** Seats as many of these unseated guests as the free chairs and separations allow. Nobody else moves. */
 export function* seatInSlices(doc: EventDocument, guests: readonly Guest[]): Sliced<EventDocument> {

@@ -63,6 +63,7 @@ function splitGroups(doc: EventDocument): SplitIssue[] {
   for (const group of doc.groups) {
     if (!group.keepTogether) continue;
     const members = guestsByGroup(doc.guests).get(group.id) ?? [];
+    if (members.every((guest) => guest.tableId === members[0].tableId)) continue;
     const seated = groupBy(members, (guest) => guest.tableId);
     const waiting = members.filter((guest) => guest.status === 'confirmed' && guest.tableId === null);
     if (seated.size + Math.min(1, waiting.length) < 2) continue;
