@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Effort } from '../effort';
 import { buildModel } from '../model';
