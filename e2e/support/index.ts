@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 export * from './storage';
@@ -9,7 +10,11 @@ export const test = base.extend<{ expectConsoleError: (pattern: RegExp) => void 
     async ({ context }, provide) => {
       const errors: string[] = [];
       const expected: RegExp[] = [];
-      context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+      context.on(
+        'console',
+        (message) =>
+          message.type() === 'error' && errors.push(`${message.text()} at ${message.location().url}`),
+      );
       context.on('weberror', (event) => errors.push(`${event.error().stack}`));
       await provide((pattern) => expected.push(pattern));
       expect(errors.filter((error) => !expected.some((pattern) => pattern.test(error)))).toEqual([]);
@@ -34,4 +39,12 @@ export async function choose(page, label, option) {
 export async function pickFile(page, action, name, content) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** What axe rates serious or critical on the page, as the rule and the markup that breaks it. */
+export async function seriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
 }
