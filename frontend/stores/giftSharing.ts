@@ -98,7 +98,9 @@ const synchronise = (api: GiftShareApi, eventId: string): Promise<Halt> =>
 
 async function publish(api: GiftShareApi, eventId: string): Promise<Halt> {
   const doc = getEvent(eventId);
-  if (!doc || doc.giftShare) return null;
+  if (!doc) return null;
+  // A retry after the list went up but the edits made meanwhile did not.
+  if (doc.giftShare) return synchronise(api, eventId);
   const sent = toSharedList(doc);
   const published = await api.publish(sent, await obtainPublishKey(eventId));
   if (!published.ok) return failed(published.code);
