@@ -42,3 +42,23 @@ export function anchoredAt(brief: Brief, shown: Proposal['seats']): EventDocumen
   }
   return { ...doc, guests: doc.guests.map((guest) => anchored.get(guest.id) ?? withoutSeat(guest)) };
 }
+
+/** The planner's choices, and as if they were choices too, every change of the shown plan that is far from the mending. */
+export function settledPart(
+  { doc, constraints }: Brief,
+  shown: Proposal['seats'],
+  mended: Proposal['seats'],
+): Map<string, string | null> {
+  const disturbed = new Set<string | null | undefined>();
+  for (const { id, tableId } of doc.guests) {
+    const [was, now] = [shown.get(id)?.tableId, mended.get(id)?.tableId];
+    if (was !== now) disturbed.add(tableId).add(was).add(now);
+  }
+  disturbed.delete(null);
+  const choices = new Map(constraints.choices);
+  for (const { id, tableId } of doc.guests) {
+    const now = mended.get(id)?.tableId;
+    if (now && now !== tableId && !disturbed.has(now) && !disturbed.has(tableId)) choices.set(id, now);
+  }
+  return choices;
+}

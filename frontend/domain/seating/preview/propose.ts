@@ -10,7 +10,7 @@ import {
   type SeatingRequest,
   solveInSlices,
 } from '../solver';
-import { anchoredAt } from './anchor';
+import { anchoredAt, settledPart } from './anchor';
 import { holdsOn } from './constraints';
 import { adoptImprovements } from './crossover';
 import { type Brief, briefOf, type Draft } from './draft';
@@ -55,12 +55,19 @@ export function* proposeNear(draft: Draft, shown: Proposal): Work<Proposal> {
   if (draft.options.regroupId !== null) return yield* propose(draft);
   const brief = briefOf(draft);
   const request = requestFor(draft);
-  const fresh = yield* stretch(propose(draft), 0, 0.5);
-  const anchor = anchoredAt(brief, shown.seats);
-  const mended = yield* stretch(solveInSlices(anchor, { ...request, mode: 'fewestChanges' }), 0.5, 0.95);
-
   const base = baseline(brief);
-  const tableOf = yield* stretch(adoptImprovements(base, mended.seats, fresh.seats), 0.95, 1);
+  const fresh = yield* stretch(propose(draft), 0, 0.4);
+  const anchor = anchoredAt(brief, shown.seats);
+  const mended = yield* stretch(solveInSlices(anchor, { ...request, mode: 'fewestChanges' }), 0.4, 0.8);
+  let kept = mended.seats;
+  // Mending counts a proposed move as dear as a real one, so its surroundings are solved again at true cost.
+  if (scoreSeats(base, mended.seats).moves > fresh.score.moves) {
+    const choices = settledPart(brief, shown.seats, mended.seats);
+    const local = yield* stretch(solveInSlices(brief.doc, { ...request, choices }), 0.8, 0.95);
+    kept = yield* stretch(adoptImprovements(base, kept, local.seats), 0.95, 0.97);
+  }
+  kept = yield* stretch(adoptImprovements(base, kept, fresh.seats), 0.97, 1);
+  const tableOf = new Map([...kept].map(([guestId, seat]) => [guestId, seat.tableId]));
   const seats = arrangeChairs(brief.doc, request, tableOf);
   yield 1;
   const near = { seats, score: scoreSeats(base, seats), proven: fresh.proven };
