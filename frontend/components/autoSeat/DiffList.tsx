@@ -47,7 +47,9 @@ export function DiffList({ review, onRemedy, onPressRow }: DiffListProps): React
   const [wanted, setFilter] = useState<RowFilter>('changes');
   const [tableId, setTableId] = useState<string | null>(null);
   const table = byId(review.after.tables).get(tableId ?? '');
-  const filter = wanted === 'table' && !table ? 'changes' : wanted;
+  const hasUnseated = review.summary.unseated.after > 0;
+  const isGone = (wanted === 'table' && !table) || (wanted === 'unseated' && !hasUnseated);
+  const filter = isGone ? 'changes' : wanted;
   const query = useDeferredValue(typed);
   const items = useMemo(
     (): Item[] => [...PANELS, ...linesOf(review.sections, { filter, tableId, query })],
@@ -80,7 +82,7 @@ export function DiffList({ review, onRemedy, onPressRow }: DiffListProps): React
     if (item === 'filters')
       return (
         <RowFilters
-          {...{ filter, table }}
+          {...{ filter, table, hasUnseated }}
           query={typed}
           onQuery={setTyped}
           onFilter={setFilter}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { AlertCard, Button, Pill, Row, Stack, Text } from '@/components/ui';
-import { describeCause, describeFlaw } from '@/domain/seating/preview/causeWording';
+import { describeCause, describeFlaw, guestNames } from '@/domain/seating/preview/causeWording';
 import { type Remedy, remediesFor } from '@/domain/seating/preview/remedies';
 import { describeRemedy } from '@/domain/seating/preview/remedyWording';
 import type { Review } from '@/domain/seating/preview/review';
@@ -38,13 +38,13 @@ export function FlawCards({ review, onRemedy }: FlawCardsProps): ReactElement | 
         });
         const tone = flaw.kind === 'split' ? 'warning' : 'danger';
         return (
-          <AlertCard
-            key={key}
-            tone={tone}
-            title={title}
-            message={describeCause(cause, t)}
-            actions={actions}
-          />
+          <AlertCard key={key} tone={tone} title={title} message={describeCause(cause, t)} actions={actions}>
+            {flaw.kind === 'unseated' && flaw.guests.length > 1 && (
+              <Text variant="meta" tone="quiet">
+                {guestNames(flaw.guests, t)}
+              </Text>
+            )}
+          </AlertCard>
         );
       })}
       {hidden > 0 && (

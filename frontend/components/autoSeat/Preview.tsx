@@ -40,7 +40,7 @@ export function Preview({ run, review, isErrand, onCancel, onOptions, onRerun }:
   const [sheet, setSheet] = useState<PartyRow | 'choices' | null>(null);
   const [isApplied, setApplied] = useState(false);
   const choices = review.draft.amendments.length;
-  const allowLeaving = useLeaveGuard(choices > 0, t('autoSeat.choices.unsaved'));
+  const allowLeaving = useLeaveGuard(choices > 0 && review.changesEvent, t('autoSeat.choices.unsaved'));
   const closeSheet = (): void => setSheet(null);
   const openSheet = useCallback(
     (which: PartyRow | 'choices') => {
@@ -96,7 +96,7 @@ export function Preview({ run, review, isErrand, onCancel, onOptions, onRerun }:
       </Row>
     ) : (
       <Row>
-        <Button grow label={t('autoSeat.preview.options')} onPress={onOptions} />
+        <Button label={t('autoSeat.preview.options')} onPress={onOptions} />
         <Button grow variant="primary" label={t('autoSeat.preview.seeTables')} onPress={seeTables} />
       </Row>
     );
@@ -106,7 +106,7 @@ export function Preview({ run, review, isErrand, onCancel, onOptions, onRerun }:
   return (
     <Screen
       title={t('autoSeat.preview.title')}
-      subtitle={t('autoSeat.preview.unsaved')}
+      subtitle={review.changesEvent ? t('autoSeat.preview.unsaved') : doc.event.name}
       layout="list"
       actions={
         review.changedGuests > 0 && (

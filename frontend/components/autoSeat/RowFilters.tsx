@@ -12,6 +12,7 @@ interface RowFiltersProps {
   filter: RowFilter;
   /** The table last tapped on the plan, which gets a chip of its own. */
   table: Table | undefined;
+  hasUnseated: boolean;
   onQuery: (query: string) => void;
   onFilter: (filter: RowFilter) => void;
   onFocus: () => void;
@@ -21,6 +22,7 @@ export function RowFilters({
   query,
   filter,
   table,
+  hasUnseated,
   onQuery,
   onFilter,
   onFocus,
@@ -36,6 +38,7 @@ export function RowFilters({
           options={[
             { value: 'changes', label: t('autoSeat.list.changes') },
             { value: 'everyone', label: t('autoSeat.list.everyone') },
+            ...(hasUnseated ? [{ value: 'unseated' as const, label: t('autoSeat.figure.unseated') }] : []),
             ...(table ? [{ value: 'table' as const, label: table.name }] : []),
           ]}
           value={filter}

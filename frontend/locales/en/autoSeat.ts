@@ -142,7 +142,7 @@ export const autoSeat = {
     anotherFound: 'Here is another plan, just as good.',
     noOther: 'No other plan as good as this one was found.',
     seeTables: 'See the tables',
-    options: 'Change options',
+    options: 'Options',
   },
   verdict: {
     unchanged: 'Nothing to change',

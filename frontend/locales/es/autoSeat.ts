@@ -153,7 +153,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     anotherFound: 'Aquí tienes otro plan igual de bueno.',
     noOther: 'No se ha encontrado otro plan tan bueno como este.',
     seeTables: 'Ver las mesas',
-    options: 'Cambiar opciones',
+    options: 'Opciones',
   },
   verdict: {
     unchanged: 'Nada que cambiar',
@@ -184,7 +184,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   list: {
     title: 'Quién se sienta dónde',
     hint: 'Toca una fila para dejar a alguien donde está o elegir su mesa.',
-    search: 'Buscar invitado, grupo o mesa',
+    search: 'Invitado, grupo o mesa',
     show: 'Invitados mostrados',
     changes: 'Cambios',
     everyone: 'Todos',

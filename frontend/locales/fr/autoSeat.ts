@@ -139,18 +139,18 @@ export const autoSeat: Messages<'autoSeat'> = {
   },
   preview: {
     title: 'Aperçu',
-    unsaved: 'Pas encore appliqué',
+    unsaved: 'Non appliqué',
     apply: 'Appliquer',
     applied: {
       one: 'Placement appliqué : %{count} invité concerné.',
       other: 'Placement appliqué : %{count} invités concernés.',
     },
     saved: 'Modifications appliquées.',
-    another: 'Autre proposition',
+    another: 'Autre plan',
     anotherFound: 'Voici un autre plan, tout aussi bon.',
     noOther: 'Aucun autre plan aussi bon n’a été trouvé.',
     seeTables: 'Voir les tables',
-    options: 'Changer les options',
+    options: 'Options',
   },
   verdict: {
     unchanged: 'Rien à changer',
@@ -181,7 +181,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   list: {
     title: 'Qui s’assoit où',
     hint: 'Touchez une ligne pour garder quelqu’un à sa place ou choisir sa table.',
-    search: 'Chercher un invité, un groupe, une table',
+    search: 'Invité, groupe ou table',
     show: 'Invités affichés',
     changes: 'Changements',
     everyone: 'Tout le monde',

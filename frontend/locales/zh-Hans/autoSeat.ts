@@ -119,7 +119,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     anotherFound: '这是另一个同样好的方案。',
     noOther: '没有找到同样好的其他方案。',
     seeTables: '按桌查看',
-    options: '更改选项',
+    options: '选项',
   },
   verdict: {
     unchanged: '无需改动',

@@ -17,8 +17,8 @@ export type Line = Heading | PartyRow;
 
 export const isHeading = (line: Line): line is Heading => 'table' in line;
 
-/** Which rows to list: what changes, everyone, or everyone who comes to, stays at or leaves one table. */
-export type RowFilter = 'changes' | 'everyone' | 'table';
+/** Which rows to list: what changes, everyone, those with no seat, or all who sit at or leave one table. */
+export type RowFilter = 'changes' | 'everyone' | 'unseated' | 'table';
 
 export interface ListView {
   filter: RowFilter;
@@ -52,6 +52,7 @@ function rowTest({ filter, tableId, query }: ListView): (row: PartyRow) => boole
     return (row) => matches(searchText(row));
   }
   if (filter === 'everyone') return () => true;
+  if (filter === 'unseated') return (row) => row.to === null;
   // A row that the planner has pinned stays in sight, so that the choice can be taken back.
   if (filter === 'changes') return (row) => isChange(row) || row.hold === 'choice';
   return (row) => row.to?.id === tableId || row.from?.id === tableId;

@@ -1,22 +1,28 @@
 import type { Translate } from '@/locales';
 
-import { fullName } from '../../guests/names';
 import { guestNames, MOST_NAMED } from './causeWording';
 import type { PartyRow } from './diff';
 import type { Motive } from './motives';
 import type { Prospect } from './tableOptions';
 
+/** First names are enough for several guests with one last name. */
+function memberNames({ guests }: PartyRow, t: Translate): string {
+  const areNamesakes = guests.length > 1 && guests.every((guest) => guest.lastName === guests[0].lastName);
+  return areNamesakes
+    ? t.list(
+        guests.map((guest) => guest.firstName),
+        2 * MOST_NAMED,
+      )
+    : guestNames(guests, t);
+}
+
 /** A whole group goes by its own name, and part of one by its members'. */
 export const rowTitle = (row: PartyRow, t: Translate): string =>
-  row.wholeGroup && row.group ? row.group.name : guestNames(row.guests, t);
+  row.wholeGroup && row.group ? row.group.name : memberNames(row, t);
 
 /** What the title leaves out: who is in the group, or which group they are in. */
-export function rowMembers(row: PartyRow, t: Translate): string | undefined {
-  if (!row.wholeGroup) return row.group?.name;
-  const sharesLastName = row.guests.every((guest) => guest.lastName === row.guests[0].lastName);
-  const names = row.guests.map((guest) => (sharesLastName ? guest.firstName : fullName(guest)));
-  return t.list(names, 2 * MOST_NAMED);
-}
+export const rowMembers = (row: PartyRow, t: Translate): string | undefined =>
+  row.wholeGroup ? memberNames(row, t) : row.group?.name;
 
 export function describeOutcome({ outcome, from, to, guests }: PartyRow, t: Translate): string {
   const values = { count: guests.length, from: from?.name ?? '', to: to?.name ?? '' };
