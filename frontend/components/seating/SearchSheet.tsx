@@ -23,17 +23,21 @@ export function SearchSheet<Item extends { key: string }>(props: SearchSheetProp
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const items = useMemo(() => find(query), [find, query]);
+  // The rows follow a key press or an edit in their own time, and not at all when the sheet then closes.
+  const list = useDeferredValue(
+    <FlatList
+      data={items}
+      renderItem={({ item }) => renderItem(item)}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={12}
+      windowSize={5}
+      ListEmptyComponent={<Text tone="quiet">{query === '' ? emptyMessage : t('common.noMatches')}</Text>}
+    />,
+  );
   return (
     <Sheet {...sheet} holdsList>
       <SearchField label={searchLabel} value={typed} onChangeText={setTyped} />
-      <FlatList
-        data={items}
-        renderItem={({ item }) => renderItem(item)}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={5}
-        ListEmptyComponent={<Text tone="quiet">{query === '' ? emptyMessage : t('common.noMatches')}</Text>}
-      />
+      {list}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Icon, PersonRow, STATUS_LOOKS } from '@/components/ui';
 import type { Guest, Table } from '@/domain/event/schema';
@@ -19,11 +19,16 @@ interface SeatRowProps {
   guest: Guest;
   table: Table | null;
   groupName?: string;
-  onPress?: () => void;
+  onPress?: (guest: Guest) => void;
 }
 
 /** A guest in a table's list, under the number of their chair. */
-export function SeatRow({ guest, table, groupName, onPress }: SeatRowProps): ReactElement {
+export const SeatRow = memo(function SeatRow({
+  guest,
+  table,
+  groupName,
+  onPress,
+}: SeatRowProps): ReactElement {
   const t = useT();
   const title = fullName(guest);
   const isExtra = table !== null && hasNoChair(guest, table);
@@ -44,7 +49,7 @@ export function SeatRow({ guest, table, groupName, onPress }: SeatRowProps): Rea
           <Icon name={icon} size={18} tone={tone} />
         </>
       }
-      onPress={onPress}
+      onPress={onPress && (() => onPress(guest))}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 
 import { Button, ListRow, Pill } from '@/components/ui';
-import type { Guest } from '@/domain/event/schema';
+import type { EventDocument, Guest } from '@/domain/event/schema';
 import { partyOf, type TableChoice, tableChoices, whoSits } from '@/domain/seating/byHand';
 import { guestNames } from '@/domain/seating/preview/causeWording';
 import { useEvent } from '@/hooks/useEvent';
@@ -42,7 +42,7 @@ export function TablePickerSheet({ guestIds, onClose, onSeated }: TablePickerPro
       emptyMessage={t('seating.refusal.noTables')}
       find={find}
       renderItem={(choice) => (
-        <ChoiceRow choice={choice} party={party} onPress={() => seatAt(choice.table.id)} />
+        <ChoiceRow doc={doc} choice={choice} party={party} onPress={() => seatAt(choice.table.id)} />
       )}
       footer={
         doc.tables.length > 0 && party.some((guest) => guest.tableId === null) ? (
@@ -55,14 +55,14 @@ export function TablePickerSheet({ guestIds, onClose, onSeated }: TablePickerPro
 }
 
 interface ChoiceRowProps {
+  doc: EventDocument;
   choice: TableChoice;
   party: readonly Guest[];
   onPress: () => void;
 }
 
-function ChoiceRow({ choice, party, onPress }: ChoiceRowProps): ReactElement {
+function ChoiceRow({ doc, choice, party, onPress }: ChoiceRowProps): ReactElement {
   const t = useT();
-  const doc = useEvent();
   const { table, others, missing, rivals, isPresent } = choice;
   const taken = others.length + party.filter((guest) => guest.tableId === table.id).length;
   const room =

@@ -58,7 +58,7 @@ export function TableSeating({ table, onPressGuest }: TableSeatingProps): ReactE
             guest={guest}
             table={table}
             groupName={groupOf(doc, guest)?.name}
-            onPress={() => (onPressGuest ? onPressGuest(guest) : setGuestId(guest.id))}
+            onPress={onPressGuest ?? (({ id }) => setGuestId(id))}
           />
         ))}
       </Stack>

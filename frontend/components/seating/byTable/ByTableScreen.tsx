@@ -13,7 +13,7 @@ import { GuestSheet } from '../GuestSheet';
 import { PartyPickerSheet } from '../PartyPickerSheet';
 import { useSeatingActions } from '../useSeatingActions';
 import { ByTableMenu } from './ByTableMenu';
-import type { LineHandlers } from './TableLine';
+import type { LineHandlers } from './TableHeading';
 import { TableList } from './TableList';
 import { useFolding } from './useFolding';
 
@@ -31,7 +31,7 @@ export function ByTableScreen(): ReactElement {
   const handlers = useMemo<LineHandlers>(
     () => ({
       setOpen,
-      openGuest: (guestId) => setSheet({ kind: 'guest', guestId }),
+      openGuest: ({ id }) => setSheet({ kind: 'guest', guestId: id }),
       seatAt: (tableId) => setSheet({ kind: 'seat', tableId }),
       toggleChosen: (tableId) =>
         setChosen((present) => {

@@ -1,35 +1,41 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Pill, Row, Stack, Text, Touchable } from '@/components/ui';
-import { tablesWithIssues } from '@/domain/checks';
 import type { Guest, Table } from '@/domain/event/schema';
-import { whoSits } from '@/domain/seating/byHand';
-import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { size, space } from '@/theme';
 
 import { useSeatingActions } from '../useSeatingActions';
 
+export interface LineHandlers {
+  setOpen: (table: Table | null, open: boolean) => void;
+  toggleChosen: (tableId: string) => void;
+  openGuest: (guest: Guest) => void;
+  seatAt: (tableId: string) => void;
+}
+
 interface TableHeadingProps {
   /** Null for the unseated. */
   table: Table | null;
-  guests: readonly Guest[];
+  taken: number;
+  summary: string;
+  hasIssue: boolean;
   open: boolean;
+  canFold: boolean;
   checked?: boolean;
-  onPress?: () => void;
+  handlers: LineHandlers;
 }
 
-/** A table's name and occupancy, and while it is closed, who sits there. */
-export function TableHeading({ table, guests, open, checked, onPress }: TableHeadingProps): ReactElement {
+/** A table's name and occupancy, and while it is closed, who sits there. Its props are plain, so an edit elsewhere skips it. */
+export const TableHeading = memo(function TableHeading(props: TableHeadingProps): ReactElement {
+  const { table, taken, summary, hasIssue, open, canFold, checked, handlers } = props;
   const t = useT();
-  const doc = useEvent();
   const { lockTable } = useSeatingActions();
   const isChoosing = checked !== undefined;
   const title = table?.name ?? t('common.unseated');
-  const taken = guests.length;
-  const hasIssue = table !== null && tablesWithIssues(doc).has(table.id);
-  const summary = open ? '' : whoSits(doc, guests);
+  const fold = canFold ? () => handlers.setOpen(table, !open) : undefined;
+  const onPress = isChoosing && table ? () => handlers.toggleChosen(table.id) : fold;
   const spoken = [
     title,
     table ? t('seating.occupancy', { taken, seats: table.seats }) : t('common.guests', { count: taken }),
@@ -97,7 +103,7 @@ export function TableHeading({ table, guests, open, checked, onPress }: TableHea
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 13 },

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Row } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
+import { tablesWithIssues } from '@/domain/checks';
 import type { Table } from '@/domain/event/schema';
-import { groupOf } from '@/domain/seating/byHand';
+import { groupOf, whoSits } from '@/domain/seating/byHand';
 import type { TableRow } from '@/domain/seating/byHand/tableRows';
 import { useEvent, useEventId } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -13,14 +14,7 @@ import { radius, space, themedStyles } from '@/theme';
 
 import { SeatRow } from '../SeatRow';
 import { useSeatingActions } from '../useSeatingActions';
-import { TableHeading } from './TableHeading';
-
-export interface LineHandlers {
-  setOpen: (table: Table | null, open: boolean) => void;
-  toggleChosen: (tableId: string) => void;
-  openGuest: (guestId: string) => void;
-  seatAt: (tableId: string) => void;
-}
+import { type LineHandlers, TableHeading } from './TableHeading';
 
 interface TableLineProps {
   row: TableRow;
@@ -36,15 +30,21 @@ export function TableLine({ row, checked, canFold, handlers }: TableLineProps): 
   const doc = useEvent();
   const { table } = row;
   switch (row.kind) {
-    case 'heading': {
-      const fold = canFold ? () => handlers.setOpen(table, !row.open) : undefined;
-      const press = checked === undefined || !table ? fold : () => handlers.toggleChosen(table.id);
+    case 'heading':
       return (
         <View style={[styles.slice, styles.top, !row.open && styles.bottom, checked && styles.chosen]}>
-          <TableHeading table={table} guests={row.guests} open={row.open} checked={checked} onPress={press} />
+          <TableHeading
+            table={table}
+            taken={row.guests.length}
+            summary={row.open ? '' : whoSits(doc, row.guests)}
+            hasIssue={table !== null && tablesWithIssues(doc).has(table.id)}
+            open={row.open}
+            canFold={canFold}
+            checked={checked}
+            handlers={handlers}
+          />
         </View>
       );
-    }
     case 'guest':
       return (
         <View style={[styles.slice, styles.padded]}>
@@ -52,20 +52,26 @@ export function TableLine({ row, checked, canFold, handlers }: TableLineProps): 
             guest={row.guest}
             table={table}
             groupName={groupOf(doc, row.guest)?.name}
-            onPress={() => handlers.openGuest(row.guest.id)}
+            onPress={handlers.openGuest}
           />
         </View>
       );
     case 'foot':
       return (
         <Row wrap gap="none" style={[styles.slice, styles.padded, styles.bottom, styles.foot]}>
-          {table ? <TableLinks table={table} onSeat={() => handlers.seatAt(table.id)} /> : <AutoSeatLink />}
+          {table ? <TableLinks table={table} onSeat={handlers.seatAt} /> : <AutoSeatLink />}
         </Row>
       );
   }
 }
 
-function TableLinks({ table, onSeat }: { table: Table; onSeat: () => void }): ReactElement {
+const TableLinks = memo(function TableLinks({
+  table,
+  onSeat,
+}: {
+  table: Table;
+  onSeat: (tableId: string) => void;
+}): ReactElement {
   const t = useT();
   const { recalculate } = useSeatingActions();
   const link = (action: string) =>
@@ -77,7 +83,11 @@ function TableLinks({ table, onSeat }: { table: Table; onSeat: () => void }): Re
     }) as const;
   return (
     <>
-      <Button {...link(t('seating.action.seatParty'))} icon="person-add-outline" onPress={onSeat} />
+      <Button
+        {...link(t('seating.action.seatParty'))}
+        icon="person-add-outline"
+        onPress={() => onSeat(table.id)}
+      />
       {!table.locked && (
         <Button
           {...link(t('seating.action.recalculate'))}
@@ -87,7 +97,7 @@ function TableLinks({ table, onSeat }: { table: Table; onSeat: () => void }): Re
       )}
     </>
   );
-}
+});
 
 function AutoSeatLink(): ReactElement {
   const t = useT();

@@ -12,7 +12,8 @@ import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { space } from '@/theme';
 
-import { type LineHandlers, TableLine } from './TableLine';
+import type { LineHandlers } from './TableHeading';
+import { TableLine } from './TableLine';
 
 const FILTERS = {
   all: () => true,
