@@ -6,6 +6,7 @@ import { byId } from '@/domain/event/lookup';
 import type { Table } from '@/domain/event/schema';
 import { seatedAt } from '@/domain/seating/byHand';
 import type { Outcome, PartyRow } from '@/domain/seating/preview/diff';
+import { withMatchesFirst } from '@/domain/seating/preview/listing';
 import type { Motive } from '@/domain/seating/preview/motives';
 import type { Review } from '@/domain/seating/preview/review';
 import { describeMotive, describeOutcome, rowMembers, rowTitle } from '@/domain/seating/preview/rowWording';
@@ -51,6 +52,7 @@ export const TableHeading = memo(function TableHeading({ review, table }: TableH
 interface PartyLineProps {
   row: PartyRow;
   motive: Motive | undefined;
+  query: string;
   isLast: boolean;
   onPress: (row: PartyRow) => void;
 }
@@ -58,6 +60,7 @@ interface PartyLineProps {
 export const PartyLine = memo(function PartyLine({
   row,
   motive,
+  query,
   isLast,
   onPress,
 }: PartyLineProps): ReactElement {
@@ -69,7 +72,7 @@ export const PartyLine = memo(function PartyLine({
   const note = isLocked ? t('common.locked') : isChosen && t('autoSeat.list.chosen');
   const { icon, tone } = LOOKS[outcome];
   const title = rowTitle(row, t);
-  const members = rowMembers(row, t);
+  const members = rowMembers(withMatchesFirst(row, query), t);
   const change = note ? `${describeOutcome(row, t)} · ${note}` : describeOutcome(row, t);
   const reason = motive && describeMotive(motive, row, t);
   const ink = isChosen ? 'action' : tone;

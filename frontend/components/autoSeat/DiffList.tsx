@@ -95,6 +95,7 @@ export function DiffList({ review, onRemedy, onPressRow }: DiffListProps): React
       <PartyLine
         row={item}
         motive={review.motives.get(item)}
+        query={query}
         isLast={!next || isHeading(next)}
         onPress={onPressRow}
       />

@@ -34,7 +34,7 @@ export function PlanPanel({ review, onPressTable }: PlanPanelProps): ReactElemen
       </Row>
       <MiniPlan
         doc={review[side]}
-        height={220}
+        height={260}
         label={`${t(`autoSeat.plan.${side}`)}, ${changed}`}
         markedTableIds={changedTableIds}
         onPressTable={onPressTable}

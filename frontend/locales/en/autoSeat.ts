@@ -181,6 +181,7 @@ export const autoSeat = {
     emptyTable: 'Nobody sits at this table.',
     newTable: 'New',
     chosen: 'Your choice',
+    part: '%{group} (%{size} of %{total})',
   },
   choose: {
     who: 'Choose for',

@@ -192,6 +192,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     emptyTable: 'Nadie se sienta en esta mesa.',
     newTable: 'Nueva',
     chosen: 'Tu elección',
+    part: '%{group} (%{size} de %{total})',
   },
   choose: {
     who: 'Elegir para',

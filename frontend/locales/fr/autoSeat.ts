@@ -189,6 +189,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     emptyTable: 'Personne n’est assis à cette table.',
     newTable: 'Nouvelle',
     chosen: 'Votre choix',
+    part: '%{group} (%{size} sur %{total})',
   },
   choose: {
     who: 'Choisir pour',

@@ -158,6 +158,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     emptyTable: '这一桌没有人。',
     newTable: '新增',
     chosen: '你的选择',
+    part: '%{group}（%{total} 人中的 %{size} 人）',
   },
   choose: {
     who: '为谁选择',

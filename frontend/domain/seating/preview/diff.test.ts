@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { isChange } from './diff';
-import { isHeading, linesOf } from './listing';
-import { describeMotive, describeOutcome, rowTitle } from './rowWording';
+import { isHeading, linesOf, withMatchesFirst } from './listing';
+import { describeMotive, describeOutcome, rowMembers, rowTitle } from './rowWording';
 import { arbitraryReview, areSeparated, guestIn, preview, rowsOf, sittingAt, t } from './testing/drive';
 
 const listed = (review, view = {}) =>
@@ -125,4 +125,13 @@ test('a table is called spare only when everyone has a seat', () => {
   expect(preview(buildEvent(couple)).summary.spareTables.map((table) => table.name)).toEqual(['Table 2']);
   const crowd = buildEvent({ tables, guests: times(3) });
   expect(preview(crowd, { tableIds: ['t1'] }).summary.spareTables).toEqual([]);
+});
+
+test('part of a group says how large a part it is, and names whoever was searched for', () => {
+  const guests = times(12, () => ({ groupId: 'f1' }));
+  const [row] = rowsOf(preview(buildEvent({ guests, groups: times(1), tables: [{ seats: 10 }] }))).slice(-1);
+  const { firstName } = row.guests[9];
+  expect(rowTitle(row, t)).toBe('Group 1 (10 of 12)');
+  expect(rowMembers(row, t)).not.toContain(firstName);
+  expect(rowMembers(withMatchesFirst(row, firstName), t)).toContain(firstName);
 });

@@ -12,8 +12,8 @@ export interface PartyRow {
   /** As they are in the proposal. */
   guests: Guest[];
   group: Group | null;
-  /** True when the row holds several guests and they are all of the group who attend. */
-  wholeGroup: boolean;
+  /** How many of the group attend. */
+  groupSize: number;
   from: Table | null;
   to: Table | null;
   hold: HoldReason | null;
@@ -59,7 +59,7 @@ export function partyRows({ before, after, constraints }: Comparison): PartyRow[
       outcome,
       guests: party.map((member) => member.guest),
       group,
-      wholeGroup: party.length > 1 && party.length === members.filter(attends).length,
+      groupSize: members.filter(attends).length,
       from: tableOf(after, was),
       to: tableOf(after, guest),
       hold,

@@ -17,11 +17,7 @@ export interface Explanation {
 }
 
 /** One explanation for a shortage of seats, and one for each guest whom the free seats do not suit. */
-export function explainUnseated(
-  doc: EventDocument,
-  guests: Guest[],
-  constraints: Constraints = {},
-): Explanation[] {
+function explainUnseated(doc: EventDocument, guests: Guest[], constraints: Constraints = {}): Explanation[] {
   const shortage = seatShortage(doc, guests.length, constraints);
   const all: Explanation[] = shortage
     ? [{ key: 'shortage', flaw: { kind: 'unseated', guests }, cause: shortage }]
@@ -37,7 +33,7 @@ export function explainUnseated(
   return all;
 }
 
-export const explainSplit = (doc: EventDocument, group: Group, constraints: Constraints): Explanation => ({
+const explainSplit = (doc: EventDocument, group: Group, constraints: Constraints): Explanation => ({
   key: `split ${group.id}`,
   flaw: { kind: 'split', group },
   cause: whySplit(doc, group, constraints),

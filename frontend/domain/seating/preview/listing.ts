@@ -65,3 +65,11 @@ export function linesOf(sections: Section[], view: ListView): Line[] {
     return listed.length > 0 ? [heading, ...listed] : [];
   });
 }
+
+/** A large party's row names only its first few guests, so the one who was searched for goes first. */
+export function withMatchesFirst(row: PartyRow, query: string): PartyRow {
+  if (!query.trim()) return row;
+  const matches = searchFor(query);
+  const found = row.guests.filter((guest) => matches(foldText(fullName(guest))));
+  return { ...row, guests: [...new Set([...found, ...row.guests])] };
+}

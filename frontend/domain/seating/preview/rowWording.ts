@@ -5,24 +5,22 @@ import type { PartyRow } from './diff';
 import type { Motive } from './motives';
 import type { Prospect } from './tableOptions';
 
-/** First names are enough for several guests with one last name. */
-function memberNames({ guests }: PartyRow, t: Translate): string {
-  const areNamesakes = guests.length > 1 && guests.every((guest) => guest.lastName === guests[0].lastName);
-  return areNamesakes
-    ? t.list(
-        guests.map((guest) => guest.firstName),
-        2 * MOST_NAMED,
-      )
-    : guestNames(guests, t);
+/** Several guests go by their group's name, with how many they are when others of it are elsewhere. */
+export function rowTitle({ guests, group, groupSize }: PartyRow, t: Translate): string {
+  if (guests.length === 1 || !group) return guestNames(guests, t);
+  if (guests.length === groupSize) return group.name;
+  return t('autoSeat.list.part', { group: group.name, size: guests.length, total: groupSize });
 }
 
-/** A whole group goes by its own name, and part of one by its members'. */
-export const rowTitle = (row: PartyRow, t: Translate): string =>
-  row.wholeGroup && row.group ? row.group.name : memberNames(row, t);
-
-/** What the title leaves out: who is in the group, or which group they are in. */
-export const rowMembers = (row: PartyRow, t: Translate): string | undefined =>
-  row.wholeGroup ? memberNames(row, t) : row.group?.name;
+/** What the title leaves out: one guest's group, or who several are. Namesakes go by their first names. */
+export function rowMembers({ guests, group }: PartyRow, t: Translate): string | undefined {
+  if (guests.length === 1) return group?.name;
+  if (guests.some((guest) => guest.lastName !== guests[0].lastName)) return guestNames(guests, t);
+  return t.list(
+    guests.map((guest) => guest.firstName),
+    2 * MOST_NAMED,
+  );
+}
 
 export function describeOutcome({ outcome, from, to, guests }: PartyRow, t: Translate): string {
   const values = { count: guests.length, from: from?.name ?? '', to: to?.name ?? '' };
