@@ -1,4 +1,5 @@
-import type { EventDocument } from '../../event/schema';
+import { sum } from './lists';
+import type { Model } from './model';
 
 /** The most steps of effort that each stage may take. Most events reach their floor in a fraction. */
 export interface Budget {
@@ -8,16 +9,16 @@ export interface Budget {
 }
 
 const SMALL_EVENT = 400;
-/** Separations a guest, past which even a small event is a graph to colour. */
-const DENSE = 2;
+/** Rivals a guest, past which even a small event is a graph to colour. */
+const DENSE = 4.5;
 
 /** Sized so that an interpreter ends within half a second for a small event, and three for any other. */
-export function budgetFor({ guests, separations }: EventDocument): Budget {
+export function budgetFor({ guests, movable, rivals }: Model): Budget {
   const isSmall = guests.length <= SMALL_EVENT;
-  const isDense = separations.length > DENSE * guests.length;
-  const smallSearch = Math.min(4_000_000, 400_000 + 60_000 * guests.length);
+  const isDense = sum(movable.map((guest) => rivals[guest].length)) > DENSE * movable.length;
+  const wanted = (400_000 + 50_000 * movable.length) * (isDense ? 10 : 1);
   return {
-    search: isSmall ? smallSearch * (isDense ? 8 : 1) : 26_000_000,
+    search: Math.min(wanted, isDense ? 34_000_000 : isSmall ? 4_000_000 : 26_000_000),
     ties: isSmall ? 700_000 : 4_000_000,
     chairs: isSmall ? 400_000 : 2_000_000,
   };

@@ -44,5 +44,5 @@ export function arrangeChairs(
   const effort = new Effort();
   const model = finish(buildModel(doc, request, effort));
   const tables = tableIndexes(model, (guestId) => tableOf.get(guestId));
-  return finish(orderChairs(model, tables, request, effort, budgetFor(doc).chairs));
+  return finish(orderChairs(model, tables, request, effort, budgetFor(model).chairs));
 }

@@ -15,11 +15,11 @@ import type { Proposal, SeatingRequest, Sliced } from './types';
 
 /** The whole run, stage by stage. The same event and request always give the same proposal. */
 export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sliced<Proposal> {
-  const budget = budgetFor(doc);
   const effort = new Effort();
   const random = new Random(request.seed);
 
   const model = yield* buildModel(doc, request, effort);
+  const budget = budgetFor(model);
   const plan = yield* Plan.ofHeldGuests(model, effort);
   const venue = surveyVenue(plan);
   effort.beginStage(0.1, 500 * doc.guests.length);

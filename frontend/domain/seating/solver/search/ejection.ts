@@ -9,6 +9,8 @@ const BARRED = 1 << 28;
 const PER_MOVE = 3;
 /** A long table of single guests has millions of subsets, and the first few hundred are enough. */
 const MOST_COVERS = 200;
+/** Gains are halved whenever the parties have pushed in this many times each, on average. */
+const PUSHES_TO_FADE = 30;
 
 /**
  * Seats whole parties by ejection chains. A waiting party takes the table where those who must make way
@@ -20,6 +22,8 @@ export class EjectionSearch {
   private readonly tableOf: number[];
   private readonly sizes: number[];
   private readonly weights: number[];
+  private readonly gained: number[];
+  private pushes = 0;
   private readonly rivals: number[][] = [];
   private readonly barred: number[][] = [];
   private readonly free: number[];
@@ -46,6 +50,7 @@ export class EjectionSearch {
     this.tableOf = filled(parties.length, NONE);
     this.sizes = parties.map((party) => party.guests.length);
     this.weights = [...this.sizes];
+    this.gained = filled(parties.length, 0);
     const { home, confirmed, nowhere } = venue.model;
     const stakeOf = (guest: number): number =>
       home[guest] !== nowhere ? 10_000 : confirmed[guest] ? 100 : 1;
@@ -88,16 +93,21 @@ export class EjectionSearch {
     }
   }
 
-  /** Searches until nobody waits or the effort reaches `limit`. Returns the tables that left least at stake. */
-  *run(limit: number): Sliced<number[]> {
+  /**
+   * Searches until nobody waits, `patience` steps pass without progress or the effort reaches `limit`.
+   * Returns the tables that left least at stake.
+   */
+  *run(patience: number, limit: number): Sliced<number[]> {
     const { effort } = this.venue;
     let best = this.tableOf.slice();
     let least = this.atStake;
-    while (this.waiting.length > 0 && effort.spent < limit) {
+    let end = Math.min(limit, effort.spent + patience);
+    while (this.waiting.length > 0 && effort.spent < end) {
       this.pushIn(this.random.pick(this.waiting));
       if (this.atStake < least) {
         least = this.atStake;
         best = this.tableOf.slice();
+        end = Math.min(limit, effort.spent + patience);
       }
       if (effort.sliceIsOver) yield effort.pause();
     }
@@ -179,8 +189,21 @@ export class EjectionSearch {
     const sitting = this.sitting[best];
     for (let place = sitting.length - 1; place >= 0; place--)
       if (bestCover & (1 << place) || isRival[sitting[place]] === stamp) this.eject(sitting[place]);
-    if (bestCost > 0) weights[party] += size;
     this.seat(party, best);
+    if (bestCost > 0) this.gainWeight(party);
+  }
+
+  /** Old gains fade, or every party would end up heavy and a new gain would tell nothing. */
+  private gainWeight(party: number): void {
+    const { weights, gained, sizes } = this;
+    weights[party] += sizes[party];
+    gained[party] += sizes[party];
+    if (++this.pushes % (PUSHES_TO_FADE * sizes.length) > 0) return;
+    for (let other = 0; other < sizes.length; other++) {
+      const lost = gained[other] >> 1;
+      gained[other] -= lost;
+      weights[other] -= lost;
+    }
   }
 
   /** Looks for the lightest parties, rivals aside, that free `short` seats; `cover` gets their places as bits. */

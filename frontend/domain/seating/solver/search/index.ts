@@ -8,6 +8,8 @@ import type { Reuse } from './cutting';
 import { Rebuilder } from './rebuild';
 import { repack } from './repack';
 
+/** Steps for each group and table that ejection chains may go without progress. */
+const PATIENCE = 100;
 const REUSES: Reuse[] = ['leftOut', 'nothing', 'parts'];
 
 /**
@@ -36,6 +38,12 @@ export function* improve(
     bestTables = plan.tableOf.slice();
   };
 
+  // With single guests only, a fresh start has no new cut to offer, and the chains do best left to run.
+  const groups = model.movableMembers.filter((members) => members.length > 0).length;
+  const isColouring = groups === model.movable.length && best.unseated > floor.tally.unseated;
+  const patience = isColouring
+    ? steps / 3
+    : Math.min(steps / 16, PATIENCE * groups * model.openTables.length);
   const rebuilder = new Rebuilder(plan, floor, random);
   for (let turn = 1; !isProven() && effort.spent < limit; turn++) {
     const start = effort.spent;
@@ -43,10 +51,16 @@ export function* improve(
     // With the same parts, a repack can only save moves.
     if (reuse === 'parts' && best.moves === 0) continue;
     // Mostly short runs, with a twice as long one half as often, as no one length suits every event.
-    yield* repack(venue, plan, floor, random, { reuse, chainSteps: (steps / 16) * (turn & -turn), limit });
+    const options = {
+      reuse,
+      isRetry: turn > 3 && random.oneIn(2),
+      patience: patience * (turn & -turn),
+      limit,
+    };
+    yield* repack(venue, plan, floor, random, options);
     keepIfBest();
     if (plan.evicted > best.evicted || random.oneIn(2)) yield* plan.adopt(bestTables);
-    const turnEnd = Math.min(limit, effort.spent + (effort.spent - start) / 2);
+    const turnEnd = Math.min(limit, effort.spent + Math.min(steps / 16, (effort.spent - start) / 2));
     while (!isProven() && effort.spent < turnEnd) {
       rebuilder.tryOnce(best);
       keepIfBest();

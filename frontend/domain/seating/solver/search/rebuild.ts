@@ -128,6 +128,21 @@ export class Rebuilder {
       .map((guests) => ({ guests, rank: 4 * guests.length + random.below(blur) }))
       .sort((a, b) => b.rank - a.rank);
 
+    // Best fit would hand a guest's own seat to a larger party, so some rounds let a few go home first.
+    if (random.oneIn(3)) {
+      for (const { guests } of inOrder) {
+        const table = home[guests[0]];
+        const canReturn = (guest: number): boolean => home[guest] === table && plan.admits(guest, table);
+        if (
+          table !== nowhere &&
+          plan.free[table] >= guests.length &&
+          guests.every(canReturn) &&
+          !random.oneIn(6)
+        )
+          seatAtBestTables(plan, guests, [table], random, 0);
+      }
+    }
+
     // When someone may end with no seat, those who had one go first, then the confirmed.
     const turns: ((guest: number) => boolean)[] = [() => true];
     if (this.unseated.length > 0 || plan.faults > 0) {

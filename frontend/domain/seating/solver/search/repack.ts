@@ -14,13 +14,15 @@ import { EjectionSearch } from './ejection';
 
 /** In moves: more than any chain of them that could keep a group whole. */
 const HARM_COST = 100;
+const BLUR_ODDS = 4;
 
 type Placed = [party: Party, table: number];
 
 interface RepackOptions {
   reuse: Reuse;
-  /** The effort that the ejection chains may take. */
-  chainSteps: number;
+  isRetry: boolean;
+  /** The effort that the ejection chains may take without progress. */
+  patience: number;
   /** The effort spent at which everything stops. */
   limit: number;
 }
@@ -34,12 +36,14 @@ export function* repack(
   plan: Plan,
   floor: Floor,
   random: Random,
-  { reuse, chainSteps, limit }: RepackOptions,
+  { reuse, isRetry, patience, limit }: RepackOptions,
 ): Sliced {
   const { model, effort } = venue;
   const whole = yield* cutIntoParties(venue, plan, floor, reuse, random);
   const problem = describeBySize(venue, random.shuffle(whole), HARM_COST);
-  const decisions = yield* dive(new Relaxation(problem, effort), random, effort, limit);
+  // Separations may rule out the best cuts by size, so a second try should not make the same ones.
+  const blur = (): number => (isRetry && random.oneIn(BLUR_ODDS) ? random.below(150) / 100 : 0);
+  const decisions = yield* dive(new Relaxation(problem, effort, blur), random, effort, limit);
   const anchored = whole
     .filter(({ anchor }) => anchor !== NONE)
     .map((party): Placed => [party, party.anchor]);
@@ -49,7 +53,7 @@ export function* repack(
   const parties = suggested.map(([party]) => party);
   const search = new EjectionSearch(venue, parties, random);
   yield* search.start(suggested.map(([, table]) => table));
-  const tables = yield* search.run(Math.min(limit, effort.spent + chainSteps));
+  const tables = yield* search.run(patience, limit);
 
   const tableOf = model.heldAt.map((table) => (table === NONE ? model.nowhere : table));
   parties.forEach(({ guests }, index) => {
@@ -90,7 +94,8 @@ function followDecisions(
   for (const { size, part } of cuts) {
     const hasSuchPart = (party: Party): boolean => party.atHome === part || party.atHome === size - part;
     const [party] = waiting[size].splice(Math.max(0, waiting[size].findIndex(hasSuchPart)), 1);
-    for (const half of party ? cutInTwo(venue, party, part) : []) waiting[half.guests.length].push(half);
+    for (const half of party ? cutInTwo(venue, party, part, random) : [])
+      waiting[half.guests.length].push(half);
   }
 
   for (let size = waiting.length - 1; size > 0; size--) {
@@ -106,11 +111,11 @@ function followDecisions(
 }
 
 /** Cuts off `part` guests, along the line between those at the party's home and the rest where it can. */
-function cutInTwo(venue: Venue, party: Party, part: number): Party[] {
+function cutInTwo(venue: Venue, party: Party, part: number, random: Random): Party[] {
   const { home } = venue.model;
   const size = party.guests.length;
   const isAway = (guest: number): number => Number(home[guest] !== party.home);
-  const guests = [...party.guests].sort((a, b) => isAway(a) - isAway(b) || home[a] - home[b]);
+  const guests = random.shuffle([...party.guests]).sort((a, b) => isAway(a) - isAway(b) || home[a] - home[b]);
   const first = 2 * party.atHome > size ? size - part : part;
   return [formParty(venue, guests.slice(0, first)), formParty(venue, guests.slice(first))];
 }

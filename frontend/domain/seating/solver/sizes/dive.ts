@@ -5,10 +5,7 @@ import type { Decision, Relaxation } from './relaxation';
 
 const NEARLY = 1e-3;
 
-/**
- * Whole decisions from a fractional solution: takes every whole one, or failing that one drawn by its
- * share, and solves again for what is left.
- */
+/** Whole decisions from a fractional solution: takes some, solves again for what is left, and so on. */
 export function* dive(
   relaxation: Relaxation,
   random: Random,
@@ -26,16 +23,14 @@ export function* dive(
     const used = basis
       .map((decision, row) => ({ decision, value: values[row] }))
       .filter(({ decision, value }) => decision.rows.length > 1 && value > NEARLY);
-    const before = taken.length;
-    for (const { decision, value } of used) for (let left = value; left > 1 - NEARLY; left--) take(decision);
+    const whole = used.filter(({ value }) => value > 1 - NEARLY);
     const fractional = used.filter(({ value }) => Math.abs(value - Math.round(value)) > NEARLY);
-    if (fractional.length === 0) break;
-    if (taken.length > before) continue;
-    const drawn = fractional.map(({ decision, value }) => ({
-      decision,
-      luck: value * (1 + random.below(1000)),
-    }));
-    take(drawn.reduce((a, b) => (b.luck > a.luck ? b : a)).decision);
+    // Taking the whole ones first is quick but always ends alike, so now and then a fraction goes first.
+    if (fractional.length === 0 || (whole.length > 0 && !random.oneIn(3))) {
+      for (const { decision, value } of whole)
+        for (let left = value; left > 1 - NEARLY; left--) take(decision);
+      if (fractional.length === 0) break;
+    } else take(random.pick(fractional).decision);
   } while (effort.spent < limit);
   return taken;
 }

@@ -34,9 +34,11 @@ export class Relaxation {
   private readonly known: Decision[] = [];
   private readonly finder: PatternFinder;
 
+  /** `blur` gives each cut some harm of its own, to steer toward other solutions; a bound must do without. */
   constructor(
     private readonly problem: SizeProblem,
     private readonly effort: Effort,
+    blur: () => number = () => 0,
   ) {
     const { homeless, kinds, harmCost } = problem;
     this.sizes = homeless.length;
@@ -45,7 +47,7 @@ export class Relaxation {
     this.finder = new PatternFinder(mostRoom, this.sizes - 1, effort);
     for (let size = 2; harmCost !== null && size < this.sizes; size++) {
       for (let part = 1; part <= Math.min(size / 2, mostRoom); part++) {
-        const cost = harmCost * (1 + Number(part === 1) + Number(size - part === 1));
+        const cost = harmCost * (1 + Number(part === 1) + Number(size - part === 1) + blur());
         this.cuts.push({ cost, rows: [size, part, size - part], amounts: [1, -1, -1], cut: { size, part } });
       }
     }
