@@ -17,7 +17,8 @@ export function onKeyPress(_handle: (press: KeyPress) => boolean): () => void {
   return () => {};
 }
 
-export function onWheelZoom(
+/** Gives the canvas its pointer input: the wheel zooms, and a tap goes no further. */
+export function capturePointer(
   _canvas: View | null,
   _zoom: (factor: number, at: ScreenPoint) => void,
 ): () => void {

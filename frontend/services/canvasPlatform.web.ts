@@ -13,7 +13,7 @@ export const onKeyPress: typeof Phone.onKeyPress = (handle) => {
   return () => window.removeEventListener('keydown', listener);
 };
 
-export const onWheelZoom: typeof Phone.onWheelZoom = (canvas, zoom) => {
+export const capturePointer: typeof Phone.capturePointer = (canvas, zoom) => {
   const element = canvas as unknown as HTMLElement;
   const listener = (event: WheelEvent): void => {
     event.preventDefault();
@@ -23,8 +23,12 @@ export const onWheelZoom: typeof Phone.onWheelZoom = (canvas, zoom) => {
     const toDouble = event.ctrlKey ? PIXELS_TO_DOUBLE.trackpadPinch : PIXELS_TO_DOUBLE.wheel;
     zoom(2 ** (-pixels / toDouble), { left: event.clientX - left, top: event.clientY - top });
   };
-  element.addEventListener('wheel', listener, { passive: false });
-  return () => element.removeEventListener('wheel', listener);
+  // A tap can open a sheet under the finger, and the click that browsers send after it would press its buttons.
+  const dropClick = (event: TouchEvent): void => void (event.cancelable && event.preventDefault());
+  const listening = new AbortController();
+  element.addEventListener('wheel', listener, { passive: false, signal: listening.signal });
+  element.addEventListener('touchend', dropClick, { signal: listening.signal });
+  return () => listening.abort();
 };
 
 export const OWN_LAYER: typeof Phone.OWN_LAYER = { willChange: 'transform' };

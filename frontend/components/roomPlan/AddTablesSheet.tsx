@@ -45,9 +45,16 @@ interface AddTablesSheetProps {
   /** Where on the floor the tables should stand. */
   near?: () => RoomPoint;
   onAdded?: (count: number) => void;
+  /** Opens on "enough for my guests", not on one table. */
+  forEveryone?: boolean;
 }
 
-export function AddTablesSheet({ onClose, near, onAdded }: AddTablesSheetProps): ReactElement {
+export function AddTablesSheet({
+  onClose,
+  near,
+  onAdded,
+  forEveryone = true,
+}: AddTablesSheetProps): ReactElement {
   const t = useT();
   const doc = useEvent();
   const edit = useEdit();
@@ -56,7 +63,7 @@ export function AddTablesSheet({ onClose, near, onAdded }: AddTablesSheetProps):
     const last = doc.tables.filter(({ sides }) => sides !== 'one').pop();
     return { shape: last?.shape ?? 'round', seats: last?.seats ?? 8, sides: last?.sides ?? 'both' };
   });
-  const [wanted, setWanted] = useState<number | 'enough'>(1);
+  const [wanted, setWanted] = useState<number | 'enough'>(forEveryone ? 'enough' : 1);
   const needed = tablesNeeded(doc, form.seats);
   const count = wanted === 'enough' ? Math.max(1, needed) : wanted;
   const label = t('roomPlan.addTables.confirm', { count });

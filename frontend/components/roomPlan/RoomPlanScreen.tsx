@@ -36,7 +36,7 @@ export function RoomPlanScreen(): ReactElement {
   const [focus, setFocus] = useState<Focus | null>(() =>
     focusOnGuest(byId(doc.guests).get(params.guest ?? '')),
   );
-  const [sheet, setSheet] = useState<PlanSheet | null>(params.add === 'tables' ? 'addTables' : null);
+  const [sheet, setSheet] = useState<PlanSheet | null>(params.add === 'tables' ? 'addEnoughTables' : null);
   const [tab, setTab] = useState<TableTab>('guests');
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const [refits, setRefits] = useState(0);
@@ -137,7 +137,7 @@ export function RoomPlanScreen(): ReactElement {
             action={{
               label: t('roomPlan.addTables.title'),
               icon: 'add',
-              onPress: () => setSheet('addTables'),
+              onPress: () => setSheet('addEnoughTables'),
             }}
           >
             <Button label={t('roomPlan.room.set')} onPress={() => setSheet('room')} />

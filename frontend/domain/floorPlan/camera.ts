@@ -91,15 +91,14 @@ export function carry(
   return keepInView(aim(toRoom(camera, from), to, scale), limits);
 }
 
-/** The least change of camera that brings a whole box into the frame. */
-export function reveal(camera: Camera, box: Box, frame: Size, padding: number): Camera {
-  const fitted = fitCamera(box, frame, padding);
-  if (fitted.scale < camera.scale) return fitted;
-  const { scale } = camera;
+/** The least change of camera that brings a whole box into a part of the frame, given in points. */
+export function reveal(camera: Camera, box: Box, part: ScreenPoint & Size): Camera {
+  const scale = Math.min(camera.scale, fitCamera(box, part).scale);
+  const { left, top } = camera;
   return {
     scale,
-    left: clamp(camera.left, padding - box.minX * scale, frame.width - padding - box.maxX * scale),
-    top: clamp(camera.top, padding - box.minY * scale, frame.height - padding - box.maxY * scale),
+    left: clamp(left, part.left - box.minX * scale, part.left + part.width - box.maxX * scale),
+    top: clamp(top, part.top - box.minY * scale, part.top + part.height - box.maxY * scale),
   };
 }
 

@@ -136,8 +136,9 @@ describe('the camera', () => {
 
   test('reveals a box without moving when it already shows', () => {
     const box = { minX: 900, minY: 900, maxX: 1100, maxY: 1100 };
-    const shown = reveal(aim({ x: 0, y: 0 }, { left: 0, top: 0 }, 1), box, frame, 20);
+    const part = { left: 20, top: 20, width: 320, height: 460 };
+    const shown = reveal(aim({ x: 0, y: 0 }, { left: 0, top: 0 }, 1), box, part);
     expect(boxHolds(visibleBox(shown, frame), grow(box, 19))).toBe(true);
-    expect(reveal(shown, box, frame, 20)).toEqual(shown);
+    expect(reveal(shown, box, part)).toEqual(shown);
   });
 });

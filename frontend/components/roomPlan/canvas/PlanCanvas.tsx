@@ -15,7 +15,7 @@ import type { Stage } from '@/domain/floorPlan/touch/fingers';
 import { type Grab, type Hold, targetOf } from '@/domain/floorPlan/touch/targets';
 import { sizeText } from '@/domain/floorPlan/units';
 import { useT } from '@/hooks/useT';
-import { onWheelZoom } from '@/services/canvasPlatform';
+import { capturePointer } from '@/services/canvasPlatform';
 import { deviceUnits } from '@/services/measurement';
 import { space } from '@/theme';
 
@@ -93,7 +93,7 @@ export function PlanCanvas(props: PlanCanvasProps): ReactElement {
   });
 
   const zoom = useEffectEvent(camera.zoom);
-  useEffect(() => onWheelZoom(view.current, (factor, at) => zoom(factor, at)), []);
+  useEffect(() => capturePointer(view.current, (factor, at) => zoom(factor, at)), []);
 
   function drawExtras(picture: Camera): Primitive[] {
     if (inHand) return drawTrace(inHand.item, picture, colours);

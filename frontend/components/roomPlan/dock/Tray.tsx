@@ -8,6 +8,7 @@ import { fullName } from '@/domain/guests/names';
 import { type Party, partiesAmong } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
+import { hideToast } from '@/stores/toast';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { partyName, TableChoices } from './PickSheet';
@@ -75,7 +76,11 @@ export function Tray({ picked, hasRoom, height, actions, onPick, onClose }: Tray
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const waiting = useMemo(() => doc.guests.filter(needsSeat), [doc.guests]);
-  const parties = useMemo(() => partiesAmong(doc, waiting, query), [doc, waiting, query]);
+  const parties = useMemo(() => {
+    const found = partiesAmong(doc, waiting, query);
+    // Most guests are seated with their group, so groups lead until a name is typed.
+    return query ? found : [...found.filter(({ group }) => group), ...found.filter(({ group }) => !group)];
+  }, [doc, waiting, query]);
   // A search whose last match has just been seated has done its job.
   const [lastWaiting, setLastWaiting] = useState(waiting);
   if (lastWaiting !== waiting) {
@@ -119,6 +124,8 @@ export function Tray({ picked, hasRoom, height, actions, onPick, onClose }: Tray
             isPicked={isPicked(item)}
             onPress={() => {
               Keyboard.dismiss();
+              // The news of the last party would cover tables that this one may want.
+              hideToast();
               onPick(isPicked(item) ? [] : item.guests.map((guest) => guest.id));
             }}
           />

@@ -17,7 +17,8 @@ import { LegendSheet } from './LegendSheet';
 import { PlanListSheet } from './PlanListSheet';
 import { RoomSheet } from './RoomSheet';
 
-export type PlanSheet = 'addTables' | 'addElement' | 'find' | 'more' | 'room' | 'legend' | 'list';
+export type PlanSheet =
+  'addTables' | 'addEnoughTables' | 'addElement' | 'find' | 'more' | 'room' | 'legend' | 'list';
 
 interface PlanSheetsProps {
   sheet: PlanSheet | null;
@@ -75,8 +76,10 @@ export function PlanSheets(props: PlanSheetsProps): ReactElement | null {
   };
   switch (sheet) {
     case 'addTables':
+    case 'addEnoughTables':
       return (
         <AddTablesSheet
+          forEveryone={sheet === 'addEnoughTables'}
           onClose={onClose}
           near={middleOfView}
           onAdded={(count) => (count === 1 ? selectNewest('tables') : showAll())}

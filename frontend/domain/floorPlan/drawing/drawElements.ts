@@ -1,55 +1,80 @@
 import type { Room, RoomElement } from '../../event/schema';
-import { type Box, boxAround, clamp, type Size } from '../geometry';
+import { type Box, boxAround, clamp, type Size, uprightSize } from '../geometry';
 import { bodyOf, itemName } from '../items';
 import { roomFor } from './fit';
 import type { Sketch } from './sketch';
-import { textWidth } from './textWidth';
+import { balanceLines, LINE_HEIGHT, textWidth, widestLine } from './textWidth';
 import { lineWeight, type PlanView, SMALLEST_LABEL } from './view';
 
 const ICON_EMS = 1.7;
-const MARGIN_EMS = 0.7;
-const SMALLEST_ICON = 7;
+const MARGIN_EMS = 0.6;
+/** In points across. On screen a smaller element is only its colour. */
+const SMALLEST_CAPTIONED = 7;
 
-/** The icon above the name where there is space, else beside it, else alone. Returns the floor that they cover. */
-function drawCaption(sketch: Sketch, element: RoomElement, room: Room | null, view: PlanView): Box {
-  const { x, y, kind } = element;
-  const name = itemName(element, view.t);
-  const colour = view.colours.elements[kind];
-  const nameEms = textWidth(name, 1, true);
-  const smallest = SMALLEST_LABEL[view.medium];
-  const sizeFor = ({ width, height }: Size): number =>
-    Math.min(
-      smallest * 1.5,
-      roomFor({ width: width + MARGIN_EMS, height: height + MARGIN_EMS / 3 }, bodyOf(element)) *
-        view.camera.scale,
-    );
-  const stacked = { width: nameEms, height: ICON_EMS + 1.8 };
-  const inline = { width: nameEms + ICON_EMS, height: 1.4 };
-  const block = sizeFor(stacked) >= Math.min(smallest * 1.2, sizeFor(inline)) ? stacked : inline;
-  const size = Math.max(smallest, sizeFor(block));
-  const em = sketch.span(size);
-  const style = { size, bold: true, fill: colour };
+/** In ems. */
+interface Layout extends Size {
+  lines: string[];
+  iconBeside: boolean;
+}
 
-  if (sizeFor(block) >= smallest) {
-    if (block === stacked) {
-      sketch.icon(kind, { x, y: y - 0.65 * em }, ICON_EMS * size, colour);
-      sketch.text(name, { x, y: y + 0.95 * em }, style);
-    } else {
-      sketch.icon(kind, { x: x - (nameEms / 2 + 0.15) * em, y }, 1.3 * size, colour);
-      sketch.text(name, { x: x + (ICON_EMS / 2) * em, y }, style);
-    }
-    return boxAround(element, { width: block.width * em, height: block.height * em });
-  }
+/** The icon above the name, beside it, or above the name in two lines. */
+function layoutsFor(name: string): Layout[] {
+  const stacked = (lines: string[]): Layout => ({
+    lines,
+    iconBeside: false,
+    width: widestLine(lines, 1, true),
+    height: ICON_EMS + lines.length * LINE_HEIGHT,
+  });
+  const beside = {
+    lines: [name],
+    iconBeside: true,
+    width: textWidth(name, 1, true) + ICON_EMS,
+    height: LINE_HEIGHT,
+  };
+  return [stacked([name]), beside, stacked(balanceLines(name, 2))];
+}
 
+/** The icon inside, and the name under the element, or over it where it would cross the wall. */
+function drawCaptionOutside(sketch: Sketch, element: RoomElement, room: Room | null, view: PlanView): Box[] {
   const across = Math.min(element.width, element.height) * view.camera.scale;
-  if (across < SMALLEST_ICON && view.medium === 'screen') return boxAround(element, { width: 0, height: 0 });
-  const iconSize = clamp(across * 0.8, smallest / 2, ICON_EMS * smallest);
-  sketch.icon(kind, element, iconSize, colour);
-  // The name hangs below the icon, past the element's edge, or above it where it would cross the wall.
-  const reach = sketch.span(Math.min(across / 2, iconSize) + 0.75 * size);
-  const drop = room && Math.abs(y + reach - room.depth) < em ? -reach : reach;
-  sketch.text(name, { x, y: y + drop }, style);
-  return boxAround({ x, y: y + drop / 2 }, { width: nameEms * em, height: reach + 1.5 * em });
+  if (across < SMALLEST_CAPTIONED && view.medium === 'screen') return [];
+  const size = SMALLEST_LABEL[view.medium];
+  const fill = view.colours.elements[element.kind];
+  sketch.icon(element.kind, element, clamp(across * 0.8, size / 2, 2 * size), fill);
+  const reach = uprightSize(bodyOf(element)).height / 2 + sketch.span(0.8 * size);
+  const crossesWall = room && Math.abs(element.y + reach - room.depth) < sketch.span(size);
+  const at = { x: element.x, y: element.y + (crossesWall ? -reach : reach) };
+  return [sketch.tag(itemName(element, view.t), at, { size, bold: true, fill }, view.colours.floor)];
+}
+
+/** Returns the floor that the icon and name cover. */
+function drawCaption(sketch: Sketch, element: RoomElement, room: Room | null, view: PlanView): Box[] {
+  const { x, y, kind } = element;
+  const smallest = SMALLEST_LABEL[view.medium];
+  const sizeFor = ({ width, height, iconBeside }: Layout): number => {
+    const block = { width: width + MARGIN_EMS, height: height + (iconBeside ? MARGIN_EMS / 2 : MARGIN_EMS) };
+    return Math.min(1.5 * smallest, roomFor(block, bodyOf(element)) * view.camera.scale);
+  };
+  const layouts = layoutsFor(itemName(element, view.t));
+  const layout =
+    layouts.find((option) => sizeFor(option) >= 1.2 * smallest) ??
+    layouts.find((option) => sizeFor(option) >= smallest);
+  if (!layout) return drawCaptionOutside(sketch, element, room, view);
+
+  const size = sizeFor(layout);
+  const em = sketch.span(size);
+  const style = { size, bold: true, fill: view.colours.elements[kind] };
+  const box = boxAround(element, { width: layout.width * em, height: layout.height * em });
+  if (layout.iconBeside) {
+    sketch.icon(kind, { x: box.minX + 0.7 * em, y }, 1.3 * size, style.fill);
+    sketch.text(layout.lines[0], { x: x + (ICON_EMS / 2) * em, y }, style);
+  } else {
+    sketch.icon(kind, { x, y: box.minY + (ICON_EMS / 2) * em }, ICON_EMS * size, style.fill);
+    layout.lines.forEach((line, index) =>
+      sketch.text(line, { x, y: box.minY + (ICON_EMS + (index + 0.5) * LINE_HEIGHT) * em }, style),
+    );
+  }
+  return [box];
 }
 
 /** Returns the floor that the captions cover. */
@@ -77,5 +102,5 @@ export function drawElements(
       20,
     );
   }
-  return elements.map((element) => drawCaption(sketch, element, room, view));
+  return elements.flatMap((element) => drawCaption(sketch, element, room, view));
 }

@@ -8,7 +8,6 @@ import { type PlanView, showsChairs } from './view';
 export type Badge = Extract<IconName, 'issue' | 'misplaced' | 'lock' | 'pin'>;
 
 const BADGE_COLOURS = { issue: 'warning', misplaced: 'danger', lock: 'locked', pin: 'quietText' } as const;
-const SMALLEST_WITH_ICON = 9;
 
 export const inflate = (shape: Shape, by: number): Shape => ({
   ...shape,
@@ -27,7 +26,7 @@ export function badgePainter(
     const paint = paints.get(badge) ?? { fill: colours[BADGE_COLOURS[badge]] };
     paints.set(badge, paint);
     sketch.circle(paint, at, sketch.span(size / 2));
-    if (size >= SMALLEST_WITH_ICON) sketch.icon(badge, at, size * 0.82, colours.floor, 2.8);
+    sketch.icon(badge, at, size * 0.82, colours.floor, 2.8);
   };
 }
 
@@ -52,7 +51,7 @@ export function drawMarks(sketch: Sketch, items: readonly PlanItem[], view: Plan
   };
   for (const item of items) if (view.misplaced?.has(item)) sketch.shape(astray, footprintOf(item), 20);
 
-  const size = clamp(camera.scale * 90, 7, 18);
+  const size = clamp(camera.scale * 90, 9, 18);
   const drawBadge = badgePainter(sketch, colours, size);
   for (const item of items) {
     const badges: Badge[] = [];

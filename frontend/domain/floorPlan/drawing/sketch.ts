@@ -1,7 +1,8 @@
 import { type Camera, toScreen } from '../camera';
-import { fromFrame, type RoomPoint, type Shape } from '../geometry';
+import { type Box, boxAround, fromFrame, type RoomPoint, type Shape, shapeOf } from '../geometry';
 import { type IconName, ICONS } from './icons';
 import type { Paint, PathPrimitive, Primitive } from './primitives';
+import { LINE_HEIGHT, textWidth } from './textWidth';
 
 /** From the middle of a line of text down to its baseline, in ems. */
 const BASELINE_DROP = 0.35;
@@ -71,6 +72,18 @@ export class Sketch {
     const { left, top } = toScreen(this.camera, centre);
     const y = tenths(top + size * BASELINE_DROP);
     this.primitives.push({ type: 'text', x: tenths(left), y, text, size: tenths(size), bold, fill });
+  }
+
+  /** Text on a patch of colour, so that no line runs through it. Returns the floor that it covers. */
+  tag(text: string, centre: RoomPoint, style: TextStyle, patch: string): Box {
+    const em = this.span(style.size);
+    const box = boxAround(centre, {
+      width: (textWidth(text, 1, style.bold) + 0.3) * em,
+      height: LINE_HEIGHT * em,
+    });
+    this.shape({ fill: patch }, shapeOf(box), em / 3);
+    this.text(text, centre, style);
+    return box;
   }
 
   private at(point: RoomPoint): string {

@@ -1,5 +1,15 @@
 import type { Table } from '../../event/schema';
-import { type Box, boxAround, clamp, type RoomPoint, type Shape, shapeOf, type Size } from '../geometry';
+import { COMFORTABLE } from '../clearance';
+import {
+  type Box,
+  boxAround,
+  clamp,
+  type RoomPoint,
+  type Shape,
+  shapeOf,
+  type Size,
+  uprightSize,
+} from '../geometry';
 import { bodyOf, footprintOf } from '../items';
 import { CHAIR } from '../tableLayout';
 import { tableNumber } from '../tableNames';
@@ -66,6 +76,22 @@ function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView)
   return null;
 }
 
+/** From afar a long table is too thin for two lines: it holds the count, and its name goes under it. */
+function drawWithNameBelow(sketch: Sketch, table: Table, count: string, view: PlanView): Box | null {
+  const footprint = footprintOf(table);
+  const { width, height } = uprightSize(footprint);
+  const size = SMALLEST_LABEL.screen;
+  const isClear =
+    width > 2 * height &&
+    height >= sketch.span(size * LINE_HEIGHT) &&
+    sketch.span(textWidth(table.name, size, true)) <= width + 2 * COMFORTABLE.tables;
+  if (!isClear) return null;
+  const { text, quietText, floor } = view.colours;
+  sketch.text(count, footprint, { size, bold: false, fill: quietText });
+  const below = { x: footprint.x, y: footprint.y + height / 2 + sketch.span(0.8 * size) };
+  return sketch.tag(table.name, below, { size, bold: true, fill: text }, floor);
+}
+
 /** A table's name and seats taken, upright and as fully as they fit. Returns the floor that they cover. */
 export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view: PlanView): Box | null {
   const footprint = footprintOf(table);
@@ -77,6 +103,10 @@ export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view
       ? [{ title: balanceLines(table.name, 3) }, SMALLEST_LABEL.paper]
       : firstThatFits(shortenings(table.name), footprint, view);
   const onTop = whole(surface);
+  if (!showsChairs(view) && !onTop?.[0].count && tableNumber(table.name) === null) {
+    const caption = drawWithNameBelow(sketch, table, `${taken}/${table.seats}`, view);
+    if (caption) return caption;
+  }
   // A name too long for the top hangs over its ends, and then over the chairs, on a plate of its own.
   const overEnds = surface.round ? footprint : { ...surface, width: surface.width + 3 * CHAIR };
   const fitted = onTop ?? whole(overEnds) ?? whole(footprint) ?? lastResort();
