@@ -13,7 +13,8 @@ jest.mock('@/hooks/useLeaveGuard', () => ({ useLeaveGuard: () => () => {} }));
 jest.mock('@/hooks/useScreenFocus', () => ({ useScreenFocus: () => true }));
 jest.mock('@/services/nextTurn', () => ({ nextTurn: () => Promise.resolve() }));
 
-const PATIENT = { timeout: 20_000 };
+jest.useFakeTimers();
+
 const seated = () => getEvent('event').guests.filter((guest) => guest.tableId).length;
 
 function open(doc, link = {}) {
@@ -22,21 +23,21 @@ function open(doc, link = {}) {
 
 test('a preview of an event that has since changed must be run again before it is applied', async () => {
   open(buildEvent({ guests: times(4), tables: times(1) }));
-  await screen.findByLabelText('Apply', {}, PATIENT);
+  await screen.findByLabelText('Apply');
   act(() => void editEvent('event', 'Reply', (doc) => setStatus(doc, ['g1'], 'absent')));
   expect(screen.queryByLabelText('Apply')).toBeNull();
 
   fireEvent.press(screen.getByLabelText('Run again'));
-  fireEvent.press(await screen.findByLabelText('Apply', {}, PATIENT));
+  fireEvent.press(await screen.findByLabelText('Apply'));
   expect(seated()).toBe(3);
 });
 
 test('a second tap on Add a table adds no second table', async () => {
   open(buildEvent({ guests: times(9), tables: times(1) }));
-  const remedy = await screen.findByLabelText(/^Add a table/, {}, PATIENT);
+  const remedy = await screen.findByLabelText(/^Add a table/);
   fireEvent.press(remedy);
   fireEvent.press(remedy);
-  await screen.findByLabelText('1 choice of yours', {}, PATIENT);
+  await screen.findByLabelText('1 choice of yours');
   fireEvent.press(screen.getByLabelText('Apply'));
   expect([getEvent('event').tables.length, seated()]).toEqual([2, 9]);
 });
