@@ -4,6 +4,8 @@ import type { Model } from './model';
 /** The most steps of effort that each stage may take. Most events reach their floor in a fraction. */
 export interface Budget {
   search: number;
+  /** The search's allowance while someone who might have a seat has none. */
+  searchForSeats: number;
   ties: number;
   chairs: number;
 }
@@ -12,13 +14,17 @@ const SMALL_EVENT = 400;
 /** Rivals a guest, past which even a small event is a graph to colour. */
 const DENSE = 4.5;
 
-/** Sized so that an interpreter ends within half a second for a small event, and three for any other. */
+/**
+ * Sized so that an interpreter ends within half a second for a small event and three for a large one.
+ * Seating everyone among dense separations gets the three at any size.
+ */
 export function budgetFor({ guests, movable, rivals }: Model): Budget {
   const isSmall = guests.length <= SMALL_EVENT;
   const isDense = sum(movable.map((guest) => rivals[guest].length)) > DENSE * movable.length;
-  const wanted = (400_000 + 50_000 * movable.length) * (isDense ? 10 : 1);
+  const search = Math.min(400_000 + 50_000 * movable.length, isSmall ? 4_000_000 : 24_000_000);
   return {
-    search: Math.min(wanted, isDense ? 34_000_000 : isSmall ? 4_000_000 : 26_000_000),
+    search,
+    searchForSeats: isDense ? Math.min(12 * search, 28_000_000) : search,
     ties: isSmall ? 700_000 : 4_000_000,
     chairs: isSmall ? 400_000 : 2_000_000,
   };

@@ -42,6 +42,7 @@ export function* construct(plan: Plan, random: Random): Sliced {
   }
 }
 
+// What makes a table appeal to a party.
 const PER_GUEST_SEATED = 1000;
 const WITH_OWN_GROUP = 2500;
 const LEAVING_ONE_ALONE = 1500;
@@ -87,6 +88,7 @@ export function seatAtBestTables(
       steps += 3 + 2 * size;
       if (count === 0) continue;
       if (count > room) count = room;
+      // Leaving two behind does less harm than leaving one.
       if (count > 2 && count === size - 1) count--;
       let appeal = count * PER_GUEST_SEATED + atHome * PER_GUEST_AT_HOME - (room - count) * PER_SPARE_SEAT;
       if (room === count) appeal += EXACT_FIT;

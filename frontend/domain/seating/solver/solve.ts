@@ -26,8 +26,8 @@ export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sli
   const floor = yield* countFloor(venue, plan);
   yield* construct(plan, random);
 
-  effort.beginStage(0.8, budget.search);
-  const proven = yield* improve(venue, plan, floor, random, budget.search);
+  effort.beginStage(0.8, budget.searchForSeats);
+  const proven = yield* improve(venue, plan, floor, random, budget);
 
   effort.beginStage(0.92, budget.ties);
   yield* breakTies(plan, random, budget.ties);

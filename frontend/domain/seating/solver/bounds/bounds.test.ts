@@ -1,11 +1,14 @@
 import * as fc from 'fast-check';
 
+import { buildEvent, times } from '@/testing/buildEvent';
+
 import { Effort } from '../effort';
 import { buildModel } from '../model';
 import { surveyVenue } from '../parties';
 import { Plan } from '../plan';
 import { finish } from '../solve';
 import { arbitraryRuns } from '../testing/arbitraryRuns';
+import { family, seatedAt, tablesSeating } from '../testing/helpers';
 import { bruteForce, compareTallies, readRequest } from '../testing/reference';
 import { countFloor, raiseFloor } from '.';
 
@@ -26,4 +29,28 @@ it('never puts the floor above the brute-force optimum, even when its solving is
     }),
     { seed: 2027, numRuns: 600 },
   );
+});
+
+const THREE_RIVALS = [
+  ['g1', 'g2'],
+  ['g1', 'g3'],
+  ['g2', 'g3'],
+];
+const families = (...sizes) => sizes.flatMap((size, index) => family(`f${index + 1}`, size));
+
+it.each([
+  ['too few seats', { guests: [...times(3), { status: 'pending' }] }, [2], { confirmedOut: 1, unseated: 2 }],
+  ['more rivals than tables', { guests: times(3), separations: THREE_RIVALS }, [4, 4], { unseated: 1 }],
+  ['a group larger than any table', { guests: families(9) }, [4, 4, 4], { harm: 2 }],
+  ['a feud in a group of three', { guests: families(3), separations: [['g1', 'g2']] }, [4, 4], { harm: 2 }],
+  ['groups too large to share a table', { guests: families(6, 6, 6) }, [10, 10], { harm: 1 }],
+  [
+    'free seats too scattered for a newcomer’s group',
+    { guests: [...['t1', 't2', 't3'].flatMap((table) => seatedAt(table, times(3))), ...families(3)] },
+    [4, 4, 4],
+    { harm: 0, moves: 2 },
+  ],
+])('sees what %s must cost', (_, parts, seats, cost) => {
+  const doc = buildEvent({ groups: times(3), tables: tablesSeating(...seats), ...parts });
+  expect(floorOf(doc, { mode: 'fewestChanges', seed: 1 }, Infinity)).toMatchObject(cost);
 });

@@ -1,8 +1,9 @@
 import { type Floor, raiseFloor } from '../bounds';
+import type { Budget } from '../budget';
 import type { Venue } from '../parties';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
-import { compareTallies } from '../score';
+import { compareTallies, type Tally } from '../score';
 import type { Sliced } from '../types';
 import type { Reuse } from './cutting';
 import { Rebuilder } from './rebuild';
@@ -10,63 +11,79 @@ import { repack } from './repack';
 
 /** Steps for each group and table that ejection chains may go without progress. */
 const PATIENCE = 100;
-const REUSES: Reuse[] = ['leftOut', 'nothing', 'parts'];
+const REUSES: Reuse[] = ['nothing', 'parts', 'leftOut'];
+
+/** The best plan that the search has passed through. */
+class Best {
+  tally: Tally;
+  private tableOf: number[];
+
+  constructor(private readonly plan: Plan) {
+    this.tally = plan.tally();
+    this.tableOf = plan.tableOf.slice();
+  }
+
+  update(): void {
+    if (compareTallies(this.plan, this.tally) >= 0) return;
+    this.tally = this.plan.tally();
+    this.tableOf = this.plan.tableOf.slice();
+  }
+
+  *restore(): Sliced {
+    if (compareTallies(this.plan, this.tally) > 0) yield* this.plan.adopt(this.tableOf);
+  }
+}
 
 /**
- * Improves the plan for up to `steps` of effort, by turns of repacking and rebuilding, and never leaves it
- * worse. Returns whether it reached the floor, which proves that no better plan exists.
+ * Improves the plan by turns of repacking and rebuilding, and never leaves it worse. Returns whether it is
+ * proven that no better plan exists.
  */
 export function* improve(
   venue: Venue,
   plan: Plan,
   counted: Floor,
   random: Random,
-  steps: number,
+  budget: Budget,
 ): Sliced<boolean> {
   const { effort, model } = venue;
-  if (compareTallies(plan, counted.tally) <= 0) return true;
-  if (model.movable.length === 0 || model.openTables.length === 0) return true;
-  const limit = effort.spent + steps;
-  const floor = yield* raiseFloor(venue, counted, effort.spent + steps / 4);
+  const hasChoice = model.movable.length > 0 && model.openTables.length > 0;
+  if (!hasChoice || compareTallies(plan, counted.tally) <= 0) return true;
+  const start = effort.spent;
+  const floor = yield* raiseFloor(venue, counted, start + budget.search / 4);
 
-  let best = plan.tally();
-  let bestTables = plan.tableOf.slice();
-  const isProven = (): boolean => compareTallies(best, floor.tally) <= 0;
-  const keepIfBest = (): void => {
-    if (compareTallies(plan, best) >= 0) return;
-    best = plan.tally();
-    bestTables = plan.tableOf.slice();
-  };
-
-  // With single guests only, a fresh start has no new cut to offer, and the chains do best left to run.
+  const best = new Best(plan);
+  const isProven = (): boolean => compareTallies(best.tally, floor.tally) <= 0;
+  const lacksSeats = (): boolean => best.tally.unseated > floor.tally.unseated;
+  const allowed = (): number => (lacksSeats() ? budget.searchForSeats : budget.search);
   const groups = model.movableMembers.filter((members) => members.length > 0).length;
-  const isColouring = groups === model.movable.length && best.unseated > floor.tally.unseated;
-  const patience = isColouring
-    ? steps / 3
-    : Math.min(steps / 16, PATIENCE * groups * model.openTables.length);
-  const rebuilder = new Rebuilder(plan, floor, random);
-  for (let turn = 1; !isProven() && effort.spent < limit; turn++) {
-    const start = effort.spent;
-    const reuse = REUSES[turn % REUSES.length];
+
+  for (let turn = 1; !isProven() && effort.spent < start + allowed(); turn++) {
+    const reuse = REUSES[(turn - 1) % REUSES.length];
     // With the same parts, a repack can only save moves.
-    if (reuse === 'parts' && best.moves === 0) continue;
-    // Mostly short runs, with a twice as long one half as often, as no one length suits every event.
-    const options = {
-      reuse,
-      isRetry: turn > 3 && random.oneIn(2),
-      patience: patience * (turn & -turn),
-      limit,
-    };
-    yield* repack(venue, plan, floor, random, options);
-    keepIfBest();
-    if (plan.evicted > best.evicted || random.oneIn(2)) yield* plan.adopt(bestTables);
-    const turnEnd = Math.min(limit, effort.spent + Math.min(steps / 16, (effort.spent - start) / 2));
+    if (reuse === 'parts' && best.tally.moves === 0) continue;
+    const turnStart = effort.spent;
+    const limit = start + allowed();
+    const longest = allowed() / 16;
+    // Single guests leave a fresh start no new cut to offer, so their chains do best left to run. Others get
+    // mostly short runs, and a twice as long one half as often, as no one length suits every event.
+    const patience =
+      groups === model.movable.length && lacksSeats()
+        ? allowed() / 3
+        : Math.min(longest, PATIENCE * groups * model.openTables.length) * (turn & -turn);
+    const blursCuts = turn > REUSES.length && random.oneIn(2);
+    yield* repack(venue, plan, floor, random, { reuse, blursCuts, patience, limit });
+    best.update();
+
+    // A repack that fell short may still be a step from a better plan, so half of them are rebuilt on.
+    if (plan.evicted > best.tally.evicted || random.oneIn(2)) yield* best.restore();
+    const rebuilder = new Rebuilder(plan, floor, random);
+    const turnEnd = Math.min(limit, effort.spent + Math.min(longest, (effort.spent - turnStart) / 2));
     while (!isProven() && effort.spent < turnEnd) {
-      rebuilder.tryOnce(best);
-      keepIfBest();
+      rebuilder.tryOnce(best.tally);
+      best.update();
       if (effort.sliceIsOver) yield effort.pause();
     }
-    if (compareTallies(plan, best) > 0) yield* plan.adopt(bestTables);
+    yield* best.restore();
   }
   return isProven();
 }

@@ -42,7 +42,7 @@ export class Rebuilder {
     );
     const tables = this.chooseTables(focus);
     plan.begin();
-    this.recreate(this.ruin(focus, tables), tables);
+    this.recreate(this.ruin(focus, tables), tables, before.unseated > 0 || before.faults > 0);
     if (compareTallies(plan, before) <= 0 || (random.oneIn(SETBACK_ODDS) && isNear(plan, best)))
       plan.commit();
     else plan.rollBack();
@@ -118,7 +118,7 @@ export class Rebuilder {
     return parties;
   }
 
-  private recreate(lifted: number[][], tables: readonly number[]): void {
+  private recreate(lifted: number[][], tables: readonly number[], isCrowded: boolean): void {
     const { plan, random } = this;
     const { home, confirmed, nowhere } = plan.model;
     const noise = random.pick(NOISES);
@@ -128,24 +128,11 @@ export class Rebuilder {
       .map((guests) => ({ guests, rank: 4 * guests.length + random.below(blur) }))
       .sort((a, b) => b.rank - a.rank);
 
-    // Best fit would hand a guest's own seat to a larger party, so some rounds let a few go home first.
-    if (random.oneIn(3)) {
-      for (const { guests } of inOrder) {
-        const table = home[guests[0]];
-        const canReturn = (guest: number): boolean => home[guest] === table && plan.admits(guest, table);
-        if (
-          table !== nowhere &&
-          plan.free[table] >= guests.length &&
-          guests.every(canReturn) &&
-          !random.oneIn(6)
-        )
-          seatAtBestTables(plan, guests, [table], random, 0);
-      }
-    }
+    if (random.oneIn(3)) for (const { guests } of inOrder) if (!random.oneIn(6)) this.returnIfWelcome(guests);
 
     // When someone may end with no seat, those who had one go first, then the confirmed.
     const turns: ((guest: number) => boolean)[] = [() => true];
-    if (this.unseated.length > 0 || plan.faults > 0) {
+    if (isCrowded) {
       if (!random.oneIn(3)) turns.unshift((guest) => home[guest] !== nowhere || confirmed[guest]);
       if (random.oneIn(2)) turns.unshift((guest) => home[guest] !== nowhere);
     }
@@ -162,6 +149,16 @@ export class Rebuilder {
         }
       }
     }
+  }
+
+  /** Best fit would hand a party's own seats to a larger one, so some rounds let most go home first. */
+  private returnIfWelcome(party: readonly number[]): void {
+    const { plan } = this;
+    const { home, nowhere } = plan.model;
+    const table = home[party[0]];
+    if (table === nowhere || plan.free[table] < party.length) return;
+    if (party.every((guest) => home[guest] === table && plan.admits(guest, table)))
+      seatAtBestTables(plan, party, [table], this.random, 0);
   }
 
   /** Cuts one party in two at random, which reaches the splits that the greedy seating never makes. */

@@ -20,7 +20,8 @@ type Placed = [party: Party, table: number];
 
 interface RepackOptions {
   reuse: Reuse;
-  isRetry: boolean;
+  /** Separations may rule out the best cuts by size, so later tries do not always make the same ones. */
+  blursCuts: boolean;
   /** The effort that the ejection chains may take without progress. */
   patience: number;
   /** The effort spent at which everything stops. */
@@ -36,13 +37,12 @@ export function* repack(
   plan: Plan,
   floor: Floor,
   random: Random,
-  { reuse, isRetry, patience, limit }: RepackOptions,
+  { reuse, blursCuts, patience, limit }: RepackOptions,
 ): Sliced {
   const { model, effort } = venue;
   const whole = yield* cutIntoParties(venue, plan, floor, reuse, random);
   const problem = describeBySize(venue, random.shuffle(whole), HARM_COST);
-  // Separations may rule out the best cuts by size, so a second try should not make the same ones.
-  const blur = (): number => (isRetry && random.oneIn(BLUR_ODDS) ? random.below(150) / 100 : 0);
+  const blur = (): number => (blursCuts && random.oneIn(BLUR_ODDS) ? random.below(150) / 100 : 0);
   const decisions = yield* dive(new Relaxation(problem, effort, blur), random, effort, limit);
   const anchored = whole
     .filter(({ anchor }) => anchor !== NONE)
