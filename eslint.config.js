@@ -60,6 +60,7 @@ module.exports = defineConfig([
     files: ['frontend/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'frontend/scripts/**', 'frontend/theme/**'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-syntax': ['error', missingFromHermes, unicodeSetsFlag, colourLiteral, untranslatedText],
     },
   },

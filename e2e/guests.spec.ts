@@ -81,7 +81,7 @@ test('a new guest, their group and their separations are one undo step', async (
   await field(page, 'First name').fill('Ana');
   await choose(page, 'Group', 'New group…');
   await field(page, 'Group name').fill('Cousins');
-  await radio(page, 'Confirmed').click();
+  await choose(page, 'Status', 'Confirmed');
   await choose(page, 'Meal', 'Halal');
   await field(page, 'Notes').fill('Needs a ramp');
   await button(page, 'Choose guests').click();
@@ -107,7 +107,7 @@ test('a new guest, their group and their separations are one undo step', async (
 test('typing is not lost, nor a locked seat freed, without a question', async ({ page }) => {
   await openEvent(page, party(), 'guests');
   await row(page, 'Zoé').click();
-  await radio(page, 'Absent').click();
+  await choose(page, 'Status', 'Absent');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();

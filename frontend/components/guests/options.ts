@@ -1,11 +1,11 @@
-import { type Option, STATUS_LOOKS } from '@/components/ui';
+import type { Option } from '@/components/ui';
 import { cachedBy } from '@/domain/event/lookup';
 import { type Group, type Meal, MEALS, type Status, STATUSES } from '@/domain/event/schema';
 import { sortedGroups } from '@/domain/guests/listing';
 import type { Translate } from '@/locales';
 
 export const statusOptions = cachedBy((t: Translate): Option<Status>[] =>
-  STATUSES.map((value) => ({ value, label: t(`common.status.${value}`), icon: STATUS_LOOKS[value].icon })),
+  STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) })),
 );
 
 export const mealOptions = cachedBy((t: Translate): Option<Meal>[] =>

@@ -3,7 +3,9 @@ import * as fc from 'fast-check';
 import { translator } from '@/locales';
 import { buildEvent, times } from '@/testing/buildEvent';
 
+import { arrangeInGrid } from '../floorPlan/gridArrange';
 import * as items from '../floorPlan/itemEdits';
+import { setRoom } from '../floorPlan/room';
 import * as tables from '../floorPlan/tableEdits';
 import { renumberTables } from '../floorPlan/tableNames';
 import * as guests from '../guests/edits';
@@ -62,13 +64,14 @@ function editsOf(doc, [a, b, c]) {
     () => tables.setTableShape(doc, table, pick(TABLE_SHAPES, a)),
     () => tables.setTableSides(doc, table, pick(SEATING_SIDES, a)),
     () => renumberTables(doc, t),
+    () => arrangeInGrid(doc, 'en').doc,
     () => items.addElement(doc, pick(ELEMENT_KINDS, a)),
     () => items.placeItem(doc, item, { x: a - 500, y: b - 500, rotation: c - 500 }),
     () => items.resizeItem(doc, item, { width: a, height: c }),
     () => items.setPinned(doc, item, a % 2 === 0),
     () => items.duplicateItem(doc, item, t),
     () => items.deleteItem(doc, item),
-    () => items.setRoom(doc, a % 4 ? { width: b * 5, depth: c * 5 } : null),
+    () => setRoom(doc, a % 4 ? { width: b * 5, depth: c * 5 } : null),
     () => hand.seatParty(doc, [guest, other], { tableId: table, anyway: a % 2 === 0 }),
     () => hand.seatParty(doc, [guest], { tableId: table, seatIndex: b % 4 }),
     () => hand.swapGuests(doc, guest, other),

@@ -61,7 +61,7 @@ export const events = {
   },
   hub: {
     title: 'Overview',
-    guests: 'Guests',
+    guests: 'Expected',
     tables: 'Tables',
     seats: 'Seats',
     progress: '%{seated} of %{total} seated',

@@ -66,7 +66,7 @@ export const events: Messages<'events'> = {
   },
   hub: {
     title: 'Resumen',
-    guests: 'Invitados',
+    guests: 'Previstos',
     tables: 'Mesas',
     seats: 'Asientos',
     progress: '%{seated} de %{total} con asiento',

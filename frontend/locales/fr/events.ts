@@ -64,8 +64,8 @@ export const events: Messages<'events'> = {
     message: 'Ses invités, son plan de salle et sa liste de cadeaux quittent cet appareil. C’est définitif.',
   },
   hub: {
-    title: 'Aperçu',
-    guests: 'Invités',
+    title: 'Vue d’ensemble',
+    guests: 'Attendus',
     tables: 'Tables',
     seats: 'Places',
     progress: 'Placés : %{seated} sur %{total}',

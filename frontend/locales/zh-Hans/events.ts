@@ -51,7 +51,7 @@ export const events: Messages<'events'> = {
   remove: { title: '删除“%{name}”？', message: '其宾客、平面图和礼物清单将从此设备删除，且无法撤销。' },
   hub: {
     title: '概览',
-    guests: '宾客',
+    guests: '预计出席',
     tables: '桌数',
     seats: '座位',
     progress: '已入座 %{seated}/%{total}',

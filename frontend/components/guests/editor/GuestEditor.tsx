@@ -2,17 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import {
-  Button,
-  ChipGroup,
-  Dropdown,
-  EmptyState,
-  Field,
-  IconButton,
-  Screen,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { Button, Dropdown, EmptyState, Field, IconButton, Screen } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { isSameData } from '@/domain/event/history';
 import { byId } from '@/domain/event/lookup';
@@ -126,19 +116,13 @@ function EditorForm({ guest }: { guest?: Guest }): ReactElement {
         hint={hasNamesake ? t('guests.editor.namesake') : undefined}
       />
       <GroupField value={form.group} onChange={bind('group')} showsErrors={hasTried} />
-      <Stack gap="xs">
-        <ChipGroup
-          label={t('guests.field.status')}
-          options={statusOptions(t)}
-          value={form.status}
-          onChange={bind('status')}
-        />
-        {isAbsent && Boolean(guest?.tableId) && (
-          <Text variant="meta" tone="quiet">
-            {t('guests.absentHint')}
-          </Text>
-        )}
-      </Stack>
+      <Dropdown
+        label={t('guests.field.status')}
+        options={statusOptions(t)}
+        value={form.status}
+        onChange={bind('status')}
+        hint={isAbsent && guest?.tableId ? t('guests.absentHint') : undefined}
+      />
       <Dropdown
         label={t('guests.field.meal')}
         options={mealOptions(t)}
