@@ -1,9 +1,12 @@
 import { Stack, useIsFocused } from 'expo-router';
+import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import { type ComponentType, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayHost } from '@/components/ui/Overlay';
 import { ScreenFocusContext } from '@/hooks/useScreenFocus';
+import { useToast } from '@/stores/toast';
 
 import { CrashGuard } from './CrashGuard';
 
@@ -15,9 +18,16 @@ interface AppStackProps {
 /** A stack whose every route has an error boundary and a place for its sheets. */
 export function AppStack({ Provider = Fragment }: AppStackProps): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  // iOS's back swipe would take an open sheet away with its screen, and whatever was typed in it.
+  const holdsSwipe = useToast((state) => Platform.OS === 'ios' && state.openModals > 0);
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation,
+        // A swipe that an event's screen refuses would otherwise go to the outer stack, and close the event.
+        gestureEnabled: !holdsSwipe && (getFocusedRouteNameFromRoute(route) ?? 'index') === 'index',
+      })}
       screenLayout={({ children }) => (
         <FocusProvider>
           <CrashGuard>
