@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '@/hooks/useGoBack';
@@ -9,6 +9,7 @@ import { useToast } from '@/stores/toast';
 import { size, space, themedStyles } from '@/theme';
 
 import { AdBanner } from './AdBanner';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { SaveFailure } from './SaveFailure';
@@ -69,13 +70,9 @@ export function Screen(props: ScreenProps): ReactElement {
         </Row>
         <SaveFailure />
         {layout === 'scroll' ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={styles.content}
-          >
+          <FormScroll style={styles.fill} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useT } from '@/hooks/useT';
 import { radius, RIBBON, space, themedStyles } from '@/theme';
 
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { ModalFrame } from './ModalFrame';
@@ -65,13 +66,9 @@ export function SheetSurface(props: SheetProps & { style?: StyleProp<ViewStyle> 
       {holdsList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.body}
-        >
+        <FormScroll style={styles.scroll} contentContainerStyle={styles.body}>
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
       {footer && <View style={styles.body}>{footer}</View>}
     </View>
