@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Dropdown as Picker, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { foldText, searchFor } from '@/domain/guests/names';
@@ -10,6 +10,7 @@ import type { Option } from './Chip';
 import { FieldFrame, type FieldFrameProps, useFieldStyles } from './FieldFrame';
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { OptionSheet } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,6 +32,7 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
   const fieldStyles = useFieldStyles();
   const picker = useRef<IDropdownRef>(null);
   const [isOpen, setOpen] = useState(false);
+  const [isSheetOpen, setSheetOpen] = useState(false);
   // The library writes into its items and takes a null value for no choice, so it gets copies by position.
   const items = useMemo(
     () => options.map(({ label }, index) => ({ label, position: `${index}` })),
@@ -38,6 +40,12 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
   );
   const chosen = options.findIndex((option) => option.value === value);
   const shown = options[chosen]?.label ?? placeholder;
+
+  async function open(): Promise<void> {
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) setSheetOpen(true);
+    else picker.current?.open();
+  }
 
   return (
     <FieldFrame {...frame}>
@@ -84,10 +92,7 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
           label={frame.label}
           accessibilityValue={{ text: shown }}
           aria-expanded={isOpen}
-          onPress={() => {
-            Keyboard.dismiss();
-            picker.current?.open();
-          }}
+          onPress={open}
           style={[fieldStyles.box, styles.button, Boolean(frame.error) && fieldStyles.invalid]}
         >
           <Text tone={chosen < 0 ? 'quiet' : 'text'} numberOfLines={1} style={styles.grow}>
@@ -96,6 +101,15 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
           <Icon name="chevron-down" size={18} tone="quiet" />
         </Touchable>
       </View>
+      {isSheetOpen && (
+        <OptionSheet
+          title={frame.label}
+          options={options}
+          chosen={chosen}
+          onChoose={(index) => onChange(options[index].value)}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
     </FieldFrame>
   );
 }

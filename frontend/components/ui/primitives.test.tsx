@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { useConnection } from '@/stores/connection';
 import { confirm } from '@/stores/dialog';
@@ -54,6 +54,21 @@ test('a dropdown says its label and its choice, also when that is null', () => {
   ];
   renderInApp(<Dropdown label="Group" options={options} value={null} onChange={() => {}} />);
   expect(screen.getByRole('combobox', { name: 'Group' })).toHaveAccessibilityValue({ text: 'No group' });
+});
+
+test('with VoiceOver, each option of a dropdown is a control of its own', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  const options = [
+    { value: 'fish', label: 'Fish' },
+    { value: 'vegan', label: 'Vegan' },
+  ];
+  const onChange = jest.fn();
+  renderInApp(<Dropdown label="Meal" options={options} value="fish" onChange={onChange} />);
+  fireEvent.press(screen.getByRole('combobox'));
+  expect(await screen.findByRole('checkbox', { name: 'Fish' })).toBeChecked();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Vegan' }));
+  expect(onChange).toHaveBeenCalledWith('vegan');
+  expect(screen.queryByText('Vegan')).toBeNull();
 });
 
 test('the ad banner collapses when offline and when its ad fails', () => {
