@@ -1,15 +1,18 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 /** The bytes of a picked file, or null when there are more than `mostBytes`. */
 export async function readPicked(asset: DocumentPickerAsset, mostBytes: number): Promise<Uint8Array | null> {
-  // The picker's own copy in the cache, so it is ours to delete.
-  const copy = new File(asset.uri);
+  const file = new File(asset.uri);
   try {
-    return copy.size > mostBytes ? null : await copy.bytes();
+    const bytes = file.size > mostBytes ? null : await file.bytes();
+    // A cloud drive may not know the size beforehand.
+    return bytes && bytes.length <= mostBytes ? bytes : null;
   } finally {
-    copy.delete();
+    // Only the picker's copy is ours to delete. Android's content: address is the planner's own file.
+    if (Platform.OS === 'ios') file.delete();
   }
 }
 

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { pickFile, safeFileName, shareText } from '.';
 
@@ -13,7 +14,7 @@ jest.mock('expo-file-system', () => ({
     const uri = parts.join('/');
     return {
       uri,
-      size: mockDisk.get(uri)?.length ?? 0,
+      size: uri.startsWith('content://cloud') ? 0 : (mockDisk.get(uri)?.length ?? 0),
       bytes: async () => mockDisk.get(uri) ?? Promise.reject(new Error('No such file')),
       create: () => mockDisk.set(uri, ''),
       write: (text) => mockDisk.set(uri, text),
@@ -22,21 +23,31 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-const pick = (content) => {
-  if (content) mockDisk.set('file:///cache/picked', content);
+const pick = (content, uri = 'file:///cache/picked') => {
+  if (content) mockDisk.set(uri, content);
   getDocumentAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ uri: 'file:///cache/picked', name: 'list.csv' }],
+    assets: [{ uri, name: 'list.csv' }],
   });
 };
 
 beforeEach(() => mockDisk.clear());
+afterEach(() => jest.restoreAllMocks());
 
 test('any type of file can be picked, and its copy does not stay in the cache', async () => {
   pick(Uint8Array.of(65, 66));
   expect(await pickFile(2)).toEqual({ name: 'list.csv', bytes: Uint8Array.of(65, 66) });
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
   expect(mockDisk.size).toBe(0);
+});
+
+test('Android reads the file where it is, leaves it there, and limits one of unknown size', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  pick(Uint8Array.of(65, 66), 'content://cloud/document/1');
+  expect((await pickFile(2)).bytes).toEqual(Uint8Array.of(65, 66));
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ copyToCacheDirectory: false }));
+  await expect(pickFile(1)).rejects.toMatchObject({ key: 'common.limit.file' });
+  expect(mockDisk.size).toBe(1);
 });
 
 test('cancelling the picker is no failure', async () => {

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { Refusal } from '@/domain/event/refusal';
 
@@ -17,8 +18,13 @@ export async function pickFile(mostBytes: number): Promise<PickedFile | null> {
   const unreadable = (): never => {
     throw new Refusal('common.fileUnreadable');
   };
-  // Any type: Android greys out many CSV and JSON files under a narrower filter.
-  const { assets } = await getDocumentAsync({ type: '*/*', base64: false }).catch(unreadable);
+  const { assets } = await getDocumentAsync({
+    // Any type: Android greys out many CSV and JSON files under a narrower filter.
+    type: '*/*',
+    base64: false,
+    // Android would copy on its main thread, and freeze on a video or a slow cloud drive.
+    copyToCacheDirectory: Platform.OS === 'ios',
+  }).catch(unreadable);
   if (!assets?.[0]) return null;
   const bytes = await readPicked(assets[0], mostBytes).catch(unreadable);
   if (!bytes) throw tooLarge;
