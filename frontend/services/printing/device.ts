@@ -16,8 +16,9 @@ export async function readFont(asset: Asset): Promise<string> {
 
 async function writePdf({ html, fileName, settings }: Printout): Promise<string> {
   const { width, height } = pageSize(settings);
-  const { uri } = await printToFileAsync({
+  const { uri, base64 } = await printToFileAsync({
     html,
+    base64: true,
     // Android takes whole points.
     width: Math.round(width),
     height: Math.round(height),
@@ -26,7 +27,10 @@ async function writePdf({ html, fileName, settings }: Printout): Promise<string>
     textZoom: 100,
   });
   const named = new File(Paths.cache, fileName);
-  await new File(uri).move(named, { overwrite: true });
+  const printed = new File(uri);
+  // In Expo Go on Android the printed file lies outside the folders that the app may read or share from.
+  if (printed.exists) await printed.move(named, { overwrite: true });
+  else named.write(base64 as string, { encoding: 'base64' });
   return named.uri;
 }
 

@@ -7,6 +7,7 @@ import { buildEvent } from '@/testing/buildEvent';
 import { exportDocument } from '.';
 
 const mockMove = jest.fn();
+const mockWrite = jest.fn();
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
@@ -19,6 +20,8 @@ jest.mock('expo-file-system', () => ({
     const uri = parts.join('/');
     return {
       uri,
+      exists: uri.startsWith('file:///cache/'),
+      write: (...content) => mockWrite(uri, ...content),
       base64: async () => 'Rk9OVA==',
       move: async (to, options) => mockMove(uri, to.uri, options),
     };
@@ -43,6 +46,7 @@ test.each([
   await exportDocument(doc, { ...settings, paper, orientation }, 'share');
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: expect.stringContaining(`@page{size:${paper} ${orientation};margin:0}`),
+    base64: true,
     width,
     height,
     margins: { top: 0, right: 0, bottom: 0, left: 0 },
@@ -55,6 +59,13 @@ test('the PDF holds its fonts and is shared under a safe name in its own languag
   expect(printToFileAsync.mock.calls[0][0].html).toContain('url(data:font/ttf;base64,Rk9OVA==)');
   expect(mockMove).toHaveBeenCalledWith('file:///cache/Print/random.pdf', NAMED, { overwrite: true });
   expect(shareAsync).toHaveBeenCalledWith(NAMED, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+});
+
+test('a PDF printed to a folder that the app may not read is still shared', async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///host/Print/random.pdf', base64: 'UERG' });
+  await exportDocument(doc, settings, 'share');
+  expect(mockWrite).toHaveBeenCalledWith(NAMED, 'UERG', { encoding: 'base64' });
+  expect(shareAsync).toHaveBeenCalledWith(NAMED, expect.anything());
 });
 
 test('cancelling the print dialog is no failure, but a failed job is', async () => {
