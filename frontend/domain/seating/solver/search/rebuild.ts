@@ -20,6 +20,8 @@ const SETBACK_ODDS = 30;
 export class Rebuilder {
   private troubled: number[] = [];
   private unseated: number[] = [];
+  /** More guests lack a seat, or sit at fault, than the floor says must. */
+  private needsRoom = false;
   private round = 0;
   /** The last round in which each group was lifted. */
   private readonly liftedIn: number[];
@@ -56,6 +58,7 @@ export class Rebuilder {
     this.unseated = movable.filter((guest) => tableOf[guest] === nowhere);
     const needsSeats = plan.unseated > floor.tally.unseated || plan.confirmedOut > floor.tally.confirmedOut;
     const needsMending = plan.faults > floor.tally.faults;
+    this.needsRoom = needsSeats || needsMending;
     const needsRegrouping = plan.harm > floor.tally.harm;
     this.troubled = movable.filter((guest) => {
       const table = tableOf[guest];
@@ -123,7 +126,9 @@ export class Rebuilder {
     const { home, confirmed, nowhere } = plan.model;
     const noise = random.pick(NOISES);
     const blur = 1 + random.below(40);
-    const parties = random.oneIn(4) ? this.breakUpOne(lifted) : lifted;
+    let parties = random.oneIn(4) ? this.breakUpOne(lifted) : lifted;
+    // A seat or a mended fault is worth any number of splits, and single guests find them most easily.
+    if (this.needsRoom && random.oneIn(3)) parties = parties.flat().map((guest) => [guest]);
     const inOrder = parties
       .map((guests) => ({ guests, rank: 4 * guests.length + random.below(blur) }))
       .sort((a, b) => b.rank - a.rank);
