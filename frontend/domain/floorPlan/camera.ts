@@ -12,7 +12,8 @@ export interface Camera extends ScreenPoint {
 }
 
 const CLOSEST_SCALE = 2.5;
-const MOST_ENLARGED = 2.2;
+const MOST_ENLARGED = 2.5;
+const LEAD = { pan: 0.8, zoomOut: 0.75 };
 
 export function toScreen(camera: Camera, { x, y }: RoomPoint): ScreenPoint {
   'worklet';
@@ -123,4 +124,19 @@ export function isOutgrown(
     Math.min(seen.maxX, plan.maxX) > held.maxX + slack ||
     Math.min(seen.maxY, plan.maxY) > held.maxY + slack
   );
+}
+
+/** The camera for a picture drawn in mid-movement: ahead of the real one, so that it serves for longer. */
+export function leading(drawn: Camera, camera: Camera, frame: Size, margin: number): Camera {
+  'worklet';
+  const middle = middleOf(frame);
+  if (camera.scale !== drawn.scale)
+    return aim(
+      toRoom(camera, middle),
+      middle,
+      camera.scale * (camera.scale < drawn.scale ? LEAD.zoomOut : 1),
+    );
+  const [right, down] = [camera.left - drawn.left, camera.top - drawn.top];
+  const share = (LEAD.pan * margin) / Math.max(1, Math.abs(right), Math.abs(down));
+  return { scale: camera.scale, left: camera.left + right * share, top: camera.top + down * share };
 }

@@ -1,4 +1,4 @@
-import { guestsByTable } from '../event/lookup';
+import { cachedBy, guestsByTable } from '../event/lookup';
 import type { Guest, Table } from '../event/schema';
 import { type ChairPose, chairPositions } from './tableLayout';
 
@@ -9,12 +9,15 @@ export interface Chair extends ChairPose {
   extra: boolean;
 }
 
+const ownChairs = cachedBy((table: Table) => chairPositions(table));
+
 /** Every chair of a table with who sits on it, and one more for each guest past its seats. */
 export function chairsAt(table: Table, guests: readonly Guest[]): Chair[] {
   const sitters: (Guest | null)[] = new Array(table.seats).fill(null);
   for (const guest of guestsByTable(guests).get(table.id) ?? [])
     sitters[Math.min(guest.seatIndex ?? 0, sitters.length)] = guest;
-  return chairPositions(table, sitters.length).map(({ x, y, rotation }, index) => ({
+  const poses = sitters.length === table.seats ? ownChairs(table) : chairPositions(table, sitters.length);
+  return poses.map(({ x, y, rotation }, index) => ({
     x,
     y,
     rotation,

@@ -11,7 +11,7 @@ export const UNIT_LENGTHS = {
 } as const;
 
 /** In metres or feet, to a tenth. */
-export const inRoomUnits = (centimetres: number, units: Units): number =>
+const inRoomUnits = (centimetres: number, units: Units): number =>
   Math.round((centimetres / UNIT_LENGTHS[units].room) * 10) / 10;
 
 export function roomLength(centimetres: number, units: Units, t: Translate): string {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,7 +15,8 @@ const WIDEST_BAR = 72;
 
 function ScaleBar({ live, scale }: Pick<PlanCamera, 'live'> & { scale: number }): ReactElement {
   const styles = useStyles();
-  const { width, label } = scaleBar(scale, WIDEST_BAR, deviceUnits(), useT());
+  const [units] = useState(deviceUnits);
+  const { width, label } = scaleBar(scale, WIDEST_BAR, units, useT());
   const stretch = useAnimatedStyle(() => ({ transform: [{ scaleX: live.get().scale / scale }] }));
   return (
     <View aria-hidden style={styles.scale}>

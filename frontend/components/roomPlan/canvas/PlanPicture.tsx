@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -14,7 +14,7 @@ import { deviceUnits } from '@/services/measurement';
 
 import { Drawing, Figures } from '../Drawing';
 import { usePlanColours } from '../usePlanColours';
-import { PICTURE_MARGIN } from './useCamera';
+import { type DrawnCamera, PICTURE_MARGIN } from './useCamera';
 
 export type Marks = Pick<PlanView, 'issueTableIds' | 'misplaced' | 'litTableIds'>;
 
@@ -42,7 +42,7 @@ export function InRoom(props: {
 
 interface PlanPictureProps extends Marks {
   doc: EventDocument;
-  drawn: Camera;
+  drawn: DrawnCamera;
   /** The canvas at its largest, so that a sheet opening or closing needs no new picture. */
   canvas: Size;
   /** Drawn above the plan, such as the selection. */
@@ -54,31 +54,47 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
   const { doc, drawn, canvas, drawExtras, issueTableIds, misplaced, litTableIds } = props;
   const t = useT();
   const colours = usePlanColours();
+  const [units] = useState(deviceUnits);
   const width = canvas.width + 2 * PICTURE_MARGIN;
   const height = canvas.height + 2 * PICTURE_MARGIN;
-  const { scale } = drawn;
-  const left = drawn.left + PICTURE_MARGIN;
-  const top = drawn.top + PICTURE_MARGIN;
+  const { scale, isZooming } = drawn;
+  const left = -drawn.left - PICTURE_MARGIN;
+  const top = -drawn.top - PICTURE_MARGIN;
   const { primitives } = useMemo(
     () =>
       drawPlan(doc, {
-        camera: { scale, left, top },
+        camera: { scale, left: 0, top: 0 },
+        corner: { left, top },
         frame: { width, height },
         medium: 'screen',
         colours,
         t,
-        units: deviceUnits(),
-        names: scale >= DETAIL.names ? { size: clamp(scale * 13, 12, 17) } : undefined,
+        units,
+        names: scale >= DETAIL.names && !isZooming ? { size: clamp(scale * 13, 12, 17) } : undefined,
         issueTableIds,
         misplaced,
         litTableIds,
       }),
-    [doc, scale, left, top, width, height, colours, t, issueTableIds, misplaced, litTableIds],
+    [
+      doc,
+      scale,
+      isZooming,
+      left,
+      top,
+      width,
+      height,
+      colours,
+      t,
+      units,
+      issueTableIds,
+      misplaced,
+      litTableIds,
+    ],
   );
   return (
     <View style={styles.picture}>
-      <Drawing width={width} height={height} primitives={primitives}>
-        <Figures primitives={drawExtras({ scale, left, top })} />
+      <Drawing {...{ width, height, primitives }} corner={{ left, top }}>
+        <Figures primitives={drawExtras({ scale, left: 0, top: 0 })} />
       </Drawing>
     </View>
   );

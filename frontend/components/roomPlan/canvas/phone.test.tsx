@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { isOutgrown, toScreen } from '@/domain/floorPlan/camera';
+import { isOutgrown, leading, toScreen } from '@/domain/floorPlan/camera';
 import { getEvent } from '@/stores/library';
 import { buildEvent } from '@/testing/buildEvent';
 import { renderInApp } from '@/testing/renderInApp';
@@ -43,7 +43,7 @@ test('all that the gesture runs on the UI thread is a worklet', async () => {
   const handlers = await openPlan();
   const seen = new Set();
   expect(
-    [...CALLBACKS.map((name) => handlers[name]), isOutgrown, toScreen].flatMap((worklet) =>
+    [...CALLBACKS.map((name) => handlers[name]), isOutgrown, leading, toScreen].flatMap((worklet) =>
       plainCalls(worklet, seen),
     ),
   ).toEqual([]);

@@ -15,6 +15,7 @@ import {
   carry,
   fitCamera,
   isOutgrown,
+  leading,
   middleOf,
   type ScreenPoint,
 } from '@/domain/floorPlan/camera';
@@ -27,11 +28,16 @@ const CONTROLS_HEIGHT = 44;
 const FIT = { padding: 14, closest: 0.7 };
 const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
 
+export interface DrawnCamera extends Camera {
+  /** The picture is a stopgap in the middle of a zoom. */
+  isZooming?: boolean;
+}
+
 export interface PlanCamera {
   /** Follows fingers and glides on the UI thread. */
   live: SharedValue<Camera>;
   /** What the picture was drawn with. It catches up when movement stops, or when the picture no longer serves. */
-  drawn: Camera | null;
+  drawn: DrawnCamera | null;
   limits: CameraLimits;
   /** Where the camera is, or where it is gliding to. */
   heading: () => Camera;
@@ -60,7 +66,7 @@ function fitted({ plan, frame }: CameraLimits): Camera {
 export function useCamera(plan: Box, frame: Size): PlanCamera {
   const limits = useMemo(() => cameraLimits(plan, frame), [plan, frame]);
   const live = useSharedValue<Camera>({ scale: 1, left: 0, top: 0 });
-  const [drawn, setDrawn] = useState<Camera | null>(null);
+  const [drawn, setDrawn] = useState<DrawnCamera | null>(null);
   const destination = useRef<Camera | null>(null);
   const isWhole = useRef(true);
 
@@ -73,7 +79,8 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
       const current = picture.get();
       if (!current || !isOutgrown(current, camera, limits, PICTURE_MARGIN)) return;
       picture.set(null);
-      scheduleOnRN(setDrawn, { ...camera });
+      const ahead = leading(current, camera, limits.frame, PICTURE_MARGIN);
+      scheduleOnRN(setDrawn, { ...ahead, isZooming: camera.scale !== current.scale });
     },
   );
 

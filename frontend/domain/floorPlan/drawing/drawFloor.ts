@@ -1,10 +1,9 @@
 import type { Room } from '../../event/schema';
-import { visibleBox } from '../camera';
 import { type Box, shapeOf } from '../geometry';
 import { roomBounds } from '../items';
 import { roundLength, type Units } from '../units';
 import type { Sketch } from './sketch';
-import { lineWeight, type PlanView } from './view';
+import { floorInView, lineWeight, type PlanView } from './view';
 
 const WIDEST_SQUARE = 64;
 
@@ -19,7 +18,7 @@ function drawGrid(sketch: Sketch, area: Box, units: Units, view: PlanView): void
 
 /** The floor, its grid and the walls. With no walls, the grid runs on in every direction. */
 export function drawFloor(sketch: Sketch, room: Room | null, view: PlanView): void {
-  const visible = visibleBox(view.camera, view.frame);
+  const visible = floorInView(view);
   const walls = room ? roomBounds(room) : visible;
   const area = {
     minX: Math.max(visible.minX, walls.minX),

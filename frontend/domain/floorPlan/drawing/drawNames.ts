@@ -1,7 +1,7 @@
+import { cachedBy } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { fullName, isChinese } from '../../guests/names';
 import { BoxIndex } from '../boxIndex';
-import { visibleBox } from '../camera';
 import { type Chair, chairsAt } from '../chairs';
 import {
   type Box,
@@ -23,7 +23,7 @@ import { bodyOf } from '../items';
 import { CHAIR } from '../tableLayout';
 import type { Sketch } from './sketch';
 import { balanceLines, LINE_HEIGHT, widestLine } from './textWidth';
-import { lineWeight, type PlanView } from './view';
+import { floorInView, lineWeight, type PlanView } from './view';
 
 /** Where a name may stand: degrees round from the chair's back, and lines of text further out. */
 const NEAR_SPOTS = [0, 10, -10, 180].map((bearing) => ({ bearing, lines: 0 }));
@@ -34,18 +34,37 @@ const FAR_SPOTS = [
   { bearing: 0, lines: 4.4 },
 ];
 const PADDING_EMS = 0.15;
+/** From this many characters, a name may take more than two lines. */
+const LONG_NAME = 14;
 /** A name keeps this far from another table's chairs, so that nobody doubts whose it is. */
 const STRANGER_EMS = 0.9;
 
-/** The ways to write a name, each a list of layouts, from the fullest. Paper takes only the whole name. */
-function* spellings(guest: Guest, view: PlanView): Generator<string[][]> {
+/** A name in lines, with its size in ems. */
+interface Layout extends Size {
+  lines: string[];
+}
+
+const layOut = (lines: string[]): Layout => ({
+  lines,
+  width: widestLine(lines, 1) + 2 * PADDING_EMS,
+  height: lines.length * LINE_HEIGHT,
+});
+
+const wholeName = cachedBy((guest: Guest): Layout[] => {
   const name = fullName(guest);
-  if (isChinese(name) && name.length <= 4) return yield [[name]];
-  yield [balanceLines(name, 2), [name], balanceLines(name, 3), balanceLines(name, 5)];
+  const counts = isChinese(name) && name.length <= 4 ? [1] : name.length > LONG_NAME ? [2, 1, 3, 5] : [2, 1];
+  return counts.map((count) => layOut(balanceLines(name, count)));
+});
+
+/** The ways to write a name, from the fullest. Paper takes only the whole name. */
+function* spellings(guest: Guest, view: PlanView): Generator<Layout[]> {
+  yield wholeName(guest);
   if (view.medium === 'paper') return;
   const initial = (text: string | null): string => [...(text ?? '')][0] ?? '';
-  if (guest.lastName) yield [[`${guest.firstName} ${initial(guest.lastName)}.`], [guest.firstName]];
-  yield [[initial(guest.firstName) + initial(guest.lastName)]];
+  if (guest.lastName && !isChinese(guest.lastName))
+    yield [layOut([`${guest.firstName} ${initial(guest.lastName)}.`])];
+  yield [layOut([guest.firstName])];
+  yield [layOut([initial(guest.firstName) + initial(guest.lastName)])];
 }
 
 /** The box that touches the chair's rim on the given bearing. */
@@ -77,7 +96,7 @@ export function drawNames(
   if (!view.names) return [];
   const { size, tableIds } = view.names;
   const em = sketch.span(size);
-  const page = view.medium === 'paper' ? visibleBox(view.camera, view.frame) : null;
+  const page = view.medium === 'paper' ? floorInView(view) : null;
   const style = { size, bold: false, fill: view.colours.text };
   const leader = { stroke: view.colours.emptyChair, strokeWidth: lineWeight(view) };
 
@@ -90,11 +109,13 @@ export function drawNames(
     for (const chair of chairs) take(disc(chair, CHAIR), table);
   }
 
-  function write(lines: string[], chair: Chair, table: Table, spot: (typeof NEAR_SPOTS)[number]): boolean {
-    const block = {
-      width: (widestLine(lines, 1) + 2 * PADDING_EMS) * em,
-      height: lines.length * LINE_HEIGHT * em,
-    };
+  function write(
+    { lines, width, height }: Layout,
+    chair: Chair,
+    table: Table,
+    spot: (typeof NEAR_SPOTS)[number],
+  ): boolean {
+    const block = { width: width * em, height: height * em };
     const rim = CHAIR / 2 + PADDING_EMS * em;
     const reach = rim + spot.lines * LINE_HEIGHT * em;
     const box = boxBeside(chair, spot.bearing, reach, block);
@@ -118,7 +139,7 @@ export function drawNames(
   function place(guest: Guest, chair: Chair, table: Table): boolean {
     for (const layouts of spellings(guest, view))
       for (const spots of [NEAR_SPOTS, FAR_SPOTS])
-        if (spots.some((spot) => layouts.some((lines) => write(lines, chair, table, spot)))) return true;
+        if (spots.some((spot) => layouts.some((layout) => write(layout, chair, table, spot)))) return true;
     return false;
   }
 

@@ -1,5 +1,4 @@
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { visibleBox } from '../camera';
 import { boxesMeet, grow, shapeOf } from '../geometry';
 import { type Floor, footprintOf, itemBounds, type PlanItem } from '../items';
 import { drawElements } from './drawElements';
@@ -9,7 +8,7 @@ import { drawNames } from './drawNames';
 import { drawTables } from './drawTables';
 import type { Primitive } from './primitives';
 import { Sketch } from './sketch';
-import type { PlanView } from './view';
+import { floorInView, type PlanView } from './view';
 
 export interface PlanDrawing {
   primitives: Primitive[];
@@ -22,7 +21,7 @@ const OVERHANG = 40;
 
 function lightUp(sketch: Sketch, tables: readonly Table[], view: PlanView): void {
   const { colours } = view;
-  sketch.shape({ fill: colours.ground, fillOpacity: 0.62 }, shapeOf(visibleBox(view.camera, view.frame)));
+  sketch.shape({ fill: colours.ground, fillOpacity: 0.62 }, shapeOf(floorInView(view)));
   const glow = { fill: colours.action, fillOpacity: 0.16, stroke: colours.action, strokeWidth: 2 };
   for (const table of tables) sketch.shape(glow, inflate(footprintOf(table), sketch.span(3)), 46);
 }
@@ -30,7 +29,7 @@ function lightUp(sketch: Sketch, tables: readonly Table[], view: PlanView): void
 /** The one drawing of a floor plan, which the screen and the printed page both render. */
 export function drawPlan(plan: Floor & Pick<EventDocument, 'guests'>, view: PlanView): PlanDrawing {
   const sketch = new Sketch(view.camera);
-  const visible = grow(visibleBox(view.camera, view.frame), sketch.span(OVERHANG));
+  const visible = grow(floorInView(view), sketch.span(OVERHANG));
   const shows = (item: PlanItem): boolean => boxesMeet(visible, itemBounds(item));
   const elements = plan.roomElements.filter(shows);
   const tables = plan.tables.filter(shows);

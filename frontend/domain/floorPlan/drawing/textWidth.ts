@@ -12,6 +12,7 @@ const WIDTHS = new Map(
   LETTER_WIDTHS.flatMap(([letters, width]) => [...letters].map((letter) => [letter, width])),
 );
 const BOLD_FACTOR = 1.08;
+const NOT_ASCII = /[^ -~]/;
 
 export const LINE_HEIGHT = 1.15;
 
@@ -26,7 +27,8 @@ function characterWidth(character: string): number {
 /** An estimate of a line's width, in the unit of `size`, where no font can be measured. */
 export function textWidth(text: string, size: number, bold = false): number {
   let ems = 0;
-  for (const character of text.normalize('NFD')) ems += characterWidth(character);
+  for (const character of NOT_ASCII.test(text) ? text.normalize('NFD') : text)
+    ems += characterWidth(character);
   return ems * size * (bold ? BOLD_FACTOR : 1);
 }
 

@@ -1,7 +1,7 @@
 import type { Translate } from '@/locales';
 
-import type { Camera } from '../camera';
-import type { Size } from '../geometry';
+import { type Camera, type ScreenPoint, visibleBox } from '../camera';
+import type { Box, Size } from '../geometry';
 import type { PlanItem } from '../items';
 import type { Misplacement } from '../misplaced';
 import type { Units } from '../units';
@@ -17,6 +17,8 @@ export interface PlanView {
   camera: Camera;
   /** The size of the drawing, in points. What lies beyond it is skipped. */
   frame: Size;
+  /** The frame's top left corner, where that is not 0, 0. Moving it, not the camera, keeps coordinates as they were. */
+  corner?: ScreenPoint;
   /** On paper, chairs always show and are only taken or empty, nothing is marked and no name is shortened. */
   medium: 'screen' | 'paper';
   colours: PlanColours;
@@ -36,3 +38,10 @@ export const showsChairs = (view: PlanView): boolean =>
 
 /** Hairlines suit paper; a screen needs more. */
 export const lineWeight = (view: PlanView): number => (view.medium === 'paper' ? 0.6 : 1);
+
+export function floorInView({ camera, frame, corner = { left: 0, top: 0 } }: PlanView): Box {
+  return visibleBox(
+    { scale: camera.scale, left: camera.left - corner.left, top: camera.top - corner.top },
+    frame,
+  );
+}
