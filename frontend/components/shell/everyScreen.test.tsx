@@ -13,6 +13,7 @@ import { putEvent } from '@/stores/editing';
 
 // The router's test library puts this mock in Reanimated's place, and it lacks hooks that the app uses.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
