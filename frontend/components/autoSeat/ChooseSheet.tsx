@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import {
@@ -13,7 +13,8 @@ import {
   Text,
 } from '@/components/ui';
 import type { Table } from '@/domain/event/schema';
-import { foldText, fullName, searchFor, sortedByName } from '@/domain/guests/names';
+import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
+import { foldText, fullName, searchFor } from '@/domain/guests/names';
 import { seatedAt } from '@/domain/seating/byHand';
 import { guestNames } from '@/domain/seating/preview/causeWording';
 import type { PartyRow } from '@/domain/seating/preview/diff';
@@ -52,7 +53,7 @@ export function ChooseSheet({ review, row, onChoose, onClose }: ChooseSheetProps
   const { after } = review;
   const { guests, from } = row;
   const party = guests.filter((guest) => guestId === null || guest.id === guestId);
-  const tables = useMemo(() => sortedByName(after.tables, t.language), [after.tables, t]);
+  const tables = tablesInOrder(after, t.language);
   const matches = searchFor(query);
   const place = (table: Table | null) => () => onChoose({ kind: 'place', party, table });
 

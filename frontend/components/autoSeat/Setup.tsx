@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MiniPlan } from '@/components/roomPlan/MiniPlan';
@@ -17,8 +17,8 @@ import {
 } from '@/components/ui';
 import { byId } from '@/domain/event/lookup';
 import type { EventDocument, Table } from '@/domain/event/schema';
+import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { countGuests } from '@/domain/guests/counts';
-import { sortedByName } from '@/domain/guests/names';
 import { seatedAt } from '@/domain/seating/byHand';
 import type { RunOptions } from '@/domain/seating/preview/draft';
 import { useEvent } from '@/hooks/useEvent';
@@ -58,7 +58,7 @@ export function Setup({ options, onChange, onRun }: SetupProps): ReactElement {
   const t = useT();
   const doc = useEvent();
   const { mode, tableIds } = options;
-  const tables = useMemo(() => sortedByName(doc.tables, t.language), [doc.tables, t]);
+  const tables = tablesInOrder(doc, t.language);
 
   function toggle(tableId: string): void {
     const others = tableIds?.filter((id) => id !== tableId) ?? [];

@@ -3,7 +3,7 @@ import { type Translate, translator } from '@/locales';
 import { guestsByTable, needsSeat } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import type { Size } from '../floorPlan/geometry';
-import { sortedByName } from '../guests/names';
+import { tablesInOrder } from '../floorPlan/tableOrder';
 import { alphabetically } from './lists/alphabet';
 import { pageSize } from './page/paper';
 import type { ExportSettings } from './settings';
@@ -24,9 +24,9 @@ export const printJob = (doc: EventDocument, settings: ExportSettings): PrintJob
   page: pageSize(settings),
 });
 
-/** Every table in name order, with its guests in chair order. */
-export const tablesInOrder = ({ doc, t }: PrintJob): { table: Table; guests: readonly Guest[] }[] =>
-  sortedByName(doc.tables, t.language).map((table) => ({
+/** Every table in order, with its guests in chair order. */
+export const tablesWithGuests = ({ doc, t }: PrintJob): { table: Table; guests: readonly Guest[] }[] =>
+  tablesInOrder(doc, t.language).map((table) => ({
     table,
     guests: guestsByTable(doc.guests).get(table.id) ?? [],
   }));

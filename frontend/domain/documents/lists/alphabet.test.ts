@@ -47,3 +47,11 @@ test('Chinese is filed by pinyin, with family names read as family names', () =>
     ),
   ).toEqual(['A: 安琪', 'B: Baker, Tom', 'C: 陈强', 'L: 李明', 'S: 单娜', 'Z: 曾静 | 张伟']);
 });
+
+test('a name that was pasted with a title is filed under its last word', () => {
+  expect(filed('en', ['Dr.', 'Alan Grant, Jr.'], ['Mr.', '& Mrs. Thompson'], ['Mme', 'Roux'])).toEqual([
+    'G: Grant, Dr. Alan, Jr.',
+    'R: Roux, Mme',
+    'T: Thompson, Mr. & Mrs.',
+  ]);
+});

@@ -27,10 +27,16 @@ const SURNAME_SOUNDS: Record<string, string> = {
   缪: '妙',
 };
 
+const TITLE =
+  /^(mr|mrs|ms|miss|mx|dr|dra|prof|rev|sir|dame|lord|lady|mme|mlle|m(?=\.)|sr|sra|srta|doña)\.?$/i;
+
 /** "Martin, Ana", as an index files a name. Chinese names already start with the family name. */
 export function filedName(guest: Guest): string {
   const { firstName, lastName } = guest;
-  return !lastName || isChinese(firstName + lastName) ? fullName(guest) : `${lastName}, ${firstName}`;
+  if (!lastName || isChinese(firstName + lastName)) return fullName(guest);
+  // A pasted "Dr. Alan Grant" has "Dr." for a first name, and is looked for under Grant.
+  const titled = TITLE.test(firstName) && /^([^,]+) ([^ ,]+)(,.*)?$/.exec(lastName);
+  return titled ? `${titled[2]}, ${firstName} ${titled[1]}${titled[3] ?? ''}` : `${lastName}, ${firstName}`;
 }
 
 /** What a name sorts by: without an opening quote or bracket, and by sound in Chinese. */

@@ -1,11 +1,11 @@
 import { fullName } from '../../guests/names';
-import { chairNumber, headCount, type PrintJob, tablesInOrder, unseatedInOrder } from '../job';
+import { chairNumber, headCount, type PrintJob, tablesWithGuests, unseatedInOrder } from '../job';
 import { frame } from '../page/frame';
 import { listPages, type ListSection } from './list';
 
 export function byTablePages(job: PrintJob): string[] {
   const { t } = job;
-  const sections: ListSection[] = tablesInOrder(job).map(({ table, guests }) => ({
+  const sections: ListSection[] = tablesWithGuests(job).map(({ table, guests }) => ({
     title: table.name,
     aside: `${guests.length}/${table.seats}`,
     rows:

@@ -7,7 +7,7 @@ import {
   chairNumber,
   headCount,
   type PrintJob,
-  tablesInOrder,
+  tablesWithGuests,
   unseatedInOrder,
 } from '../job';
 import { frame } from '../page/frame';
@@ -79,7 +79,7 @@ function specialMeals(job: PrintJob): ListSection[] {
     })),
   });
   return [
-    ...tablesInOrder(job).map(({ table, guests }) => section(table.name, guests)),
+    ...tablesWithGuests(job).map(({ table, guests }) => section(table.name, guests)),
     section(t('documents.paper.noTable'), unseatedInOrder(job)),
   ].filter(({ rows }) => rows.length > 0);
 }

@@ -10,7 +10,7 @@ import type { Primitive } from '../../floorPlan/drawing/primitives';
 import { boxesMeet, clamp, grow, type Size } from '../../floorPlan/geometry';
 import { itemBounds } from '../../floorPlan/items';
 import { fullName } from '../../guests/names';
-import { chairNumber, headCount, type PrintJob, tablesInOrder } from '../job';
+import { chairNumber, headCount, type PrintJob, tablesWithGuests } from '../job';
 import { listPages } from '../lists/list';
 import { frame } from '../page/frame';
 import type { Box } from '../page/paper';
@@ -96,7 +96,7 @@ function detailPrimitives({ doc, t }: PrintJob, page: PlanPage, size: Size): Pri
 function unplacedPages(job: PrintJob, body: Box, unplaced: readonly Guest[]): string[] {
   if (unplaced.length === 0) return [];
   const atTable = groupBy(unplaced, (guest) => guest.tableId);
-  const sections = tablesInOrder(job).flatMap(({ table }) => {
+  const sections = tablesWithGuests(job).flatMap(({ table }) => {
     const rows = atTable.get(table.id)?.map((guest) => ({ lead: chairNumber(guest), name: fullName(guest) }));
     return rows ? [{ title: table.name, aside: job.t('documents.paper.byChair'), rows }] : [];
   });

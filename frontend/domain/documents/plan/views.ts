@@ -6,7 +6,7 @@ import { type Camera, fitCamera } from '../../floorPlan/camera';
 import { drawPlan, type PlanDrawing } from '../../floorPlan/drawing/drawPlan';
 import { clamp, type Size } from '../../floorPlan/geometry';
 import { planBounds } from '../../floorPlan/items';
-import { sortedByName } from '../../guests/names';
+import { tablesInOrder } from '../../floorPlan/tableOrder';
 import type { PrintJob } from '../job';
 import { arePiled, boundsOf, cutInTwo, fitsPage } from './areas';
 
@@ -91,7 +91,7 @@ export function planViews(
   const named = withEveryName(job, frame, tables, cameras);
   if (named) return { room: named, details: [], unplaced: [] };
 
-  const rank = new Map(sortedByName(tables, job.t.language).map((table, index) => [table, index]));
+  const rank = new Map(tablesInOrder(job.doc, job.t.language).map((table, index) => [table, index]));
   const firstTable = (page: PlanPage): number =>
     Math.min(...page.tables.map((table) => rank.get(table) ?? 0));
   const details = detailsOf(job, frame, tables).sort((a, b) => firstTable(a) - firstTable(b));

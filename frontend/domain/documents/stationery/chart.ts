@@ -1,5 +1,5 @@
 import { fullName } from '../../guests/names';
-import { eventDay, type PrintJob, tablesInOrder } from '../job';
+import { eventDay, type PrintJob, tablesWithGuests } from '../job';
 import { pageNumber } from '../page/frame';
 import { type Box, inset, mm } from '../page/paper';
 import { element, placed, rect, text, textBlock } from '../page/svg';
@@ -101,7 +101,7 @@ export function chartPages(job: PrintJob): string[] {
   ];
   const headingHeight = stackHeight(heading);
   const area = { ...inner, y: inner.y + headingHeight, height: inner.height - headingHeight - 12 };
-  const tables = tablesInOrder(job)
+  const tables = tablesWithGuests(job)
     .filter(({ guests }) => guests.length > 0)
     .map(({ table, guests }) => ({ name: table.name, guests: guests.map(fullName) }));
   const continued = (name: string): string => `${name} (${t('documents.paper.continued')})`;

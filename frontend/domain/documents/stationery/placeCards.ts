@@ -2,7 +2,7 @@ import { PAPER } from '@/theme/paper';
 
 import type { Guest } from '../../event/schema';
 import { fullName } from '../../guests/names';
-import { type PrintJob, tablesInOrder, unseatedInOrder } from '../job';
+import { type PrintJob, tablesWithGuests, unseatedInOrder } from '../job';
 import { pageNumber } from '../page/frame';
 import { type Box, inset, mm } from '../page/paper';
 import { line, sharedMarkup, stroke, text } from '../page/svg';
@@ -74,7 +74,7 @@ export function placeCardPages(job: PrintJob): string[] {
   const ornament = sharedMarkup('flourish', chosen.flourish);
   const theme = { ...chosen, flourish: ornament.use };
   const faces = [
-    ...tablesInOrder(job).flatMap(({ table, guests }) =>
+    ...tablesWithGuests(job).flatMap(({ table, guests }) =>
       guests.map((guest) => face(job, theme, guest, table.name)),
     ),
     ...unseatedInOrder(job).map((guest) => face(job, theme, guest, '')),

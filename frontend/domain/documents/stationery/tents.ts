@@ -1,4 +1,4 @@
-import { eventDay, type PrintJob, tablesInOrder } from '../job';
+import { eventDay, type PrintJob, tablesWithGuests } from '../job';
 import { inset, mm } from '../page/paper';
 import { sharedMarkup } from '../page/svg';
 import { borderAround, themeOf } from '../themes';
@@ -26,7 +26,7 @@ export function tentPages(job: PrintJob): string[] {
   const folds =
     foldMark(mm(4), mm(14), side.height) + foldMark(side.width - mm(14), side.width - mm(4), side.height);
 
-  return tablesInOrder(job).map(({ table }, index) => {
+  return tablesWithGuests(job).map(({ table }, index) => {
     const name = words(theme, 'title', table.name, 124 * scale, {
       width: box.width,
       height: box.height * 0.56,

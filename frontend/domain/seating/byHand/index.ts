@@ -7,7 +7,6 @@ export {
   partyOf,
   roomiestFor,
   seatedAt,
-  tablesInOrder,
   tablesWithRoomFor,
   type Vacancy,
   vacancyFor,

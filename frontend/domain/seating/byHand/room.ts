@@ -1,8 +1,8 @@
 import type { Language } from '@/constants/languages';
 
-import { byId, cachedBy, guestsByGroup, guestsByTable, separatedFrom } from '../../event/lookup';
+import { byId, guestsByGroup, guestsByTable, separatedFrom } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { sortedByName } from '../../guests/names';
+import { isHeadTable, tablesInOrder } from '../../floorPlan/tableOrder';
 import { longestFreeRun } from './chairs';
 
 /** The named guests who can be seated, each once: absent ones never are. */
@@ -15,15 +15,6 @@ export function partyOf(doc: EventDocument, guestIds: readonly string[]): Guest[
 
 export const seatedAt = (doc: EventDocument, tableId: string): readonly Guest[] =>
   guestsByTable(doc.guests).get(tableId) ?? [];
-
-const ordersOf = cachedBy((_: readonly Table[]) => new Map<Language, Table[]>());
-
-/** The tables by name. Collating is slow on phones, so it is done once for as long as they stay the same. */
-export function tablesInOrder({ tables }: EventDocument, language: Language): readonly Table[] {
-  const orders = ordersOf(tables);
-  if (!orders.has(language)) orders.set(language, sortedByName(tables, language));
-  return orders.get(language) as Table[];
-}
 
 /** What a table offers one party. */
 export interface Vacancy {
@@ -69,7 +60,7 @@ export function tablesWithRoomFor(doc: EventDocument, guestIds: readonly string[
 /**
  * Where a party sits when the planner names no table: with the rest of its group, or else at the
  * first table with enough consecutive free chairs, or else at the first where shifting along makes
- * room. Locked tables and those of people it is separated from are passed over.
+ * room. Locked tables and those of people it is separated from are passed over, and a head table comes last.
  */
 export function firstTableWithRoom(
   doc: EventDocument,
@@ -80,9 +71,11 @@ export function firstTableWithRoom(
   const fitting = tablesInOrder(doc, language)
     .map(vacancyFor(doc, guestIds))
     .filter(({ table, missing, rivals }) => !table.locked && missing === 0 && rivals.length === 0);
+  const ordinary = fitting.filter(({ table }) => !isHeadTable(table));
   const chosen =
     fitting.find(({ kin }) => kin.length > 0) ??
-    fitting.find(({ table, others }) => longestFreeRun(table, others) >= size) ??
+    ordinary.find(({ table, others }) => longestFreeRun(table, others) >= size) ??
+    ordinary.at(0) ??
     fitting.at(0);
   return chosen?.table ?? null;
 }

@@ -3,7 +3,8 @@ import type { Language } from '@/constants/languages';
 import type { EventDocument } from '../../event/schema';
 import { searchFor } from '../../guests/names';
 import { foldedName, guestSearch } from './parties';
-import { partyOf, tablesInOrder, type Vacancy, vacancyFor } from './room';
+import { tablesInOrder } from '../../floorPlan/tableOrder';
+import { partyOf, type Vacancy, vacancyFor } from './room';
 
 export interface TableChoice extends Vacancy {
   key: string;

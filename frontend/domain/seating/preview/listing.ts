@@ -2,7 +2,8 @@ import type { Language } from '@/constants/languages';
 
 import { cachedBy, groupBy } from '../../event/lookup';
 import type { Table } from '../../event/schema';
-import { foldText, fullName, searchFor, sortedByName } from '../../guests/names';
+import { tablesInOrder } from '../../floorPlan/tableOrder';
+import { foldText, fullName, searchFor } from '../../guests/names';
 import { isChange, type Outcome, type PartyRow } from './diff';
 
 /** A table's heading, or with no table the heading of those who have no seat. */
@@ -31,10 +32,7 @@ const ORDER: Outcome[] = ['lostSeat', 'moved', 'seated', 'newChair', 'stays', 's
 /** The rows under their tables, in the language's order. Those with no seat come first. */
 export function sectionsOf(rows: readonly PartyRow[], language: Language): Section[] {
   const byTable = groupBy(rows, (row) => row.to ?? 'none');
-  const tables = sortedByName(
-    [...byTable.keys()].filter((table) => table !== 'none'),
-    language,
-  );
+  const tables = tablesInOrder({ tables: [...byTable.keys()].filter((table) => table !== 'none') }, language);
   return ['none' as const, ...tables].map((table) => [
     table === 'none' ? { key: 'no seat', table: null } : { key: `table ${table.id}`, table },
     (byTable.get(table) ?? []).sort((a, b) => ORDER.indexOf(a.outcome) - ORDER.indexOf(b.outcome)),
