@@ -59,6 +59,7 @@ export const autoSeat = {
   motive: {
     apartFrom: { one: 'Kept apart from %{names}', other: 'Kept apart from %{names}' },
     joins: { one: 'Joins %{names}', other: 'Join %{names}' },
+    closesUp: 'So that the group sits side by side',
     wasOverfull: '%{table} had too many guests',
     makesRoom: { one: 'Makes room for %{names}', other: 'Make room for %{names}' },
   },

@@ -70,6 +70,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   motive: {
     apartFrom: { one: 'Evita a %{names}', other: 'Evitan a %{names}' },
     joins: { one: 'Se une a %{names}', other: 'Se unen a %{names}' },
+    closesUp: 'Para que el grupo se siente junto',
     wasOverfull: '%{table} tenía demasiados invitados',
     makesRoom: { one: 'Deja sitio a %{names}', other: 'Dejan sitio a %{names}' },
   },

@@ -67,6 +67,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   motive: {
     apartFrom: { one: 'Évite %{names}', other: 'Évitent %{names}' },
     joins: { one: 'Rejoint %{names}', other: 'Rejoignent %{names}' },
+    closesUp: 'Pour que le groupe soit côte à côte',
     wasOverfull: '%{table} avait trop d’invités',
     makesRoom: { one: 'Fait de la place pour %{names}', other: 'Font de la place pour %{names}' },
   },

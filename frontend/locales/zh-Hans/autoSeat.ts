@@ -46,6 +46,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   motive: {
     apartFrom: { other: '与%{names}分桌' },
     joins: { other: '与%{names}同桌' },
+    closesUp: '让同组的人挨着坐',
     wasOverfull: '%{table}原本超员',
     makesRoom: { other: '为%{names}让座' },
   },

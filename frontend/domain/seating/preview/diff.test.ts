@@ -62,6 +62,8 @@ test('every motive is borne out by the two plans', () => {
       for (const [{ guests, from, to, outcome }, motive] of motives) {
         kinds.add(motive.kind);
         const tablesOf = ({ id }) => [guestIn(before, id).tableId, guestIn(after, id).tableId];
+        if (motive.kind === 'closesUp')
+          expect(row).toMatchObject({ outcome: 'newChair', group: expect.anything() });
         if (motive.kind === 'wasOverfull') expect(sittingAt(before, from).length).toBeGreaterThan(from.seats);
         if (motive.kind === 'apartFrom') {
           for (const foe of motive.guests) {
@@ -88,7 +90,7 @@ test('every motive is borne out by the two plans', () => {
     }),
     { seed: 6, numRuns: 400 },
   );
-  expect(kinds.size).toBe(4);
+  expect(kinds.size).toBe(5);
 });
 
 describe('a late couple', () => {
@@ -134,4 +136,12 @@ test('part of a group says how large a part it is, and names whoever was searche
   expect(rowTitle(row, t)).toBe('Group 1 (10 of 12)');
   expect(rowMembers(row, t)).not.toContain(firstName);
   expect(rowMembers(withMatchesFirst(row, firstName), t)).toContain(firstName);
+});
+
+test('a guest who closes a gap in their group is not said to make room for someone', () => {
+  const family = [0, 1, 3].map((seatIndex) => ({ groupId: 'f1', tableId: 't1', seatIndex }));
+  const review = preview(buildEvent({ guests: [...family, {}], groups: times(1), tables: [{ seats: 5 }] }));
+  expect(listed(review).join()).toContain(
+    'New chair at the same table / So that the group sits side by side',
+  );
 });

@@ -1,5 +1,6 @@
 import { byId, groupBy, guestsByGroup } from '../../event/lookup';
-import type { Guest, Table } from '../../event/schema';
+import type { EventDocument, Guest, Table } from '../../event/schema';
+import { chairsWrap } from '../../floorPlan/tableLayout';
 import { seatedAt } from '../byHand';
 import { foesAmong, seatsLacking } from './constraints';
 import type { Comparison, PartyRow } from './diff';
@@ -11,6 +12,8 @@ export type Motive =
   /** These members of their group sat elsewhere or nowhere, and will share their new table. */
   | { kind: 'joins'; guests: Guest[] }
   | { kind: 'wasOverfull' }
+  /** Their group had gaps between its chairs, and will have none. */
+  | { kind: 'closesUp' }
   /** These parties arrive at their old table, which cannot hold both, or take their old chairs. */
   | { kind: 'makesRoom'; rows: PartyRow[] };
 
@@ -30,7 +33,17 @@ export function motivesOf(comparison: Comparison, rows: readonly PartyRow[]): Ma
   return motives;
 }
 
-function whyNewChair({ before }: Comparison, row: PartyRow, others: PartyRow[]): Motive | null {
+function sitsSideBySide(doc: EventDocument, table: Table, groupId: string): boolean {
+  const members = seatedAt(doc, table.id).filter((guest) => guest.groupId === groupId);
+  const chairs = new Set(members.map((guest) => guest.seatIndex ?? 0));
+  const next = (chair: number): number => (chairsWrap(table) ? (chair + 1) % table.seats : chair + 1);
+  return [...chairs].filter((chair) => !chairs.has(next(chair))).length <= 1;
+}
+
+function whyNewChair({ before, after }: Comparison, row: PartyRow, others: PartyRow[]): Motive | null {
+  const { group, from, to } = row;
+  if (group && from && to && !sitsSideBySide(before, from, group.id) && sitsSideBySide(after, to, group.id))
+    return { kind: 'closesUp' };
   const chairs = new Set(row.guests.map(({ id }) => byId(before.guests).get(id)?.seatIndex));
   const rows = others.filter((other) => other.guests.some((guest) => chairs.has(guest.seatIndex)));
   return rows.length > 0 ? { kind: 'makesRoom', rows } : null;

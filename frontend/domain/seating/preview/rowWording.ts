@@ -35,6 +35,8 @@ export function describeMotive(motive: Motive, row: PartyRow, t: Translate): str
       return t(`autoSeat.motive.${motive.kind}`, { count, names: guestNames(motive.guests, t) });
     case 'wasOverfull':
       return t('autoSeat.motive.wasOverfull', { table: row.from?.name ?? '' });
+    case 'closesUp':
+      return t('autoSeat.motive.closesUp');
     case 'makesRoom': {
       const titles = motive.rows.map((other) => rowTitle(other, t));
       return t('autoSeat.motive.makesRoom', { count, names: t.list(titles, MOST_NAMED) });
