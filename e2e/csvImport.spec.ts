@@ -79,3 +79,15 @@ test('a file that cannot be read gets its cause and its cure', async ({ page }) 
   }
   expect(await storedGuests(page)).toEqual([]);
 });
+
+test('a changed reply far down an updated list is named before it is imported', async ({ page }) => {
+  const guests = times(30, (n) => ({ firstName: `Guest${n}`, status: n === 27 ? 'absent' : 'confirmed' }));
+  const rows = guests.map(({ firstName }) => `${firstName},confirmed`);
+  await openFile(page, ['Name,Status', ...rows].join('\n'), buildEvent({ guests }));
+  await expect(page.getByText('0 new · 1 updated · 29 unchanged')).toBeVisible();
+  await page.mouse.move(100, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByText('Guest27')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

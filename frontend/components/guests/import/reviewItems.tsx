@@ -72,7 +72,7 @@ export function wordItems(
   return section(t('csvImport.words.title'), items);
 }
 
-/** The first rows, then every bad row past them. */
+/** The first rows, then every bad row past them and, for an updated list, every change. */
 export function rowItems(rows: readonly ReadRow[], plan: MergePlan, t: Translate): ReviewItem[] {
   const item = (row: ReadRow): ReviewItem => ({
     key: `row ${row.number}`,
@@ -82,9 +82,15 @@ export function rowItems(rows: readonly ReadRow[], plan: MergePlan, t: Translate
     rows.length > PREVIEW_ROWS
       ? t('csvImport.previewOf', { shown: PREVIEW_ROWS, total: rows.length })
       : t('csvImport.preview');
-  const laterErrors = rows.slice(PREVIEW_ROWS).filter(({ faults }) => faults.length > 0);
+  const later = rows.slice(PREVIEW_ROWS);
+  const laterErrors = later.filter(({ faults }) => faults.length > 0);
+  const laterChanges = later.filter(
+    ({ faults, guest }) =>
+      plan.matches.size > 0 && faults.length === 0 && outcomeOf(plan, guest) !== 'unchanged',
+  );
   return [
     ...section(title, rows.slice(0, PREVIEW_ROWS).map(item)),
     ...section(t('csvImport.laterErrors'), laterErrors.map(item)),
+    ...section(t('csvImport.laterChanges'), laterChanges.map(item)),
   ];
 }

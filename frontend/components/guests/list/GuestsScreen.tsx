@@ -71,8 +71,11 @@ export function GuestsScreen(): ReactElement {
     [selection, toggle, openGuest],
   );
 
-  const go = (screen: 'edit' | 'bulk' | 'import' | 'groups') => () =>
+  const go = (screen: 'edit' | 'bulk' | 'import' | 'groups') => () => {
+    // A search left in the box would hide the guests who are about to be added.
+    setView({ ...view, query: '' });
     router.push(eventRoute(event.id, `guests/${screen}`));
+  };
   const addOne = { label: t('guests.list.addOne'), icon: 'add', onPress: go('edit') } as const;
   const addMany = { label: t('guests.bulk.title'), onPress: go('bulk') };
   const importFile = { label: t('csvImport.title'), onPress: go('import') };
