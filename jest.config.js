@@ -3,6 +3,18 @@ const common = {
   modulePathIgnorePatterns: ['/dist/', '/.cache/'],
 };
 
+const phone = {
+  ...common,
+  displayName: 'phone',
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/frontend/testing/setup.ts'],
+  testMatch: ['<rootDir>/frontend/{components,hooks,services,stores}/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|i18n-js|make-plural|nanoid))',
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -14,16 +26,12 @@ module.exports = {
         '<rootDir>/{backend,contract,scripts,frontend/{domain,locales,scripts,theme}}/**/*.test.ts',
       ],
     },
+    phone,
     {
-      ...common,
-      displayName: 'phone',
-      preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/frontend/testing/setup.ts'],
-      testMatch: ['<rootDir>/frontend/{components,hooks,services,stores}/**/*.test.{ts,tsx}'],
-      transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|i18n-js|make-plural|nanoid))',
-      ],
+      ...phone,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/frontend/components/shell/everyScreen.test.tsx'],
     },
   ],
 };

@@ -28,6 +28,8 @@ export const hideToast = (): void => useToast.setState({ toast: null });
 export function makeWayForModal(): () => void {
   const count = (change: number): void =>
     useToast.setState(({ openModals }) => ({ openModals: openModals + change }));
+  // An earlier toast would land on the sheet's Close button, with its Undo under the thumb.
+  hideToast();
   count(1);
   return () => count(-1);
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, Row, Stack } from '@/components/ui';
+import { Button, IconButton, Row, Stack } from '@/components/ui';
 import type { Guest, Table } from '@/domain/event/schema';
 import { groupOf, seatedAt } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
@@ -26,7 +26,7 @@ export function TableSeating({ table, onPressGuest }: TableSeatingProps): ReactE
   const [guestId, setGuestId] = useState<string | null>(null);
   return (
     <Stack gap="xs">
-      <Row wrap>
+      <Row>
         <Button
           compact
           grow
@@ -35,16 +35,14 @@ export function TableSeating({ table, onPressGuest }: TableSeatingProps): ReactE
           label={t('seating.action.seatParty')}
           onPress={() => setPicking(true)}
         />
-        <Button
-          compact
-          grow
+        <IconButton
+          filled
           icon={table.locked ? 'lock-open-outline' : 'lock-closed-outline'}
           label={t(table.locked ? 'seating.action.unlockTable' : 'seating.action.lockTable')}
           onPress={() => actions.lockTable(table, !table.locked)}
         />
-        <Button
-          compact
-          grow
+        <IconButton
+          filled
           icon="sparkles-outline"
           label={t('seating.action.recalculate')}
           disabled={table.locked}
