@@ -1,4 +1,4 @@
-import { Stack as Routes, useLocalSearchParams } from 'expo-router';
+import { router, Stack as Routes, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -147,7 +147,12 @@ export function RoomPlanScreen(): ReactElement {
         <CanvasControls camera={camera} onLegend={() => setSheet('legend')} />
       )}
       <PlanSheets
-        {...{ sheet, setSheet, marks, setFocus, selectNewest, showAll }}
+        {...{ sheet, marks, setFocus, selectNewest, showAll }}
+        setSheet={(next) => {
+          // Otherwise a reload of the page would open the sheet again.
+          if (params.add) router.setParams({ add: undefined });
+          setSheet(next);
+        }}
         middleOfView={() => toRoom(camera.heading(), middleOf(frame))}
       />
     </Screen>

@@ -94,8 +94,10 @@ export function carry(
 
 /** The least change of camera that brings a whole box into a part of the frame, given in points. */
 export function reveal(camera: Camera, box: Box, part: ScreenPoint & Size): Camera {
-  const scale = Math.min(camera.scale, fitCamera(box, part).scale);
-  const { left, top } = camera;
+  const fitted = fitCamera(box, part);
+  if (fitted.scale < camera.scale)
+    return { ...fitted, left: fitted.left + part.left, top: fitted.top + part.top };
+  const { scale, left, top } = camera;
   return {
     scale,
     left: clamp(left, part.left - box.minX * scale, part.left + part.width - box.maxX * scale),

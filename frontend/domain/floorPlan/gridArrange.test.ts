@@ -71,3 +71,10 @@ test.each([
   const { doc } = arrange({ tables: heap(18), ...parts });
   expect(arrangeInGrid(doc, 'en').doc).toEqual(doc);
 });
+
+test('a head table stays where it was put, but a classroom of one-sided tables is arranged', () => {
+  const head = { shape: 'rect', sides: 'one', x: 700, y: 150, rotation: 10 };
+  const room = { width: 2000, depth: 2400 };
+  expect(arrange({ room, tables: [head, ...heap(6)] }).doc.tables[0]).toMatchObject(head);
+  expect(arrange({ room, tables: [head, { ...head, y: 900 }] }).doc.tables[0].rotation).toBe(0);
+});

@@ -6,7 +6,9 @@ import { COMFORTABLE } from './clearance';
 import { boxOf, centreOf, unite, wholeDegrees } from './geometry';
 import { storedPose } from './itemEdits';
 import { bodyOf, itemsOf } from './items';
+import { findMisplaced } from './misplaced';
 import { type Anchor, layRows, type Rows } from './rows';
+import { chairsWrap } from './tableLayout';
 
 export interface Arrangement extends Omit<Rows, 'spots'> {
   doc: EventDocument;
@@ -18,11 +20,22 @@ const squaredUp = (table: Table): Table =>
     ? table
     : { ...table, rotation: wholeDegrees(Math.round(table.rotation / 90) * 90) };
 
-/** Puts the tables that are not pinned in rows, by name, round the pinned ones and the room elements. */
+/** The pinned tables, and any head table that stands clear: a one-sided table among others faces them on purpose. */
+function tablesThatStay(doc: EventDocument): Set<Table> {
+  const heads = doc.tables.filter((table) => !chairsWrap(table));
+  const candidates = doc.tables.filter(
+    (table) => table.pinned || (!chairsWrap(table) && 2 * heads.length < doc.tables.length),
+  );
+  const misplaced = findMisplaced({ ...doc, tables: candidates });
+  return new Set(candidates.filter((table) => table.pinned || !misplaced.has(table)));
+}
+
+/** Puts tables in rows, by name, round the room elements and the tables that stay. */
 export function arrangeInGrid(doc: EventDocument, language: Language): Arrangement {
-  const floor = { ...doc, tables: doc.tables.filter((table) => table.pinned) };
+  const staying = tablesThatStay(doc);
+  const floor = { ...doc, tables: [...staying] };
   const loose = sortedByName(
-    doc.tables.filter((table) => !table.pinned),
+    doc.tables.filter((table) => !staying.has(table)),
     language,
   ).map(squaredUp);
   if (loose.length === 0) return { doc, spacing: COMFORTABLE, outside: 0 };

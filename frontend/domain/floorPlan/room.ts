@@ -1,10 +1,10 @@
 import type { EventDocument, Room } from '../event/schema';
-import { boxHolds, centreOf, sizeOf } from './geometry';
+import { boxHolds, centreOf, clamp, sizeOf } from './geometry';
 import { storedPose } from './itemEdits';
 import { type PlanItem, planBounds, roomBounds } from './items';
 import { UNIT_LENGTHS, type Units } from './units';
 
-/** In metres or feet. */
+/** In metres or feet. The range in feet is the wider. */
 export const ROOM_SIDES = { metric: { least: 2, most: 300 }, imperial: { least: 6, most: 1_000 } };
 
 /** A side as typed, with a decimal point or comma, in centimetres; null unless it is a number within the limits. */
@@ -23,8 +23,14 @@ export function suggestedRoom(doc: EventDocument, units: Units): Room {
   return { width: side(width), depth: side(height) };
 }
 
-/** Sets the walls, or removes them with null. The first walls go up round what is already drawn. */
-export function setRoom(doc: EventDocument, room: Room | null): EventDocument {
+function storedSide(length: number): number {
+  const { least, most } = ROOM_SIDES.imperial;
+  return Math.round(clamp(length, least * UNIT_LENGTHS.imperial.room, most * UNIT_LENGTHS.imperial.room));
+}
+
+/** Sets the walls, within the limits, or removes them with null. The first go up round what is already drawn. */
+export function setRoom(doc: EventDocument, size: Room | null): EventDocument {
+  const room = size && { width: storedSide(size.width), depth: storedSide(size.depth) };
   if (!room || doc.room || boxHolds(roomBounds(room), planBounds(doc))) return { ...doc, room };
   const [from, to] = [centreOf(planBounds(doc)), centreOf(roomBounds(room))];
   const [right, down] = [Math.round(to.x - from.x), Math.round(to.y - from.y)];

@@ -24,7 +24,7 @@ import type { Box, Size } from '@/domain/floorPlan/geometry';
 /** The picture of the plan reaches this many points past the canvas, so that a pan has something to show. */
 export const PICTURE_MARGIN = 120;
 /** The strip at the top of the canvas where its buttons float. */
-const CONTROLS_HEIGHT = 44;
+export const CONTROLS_HEIGHT = 44;
 const FIT = { padding: 14, closest: 0.7 };
 const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
 

@@ -1,21 +1,41 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { aim, middleOf, reveal, type ScreenPoint } from '@/domain/floorPlan/camera';
+import {
+  aim,
+  type Camera,
+  type CameraLimits,
+  middleOf,
+  reveal,
+  type ScreenPoint,
+  visibleBox,
+} from '@/domain/floorPlan/camera';
 import { DETAIL } from '@/domain/floorPlan/drawing/view';
-import { type Box, centreOf, type Size } from '@/domain/floorPlan/geometry';
+import { type Box, boxHolds, centreOf, type Size } from '@/domain/floorPlan/geometry';
+import { space } from '@/theme';
 
 import type { Focus } from '../focus';
-import type { PlanCamera } from './useCamera';
+import { CONTROLS_HEIGHT, type PlanCamera } from './useCamera';
 
 /** Points kept free round an item for its outline and handles, and round a chair for its name. */
-const MARGINS = { item: { side: 12, top: 100, foot: 28 }, chair: { side: 70, top: 90, foot: 45 } };
-const FOUND_SCALE = DETAIL.names * 1.25;
+const MARGINS = {
+  table: { side: 12, top: 100, foot: 28 },
+  element: { side: 34, top: 100, foot: 34 },
+  chair: { side: 70, top: 90, foot: 45 },
+};
+const FOUND_SCALE = DETAIL.names * 1.5;
 
-function clearPart({ width, height }: Size, isChair: boolean): ScreenPoint & Size {
-  const { side, top, foot } = isChair ? MARGINS.chair : MARGINS.item;
+function clearPart({ width, height }: Size, around: keyof typeof MARGINS): ScreenPoint & Size {
+  const { side, top, foot } = MARGINS[around];
   // Over a keyboard or an enlarged sheet, the margins give way.
   const share = Math.min(1, (0.45 * height) / (top + foot));
   return { left: side, top: top * share, width: width - 2 * side, height: height - (top + foot) * share };
+}
+
+/** Trades blank canvas above the plan for the part of it that a sheet has just cut off. */
+function slidUp(camera: Camera, { plan, frame }: CameraLimits): Camera {
+  const blank = camera.top + plan.minY * camera.scale - CONTROLS_HEIGHT - space.md;
+  const cutOff = camera.top + plan.maxY * camera.scale - frame.height + space.sm;
+  return { ...camera, top: camera.top - Math.max(0, Math.min(blank, cutOff)) };
 }
 
 /**
@@ -32,12 +52,21 @@ export function useFraming(camera: PlanCamera, focus: Focus | null, box: Box | n
     if (hasFrame) refit();
   }, [hasFrame, refits]);
 
+  const lastFrame = useRef(frame);
   const follow = useEffectEvent(() => {
     const from = camera.heading();
-    if (box && focus?.on === 'chair' && focus.found)
+    const before = lastFrame.current;
+    lastFrame.current = frame;
+    const hasShrunk = frame.height < before.height;
+    if (!box || !focus || !('ref' in focus)) {
+      const wasWhole = hasShrunk && boxHolds(visibleBox(from, before), camera.limits.plan);
+      if (wasWhole || camera.showsAll()) camera.fit();
+    } else if (focus.on === 'chair' && focus.found) {
       camera.glideTo(aim(centreOf(box), middleOf(frame), Math.max(from.scale, FOUND_SCALE)));
-    else if (box) camera.glideTo(reveal(from, box, clearPart(frame, focus?.on === 'chair')), true);
-    else if (camera.showsAll()) camera.fit();
+    } else {
+      const part = clearPart(frame, focus.on === 'chair' ? 'chair' : focus.ref.kind);
+      camera.glideTo(reveal(hasShrunk ? slidUp(from, camera.limits) : from, box, part), true);
+    }
   });
   const place = box && `${box.minX} ${box.minY} ${box.maxX} ${box.maxY}`;
   useEffect(() => {

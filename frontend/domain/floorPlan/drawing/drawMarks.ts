@@ -3,7 +3,7 @@ import { bodyOf, footprintOf, isTable, type PlanItem } from '../items';
 import type { IconName } from './icons';
 import type { PlanColours } from './primitives';
 import type { Sketch } from './sketch';
-import { type PlanView, showsChairs } from './view';
+import type { PlanView } from './view';
 
 export type Badge = Extract<IconName, 'issue' | 'misplaced' | 'lock' | 'pin'>;
 
@@ -61,7 +61,7 @@ export function drawMarks(sketch: Sketch, items: readonly PlanItem[], view: Plan
     if (item.pinned) badges.push('pin');
     if (badges.length === 0) continue;
     // Up close there is space on the top itself, where no name is written.
-    const onTop = isTable(item) && view.names && showsChairs(view);
+    const onTop = isTable(item) && view.names;
     const { x, y } = shoulderOf(onTop ? inflate(bodyOf(item), -sketch.span(size * 0.7)) : footprintOf(item));
     badges.forEach((badge, index) => drawBadge(badge, { x: x - sketch.span(index * (size + 1)), y }));
   }

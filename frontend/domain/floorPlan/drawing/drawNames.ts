@@ -36,7 +36,7 @@ const FAR_SPOTS = [
 const PADDING_EMS = 0.15;
 /** From this many characters, a name may take more than two lines. */
 const LONG_NAME = 14;
-/** A name keeps this far from another table's chairs, so that nobody doubts whose it is. */
+/** A name keeps this far from another table's chairs and names, so that nobody doubts whose it is. */
 const STRANGER_EMS = 0.9;
 
 /** A name in lines, with its size in ems. */
@@ -127,7 +127,7 @@ export function drawNames(
       return other.shape !== ownTop && gapBetween(shape, other.shape) < wanted;
     });
     if (blocked) return false;
-    take(shape);
+    take(shape, table);
     if (spot.lines > 0)
       sketch.line(leader, fromFrame(chair, { x: 0, y: -rim }), fromFrame(chair, { x: 0, y: -reach }));
     lines.forEach((line, index) =>

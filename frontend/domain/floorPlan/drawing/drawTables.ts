@@ -32,16 +32,15 @@ export function drawTables(
   const { colours } = view;
   const taken = (table: Table): number => guestsByTable(guests).get(table.id)?.length ?? 0;
   const top = { fill: colours.tableTop, stroke: colours.tableEdge, strokeWidth: 1.25 * lineWeight(view) };
+  const near = tables.filter((table) => showsChairs(table, view));
+  const far = tables.filter((table) => !showsChairs(table, view));
 
-  if (showsChairs(view)) {
-    for (const table of tables) sketch.shape(top, bodyOf(table), 10);
-    const chairs = tables.flatMap((table) => chairsAt(table, guests));
-    drawChairs(sketch, chairs, view);
-  } else {
-    // From afar a table and its chairs are one shape, whose rim fills as the seats do.
-    const rim = { stroke: colours.confirmed, strokeWidth: clamp(view.camera.scale * 16, 1, 2.5) };
-    for (const table of tables) sketch.shape(top, footprintOf(table), CHAIR / 2);
-    for (const table of tables) drawFilledRim(sketch, rim, footprintOf(table), taken(table) / table.seats);
-  }
+  for (const table of near) sketch.shape(top, bodyOf(table), 10);
+  // From afar a table and its chairs are one shape, whose rim fills as the seats do.
+  const rim = { stroke: colours.confirmed, strokeWidth: clamp(view.camera.scale * 16, 1, 2.5) };
+  for (const table of far) sketch.shape(top, footprintOf(table), CHAIR / 2);
+  for (const table of far) drawFilledRim(sketch, rim, footprintOf(table), taken(table) / table.seats);
+  const chairs = near.flatMap((table) => chairsAt(table, guests));
+  drawChairs(sketch, chairs, view);
   return tables.flatMap((table) => drawTableLabel(sketch, table, taken(table), view) ?? []);
 }

@@ -66,7 +66,9 @@ function* shortenings(name: string): Generator<Wording> {
 function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView): Fitted | null {
   const smallest = SMALLEST_LABEL[view.medium];
   const { scale } = view.camera;
-  const preferred = view.medium === 'paper' ? clamp(scale * 24, 7, 14) : clamp(scale * 26, 12, 20);
+  // Among guests' names the label keeps small, since those with no space outside are written on the top.
+  const onScreen = view.names ? view.names.size + 1 : clamp(scale * 26, 12, 15);
+  const preferred = view.medium === 'paper' ? clamp(scale * 24, 7, 14) : onScreen;
   // The corners of a block of text are mostly blank, so they may poke past a round top.
   const fill = shape.round ? 1.08 : 0.92;
   for (const wording of options) {
@@ -77,25 +79,30 @@ function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView)
 }
 
 /** From afar a long table is too thin for two lines: it holds the count, and its name goes under it. */
-function drawWithNameBelow(sketch: Sketch, table: Table, count: string, view: PlanView): Box | null {
+function drawWithNameBelow(
+  sketch: Sketch,
+  table: Table,
+  surface: Shape,
+  count: string,
+  view: PlanView,
+): Box | null {
   const footprint = footprintOf(table);
   const { width, height } = uprightSize(footprint);
   const size = SMALLEST_LABEL.screen;
   const isClear =
-    width > 2 * height &&
-    height >= sketch.span(size * LINE_HEIGHT) &&
-    sketch.span(textWidth(table.name, size, true)) <= width + 2 * COMFORTABLE.tables;
+    width > 2 * height && sketch.span(textWidth(table.name, size, true)) <= width + 2 * COMFORTABLE.tables;
   if (!isClear) return null;
   const { text, quietText, floor } = view.colours;
-  sketch.text(count, footprint, { size, bold: false, fill: quietText });
-  const below = { x: footprint.x, y: footprint.y + height / 2 + sketch.span(0.8 * size) };
+  if (uprightSize(surface).height >= sketch.span(size))
+    sketch.text(count, surface, { size, bold: false, fill: quietText });
+  const below = { x: footprint.x, y: footprint.y + height / 2 + sketch.span(1.1 * size) };
   return sketch.tag(table.name, below, { size, bold: true, fill: text }, floor);
 }
 
 /** A table's name and seats taken, upright and as fully as they fit. Returns the floor that they cover. */
 export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view: PlanView): Box | null {
   const footprint = footprintOf(table);
-  const surface = showsChairs(view) ? bodyOf(table) : footprint;
+  const surface = showsChairs(table, view) ? bodyOf(table) : footprint;
   const whole = (shape: Shape): Fitted | null =>
     firstThatFits(wordings(table.name, `${taken}/${table.seats}`), shape, view);
   const lastResort = (): Fitted | null =>
@@ -103,8 +110,8 @@ export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view
       ? [{ title: balanceLines(table.name, 3) }, SMALLEST_LABEL.paper]
       : firstThatFits(shortenings(table.name), footprint, view);
   const onTop = whole(surface);
-  if (!showsChairs(view) && !onTop?.[0].count && tableNumber(table.name) === null) {
-    const caption = drawWithNameBelow(sketch, table, `${taken}/${table.seats}`, view);
+  if (view.medium === 'screen' && !view.names && !onTop?.[0].count && tableNumber(table.name) === null) {
+    const caption = drawWithNameBelow(sketch, table, surface, `${taken}/${table.seats}`, view);
     if (caption) return caption;
   }
   // A name too long for the top hangs over its ends, and then over the chairs, on a plate of its own.

@@ -1,9 +1,11 @@
 import type { Translate } from '@/locales';
 
+import type { Table } from '../../event/schema';
 import { type Camera, type ScreenPoint, visibleBox } from '../camera';
 import type { Box, Size } from '../geometry';
 import type { PlanItem } from '../items';
 import type { Misplacement } from '../misplaced';
+import { chairsWrap } from '../tableLayout';
 import type { Units } from '../units';
 import type { PlanColours } from './primitives';
 
@@ -33,8 +35,9 @@ export interface PlanView {
   litTableIds?: ReadonlySet<string>;
 }
 
-export const showsChairs = (view: PlanView): boolean =>
-  view.medium === 'paper' || view.camera.scale >= DETAIL.dots;
+/** A head table shows its chairs from further off, since they tell which way it faces. */
+export const showsChairs = (table: Table, { medium, camera }: PlanView): boolean =>
+  medium === 'paper' || camera.scale >= (chairsWrap(table) ? DETAIL.dots : DETAIL.dots / 2);
 
 /** Hairlines suit paper; a screen needs more. */
 export const lineWeight = (view: PlanView): number => (view.medium === 'paper' ? 0.6 : 1);
