@@ -25,6 +25,8 @@ import type { Box, Size } from '@/domain/floorPlan/geometry';
 export const PICTURE_MARGIN = 120;
 /** The strip at the top of the canvas where its buttons float. */
 export const CONTROLS_HEIGHT = 44;
+/** A name may hang below the lowest item. */
+const CAPTION_HEIGHT = 14;
 const FIT = { padding: 14, closest: 0.7 };
 const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
 
@@ -56,7 +58,7 @@ export interface PlanCamera {
 function fitted({ plan, frame }: CameraLimits): Camera {
   const camera = fitCamera(
     plan,
-    { ...frame, height: frame.height - CONTROLS_HEIGHT },
+    { ...frame, height: frame.height - CONTROLS_HEIGHT - CAPTION_HEIGHT },
     FIT.padding,
     FIT.closest,
   );

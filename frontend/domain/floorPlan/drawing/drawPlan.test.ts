@@ -125,3 +125,12 @@ test('lines break at spaces and hyphens, and anywhere in Chinese', () => {
   expect(balanceLines('Jean-Baptiste', 2)).toEqual(['Jean-', 'Baptiste']);
   expect(balanceLines('新娘家人', 2)).toEqual(['新娘', '家人']);
 });
+
+test('a name too wide for an upright long table stands past its end, not over its chairs', () => {
+  const doc = buildEvent({ tables: [{ name: 'Grandparents', shape: 'rect', seats: 20, rotation: 90 }] });
+  const name = textsOf(draw(doc, 0.3)).find(({ text }) => text === 'Grandparents');
+  const lowest = Math.max(
+    ...chairPositions(doc.tables[0]).map((chair) => toScreen(cameraOn(doc, 0.3), chair).top),
+  );
+  expect(name.y - name.size).toBeGreaterThan(lowest + 23 * 0.3);
+});

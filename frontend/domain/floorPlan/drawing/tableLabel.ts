@@ -78,7 +78,7 @@ function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView)
   return null;
 }
 
-/** From afar a long table is too thin for two lines: it holds the count, and its name goes under it. */
+/** A long table too thin for its name holds the count, and the name goes under it, clear of the chairs. */
 function drawWithNameBelow(
   sketch: Sketch,
   table: Table,
@@ -88,15 +88,17 @@ function drawWithNameBelow(
 ): Box | null {
   const footprint = footprintOf(table);
   const { width, height } = uprightSize(footprint);
-  const size = SMALLEST_LABEL.screen;
-  const isClear =
-    width > 2 * height && sketch.span(textWidth(table.name, size, true)) <= width + 2 * COMFORTABLE.tables;
-  if (!isClear) return null;
+  const size = clamp(view.camera.scale * 26, SMALLEST_LABEL.screen, 14);
+  const name = [table.name, ...[...shortenings(table.name)].map(({ title }) => title[0])].find(
+    (text) => sketch.span(textWidth(text, size, true)) <= width + 2 * COMFORTABLE.tables,
+  );
+  if (!name || footprint.width < 2 * footprint.height) return null;
   const { text, quietText, floor } = view.colours;
-  if (uprightSize(surface).height >= sketch.span(size))
+  // Up close, guests' names may need the top.
+  if (!view.names && roomFor({ width: textWidth(count, 1), height: 1 }, surface) >= sketch.span(size))
     sketch.text(count, surface, { size, bold: false, fill: quietText });
   const below = { x: footprint.x, y: footprint.y + height / 2 + sketch.span(1.1 * size) };
-  return sketch.tag(table.name, below, { size, bold: true, fill: text }, floor);
+  return sketch.tag(name, below, { size, bold: true, fill: text }, floor);
 }
 
 /** A table's name and seats taken, upright and as fully as they fit. Returns the floor that they cover. */
@@ -110,7 +112,11 @@ export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view
       ? [{ title: balanceLines(table.name, 3) }, SMALLEST_LABEL.paper]
       : firstThatFits(shortenings(table.name), footprint, view);
   const onTop = whole(surface);
-  if (view.medium === 'screen' && !view.names && !onTop?.[0].count && tableNumber(table.name) === null) {
+  if (
+    view.medium === 'screen' &&
+    !(view.names ? onTop : onTop?.[0].count) &&
+    tableNumber(table.name) === null
+  ) {
     const caption = drawWithNameBelow(sketch, table, surface, `${taken}/${table.seats}`, view);
     if (caption) return caption;
   }
