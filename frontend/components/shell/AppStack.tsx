@@ -1,7 +1,7 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack, useIsFocused, useNavigation } from 'expo-router';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import { type ComponentType, Fragment, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayHost } from '@/components/ui/Overlay';
@@ -42,5 +42,15 @@ export function AppStack({ Provider = Fragment }: AppStackProps): ReactElement {
 }
 
 function FocusProvider({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenFocusContext.Provider value={useIsFocused()}>{children}</ScreenFocusContext.Provider>;
+  const navigation = useNavigation();
+  return (
+    <ScreenFocusContext.Provider value={useIsFocused()}>
+      {/* A phone aims a second tap before the next screen is drawn, so `pointerEvents` would come too late. */}
+      <View style={styles.fill} onStartShouldSetResponderCapture={() => !navigation.isFocused()}>
+        {children}
+      </View>
+    </ScreenFocusContext.Provider>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -9,7 +9,8 @@ import { sampleWedding } from '@/domain/sample/sampleWedding';
 import { translator } from '@/locales';
 import { putEvent } from '@/stores/editing';
 
-// Jest runs this file twice: as iOS and as Android.
+// Jest runs this file twice, as iOS and as Android. With a cold cache it first compiles every screen.
+jest.setTimeout(180_000);
 
 // The router's test library puts this mock in Reanimated's place, and it lacks hooks that the app uses.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
@@ -72,6 +73,17 @@ test('every screen opens with no error or warning', async () => {
     if (route !== hubRoute(id)) act(() => router.back());
   }
   expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
+
+test('a second tap does not reach the screen that the first one left', async () => {
+  const isIntercepted = (node) =>
+    node !== null && (node.props.onStartShouldSetResponderCapture?.({}) || isIntercepted(node.parent));
+  const settings = screen.getByLabelText(t('common.screen.settings'));
+  expect(isIntercepted(settings)).toBe(false);
+  fireEvent.press(settings);
+  expect(isIntercepted(settings)).toBe(true);
+  expect(isIntercepted(screen.getByLabelText(t('common.back')))).toBe(false);
+  await settle();
 });
 
 if (Platform.OS === 'ios') {
