@@ -19,6 +19,7 @@ const SHEETS = [
   { paper: 'A3', orientation: 'portrait', language: 'es', theme: 3, points: [842, 1191] },
   { paper: 'A3', orientation: 'landscape', language: 'zh-Hans', theme: 4, points: [1191, 842] },
 ];
+const NUMBERED = { en: 'Table $1', fr: 'Table $1', es: 'Mesa $1', 'zh-Hans': '$1 号桌' };
 const NAMES = [
   'Maria de los Ángeles Guadalupe Fernández de Córdoba y Borbón',
   '<b>Ana</b> & "Co"',
@@ -112,7 +113,10 @@ for (const document of DOCUMENT_KINDS) {
           expect(text).not.toBe('');
         }
         const printed = squeezed(pdf.text);
-        expect(EXPECTED[document].filter((name) => !printed.includes(squeezed(name)))).toEqual([]);
+        const expected = EXPECTED[document].map((name) =>
+          name.replace(/^Table (\d)$/, NUMBERED[sheet.language]),
+        );
+        expect(expected.filter((name) => !printed.includes(squeezed(name)))).toEqual([]);
 
         await show(page, markup);
         expect(await collisions(page)).toEqual([]);

@@ -1,3 +1,5 @@
+import { translator } from '@/locales';
+
 import { guestsByTable, needsSeat } from '../event/lookup';
 import type { EventDocument } from '../event/schema';
 import { attendingGuests, type PrintJob, printJob } from './job';
@@ -53,7 +55,7 @@ export const isThemed = (kind: DocumentKind): boolean =>
 
 /** In the document's language. It also names the file. */
 export const documentTitle = (doc: EventDocument, settings: ExportSettings): string =>
-  `${printJob(doc, settings).t(`documents.kind.${settings.document}`)} - ${doc.event.name}`;
+  `${translator(settings.language)(`documents.kind.${settings.document}`)} - ${doc.event.name}`;
 
 /** The chosen document, for an event that meets its needs, as HTML that loads nothing from outside. */
 export function documentHtml(doc: EventDocument, settings: ExportSettings, fonts: PaperFonts): string {

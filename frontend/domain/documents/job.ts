@@ -3,6 +3,7 @@ import { type Translate, translator } from '@/locales';
 import { guestsByTable, needsSeat } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import type { Size } from '../floorPlan/geometry';
+import { withTableNamesIn } from '../floorPlan/tableNames';
 import { tablesInOrder } from '../floorPlan/tableOrder';
 import { alphabetically } from './lists/alphabet';
 import { pageSize } from './page/paper';
@@ -17,12 +18,10 @@ export interface PrintJob {
   page: Size;
 }
 
-export const printJob = (doc: EventDocument, settings: ExportSettings): PrintJob => ({
-  doc,
-  settings,
-  t: translator(settings.language),
-  page: pageSize(settings),
-});
+export function printJob(doc: EventDocument, settings: ExportSettings): PrintJob {
+  const t = translator(settings.language);
+  return { doc: withTableNamesIn(doc, t), settings, t, page: pageSize(settings) };
+}
 
 /** Every table in order, with its guests in chair order. */
 export const tablesWithGuests = ({ doc, t }: PrintJob): { table: Table; guests: readonly Guest[] }[] =>

@@ -47,3 +47,12 @@ export function renumberTables(doc: EventDocument, t: Translate): EventDocument 
   });
   return { ...doc, tables };
 }
+
+/** The event with the app's own table names in another language. Names that the planner chose stay. */
+export function withTableNamesIn(doc: EventDocument, t: Translate): EventDocument {
+  const tables = doc.tables.map((table) => {
+    const number = tableNumber(table.name);
+    return number === null ? table : { ...table, name: numberedName(number, t) };
+  });
+  return { ...doc, tables };
+}
