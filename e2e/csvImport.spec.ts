@@ -88,6 +88,6 @@ test('a changed reply far down an updated list is named before it is imported', 
   await page.mouse.move(100, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 600);
-    await expect(page.getByText('Guest27')).toBeVisible({ timeout: 500 });
+    await expect(page.getByText('Guest27').filter({ visible: true })).toBeVisible({ timeout: 500 });
   }).toPass();
 });

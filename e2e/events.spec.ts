@@ -22,7 +22,7 @@ test.describe('far west of Greenwich', () => {
     await field(page, 'Event name').fill('Gala');
     await page.getByLabel('Date (optional)').fill('2027-06-12');
     await button(page, 'Save').click();
-    await expect(card(page, 'Gala')).toContainText('June 12, 2027');
+    await expect(card(page, 'Gala')).toContainText('12 June 2027');
 
     await button(page, 'Duplicate: Gala').click();
     await button(page, 'Delete: Gala').click();
@@ -98,4 +98,12 @@ test.describe('on a French device', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'zh-Hans');
     await expect(page.locator('html')).toHaveCSS('color-scheme', 'light');
   });
+});
+
+test('after a reload, Back leads to the hub and then to the events', async ({ page }) => {
+  await openEvent(page, buildEvent(), 'plan');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Test event')).toBeVisible();
 });

@@ -22,6 +22,13 @@ export interface Translate {
 
 export const CATALOGUES = { en, fr, es, 'zh-Hans': zhHans };
 
+let region: string | null = null;
+
+/** English days follow the country, as in "12 June 2027" for GB. */
+export function setRegion(code: string | null): void {
+  region = code;
+}
+
 function createTranslator(language: Language): Translate {
   const i18n = new I18n({ [language]: CATALOGUES[language] }, { locale: language });
   // French counts zero as singular.
@@ -40,7 +47,7 @@ function createTranslator(language: Language): Translate {
   const t = (key: MessageKey, values?: object): string => i18n.t(key, values);
 
   const day = (isoDay: string): string =>
-    new Intl.DateTimeFormat(language, {
+    new Intl.DateTimeFormat(language === 'en' && region ? `en-${region}` : language, {
       year: 'numeric',
       month: 'long',
       day: 'numeric',

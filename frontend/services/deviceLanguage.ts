@@ -10,3 +10,5 @@ export function deviceLanguage(): Language {
   }
   return 'en';
 }
+
+export const deviceRegion = (): string | null => getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? null;

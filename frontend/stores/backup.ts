@@ -72,7 +72,7 @@ async function chooseVersion(doc: EventDocument): Promise<EventDocument | null> 
       { value: 'replace', label: t('backup.exists.replace'), destructive: true },
     ],
   });
-  if (answer === 'both') return duplicateEvent(doc, copyName(doc, t));
+  if (answer === 'both') return duplicateEvent(doc, copyName(doc, allEvents(), t));
   if (answer === null || !(await settleShareBeforeRemoval(existing, doc))) return null;
   // An old backup must not free a gift that has been bought since.
   return takeReservations(doc, toSharedList(existing));

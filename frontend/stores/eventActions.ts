@@ -4,12 +4,13 @@ import type { EventDocument } from '@/domain/event/schema';
 import { confirm } from './dialog';
 import { putEvent, removeEvent } from './editing';
 import { settleShareBeforeRemoval } from './giftRemoval';
+import { allEvents } from './library';
 import { currentT } from './preferences';
 import { showToast } from './toast';
 
 export function duplicate(doc: EventDocument): void {
   const t = currentT();
-  const copy = duplicateEvent(doc, copyName(doc, t));
+  const copy = duplicateEvent(doc, copyName(doc, allEvents(), t));
   if (putEvent(copy)) showToast(t('events.duplicated', { name: copy.event.name }), { tone: 'success' });
 }
 

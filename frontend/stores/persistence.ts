@@ -10,7 +10,7 @@ import {
 } from '@/services/eventStorage';
 
 import { inform } from './dialog';
-import { getEvent, setEntry, useLibrary } from './library';
+import { allEvents, getEvent, setEntry, useLibrary } from './library';
 import { currentT } from './preferences';
 
 /** The newest text of each event that is not stored yet. Null stands for a removal. */
@@ -79,7 +79,7 @@ async function keepBothVersions(id: string): Promise<void> {
   unsaved.delete(id);
   await loadEvent(id);
   if (!ours) return;
-  const copy = duplicateEvent(ours, copyName(ours, t));
+  const copy = duplicateEvent(ours, copyName(ours, allEvents(), t));
   setEntry(copy.event.id, { doc: copy, history: EMPTY_HISTORY });
   store(copy.event.id, writeStoredEvent(copy));
   void inform(t('events.otherTab.title'), t('events.otherTab.message', { copy: copy.event.name }));

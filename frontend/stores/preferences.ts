@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
 import type { Language } from '@/constants/languages';
-import { type Translate, translator } from '@/locales';
-import { deviceLanguage } from '@/services/deviceLanguage';
+import { setRegion, type Translate, translator } from '@/locales';
+import { deviceLanguage, deviceRegion } from '@/services/deviceLanguage';
 import {
   DEFAULT_PREFERENCES,
   type Preferences,
@@ -29,6 +29,7 @@ export const usePreferences = create<PreferencesState>(() => resolve(DEFAULT_PRE
 export const currentT = (): Translate => translator(usePreferences.getState().language);
 
 export async function loadPreferences(): Promise<void> {
+  setRegion(deviceRegion());
   // Two settings are no reason to keep the planner from her events.
   usePreferences.setState(resolve(await readPreferences().catch(() => DEFAULT_PREFERENCES)));
 }

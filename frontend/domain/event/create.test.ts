@@ -32,8 +32,13 @@ test('a duplicate has the plan but not the share, the remote ids or the reservat
 
 test.each(LANGUAGES)('the longest name can still be duplicated in %s', (language) => {
   const doc = createEvent('💐'.repeat(60));
-  const { name } = duplicateEvent(doc, copyName(doc, translator(language))).event;
+  const { name } = duplicateEvent(doc, copyName(doc, [], translator(language))).event;
   expect(name).toMatch(/^(💐)+ ?[(（]\p{L}+[)）]$/u);
+});
+
+test('copies can be told apart', () => {
+  const events = ['Gala', 'Gala (copy)', 'Gala (copy 2)'].map((name) => createEvent(name));
+  expect(copyName(events[0], events, translator('en'))).toBe('Gala (copy 3)');
 });
 
 test('a day survives the trip through the date picker', () => {

@@ -53,8 +53,13 @@ export function duplicateEvent(doc: EventDocument, name: string): EventDocument 
   };
 }
 
-/** "Name (copy)", shortened where that would pass the limit. */
-export function copyName({ event }: EventDocument, t: Translate): string {
-  const room = LIMITS.nameLength - t('events.copyName', { name: '' }).length;
-  return t('events.copyName', { name: event.name.slice(0, room).replace(/[\ud800-\udbff]$/, '') });
+/** "Name (copy)", or "Name (copy 2)" and so on where one of `others` has that name. It never passes the limit. */
+export function copyName({ event }: EventDocument, others: readonly EventDocument[], t: Translate): string {
+  for (let number = 1; ; number++) {
+    const marked = (name: string): string =>
+      number === 1 ? t('events.copyName', { name }) : t('events.furtherCopyName', { name, number });
+    const room = LIMITS.nameLength - marked('').length;
+    const name = marked(event.name.slice(0, room).replace(/[\ud800-\udbff]$/, ''));
+    if (!others.some((other) => other.event.name === name)) return name;
+  }
 }

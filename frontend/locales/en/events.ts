@@ -1,6 +1,7 @@
 export const events = {
   backToEvents: 'Back to my events',
   copyName: '%{name} (copy)',
+  furtherCopyName: '%{name} (copy %{number})',
   saveFailed: 'Your latest changes are not saved yet. Keep the app open, free some space and retry.',
   loadFailed: {
     title: 'Your events could not be opened',

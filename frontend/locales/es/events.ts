@@ -3,6 +3,7 @@ import type { Messages } from '../types';
 export const events: Messages<'events'> = {
   backToEvents: 'Volver a mis eventos',
   copyName: '%{name} (copia)',
+  furtherCopyName: '%{name} (copia %{number})',
   saveFailed:
     'Tus últimos cambios aún no se han guardado. No cierres la aplicación, libera espacio y reinténtalo.',
   loadFailed: {

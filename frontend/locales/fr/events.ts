@@ -3,6 +3,7 @@ import type { Messages } from '../types';
 export const events: Messages<'events'> = {
   backToEvents: 'Retour à mes événements',
   copyName: '%{name} (copie)',
+  furtherCopyName: '%{name} (copie %{number})',
   saveFailed:
     'Vos dernières modifications ne sont pas enregistrées. Gardez l’application ouverte, libérez de l’espace et réessayez.',
   loadFailed: {

@@ -3,6 +3,7 @@ import type { Messages } from '../types';
 export const events: Messages<'events'> = {
   backToEvents: '返回我的活动',
   copyName: '%{name}（副本）',
+  furtherCopyName: '%{name}（副本 %{number}）',
   saveFailed: '最新的更改尚未保存。请保持应用打开，释放一些空间后重试。',
   loadFailed: { title: '无法打开你的活动', message: '设备存储没有响应，未做任何更改。' },
   crash: { title: '此页面出现问题', message: '你的活动仍然都在，可以先导出备份再继续。' },
