@@ -25,6 +25,10 @@ function plant(draft: Draft, total: number, tableSizes: number[], partySizes: nu
   });
 }
 
+/** One more member, with no seat, for the group of a guest. */
+const addRelative = (draft: Draft, { groupId, lastName }: Guest): Guest =>
+  Object.assign(draft.addParty(1)[0], { groupId, lastName });
+
 /** Households, a locked head table, locked guests, a few very large families and feuds inside some. */
 function wedding(draft: Draft, guests: number): void {
   const { random } = draft;
@@ -57,7 +61,7 @@ function banquet(draft: Draft, guests: number): void {
   draft.separateAcross(draft.addParties(guests, CIRCLES), guests / 25);
 }
 
-/** A finished plan, then cancellations, as many newcomers or fewer, and new feuds. */
+/** A finished plan, then cancellations, as many newcomers or fewer (some join a seated group), and new feuds. */
 function lateChange(draft: Draft, guests: number): void {
   const { random, doc } = draft;
   const cancelled = Math.ceil(guests / 18);
@@ -67,12 +71,14 @@ function lateChange(draft: Draft, guests: number): void {
   draft.separateAcross(circles, guests / 10);
   for (const guest of random.shuffle([...doc.guests]).slice(0, cancelled))
     Object.assign(guest, { status: 'absent', tableId: null, seatIndex: null });
-  for (const circle of random.shuffle(circles).slice(0, Math.ceil(guests / 300))) {
+  for (const circle of random.shuffle(circles).slice(0, Math.ceil(guests / 300) + random.below(2))) {
     const [a, ...others] = circle.filter((guest) => guest.tableId !== null);
     const b = others.find((other) => other.groupId !== a.groupId);
     if (b) draft.separate(a, b);
   }
-  draft.addParties(joining, [2, 3, 4, 5, 5]);
+  const plusOnes = Math.min(joining, random.below(3));
+  for (const guest of random.shuffle([...doc.guests]).slice(0, plusOnes)) addRelative(draft, guest);
+  draft.addParties(joining - plusOnes, [2, 3, 4, 5, 5]);
 }
 
 /** More guests than seats. Every seat can be filled, with all the confirmed seated and no group split. */
@@ -82,10 +88,7 @@ function overbooked(draft: Draft, guests: number): void {
   doc.tables.forEach((table, index) => (table.seats = circles[index].length));
   draft.separateAcross(circles, guests / 10);
   for (const guest of doc.guests) if (!random.oneIn(3)) guest.status = 'confirmed';
-  while (doc.guests.length < guests) {
-    const { groupId, lastName } = random.pick(doc.guests);
-    Object.assign(draft.addParty(1)[0], { groupId, lastName, status: 'pending' });
-  }
+  while (doc.guests.length < guests) addRelative(draft, random.pick(doc.guests)).status = 'pending';
 }
 
 /** Colleagues are kept apart, as are those who have met. A perfect plan is planted. */

@@ -6,6 +6,7 @@ export interface Budget {
   search: number;
   /** The search's allowance while someone who might have a seat has none. */
   searchForSeats: number;
+  informal: number;
   ties: number;
   chairs: number;
 }
@@ -25,6 +26,7 @@ export function budgetFor({ guests, movable, rivals }: Model): Budget {
   return {
     search,
     searchForSeats: isDense ? Math.min(12 * search, 28_000_000) : search,
+    informal: search / 3,
     ties: isSmall ? 700_000 : 4_000_000,
     chairs: isSmall ? 400_000 : 2_000_000,
   };

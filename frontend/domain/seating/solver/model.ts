@@ -1,4 +1,4 @@
-import type { EventDocument, Guest, Table } from '../../event/schema';
+import type { EventDocument, Group, Guest, Table } from '../../event/schema';
 import type { Effort } from './effort';
 import { emptyLists, filled, range } from './lists';
 import type { SeatingRequest, Sliced } from './types';
@@ -26,9 +26,11 @@ export interface Model {
   /** Those from whom a guest is separated. */
   rivals: number[][];
 
-  /** A guest's keep-together group. Anyone without one is a group of one. */
+  /** A guest's group, among those that the model knows. Anyone without one is a group of one. */
   groupOf: number[];
   members: number[][];
+  /** The groups whose keep-together is off. The score does not see them, so at first the model has none. */
+  isInformal: boolean[];
   movableMembers: number[][];
 }
 
@@ -39,12 +41,11 @@ export function* buildModel(doc: EventDocument, request: SeatingRequest, effort:
   const isOpen = tables.map((table) => !table.locked && (scope?.has(table.id) ?? true));
   const { home, heldAt } = findHolds(guests, tables, isOpen, request);
   yield effort.pause();
-  const { groupOf, members } = findGroups(guests, doc);
-  const isMovable = (guest: number): boolean => heldAt[guest] === NONE;
-  const movableMembers = members.map((group) => group.filter(isMovable));
+  const kept = doc.groups.filter((group) => group.keepTogether);
+  const groups = findGroups(guests, kept);
   yield effort.pause();
   const rivals = yield* findRivals(guests, doc, effort);
-  return {
+  const model = {
     guests,
     tables,
     nowhere: tables.length,
@@ -52,14 +53,29 @@ export function* buildModel(doc: EventDocument, request: SeatingRequest, effort:
     isOpen,
     confirmed: guests.map((guest) => guest.status === 'confirmed'),
     home,
-    heldAt,
-    movable: range(guests.length).filter(isMovable),
     rivals,
-    groupOf,
-    members,
-    movableMembers,
+    ...groups,
+  };
+  return holding(model, heldAt);
+}
+
+/** The model with these holds in place of its own. */
+export function holding(
+  model: Omit<Model, 'heldAt' | 'movable' | 'movableMembers'>,
+  heldAt: number[],
+): Model {
+  const isMovable = (guest: number): boolean => heldAt[guest] === NONE;
+  return {
+    ...model,
+    heldAt,
+    movable: range(heldAt.length).filter(isMovable),
+    movableMembers: model.members.map((group) => group.filter(isMovable)),
   };
 }
+
+/** The model with every group in it, whether kept together or not. */
+export const withAllGroups = (model: Model, doc: EventDocument): Model =>
+  holding({ ...model, ...findGroups(model.guests, doc.groups) }, model.heldAt);
 
 function indexById(items: readonly { id: string }[]): Map<string | null, number> {
   const indexes = new Map<string | null, number>();
@@ -111,16 +127,18 @@ function findHolds(
   }
 }
 
-function findGroups(guests: readonly Guest[], doc: EventDocument): Pick<Model, 'groupOf' | 'members'> {
-  const kept = doc.groups.filter((group) => group.keepTogether);
-  const groupIndex = indexById(kept);
-  const members = emptyLists(kept.length);
+function findGroups(
+  guests: readonly Guest[],
+  groups: readonly Group[],
+): Pick<Model, 'groupOf' | 'members' | 'isInformal'> {
+  const groupIndex = indexById(groups);
+  const members = emptyLists(groups.length);
   const groupOf = guests.map(({ groupId }, guest) => {
     const group = groupIndex.get(groupId) ?? members.push([]) - 1;
     members[group].push(guest);
     return group;
   });
-  return { groupOf, members };
+  return { groupOf, members, isInformal: members.map((_, group) => groups[group]?.keepTogether === false) };
 }
 
 function* findRivals(guests: readonly Guest[], doc: EventDocument, effort: Effort): Sliced<number[][]> {

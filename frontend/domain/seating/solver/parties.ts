@@ -22,6 +22,7 @@ export interface Venue {
 /** Members of one group who are to share a table. */
 export interface Party {
   guests: number[];
+  isInformal: boolean;
   /** The table of held relatives that they must join, or NONE. */
   anchor: number;
   /** The table where most of them sit now, if they may stay there, or NONE. */
@@ -66,10 +67,11 @@ export const hasAnyTable = (venue: Venue, guest: number): boolean =>
   venue.model.openTables.some((table) => mayJoin(venue, guest, table));
 
 export function formParty(venue: Venue, guests: number[], anchor: number = NONE): Party {
-  const { home, nowhere } = venue.model;
+  const { home, nowhere, groupOf } = venue.model;
+  const isInformal = venue.model.isInformal[groupOf[guests[0]]];
   venue.effort.spent += 8 + 2 * guests.length;
   const seated = guests.filter((guest) => home[guest] !== nowhere);
-  if (seated.length === 0) return { guests, anchor, home: NONE, atHome: 0, atSecondHome: 0 };
+  if (seated.length === 0) return { guests, isInformal, anchor, home: NONE, atHome: 0, atSecondHome: 0 };
 
   const homes = new Map<number, number>();
   for (const guest of seated) homes.set(home[guest], (homes.get(home[guest]) ?? 0) + 1);
@@ -83,5 +85,5 @@ export function formParty(venue: Venue, guests: number[], anchor: number = NONE)
     if (count > most) [first, most] = [table, count];
   });
   venue.effort.spent += 25 + 6 * guests.length;
-  return { guests, anchor, home: first, atHome: most, atSecondHome: second };
+  return { guests, isInformal, anchor, home: first, atHome: most, atSecondHome: second };
 }

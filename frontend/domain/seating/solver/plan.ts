@@ -14,6 +14,7 @@ export class Plan implements Tally {
   unseated = 0;
   harm = 0;
   moves = 0;
+  scatter = 0;
 
   readonly tableOf: number[];
   /** Empty seats at each table; negative when it is overfull. */
@@ -67,8 +68,8 @@ export class Plan implements Tally {
   }
 
   tally(): Tally {
-    const { evicted, faults, confirmedOut, unseated, harm, moves } = this;
-    return { evicted, faults, confirmedOut, unseated, harm, moves };
+    const { evicted, faults, confirmedOut, unseated, harm, moves, scatter } = this;
+    return { evicted, faults, confirmedOut, unseated, harm, moves, scatter };
   }
 
   harmOf(group: number): number {
@@ -143,7 +144,7 @@ export class Plan implements Tally {
     const group = model.groupOf[guest];
     let parts = this.parts[group];
     let alone = this.alone[group];
-    if (parts > 1) this.harm -= parts - 1 + alone;
+    let harm = parts > 1 ? 1 - parts - alone : 0;
     if (from !== nowhere || isConfirmed) {
       const left = --this.membersAt[group * columns + from];
       if (left === 0) parts--;
@@ -154,7 +155,9 @@ export class Plan implements Tally {
       if (found === 0) parts++;
       if (found < 2) alone += found === 0 ? 1 : -1;
     }
-    if (parts > 1) this.harm += parts - 1 + alone;
+    if (parts > 1) harm += parts - 1 + alone;
+    if (model.isInformal[group]) this.scatter += harm;
+    else this.harm += harm;
     this.parts[group] = parts;
     this.alone[group] = alone;
   }

@@ -6,6 +6,8 @@ import type { Score } from './types';
  */
 export interface Tally extends Score {
   faults: number;
+  /** The harm to informal groups, which only breaks ties. */
+  scatter: number;
 }
 
 /** Negative when `a` is the better score. */
@@ -17,7 +19,7 @@ export const compareScores = (a: Score, b: Score): number =>
   a.moves - b.moves;
 
 export const compareTallies = (a: Tally, b: Tally): number =>
-  a.evicted - b.evicted || a.faults - b.faults || compareScores(a, b);
+  a.evicted - b.evicted || a.faults - b.faults || compareScores(a, b) || a.scatter - b.scatter;
 
 export function scoreOf({ evicted, confirmedOut, unseated, harm, moves }: Score): Score {
   return { evicted, confirmedOut, unseated, harm, moves };

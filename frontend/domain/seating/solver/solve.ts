@@ -1,15 +1,16 @@
 import type { EventDocument } from '../../event/schema';
-import { countFloor } from './bounds';
+import { countFloor, raiseFloor } from './bounds';
 import { budgetFor } from './budget';
 import { orderChairs } from './chairs';
 import { construct } from './construction';
 import { breakTies, differFrom } from './courtesy';
 import { Effort } from './effort';
-import { buildModel } from './model';
+import { gatherInformalGroups } from './informal';
+import { buildModel, withAllGroups } from './model';
 import { surveyVenue } from './parties';
 import { Plan } from './plan';
 import { Random } from './random';
-import { scoreOf } from './score';
+import { compareTallies, scoreOf } from './score';
 import { improve } from './search';
 import type { Proposal, SeatingRequest, Sliced } from './types';
 
@@ -20,16 +21,28 @@ export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sli
 
   const model = yield* buildModel(doc, request, effort);
   const budget = budgetFor(model);
-  const plan = yield* Plan.ofHeldGuests(model, effort);
+  let plan = yield* Plan.ofHeldGuests(model, effort);
   const venue = surveyVenue(plan);
   effort.beginStage(0.1, 500 * doc.guests.length);
-  const floor = yield* countFloor(venue, plan);
+  let floor = yield* countFloor(venue, plan);
   yield* construct(plan, random);
 
-  effort.beginStage(0.8, budget.searchForSeats);
-  const proven = yield* improve(venue, plan, floor, random, budget);
+  effort.beginStage(0.75, budget.searchForSeats);
+  const hasChoice = model.movable.length > 0 && model.openTables.length > 0;
+  const isProven = (): boolean => !hasChoice || compareTallies(plan, floor.tally) <= 0;
+  if (!isProven()) floor = yield* raiseFloor(venue, floor, effort.spent + budget.search / 4);
+  if (!isProven()) yield* improve(venue, plan, floor, random, budget.search, budget.searchForSeats);
+  const proven = isProven();
 
-  effort.beginStage(0.92, budget.ties);
+  effort.beginStage(0.85, budget.informal);
+  if (doc.groups.some((group) => !group.keepTogether)) {
+    const everyGroup = withAllGroups(model, doc);
+    const tableOf = yield* gatherInformalGroups(everyGroup, plan, random, budget.informal);
+    plan = yield* Plan.ofHeldGuests(everyGroup, effort);
+    yield* plan.adopt(tableOf);
+  }
+
+  effort.beginStage(0.95, budget.ties);
   yield* breakTies(plan, random, budget.ties);
   if (request.unlike) yield* differFrom(request.unlike, plan, random, budget.ties);
 

@@ -1,7 +1,9 @@
+import { generateEvent } from '@/scripts/generateEvent';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { distance } from '../../floorPlan/geometry';
 import { chairPositions } from '../../floorPlan/tableLayout';
+import { scoreSeats, solve } from '.';
 import { family, forEachSeed, seatedAt, tablesSeating } from './testing/helpers';
 
 const inGroup = (groupId) => (guest) => guest.groupId === groupId;
@@ -108,6 +110,36 @@ describe('groups with keep-together off', () => {
       expect(score.harm).toBe(0);
       for (const id of ['f1', 'f2', 'f3']) expect(tablesOf(inGroup(id)).size).toBe(1);
     });
+  });
+
+  it('take neighbouring tables when they need several, with namesakes and children looked after', () => {
+    const xs = [0, 2000, 800, 2800, 1600, 400, 2400, 1200];
+    const sponsor = times(16, (index) => ({
+      groupId: 'f1',
+      lastName: ['Ruiz', 'Chen', 'Okafor', 'Sato'][index % 4],
+      meal: index < 4 ? 'standard' : 'kids',
+    }));
+    const guests = [...sponsor, ...times(48)];
+    forEachSeed(buildEvent({ groups, guests, tables: xs.map((x) => ({ x })) }), {}, ({ tablesOf }) => {
+      const [a, b, ...more] = [...tablesOf(inGroup('f1'))].map((id) => xs[id.slice(1) - 1]);
+      expect([Math.abs(a - b), more]).toEqual([400, []]);
+      for (const name of ['Ruiz', 'Chen', 'Okafor', 'Sato'])
+        expect(tablesOf(({ lastName }) => lastName === name).size).toBe(1);
+    });
+  });
+
+  it('fill whole tables, however large they are', () => {
+    const guests = [...family('f1', 96), ...family('f2', 56), ...times(8)];
+    forEachSeed(buildEvent({ groups, guests, tables: times(20) }), {}, ({ tablesOf }) =>
+      expect(['f1', 'f2'].map((id) => tablesOf(inGroup(id)).size)).toEqual([12, 7]),
+    );
+  });
+
+  it.each(['wedding', 'full-house', 'banquet'])('sit as well at a tight %s as when kept together', (kind) => {
+    const kept = generateEvent({ kind, guests: 200, seed: 1 });
+    const informal = { ...kept, groups: kept.groups.map((group) => ({ ...group, keepTogether: false })) };
+    const [best, { seats }] = [kept, informal].map((doc) => solve(doc, { mode: 'fewestChanges', seed: 1 }));
+    expect(scoreSeats(kept, seats)).toEqual(best.score);
   });
 
   it('are joined by a newcomer, and give way to a keep-together group', () => {

@@ -52,6 +52,7 @@ export function* countFloor(venue: Venue, held: Plan): Sliced<Floor> {
     unseated: held.unseated - movable.length + unseated,
     harm: sum(groupHarm),
     moves: held.moves,
+    scatter: 0,
   };
   return { tally, groupHarm, seatsEveryone: unseated === 0 && overflow === 0 };
 }

@@ -56,7 +56,8 @@ function* partiesKeeping(venue: Venue, isWhole: (group: number) => boolean): Sli
 }
 
 function* boundOf(venue: Venue, parties: Party[], harmCost: number | null, limit: number): Sliced<number> {
-  const relaxation = new Relaxation(describeBySize(venue, parties, harmCost), venue.effort);
+  const problem = { ...describeBySize(venue, parties, harmCost), informal: [] };
+  const relaxation = new Relaxation(problem, venue.effort);
   const { prices } = yield* relaxation.solve(relaxation.targets, new Random(0), limit);
   return relaxation.boundAt(prices);
 }

@@ -8,8 +8,7 @@ import type { Plan } from '../plan';
 // What a host minds among plans of one score, the worst first.
 const CHILD_WITHOUT_ADULT = 5000;
 const PER_TABLE_OF_NAMESAKES = 1000;
-const PER_TABLE_OF_FRIENDS = 150;
-/** For each pair of a circle at one table: it rewards the steps toward ending a split. */
+/** For each pair of namesakes at one table: it rewards the steps toward ending a split. */
 const PAIR_TOGETHER = -8;
 const PER_CENTIMETRE_BETWEEN_PARTS = 0.2;
 /** Times the empty seats squared over the seats, which is least when few tables are evenly filled. */
@@ -21,20 +20,14 @@ const LATE_TABLE = 0.001;
 /** A group spread over more tables than this fills a whole side of the room, wherever they stand. */
 export const MOST_PARTS_TO_JOIN = 16;
 
-/** People who should share a table, though the score does not say so. */
-export interface Circle {
-  guests: number[];
-  /** Those of one last name in a split group; otherwise a group whose keep-together is off. */
-  areNamesakes: boolean;
-}
-
 /** Rates what the score does not see. Lower is better. */
 export class Discomfort {
   readonly nearness: Nearness;
-  readonly circles: Circle[] = [];
+  /** The people of one last name in a split group. */
+  readonly circles: number[][] = [];
   readonly circleOf: number[];
   readonly isChild: boolean[];
-  /** The keep-together groups that are not all in one place. */
+  /** The groups that are not all in one place. */
   readonly splitGroups: number[] = [];
   private readonly held: number[][];
 
@@ -46,9 +39,7 @@ export class Discomfort {
     heldAt.forEach((table, guest) => table !== NONE && this.held[table].push(guest));
     this.circleOf = filled(guests.length, NONE);
 
-    const singles: number[] = [];
     members.forEach((group, index) => {
-      if (group.length === 1) singles.push(group[0]);
       if (group.every((guest) => plan.tableOf[guest] === plan.tableOf[group[0]])) return;
       this.splitGroups.push(index);
       const spellings = groupBy(group, (guest) => guests[guest].lastName || null);
@@ -56,20 +47,17 @@ export class Discomfort {
       for (const name of names.values())
         this.addCircle(
           name.flatMap((spelling) => spellings.get(spelling) ?? []),
-          true,
           group.length,
         );
     });
-    for (const friends of groupBy(singles, (guest) => guests[guest].groupId).values())
-      this.addCircle(friends, false, Infinity);
     plan.effort.spent += 15 * guests.length;
   }
 
   /** A name that the whole group shares has nothing to say about how it is split. */
-  private addCircle(guests: number[], areNamesakes: boolean, groupSize: number): void {
+  private addCircle(guests: number[], groupSize: number): void {
     if (guests.length < 2 || guests.length === groupSize) return;
     for (const guest of guests) this.circleOf[guest] = this.circles.length;
-    this.circles.push({ guests, areNamesakes });
+    this.circles.push(guests);
   }
 
   ofEmptySeats(table: number, free: number): number {
@@ -94,7 +82,7 @@ export class Discomfort {
         total += PAIR_TOGETHER * counts[place]++;
         continue;
       }
-      total += this.circles[circle].areNamesakes ? PER_TABLE_OF_NAMESAKES : PER_TABLE_OF_FRIENDS;
+      total += PER_TABLE_OF_NAMESAKES;
       circles.push(circle);
       counts.push(1);
     }

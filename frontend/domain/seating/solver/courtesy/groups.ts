@@ -1,6 +1,6 @@
 import { groupBy } from '../../../event/lookup';
 import { NONE } from '../model';
-import { type Circle, MOST_PARTS_TO_JOIN } from './discomfort';
+import { MOST_PARTS_TO_JOIN } from './discomfort';
 import type { Host } from './host';
 
 const CLOSEST_TABLES = 6;
@@ -49,16 +49,16 @@ export function drawPartsTogether(host: Host, group: number): void {
   }
 }
 
-/** Gathers a circle at as few tables as will cost nothing. */
-export function gather(host: Host, { guests, areNamesakes }: Circle): void {
+/** Gathers namesakes of a split group at as few tables as will cost nothing. */
+export function gather(host: Host, guests: number[]): void {
   const { plan, discomfort, random } = host;
-  const { tables, openTables, isOpen, groupOf, heldAt } = plan.model;
+  const { tables, isOpen, groupOf, heldAt } = plan.model;
   const { circleOf } = discomfort;
   const parts = discomfort.partsOf(guests);
   if (parts.size < 2) return;
 
   // Within a split group it may cost nothing to change who moves, so there even those at home are tried.
-  const mayGo = areNamesakes ? (guest: number): boolean => heldAt[guest] === NONE : host.isLoose;
+  const mayGo = (guest: number): boolean => heldAt[guest] === NONE;
   const isOutsider = (guest: number): boolean => circleOf[guest] !== circleOf[guests[0]];
   const isRelative = (guest: number): boolean => groupOf[guest] === groupOf[guests[0]];
   const sendTo = (going: number[], table: number): boolean => {
@@ -83,11 +83,8 @@ export function gather(host: Host, { guests, areNamesakes }: Circle): void {
     .sort((a, b) => countAt(b) - countAt(a))
     .slice(0, MOST_PARTS);
   const everyone = [...parts.values()].flat().filter(mayGo);
-  const holdsAll = (table: number): boolean =>
-    plan.free[table] === tables[table].seats && plan.free[table] >= everyone.length;
-  const empty = areNamesakes ? [] : openTables.filter(holdsAll).slice(0, 1);
-  plan.effort.spent += 4 * (openTables.length + guests.length);
-  if ([...strongest.slice(0, 2), ...empty].some((table) => sendTo(everyone, table))) return;
+  plan.effort.spent += 40 + 4 * guests.length;
+  if (strongest.slice(0, 2).some((table) => sendTo(everyone, table))) return;
 
   for (const from of random.shuffle(meeting).slice(0, MOST_PARTS)) {
     const going = (parts.get(from) ?? []).filter((guest) => mayGo(guest) && plan.tableOf[guest] === from);

@@ -47,7 +47,7 @@ export class Host {
 
   /**
    * Lifts the guests, lets `reseat` place them again, and keeps the result unless it fails or adds more
-   * than `allowance` to the discomfort.
+   * than `allowance` to the discomfort. Less scatter is worth any discomfort.
    */
   attempt(guests: readonly number[], reseat: () => boolean, allowance = -SMALLEST_GAIN): boolean {
     const { plan, discomfort } = this;
@@ -67,7 +67,7 @@ export class Host {
         placesBefore +
         sum(ratings) -
         sum(tables.map((table) => this.rated[table]));
-      if (change <= allowance) {
+      if (change <= allowance || plan.scatter < tally.scatter) {
         tables.forEach((table, index) => (this.rated[table] = ratings[index]));
         plan.commit();
         this.changes++;

@@ -40,8 +40,12 @@ export function* cutIntoParties(
     const harm = plan.harmOf(group);
     // A group that came split as well as it can be is left so, since a new cut would cost moves.
     const isSettled = harm <= floor.groupHarm[group] && going.some((guest) => home[guest] !== nowhere);
-    const keepsParts = harm > 0 && (reuse === 'parts' || (reuse === 'nothing' && isSettled));
-    if (going.length > LARGEST_PARTY || (keepsParts && going.every(sitsInPeace))) {
+    const keepsParts =
+      harm > 0 && !model.isInformal[group] && (reuse === 'parts' || (reuse === 'nothing' && isSettled));
+    if (going.length > LARGEST_PARTY && model.isInformal[group]) {
+      for (let first = 0; first < going.length; first += LARGEST_PARTY)
+        parties.push(formParty(venue, going.slice(first, first + LARGEST_PARTY)));
+    } else if (going.length > LARGEST_PARTY || (keepsParts && going.every(sitsInPeace))) {
       for (const [table, guests] of groupBy(going.filter(sitsInPeace), (guest) => tableOf[guest]))
         parties.push(formParty(venue, guests, anchors?.has(table) ? table : NONE));
       for (const guest of going) if (!sitsInPeace(guest)) parties.push(formParty(venue, [guest]));

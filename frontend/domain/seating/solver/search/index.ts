@@ -1,5 +1,4 @@
-import { type Floor, raiseFloor } from '../bounds';
-import type { Budget } from '../budget';
+import type { Floor } from '../bounds';
 import type { Venue } from '../parties';
 import type { Plan } from '../plan';
 import type { Random } from '../random';
@@ -35,32 +34,29 @@ class Best {
 }
 
 /**
- * Improves the plan by turns of repacking and rebuilding, and never leaves it worse. Returns whether it is
- * proven that no better plan exists.
+ * Improves the plan by turns of repacking and rebuilding, and never leaves it worse. It stops at the floor, or
+ * after `steps` of effort, or `stepsForSeats` while someone who might have a seat has none.
  */
 export function* improve(
   venue: Venue,
   plan: Plan,
-  counted: Floor,
+  floor: Floor,
   random: Random,
-  budget: Budget,
-): Sliced<boolean> {
+  steps: number,
+  stepsForSeats: number = steps,
+): Sliced {
   const { effort, model } = venue;
-  const hasChoice = model.movable.length > 0 && model.openTables.length > 0;
-  if (!hasChoice || compareTallies(plan, counted.tally) <= 0) return true;
   const start = effort.spent;
-  const floor = yield* raiseFloor(venue, counted, start + budget.search / 4);
-
   const best = new Best(plan);
   const isProven = (): boolean => compareTallies(best.tally, floor.tally) <= 0;
   const lacksSeats = (): boolean => best.tally.unseated > floor.tally.unseated;
-  const allowed = (): number => (lacksSeats() ? budget.searchForSeats : budget.search);
+  const allowed = (): number => (lacksSeats() ? stepsForSeats : steps);
   const groups = model.movableMembers.filter((members) => members.length > 0).length;
 
   for (let turn = 1; !isProven() && effort.spent < start + allowed(); turn++) {
     const reuse = REUSES[(turn - 1) % REUSES.length];
-    // With the same parts, a repack can only save moves.
-    if (reuse === 'parts' && best.tally.moves === 0) continue;
+    // With the same parts, a repack can only save moves or scatter.
+    if (reuse === 'parts' && best.tally.moves + best.tally.scatter === 0) continue;
     const turnStart = effort.spent;
     const limit = start + allowed();
     const longest = allowed() / 16;
@@ -85,5 +81,4 @@ export function* improve(
     }
     yield* best.restore();
   }
-  return isProven();
 }

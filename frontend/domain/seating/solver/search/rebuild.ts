@@ -59,7 +59,7 @@ export class Rebuilder {
     const needsSeats = plan.unseated > floor.tally.unseated || plan.confirmedOut > floor.tally.confirmedOut;
     const needsMending = plan.faults > floor.tally.faults;
     this.needsRoom = needsSeats || needsMending;
-    const needsRegrouping = plan.harm > floor.tally.harm;
+    const needsRegrouping = plan.harm > floor.tally.harm || plan.scatter > floor.tally.scatter;
     this.troubled = movable.filter((guest) => {
       const table = tableOf[guest];
       if (needsRegrouping && plan.harmOf(groupOf[guest]) > floor.groupHarm[groupOf[guest]]) return true;
@@ -175,6 +175,7 @@ export class Rebuilder {
 }
 
 function isNear(plan: Tally, best: Tally): boolean {
+  if (best.scatter > 0) return compareTallies(plan, { ...best, scatter: best.scatter + 1 }) <= 0;
   const slack = best.moves > 0 ? { ...best, moves: best.moves + 2 } : { ...best, harm: best.harm + 1 };
   return compareTallies(plan, slack) <= 0;
 }

@@ -91,11 +91,12 @@ function followDecisions(
     for (const party of residents) placed.push([party, table]);
 
   const cuts = decisions.flatMap(({ cut }) => cut ?? []).sort((a, b) => b.size - a.size);
-  for (const { size, part } of cuts) {
-    const hasSuchPart = (party: Party): boolean => party.atHome === part || party.atHome === size - part;
-    const [party] = waiting[size].splice(Math.max(0, waiting[size].findIndex(hasSuchPart)), 1);
-    for (const half of party ? cutInTwo(venue, party, part, random) : [])
-      waiting[half.guests.length].push(half);
+  for (const { size, part, isInformal } of cuts) {
+    const alike = waiting[size].filter((party) => party.isInformal === isInformal);
+    const party = alike.find(({ atHome }) => atHome === part || atHome === size - part) ?? alike[0];
+    if (!party) continue;
+    waiting[size].splice(waiting[size].indexOf(party), 1);
+    for (const half of cutInTwo(venue, party, part, random)) waiting[half.guests.length].push(half);
   }
 
   for (let size = waiting.length - 1; size > 0; size--) {

@@ -26,6 +26,8 @@ export interface SizeProblem {
   homeless: Party[][];
   /** What 1 of harm costs, where a move costs 1; null forbids splitting. */
   harmCost: number | null;
+  /** By size, how many parties are informal, and so cost little to cut. Empty when none is. */
+  informal: number[];
 }
 
 export function describeBySize(
@@ -63,7 +65,10 @@ export function describeBySize(
     kinds.set(key, kind);
   }
   venue.effort.spent += 25 * parties.length + 40 * model.openTables.length;
-  return { kinds: [...kinds.values()], homeless, harmCost };
+  const yielding = parties.filter((party) => party.isInformal && party.anchor === NONE);
+  const informal = filled(yielding.length > 0 ? homeless.length : 0, 0);
+  for (const { guests } of yielding) informal[guests.length]++;
+  return { kinds: [...kinds.values()], homeless, harmCost, informal };
 }
 
 /** Two of the parties that may not share a table, or none. `partyOf` is scratch space, left as it came. */

@@ -10,6 +10,7 @@ import { type Column, Simplex, TOLERANCE } from './simplex';
 export interface Cut {
   size: number;
   part: number;
+  isInformal: boolean;
 }
 
 /** A table filled by a pattern, or a cut. With neither, it is a column that only keeps the books. */
@@ -21,10 +22,13 @@ export interface Decision extends Column {
 /** The price of a guest for whom the sizes leave no seat: more than any way of finding one. */
 const NO_SEAT = 10_000;
 const MOST_ROUNDS = 40;
+/** The cost of cutting an informal party, as a share of the cost for one that is kept together. */
+const INFORMAL_SHARE = 0.05;
 
 /**
  * A size problem as a linear programme, solved by column generation. Row `size` says that every party of
- * that size is housed or cut; each further row, that every table of a kind follows some pattern.
+ * that size is housed or cut; the next rows, that every table of a kind follows some pattern; and any
+ * further ones, that no more informal parties of a size are cut than there are.
  */
 export class Relaxation {
   /** What each row asks for before any decision is taken. */
@@ -40,15 +44,27 @@ export class Relaxation {
     private readonly effort: Effort,
     blur: () => number = () => 0,
   ) {
-    const { homeless, kinds, harmCost } = problem;
+    const { homeless, kinds, harmCost, informal } = problem;
     this.sizes = homeless.length;
-    this.targets = [...homeless.map((parties) => parties.length), ...kinds.map((kind) => kind.tables.length)];
+    this.targets = [
+      ...homeless.map((parties) => parties.length),
+      ...kinds.map((kind) => kind.tables.length),
+      ...informal,
+    ];
     const mostRoom = Math.max(0, ...kinds.map((kind) => kind.room));
     this.finder = new PatternFinder(mostRoom, this.sizes - 1, effort);
     for (let size = 2; harmCost !== null && size < this.sizes; size++) {
       for (let part = 1; part <= Math.min(size / 2, mostRoom); part++) {
         const cost = harmCost * (1 + Number(part === 1) + Number(size - part === 1) + blur());
-        this.cuts.push({ cost, rows: [size, part, size - part], amounts: [1, -1, -1], cut: { size, part } });
+        const rows = [size, part, size - part];
+        this.cuts.push({ cost, rows, amounts: [1, -1, -1], cut: { size, part, isInformal: false } });
+        if (informal.length === 0) continue;
+        this.cuts.push({
+          cost: cost * INFORMAL_SHARE,
+          rows: [...rows, ...rows.map((row) => this.sizes + kinds.length + row)],
+          amounts: [1, -1, -1, 1, -1, -1],
+          cut: { size, part, isInformal: true },
+        });
       }
     }
     effort.spent += 10 * this.cuts.length;
@@ -67,12 +83,16 @@ export class Relaxation {
         amounts: [1],
       };
     });
+    const uncut = range(targets.length)
+      .slice(sizes + untouched.length)
+      .map((row) => ({ cost: 0, rows: [row], amounts: [targets[row] < 0 ? -1 : 1] }));
     const start = [
       ...range(sizes).map((size) => (targets[size] < 0 ? unused : unhoused)[size]),
       ...untouched,
+      ...uncut,
     ];
     const simplex = new Simplex<Decision>(targets, start, effort);
-    const standing = [...unused, ...unhoused, ...untouched, ...random.shuffle(this.cuts)];
+    const standing = [...unused, ...unhoused, ...untouched, ...uncut, ...random.shuffle(this.cuts)];
     const kinds = random.shuffle(range(untouched.length).filter((kind) => targets[sizes + kind] > 0));
 
     for (let round = 0; round < MOST_ROUNDS && effort.spent < limit;) {
