@@ -220,3 +220,15 @@ test('no guests, no tables and nothing to change each offer the next step', asyn
   await button(page, 'See the tables').click();
   await expect(heading(page, 'By table')).toBeVisible();
 });
+
+test('Accept all settles every oversize group as one choice, and reseats nobody', async ({ page }) => {
+  const guests = times(48, (index) => ({ groupId: `f${(index % 4) + 1}` }));
+  await openPreview(page, buildEvent({ groups: times(4), guests, tables: times(6) }));
+  await button(page, 'Accept all 4').click();
+  await expect(toast(page)).toContainText(
+    /now off for .* and 2 others\. Turn it on again in Guests › Groups\.$/,
+  );
+  await expect(heading(page, 'Left to settle')).toBeHidden();
+  await expect(page.getByText('1 choice of yours')).toBeVisible();
+  expect((await apply(page)).groups.some((group) => group.keepTogether)).toBe(false);
+});

@@ -78,6 +78,32 @@ test('a group too large for any table says so, and its split can be accepted', a
   await expect.poll(async () => (await storedEvent(page)).groups[0].keepTogether).toBe(false);
 });
 
+test('Accept all settles every split that cannot be avoided, and no other, in one undo step', async ({
+  page,
+}) => {
+  const guests = [3, 3, 2].flatMap((size, group) =>
+    times(size, (table) => at(table + 1, group, { groupId: `f${group + 1}` })),
+  );
+  const doc = buildEvent({
+    tables: times(3, () => ({ seats: 3 })),
+    groups: times(3),
+    guests,
+    separations: [
+      ['g1', 'g2'],
+      ['g4', 'g5'],
+    ],
+  });
+  const kept = async () => (await storedEvent(page)).groups.map((group) => group.keepTogether);
+  await openEvent(page, doc, 'check');
+  await button(page, 'Accept all 2').click();
+  await expect(toast(page)).toContainText(
+    'off for “Group 1” and “Group 2”. Turn it on again in Guests › Groups.',
+  );
+  await expect.poll(kept).toEqual([false, false, true]);
+  await button(toast(page), 'Undo').click();
+  await expect.poll(kept).toEqual([true, true, true]);
+});
+
 test('a group that fits no table as things stand is regrouped through the preview', async ({ page }) => {
   const guests = [at(1, 0, kin), at(1, 1, kin), at(1, 2), at(2, 0, kin), at(2, 1), at(2, 2)];
   const doc = buildEvent({ tables: times(2, () => ({ seats: 3 })), groups: [{}], guests });

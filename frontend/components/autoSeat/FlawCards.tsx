@@ -1,11 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { AlertCard, Button, Pill, Row, Stack, Text } from '@/components/ui';
 import { describeCause, describeFlaw, guestNames } from '@/domain/seating/preview/causeWording';
+import { splitsToAcceptAtOnce } from '@/domain/seating/preview/explain';
 import { type Remedy, remediesFor } from '@/domain/seating/preview/remedies';
 import { describeRemedy } from '@/domain/seating/preview/remedyWording';
 import type { Review } from '@/domain/seating/preview/review';
 import { useT } from '@/hooks/useT';
+
+import { AcceptAllCard } from './AcceptAllCard';
 
 const AT_FIRST = 3;
 const AT_A_TIME = 10;
@@ -20,6 +23,14 @@ export function FlawCards({ review, onRemedy }: FlawCardsProps): ReactElement | 
   const [shown, setShown] = useState(AT_FIRST);
   const { explanations, after, constraints } = review;
   const hidden = explanations.length - shown;
+  const unavoidable = useMemo(
+    () =>
+      splitsToAcceptAtOnce(
+        after,
+        explanations.map(({ flaw }) => flaw),
+      ),
+    [after, explanations],
+  );
   if (explanations.length === 0) return null;
   return (
     <Stack gap="sm">
@@ -29,6 +40,7 @@ export function FlawCards({ review, onRemedy }: FlawCardsProps): ReactElement | 
         </Text>
         <Pill tone="warning" label={t.number(explanations.length)} />
       </Row>
+      {unavoidable.length > 0 && <AcceptAllCard groups={unavoidable} onRemedy={onRemedy} />}
       {explanations.slice(0, shown).map((explanation) => {
         const { key, flaw, cause } = explanation;
         const title = describeFlaw(flaw, t);

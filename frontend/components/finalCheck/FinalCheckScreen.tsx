@@ -2,10 +2,13 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { AcceptAllCard } from '@/components/autoSeat/AcceptAllCard';
 import { Button, EmptyState, HistoryButtons, ProgressBar, Row, Screen, Stack, Text } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { findIssues, type Issue, type UnseatedIssue } from '@/domain/checks';
+import type { EventDocument, Group } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
+import { splitsToAcceptAtOnce } from '@/domain/seating/preview/explain';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { space } from '@/theme';
@@ -15,21 +18,30 @@ import { useFixer } from './useFixer';
 
 const MOST_UNSEATED_CARDS = 3;
 
-type Card = Issue | { kind: 'allUnseated'; key: string; issues: UnseatedIssue[] };
+type Card =
+  | Issue
+  | { kind: 'allUnseated'; key: string; issues: UnseatedIssue[] }
+  | { kind: 'acceptAll'; key: string; groups: Group[] };
 
-function cardsFor(issues: readonly Issue[], isExpanded: boolean): readonly Card[] {
+function cardsFor(doc: EventDocument, isExpanded: boolean): Card[] {
+  const issues = findIssues(doc);
+  const splits = issues.filter((issue) => issue.kind === 'split');
+  const groups = splitsToAcceptAtOnce(doc, splits);
   const unseated = issues.filter((issue) => issue.kind === 'unseated');
-  if (unseated.length <= MOST_UNSEATED_CARDS) return issues;
   const all: Card = { kind: 'allUnseated', key: 'allUnseated', issues: unseated };
   return issues.flatMap((issue): Card[] => {
-    const own = issue.kind !== 'unseated' || isExpanded ? [issue] : [];
+    if (issue === splits[0] && groups.length > 0)
+      return [{ kind: 'acceptAll', key: 'acceptAll', groups }, issue];
+    if (issue.kind !== 'unseated' || unseated.length <= MOST_UNSEATED_CARDS) return [issue];
+    const own = isExpanded ? [issue] : [];
     return issue === unseated[0] ? [all, ...own] : own;
   });
 }
 
 export function FinalCheckScreen(): ReactElement {
   const t = useT();
-  const issues = findIssues(useEvent());
+  const doc = useEvent();
+  const issues = findIssues(doc);
   const { fixes, progress, cancel } = useFixer();
   const [isExpanded, setExpanded] = useState(false);
 
@@ -37,7 +49,7 @@ export function FinalCheckScreen(): ReactElement {
   const list = useMemo(
     () => (
       <FlatList
-        data={cardsFor(issues, isExpanded)}
+        data={cardsFor(doc, isExpanded)}
         renderItem={({ item }) =>
           item.kind === 'allUnseated' ? (
             <UnseatedCard
@@ -46,6 +58,8 @@ export function FinalCheckScreen(): ReactElement {
               isExpanded={isExpanded}
               onToggle={() => setExpanded(!isExpanded)}
             />
+          ) : item.kind === 'acceptAll' ? (
+            <AcceptAllCard groups={item.groups} onRemedy={fixes.take} />
           ) : (
             <IssueCard issue={item} fixes={fixes} />
           )
@@ -56,7 +70,7 @@ export function FinalCheckScreen(): ReactElement {
         contentContainerStyle={styles.content}
       />
     ),
-    [issues, isExpanded, fixes],
+    [doc, isExpanded, fixes],
   );
 
   const working = progress !== null && (

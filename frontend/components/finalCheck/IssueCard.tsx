@@ -68,7 +68,7 @@ export const IssueCard = memo(function IssueCard({
   const t = useT();
   const doc = useEvent();
   const cause = obstacleTo(doc, issue);
-  const accept: Remedy[] = issue.kind === 'split' ? [{ kind: 'acceptSplit', group: issue.group }] : [];
+  const accept: Remedy[] = issue.kind === 'split' ? [{ kind: 'acceptSplit', groups: [issue.group] }] : [];
   return (
     <CheckCard
       kind={issue.kind}

@@ -52,5 +52,5 @@ export function helpFor(doc: EventDocument, issue: Issue, cause: Cause): Remedy[
     return remediesFor(doc, { flaw: flawOf(issue), cause });
   // The group is split for want of seats, so what helps its unseated members comes first.
   const [moreSeats] = remediesFor(doc, { flaw: { kind: 'unseated', guests: [...issue.waiting] }, cause });
-  return [moreSeats, { kind: 'acceptSplit', group: issue.group }];
+  return [moreSeats, { kind: 'acceptSplit', groups: [issue.group] }];
 }

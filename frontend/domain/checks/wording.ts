@@ -7,6 +7,7 @@ import { fullName } from '../guests/names';
 import { seatedAt } from '../seating/byHand';
 import { describeFlaw, guestNames, sentences, tableNames } from '../seating/preview/causeWording';
 import type { Remedy } from '../seating/preview/remedies';
+import { describeAcceptance } from '../seating/preview/remedyWording';
 import { flawOf, type Issue, issuesCaused } from './issues';
 
 const MOST_PARTS_NAMED = 4;
@@ -102,7 +103,7 @@ export function describeRemedyTaken(
         return t('finalCheck.did.unlocked', { names });
       }
       case 'acceptSplit':
-        return t('finalCheck.did.accepted', { group: remedy.group.name });
+        return describeAcceptance(remedy.groups, t);
       default:
         return '';
     }

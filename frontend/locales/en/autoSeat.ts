@@ -74,6 +74,7 @@ export const autoSeat = {
     allTables: 'Use all tables',
     allowMoves: 'Allow moves',
     acceptSplit: 'Accept the split',
+    acceptAll: 'Accept all %{count}',
     takeBack: 'Take back my choice',
   },
   amendment: {
@@ -81,7 +82,7 @@ export const autoSeat = {
     out: 'No seat for %{names}',
     anyway: '%{name} at %{table}, despite %{names}',
     tables: 'Add %{tables} (for %{size})',
-    split: 'Let “%{group}” sit apart',
+    split: 'Let %{groups} sit apart',
   },
   setup: {
     toSeat: { one: '%{count} guest needs a seat', other: '%{count} guests need a seat' },
@@ -170,7 +171,15 @@ export const autoSeat = {
     changed: { one: '%{count} table changes', other: '%{count} tables change' },
     hint: 'Tap a table to see who sits there.',
   },
-  flaws: { title: 'Left to settle', more: 'Show %{count} more' },
+  groupName: '“%{name}”',
+  accepted: '“Keep together” is now off for %{groups}. Turn it on again in Guests › Groups.',
+  flaws: {
+    title: 'Left to settle',
+    more: 'Show %{count} more',
+    unavoidable: '%{count} groups cannot sit at one table',
+    unavoidableWhy:
+      'Each is larger than any table, or has members who are separated. Accepting turns “Keep together” off; Auto-seat still seats them side by side.',
+  },
   list: {
     title: 'Who sits where',
     hint: 'Tap a row to keep someone in place or choose their table.',

@@ -33,7 +33,6 @@ export const finalCheck = {
   stillWaiting: { one: '%{count} guest could not be seated.', other: '%{count} guests could not be seated.' },
   stale: 'The event changed meanwhile, so nothing was moved. Try again.',
   did: {
-    accepted: '“%{group}” is no longer kept together.',
     tables: 'Added %{tables}.',
     chairs: { one: 'Added %{count} chair to %{table}.', other: 'Added %{count} chairs to %{table}.' },
     unlocked: 'Unlocked %{names}.',

@@ -85,6 +85,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     allTables: 'Usar todas las mesas',
     allowMoves: 'Permitir cambios de mesa',
     acceptSplit: 'Aceptar la división',
+    acceptAll: 'Aceptar todas (%{count})',
     takeBack: 'Retirar mi elección',
   },
   amendment: {
@@ -92,7 +93,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     out: 'Sin asiento para %{names}',
     anyway: '%{name} en %{table}, pese a %{names}',
     tables: 'Añadir %{tables} (para %{size})',
-    split: 'Dejar que «%{group}» se reparta',
+    split: 'Repartir a %{groups} en varias mesas',
   },
   setup: {
     toSeat: { one: '%{count} invitado por sentar', other: '%{count} invitados por sentar' },
@@ -181,7 +182,15 @@ export const autoSeat: Messages<'autoSeat'> = {
     changed: { one: 'Cambia %{count} mesa', other: 'Cambian %{count} mesas' },
     hint: 'Toca una mesa para ver quién se sienta.',
   },
-  flaws: { title: 'Por resolver', more: 'Mostrar %{count} más' },
+  groupName: '«%{name}»',
+  accepted: '«Mantener juntos» está desactivado para %{groups}. Actívalo de nuevo en Invitados › Grupos.',
+  flaws: {
+    title: 'Por resolver',
+    more: 'Mostrar %{count} más',
+    unavoidable: '%{count} grupos no caben en una sola mesa',
+    unavoidableWhy:
+      'Cada uno supera la mesa más grande o tiene miembros separados. Al aceptar se desactiva «Mantener juntos»; la asignación automática los sigue sentando cerca.',
+  },
   list: {
     title: 'Quién se sienta dónde',
     hint: 'Toca una fila para dejar a alguien donde está o elegir su mesa.',

@@ -41,7 +41,6 @@ export const finalCheck: Messages<'finalCheck'> = {
   },
   stale: 'El evento ha cambiado mientras tanto y no se ha movido a nadie. Inténtalo de nuevo.',
   did: {
-    accepted: '«%{group}» ya no tiene que estar junto.',
     tables: 'Se ha añadido: %{tables}.',
     chairs: {
       one: 'Se ha añadido %{count} silla a %{table}.',

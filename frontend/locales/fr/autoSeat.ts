@@ -82,6 +82,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     allTables: 'Utiliser toutes les tables',
     allowMoves: 'Autoriser les déplacements',
     acceptSplit: 'Accepter la division',
+    acceptAll: 'Tout accepter (%{count})',
     takeBack: 'Retirer mon choix',
   },
   amendment: {
@@ -89,7 +90,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     out: 'Pas de place pour %{names}',
     anyway: '%{name} à %{table}, malgré %{names}',
     tables: 'Ajouter %{tables} (pour %{size})',
-    split: 'Laisser « %{group} » se répartir',
+    split: 'Laisser %{groups} se répartir',
   },
   setup: {
     toSeat: { one: '%{count} invité à placer', other: '%{count} invités à placer' },
@@ -178,7 +179,15 @@ export const autoSeat: Messages<'autoSeat'> = {
     changed: { one: '%{count} table change', other: '%{count} tables changent' },
     hint: 'Touchez une table pour voir ses invités.',
   },
-  flaws: { title: 'Reste à régler', more: 'Afficher %{count} de plus' },
+  groupName: '« %{name} »',
+  accepted: '« Garder ensemble » est désactivé pour %{groups}. Réactivez-le dans Invités › Groupes.',
+  flaws: {
+    title: 'Reste à régler',
+    more: 'Afficher %{count} de plus',
+    unavoidable: '%{count} groupes ne tiennent pas à une seule table',
+    unavoidableWhy:
+      'Chacun dépasse la plus grande table ou compte des membres séparés. Accepter désactive « Garder ensemble » ; le placement auto les installe toujours côte à côte.',
+  },
   list: {
     title: 'Qui s’assoit où',
     hint: 'Touchez une ligne pour garder quelqu’un à sa place ou choisir sa table.',

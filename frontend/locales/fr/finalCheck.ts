@@ -38,7 +38,6 @@ export const finalCheck: Messages<'finalCheck'> = {
   stillWaiting: { one: '%{count} invité reste sans place.', other: '%{count} invités restent sans place.' },
   stale: 'L’événement a changé entre-temps ; rien n’a été déplacé. Réessayez.',
   did: {
-    accepted: '« %{group} » n’est plus à garder ensemble.',
     tables: 'Ajout : %{tables}.',
     chairs: { one: '%{count} chaise ajoutée (%{table}).', other: '%{count} chaises ajoutées (%{table}).' },
     unlocked: 'Verrou retiré : %{names}.',

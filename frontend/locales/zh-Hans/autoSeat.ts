@@ -61,6 +61,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     allTables: '使用所有桌',
     allowMoves: '允许换桌',
     acceptSplit: '接受拆分',
+    acceptAll: '全部接受（%{count} 组）',
     takeBack: '撤回我的选择',
   },
   amendment: {
@@ -68,7 +69,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     out: '暂不安排%{names}',
     anyway: '%{name}仍与%{names}同坐%{table}',
     tables: '添加%{tables}（%{size} 人桌）',
-    split: '允许“%{group}”分开坐',
+    split: '允许%{groups}分开坐',
   },
   setup: {
     toSeat: { other: '%{count} 位宾客等待安排' },
@@ -147,7 +148,15 @@ export const autoSeat: Messages<'autoSeat'> = {
     changed: { other: '%{count} 桌有变动' },
     hint: '点按桌子可查看该桌宾客。',
   },
-  flaws: { title: '待解决', more: '再显示 %{count} 项' },
+  groupName: '“%{name}”',
+  accepted: '已为%{groups}关闭“安排同桌”。可在“宾客 › 分组”中重新开启。',
+  flaws: {
+    title: '待解决',
+    more: '再显示 %{count} 项',
+    unavoidable: '%{count} 个分组无法坐在同一桌',
+    unavoidableWhy:
+      '这些分组的人数超过最大的桌子，或有成员需要分开。接受后将关闭“安排同桌”，自动排座仍会让他们坐在邻桌。',
+  },
   list: {
     title: '座位安排',
     hint: '点按一行，可让其留在原位或为其选桌。',

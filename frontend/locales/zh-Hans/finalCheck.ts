@@ -27,7 +27,6 @@ export const finalCheck: Messages<'finalCheck'> = {
   stillWaiting: { other: '仍有 %{count} 位宾客无法安排。' },
   stale: '活动内容已有变化，未作任何调整。请重试。',
   did: {
-    accepted: '“%{group}”不再要求坐在一起。',
     tables: '已添加%{tables}。',
     chairs: { other: '已为%{table}加 %{count} 把椅子。' },
     unlocked: '已解锁%{names}。',

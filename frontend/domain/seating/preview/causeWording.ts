@@ -1,7 +1,7 @@
 import type { Translate } from '@/locales';
 
 import { groupBy } from '../../event/lookup';
-import type { Guest, Table } from '../../event/schema';
+import type { Group, Guest, Table } from '../../event/schema';
 import { fullName } from '../../guests/names';
 import type { Cause } from './causes';
 import type { Hold } from './constraints';
@@ -15,6 +15,12 @@ export const guestNames = (guests: readonly Guest[], t: Translate): string =>
 export const tableNames = (tables: readonly Table[], t: Translate): string =>
   t.list(
     [...new Set(tables)].map(({ name }) => name),
+    MOST_NAMED,
+  );
+
+export const groupNames = (groups: readonly Group[], t: Translate): string =>
+  t.list(
+    groups.map(({ name }) => t('autoSeat.groupName', { name })),
     MOST_NAMED,
   );
 

@@ -85,15 +85,22 @@ export function whyNoTable(
   return { kind: 'noRoom', size: party.length };
 }
 
-/** Why a keep-together group is not at one table, from the most lasting obstacle to the least. */
-export function whySplit(doc: EventDocument, group: Group, constraints: Constraints = {}): Cause {
+/** Why no seating whatever could put a group at one of these tables; null when some could. */
+export function whyNeverWhole(doc: EventDocument, group: Group): Cause | null {
   const members = membersToJoin(doc, group);
   const [feuding] = foesAmong(doc, members, members);
   if (feuding) return { kind: 'feud', pair: [feuding, foesAmong(doc, [feuding], members)[0]] };
 
   const largest = Math.max(0, ...doc.tables.map((table) => table.seats));
-  if (members.length > largest) return { kind: 'tooLarge', group, size: members.length, largest };
+  return members.length > largest ? { kind: 'tooLarge', group, size: members.length, largest } : null;
+}
 
+/** Why a keep-together group is not at one table, from the most lasting obstacle to the least. */
+export function whySplit(doc: EventDocument, group: Group, constraints: Constraints = {}): Cause {
+  const lasting = whyNeverWhole(doc, group);
+  if (lasting) return lasting;
+
+  const members = membersToJoin(doc, group);
   const keptOut = members.filter((guest) => constraints.choices?.get(guest.id) === null);
   if (keptOut.length > 0) return { kind: 'keptOut', guests: keptOut };
 

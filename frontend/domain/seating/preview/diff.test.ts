@@ -59,7 +59,8 @@ test('every motive is borne out by the two plans', () => {
   const kinds = new Set();
   fc.assert(
     fc.property(arbitraryReview, ({ before, after, motives }) => {
-      for (const [{ guests, from, to, outcome }, motive] of motives) {
+      for (const [row, motive] of motives) {
+        const { guests, from, to, outcome } = row;
         kinds.add(motive.kind);
         const tablesOf = ({ id }) => [guestIn(before, id).tableId, guestIn(after, id).tableId];
         if (motive.kind === 'closesUp')

@@ -67,7 +67,7 @@ function edited(doc: EventDocument, { remedy, newTables }: Amendment): EventDocu
         setGuestsLocked(doc, idsOf(remedy.guests), false),
       );
     case 'acceptSplit':
-      return setKeepTogether(doc, remedy.group.id, false);
+      return remedy.groups.reduce((accepted, { id }) => setKeepTogether(accepted, id, false), doc);
     default:
       return doc;
   }

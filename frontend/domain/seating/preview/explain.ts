@@ -1,7 +1,15 @@
 import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
 import { hasNoChair, seatedAt } from '../byHand';
-import { type Cause, isSplit, seatShortage, whyNoneLeaves, whyNoTable, whySplit } from './causes';
+import {
+  type Cause,
+  isSplit,
+  seatShortage,
+  whyNeverWhole,
+  whyNoneLeaves,
+  whyNoTable,
+  whySplit,
+} from './causes';
 import { type Constraints, tableOf } from './constraints';
 
 export type Flaw =
@@ -60,6 +68,14 @@ function explainSharing(doc: EventDocument, constraints: Constraints): Explanati
     const cause = whyNoneLeaves(doc, pair, constraints);
     return [{ key: `sharing ${id}`, flaw: { kind: 'sharing', pair, table }, cause }];
   });
+}
+
+/** The split groups that could never be whole, when there are several to accept at once; otherwise none. */
+export function splitsToAcceptAtOnce(doc: EventDocument, flaws: readonly Flaw[]): Group[] {
+  const groups = flaws.flatMap((flaw) =>
+    flaw.kind === 'split' && whyNeverWhole(doc, flaw.group) ? flaw.group : [],
+  );
+  return groups.length > 1 ? groups : [];
 }
 
 /** Everything that is imperfect in a plan, the gravest first. A guest left out by choice is no flaw. */

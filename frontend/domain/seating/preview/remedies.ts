@@ -24,7 +24,7 @@ export type Remedy =
   | { kind: 'unlock'; guests: Guest[]; tables: Table[] }
   | { kind: 'allTables' }
   | { kind: 'allowMoves' }
-  | { kind: 'acceptSplit'; group: Group }
+  | { kind: 'acceptSplit'; groups: Group[] }
   | { kind: 'takeBack'; guests: Guest[] };
 
 /** Past this many, a table of its own suits a group better than chairs squeezed in. */
@@ -121,7 +121,7 @@ export function remediesFor(
       return [...direct, tablesFor(doc, cause.kind === 'shortOfSeats' ? cause.missing : 1)];
     case 'split': {
       const room = LACK_OF_ROOM.includes(cause.kind) ? roomForGroup(doc, flaw.group, constraints) : [];
-      return [...[...room, ...direct].slice(0, 1), { kind: 'acceptSplit', group: flaw.group }];
+      return [...[...room, ...direct].slice(0, 1), { kind: 'acceptSplit', groups: [flaw.group] }];
     }
     case 'overfull': {
       // Up to the last place in use, since a locked guest cannot shift to an earlier chair.

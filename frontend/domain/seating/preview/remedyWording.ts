@@ -1,9 +1,9 @@
 import type { Translate } from '@/locales';
 
 import { byId } from '../../event/lookup';
-import type { EventDocument } from '../../event/schema';
+import type { EventDocument, Group } from '../../event/schema';
 import { fullName } from '../../guests/names';
-import { guestNames, tableNames } from './causeWording';
+import { groupNames, guestNames, tableNames } from './causeWording';
 import type { Amendment } from './draft';
 import type { Remedy } from './remedies';
 
@@ -24,10 +24,18 @@ export function describeRemedy(remedy: Remedy, t: Translate): string {
       const names = remedy.tables.length > 0 ? tableNames(remedy.tables, t) : guestNames(remedy.guests, t);
       return t('autoSeat.remedy.unlock', { names });
     }
+    case 'acceptSplit':
+      return remedy.groups.length > 1
+        ? t('autoSeat.remedy.acceptAll', { count: remedy.groups.length })
+        : t('autoSeat.remedy.acceptSplit');
     default:
       return t(`autoSeat.remedy.${remedy.kind}`);
   }
 }
+
+/** What accepting a split does, and where to take that back later. */
+export const describeAcceptance = (groups: readonly Group[], t: Translate): string =>
+  t('autoSeat.accepted', { groups: groupNames(groups, t) });
 
 /** A line in the list of the planner's choices, which must make sense away from the card it came from. */
 export function describeAmendment(amendment: Amendment, doc: EventDocument, t: Translate): string {
@@ -46,7 +54,7 @@ export function describeAmendment(amendment: Amendment, doc: EventDocument, t: T
     case 'addTables':
       return t('autoSeat.amendment.tables', { tables: tableNames(newTables, t), size: remedy.seats });
     case 'acceptSplit':
-      return t('autoSeat.amendment.split', { group: remedy.group.name });
+      return t('autoSeat.amendment.split', { groups: groupNames(remedy.groups, t) });
     default:
       return describeRemedy(remedy, t);
   }
