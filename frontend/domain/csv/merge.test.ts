@@ -84,3 +84,17 @@ test('importing a list again, in any order, changes nothing', () => {
     { seed: 5, numRuns: 300 },
   );
 });
+
+test('a group that was renamed in the app is still recognised, but not by one namesake', () => {
+  const guests = ['Tom', 'Ruth'].map((firstName) => ({ firstName, groupId: 'f1' }));
+  const renamed = buildEvent({ groups: [{ name: 'The Bakers' }], guests });
+  const inGroup = (...names) => names.map((name) => row(name, { group: 'baker family' }));
+  const after = importGuests(renamed, inGroup('Tom', 'Ruth', 'Daisy'));
+  expect(after.guests.map(({ firstName, groupId }) => `${firstName} ${groupId}`)).toEqual([
+    'Tom f1',
+    'Ruth f1',
+    'Daisy f1',
+  ]);
+  expect(after.groups).toHaveLength(1);
+  expect(counts(renamed, inGroup('Tom'))).toEqual([1, 0, 0]);
+});

@@ -5,6 +5,7 @@ import { nameKey } from '../guests/duplicates';
 import { addGuests, type GuestChanges, updateGuests } from '../guests/edits';
 import { ensureGroups, groupNamed } from '../guests/groups';
 import { foldText } from '../guests/names';
+import { matchGroups } from './matchGroups';
 import type { ListedGuest } from './readRows';
 
 export type Outcome = 'added' | 'updated' | 'unchanged';
@@ -12,34 +13,39 @@ export type Outcome = 'added' | 'updated' | 'unchanged';
 export interface MergePlan extends Record<Outcome, ListedGuest[]> {
   /** The guest on the list that each updated or unchanged row stands for. */
   matches: ReadonlyMap<ListedGuest, Guest>;
+  /** The event's group for each of the file's group names that has one. */
+  groups: ReadonlyMap<string, Group>;
 }
 
+// By name and not by id, since a backup may hold two groups of one name.
 const groupKey = cachedBy((group: Group): string => foldText(group.name));
 
 const differs = (row: ListedGuest, guest: Guest): boolean =>
   (row.status ?? guest.status) !== guest.status || (row.meal ?? guest.meal) !== guest.meal;
 
 /** Pairs rows with guests one to one, the surest pairs first, so that the order of namesakes does not matter. */
-function matchRows(doc: EventDocument, rows: readonly ListedGuest[]): Map<ListedGuest, Guest> {
-  const groups = byId(doc.groups);
-  const groupOfGuest = ({ groupId }: Guest): string =>
-    groupId === null ? '' : groupKey(groups.get(groupId) as Group);
-  const foldedGroups = new Map(
-    [...new Set(rows.map((row) => row.group))].map((name) => [name, foldText(name ?? '')]),
-  );
+function matchRows(
+  doc: EventDocument,
+  rows: readonly ListedGuest[],
+  groups: MergePlan['groups'],
+): Map<ListedGuest, Guest> {
+  const keyOfGroup = (reference: string | null, known: ReadonlyMap<string, Group>): string => {
+    const group = known.get(reference ?? '');
+    return group ? groupKey(group) : (reference ?? '');
+  };
   const matches = new Map<ListedGuest, Guest>();
   const taken = new Set<Guest>();
 
   function pair(candidates: readonly ListedGuest[], byGroup: boolean): void {
     for (const byReply of [true, false]) {
-      const keyOf = (person: ListedGuest | Guest, group?: string): string =>
+      const keyOf = (person: ListedGuest | Guest, group: string): string =>
         `${nameKey(person)}\n${byGroup && group}\n${byReply && `${person.status ?? 'pending'} ${person.meal ?? 'standard'}`}`;
       const open = candidates.filter((row) => !matches.has(row));
       if (open.length === 0) return;
       const free = doc.guests.filter((guest) => !taken.has(guest)).reverse();
-      const waiting = groupBy(free, (guest) => keyOf(guest, groupOfGuest(guest)));
+      const waiting = groupBy(free, (guest) => keyOf(guest, keyOfGroup(guest.groupId, byId(doc.groups))));
       for (const row of open) {
-        const guest = waiting.get(keyOf(row, foldedGroups.get(row.group)))?.pop();
+        const guest = waiting.get(keyOf(row, keyOfGroup(row.group, groups)))?.pop();
         if (!guest) continue;
         matches.set(row, guest);
         taken.add(guest);
@@ -58,7 +64,14 @@ function matchRows(doc: EventDocument, rows: readonly ListedGuest[]): Map<Listed
 
 /** What importing these rows would do. Refuses rows that would take the event past its limit. */
 export function planMerge(doc: EventDocument, rows: readonly ListedGuest[]): MergePlan {
-  const plan: MergePlan = { added: [], updated: [], unchanged: [], matches: matchRows(doc, rows) };
+  const groups = matchGroups(doc, rows);
+  const plan: MergePlan = {
+    added: [],
+    updated: [],
+    unchanged: [],
+    groups,
+    matches: matchRows(doc, rows, groups),
+  };
   for (const row of rows) plan[outcomeOf(plan, row)].push(row);
   checkCount('guests', doc.guests.length + plan.added.length);
   return plan;
@@ -84,10 +97,10 @@ const replyOf = ({ status, meal }: ListedGuest): GuestChanges => ({
 
 /** Adds the new guests, with their groups, and brings the status and meal of known ones up to date. */
 export function importGuests(doc: EventDocument, rows: readonly ListedGuest[]): EventDocument {
-  const { added, updated, matches } = planMerge(doc, rows);
+  const { added, updated, matches, groups } = planMerge(doc, rows);
   const grouped = ensureGroups(
     doc,
-    added.flatMap((row) => row.group ?? []),
+    added.flatMap(({ group }) => (group === null || groups.has(group) ? [] : group)),
   );
   const changes = new Map(updated.map((row) => [(matches.get(row) as Guest).id, replyOf(row)]));
   const newcomers = added.map((row) => ({
@@ -95,7 +108,7 @@ export function importGuests(doc: EventDocument, rows: readonly ListedGuest[]): 
     lastName: row.lastName,
     notes: row.notes,
     ...replyOf(row),
-    groupId: row.group === null ? null : groupNamed(grouped, row.group)?.id,
+    groupId: row.group === null ? null : (groups.get(row.group) ?? groupNamed(grouped, row.group))?.id,
   }));
   return addGuests(updateGuests(grouped, changes), newcomers);
 }
