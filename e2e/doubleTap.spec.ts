@@ -1,6 +1,6 @@
 import { buildEvent } from '@/testing/buildEvent';
 
-import { button, expect, openEvent, storedEvent, test } from './support';
+import { button, dialog, expect, openEvent, storedEvent, test } from './support';
 
 test('the second click of two does not press what the first revealed', async ({ page }) => {
   await openEvent(page, buildEvent({ tables: [{}], guests: [{}] }), 'auto-seat');
@@ -15,4 +15,22 @@ test('two quick clicks on one control both count', async ({ page }) => {
   await openEvent(page, buildEvent({}), 'plan?add=tables');
   await button(page, /^Increase: .*tables/i).dblclick();
   await expect(button(page, 'Add 3 tables')).toBeVisible();
+});
+
+test('a tap just after a question appears does not answer it', async ({ page }) => {
+  await openEvent(page, buildEvent({}));
+  await button(page, 'Back').click();
+  // With the clock stopped, the second tap comes in time however slow the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, /^Delete: /).tap();
+  const answer = button(dialog(page), 'Delete');
+  const { x, y, width, height } = await answer.boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.runFor(500);
+  await expect(answer).toBeVisible();
+  await page.clock.resume();
+  await answer.tap();
+  await expect(button(page, /^Delete: /)).toHaveCount(0);
+  await expect(dialog(page)).toHaveCount(0);
 });

@@ -20,7 +20,7 @@ export function Dialog(): ReactElement | null {
   const { title, message, answers, cancelLabel, settle } = question;
   return (
     <Overlay>
-      <ModalFrame label={title} onClose={() => settle(null)} placement="centre">
+      <ModalFrame key={title} label={title} onClose={() => settle(null)} placement="centre">
         <Card style={styles.card}>
           <ScrollView contentContainerStyle={styles.content}>
             <Text role="heading" variant="heading">

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { makeWayForModal } from '@/stores/toast';
 import { motion, size, space, themedStyles } from '@/theme';
 
 const RISE = 48;
+const DOUBLE_TAP_MS = 400;
 
 interface ModalFrameProps {
   label: string;
@@ -51,8 +52,19 @@ export function ModalFrame({ label, onClose, placement, tall, children }: ModalF
           {children}
         </View>
       </Animated.View>
+      <DoubleTapShield />
     </KeyboardAvoidingView>
   );
+}
+
+/** Takes the second half of a double tap, which would press whatever has just appeared under the finger. */
+function DoubleTapShield(): ReactElement | null {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 const useStyles = themedStyles((colors) => ({
