@@ -26,6 +26,14 @@ test('a phone shares the chosen document in the chosen theme', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeEnabled());
 });
 
+test('the floor plan warns of tables that overlap, and the lists do not', async () => {
+  const spot = { x: 300, y: 300 };
+  await renderInApp(<ExportsScreen />, buildEvent({ tables: [spot, spot], guests: [{}] }));
+  expect(screen.getByText('2 items overlap or are outside the room')).toBeTruthy();
+  press('radio', 'Place cards');
+  expect(screen.queryByText(/overlap/)).toBeNull();
+});
+
 test('a failed print is retried as a print', async () => {
   exportDocument.mockRejectedValueOnce(new Error('Out of memory'));
   await renderInApp(<ExportsScreen />, doc);

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { AlertCard } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { firstUnmetNeed, guestsLeftOff, type Need } from '@/domain/documents';
 import type { DocumentKind } from '@/domain/documents/settings';
+import { findMisplaced } from '@/domain/floorPlan/misplaced';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
@@ -33,13 +34,32 @@ export function Readiness({ kind }: { kind: DocumentKind }): ReactElement | null
     );
 
   const count = guestsLeftOff(doc, kind);
+  return (
+    <>
+      {count > 0 && (
+        <AlertCard
+          tone="warning"
+          title={t('documents.leftOut.title', { count })}
+          message={t('documents.leftOut.message')}
+          actions={step('seats')}
+        />
+      )}
+      {kind === 'floorPlan' && <MisplacedItems />}
+    </>
+  );
+}
+
+function MisplacedItems(): ReactElement | null {
+  const t = useT();
+  const doc = useEvent();
+  const count = useMemo(() => findMisplaced(doc).size, [doc]);
   if (count === 0) return null;
+  const openPlan = (): void => router.push(eventRoute(doc.event.id, 'plan'));
   return (
     <AlertCard
       tone="warning"
-      title={t('documents.leftOut.title', { count })}
-      message={t('documents.leftOut.message')}
-      actions={step('seats')}
+      title={t('documents.misplaced.title', { count })}
+      actions={[{ label: t('documents.misplaced.open'), onPress: openPlan }]}
     />
   );
 }

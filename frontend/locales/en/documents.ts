@@ -37,6 +37,13 @@ export const documents = {
     seats: 'This document needs seated guests.',
   },
   next: { guests: 'Add guests', tables: 'Add tables', seats: 'Seat guests' },
+  misplaced: {
+    title: {
+      one: '%{count} item overlaps another or is outside the room',
+      other: '%{count} items overlap or are outside the room',
+    },
+    open: 'Open the room plan',
+  },
   leftOut: {
     title: { one: '%{count} guest has no table yet', other: '%{count} guests have no table yet' },
     message: 'Only seated guests appear on this document.',

@@ -39,6 +39,13 @@ export const documents: Messages<'documents'> = {
     seats: 'Este documento necesita invitados con asiento.',
   },
   next: { guests: 'Añadir invitados', tables: 'Añadir mesas', seats: 'Sentar a los invitados' },
+  misplaced: {
+    title: {
+      one: '%{count} elemento se superpone o queda fuera de la sala',
+      other: '%{count} elementos se superponen o quedan fuera de la sala',
+    },
+    open: 'Abrir el plano',
+  },
   leftOut: {
     title: { one: '%{count} invitado aún no tiene mesa', other: '%{count} invitados aún no tienen mesa' },
     message: 'En este documento solo aparecen los invitados con asiento.',

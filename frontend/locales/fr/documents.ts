@@ -39,6 +39,13 @@ export const documents: Messages<'documents'> = {
     seats: 'Il faut des invités placés pour ce document.',
   },
   next: { guests: 'Ajouter des invités', tables: 'Ajouter des tables', seats: 'Placer les invités' },
+  misplaced: {
+    title: {
+      one: '%{count} élément en chevauche un autre ou sort de la salle',
+      other: '%{count} éléments se chevauchent ou sortent de la salle',
+    },
+    open: 'Ouvrir le plan de salle',
+  },
   leftOut: {
     title: {
       one: '%{count} invité n’a pas encore de table',

@@ -39,6 +39,7 @@ export const documents: Messages<'documents'> = {
     seats: '此文档需要有已入座的宾客。',
   },
   next: { guests: '添加宾客', tables: '添加桌子', seats: '安排座位' },
+  misplaced: { title: { other: '%{count} 个物件重叠或超出场地' }, open: '打开场地平面图' },
   leftOut: { title: { other: '%{count} 位宾客尚未分桌' }, message: '此文档只包含已入座的宾客。' },
   paper: {
     page: '第 %{page} 页，共 %{total} 页',
