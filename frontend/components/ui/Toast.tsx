@@ -16,6 +16,8 @@ import { Text } from './Text';
 const SHORTEST_MS = 2_500;
 const MS_PER_CHARACTER = 50;
 const MS_TO_ACT = 3_000;
+/** About three lines beside the buttons on a small phone. */
+const MOST_BESIDE_BUTTONS = 70;
 
 export function Toast(): ReactElement {
   const styles = useStyles();
@@ -23,6 +25,8 @@ export function Toast(): ReactElement {
   const { toast, clearance, openModals } = useToast();
   const { top, bottom } = useSafeAreaInsets();
   const place = openModals > 0 ? { top: top + space.sm } : { bottom: bottom + clearance + space.sm };
+  const letterWidth = t.language === 'zh-Hans' ? 2 : 1;
+  const isLong = toast?.action !== undefined && toast.message.length * letterWidth > MOST_BESIDE_BUTTONS;
 
   useEffect(() => {
     if (!toast) return;
@@ -35,23 +39,25 @@ export function Toast(): ReactElement {
   return (
     <View role="status" style={[styles.stage, place]}>
       {toast && (
-        <Row style={styles.toast}>
+        <Row wrap={isLong} style={styles.toast}>
           <Icon name={TONE_ICONS[toast.tone ?? 'action']} tone={toast.tone ?? 'action'} />
-          <Text variant="small" style={styles.message}>
+          <Text variant="small" style={[styles.message, isLong && styles.above]}>
             {toast.message}
           </Text>
-          {toast.action && (
-            <Button
-              variant="link"
-              compact
-              label={toast.action.label}
-              onPress={() => {
-                hideToast();
-                toast.action?.onPress();
-              }}
-            />
-          )}
-          <IconButton icon="close" tone="quiet" label={t('common.dismiss')} onPress={hideToast} />
+          <Row style={isLong && styles.under}>
+            {toast.action && (
+              <Button
+                variant="link"
+                compact
+                label={toast.action.label}
+                onPress={() => {
+                  hideToast();
+                  toast.action?.onPress();
+                }}
+              />
+            )}
+            <IconButton icon="close" tone="quiet" label={t('common.dismiss')} onPress={hideToast} />
+          </Row>
         </Row>
       )}
     </View>
@@ -70,6 +76,7 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: size.column,
     paddingLeft: 12,
+    rowGap: 0,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
@@ -77,4 +84,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 6px 16px -6px ${colors.backdrop}`,
   },
   message: { flex: 1, paddingVertical: 12 },
+  above: { paddingRight: 12, paddingBottom: 0 },
+  under: { width: '100%', justifyContent: 'flex-end' },
 }));
