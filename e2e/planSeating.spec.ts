@@ -157,3 +157,25 @@ test('the list reaches every element and seat without touching the plan', async 
   await expectSeats(page, ['t2.2']);
   await expect(toast(page)).toContainText('Ana moved to Table 2.');
 });
+
+test('a chair added to a long table leaves its ends to those who had them', async ({ page }) => {
+  const tables = [{ shape: 'rect', sides: 'ends', seats: 6 }];
+  const guests = [...times(6, (index) => at('t1', index, { locked: index === 2 })), { firstName: 'Amy' }];
+  const [table] = await openPlan(page, { tables, guests });
+  await button(page, 'Seat guests, 1 without a seat').tap();
+  await pick(page, 'Amy');
+  await tapFloor(page, table);
+  await button(dialog(page), 'Add 1 chair').tap();
+  await expectSeats(page, ['t1.0', 't1.1', 't1.3', 't1.4', 't1.5', 't1.6', 't1.2']);
+  await expect(toast(page)).not.toContainText('moved along');
+});
+
+test('a guest who is shifted along is named', async ({ page }) => {
+  const [table] = await openPlan(page, {
+    guests: [at('t1', 0, { firstName: 'Mary' }), { firstName: 'Tom' }],
+  });
+  await button(page, 'Seat guests, 1 without a seat').tap();
+  await pick(page, 'Tom');
+  await tapChair(page, table, 0);
+  await expect(toast(page)).toContainText('Tom now sits at Table 1. Mary moved along.');
+});

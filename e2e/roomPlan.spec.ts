@@ -68,10 +68,11 @@ test("a dragged table snaps to its neighbour's line, and a cancelled drag change
 });
 
 test('the floor follows a pan and a pinch exactly, and names appear up close', async ({ page }) => {
-  const doc = {
-    ...twoTables(),
-    guests: buildEvent({ tables: [{}], guests: [{ firstName: 'Ana', tableId: 't1', seatIndex: 0 }] }).guests,
-  };
+  const tables = [300, 800].flatMap((x) => [
+    { x, y: 400 },
+    { x, y: 720 },
+  ]);
+  const doc = buildEvent({ room: ROOM, tables, guests: [{ firstName: 'Ana', tableId: 't1', seatIndex: 0 }] });
   await openEvent(page, doc, 'plan');
   const fingers = await Fingers.on(page);
   const start = await cameraAtRest(page);

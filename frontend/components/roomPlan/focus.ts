@@ -4,12 +4,13 @@ import { chairsAt } from '@/domain/floorPlan/chairs';
 import { type Box, boxAround } from '@/domain/floorPlan/geometry';
 import { findItem, isTable, itemBounds, type ItemRef, type PlanItem } from '@/domain/floorPlan/items';
 import { CHAIR } from '@/domain/floorPlan/tableLayout';
+import { getEvent } from '@/stores/library';
 
 /** What the docked sheet is about. It is view state: never saved, and never an undo step. */
 export type Focus =
   | { on: 'item'; ref: ItemRef }
-  /** `found` glides the plan up close to the chair. */
-  | { on: 'chair'; ref: ItemRef; seatIndex: number; found?: boolean }
+  /** `found` glides the chair to the middle of the canvas, and up close unless the zoom is to be kept. */
+  | { on: 'chair'; ref: ItemRef; seatIndex: number; found?: boolean; keepsZoom?: boolean }
   | { on: 'tray'; guestIds: readonly string[] }
   | { on: 'move'; guestIds: readonly string[] }
   | { on: 'swap'; guestIds: readonly [string] };
@@ -24,6 +25,12 @@ export function focusOnGuest(guest: Guest | undefined): Focus | null {
     seatIndex: guest.seatIndex ?? 0,
     found: true,
   };
+}
+
+/** The chair that a guest has just been given. */
+export function focusOnNewChair({ eventId, id }: Guest): Focus | null {
+  const focus = focusOnGuest(byId(getEvent(eventId)?.guests ?? []).get(id));
+  return focus?.on === 'chair' ? { ...focus, keepsZoom: true } : null;
 }
 
 /** A focus with what it refers to looked up. */

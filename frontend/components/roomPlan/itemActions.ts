@@ -4,7 +4,8 @@ import { arrangeInGrid } from '@/domain/floorPlan/gridArrange';
 import { COMFORTABLE } from '@/domain/floorPlan/clearance';
 import { deleteItem, placeItem } from '@/domain/floorPlan/itemEdits';
 import { isTable, itemName, type PlanItem, refTo } from '@/domain/floorPlan/items';
-import { guestsLosingSeats, setSeatCount } from '@/domain/floorPlan/tableEdits';
+import { planSeatChange } from '@/domain/floorPlan/seatChange';
+import { setSeatCount } from '@/domain/floorPlan/tableEdits';
 import { renumberTables } from '@/domain/floorPlan/tableNames';
 import { furnitureLength } from '@/domain/floorPlan/units';
 import { fullName } from '@/domain/guests/names';
@@ -68,9 +69,8 @@ export async function removeItem(doc: EventDocument, item: PlanItem): Promise<vo
 /** Asks first when someone would lose a seat, or someone locked would change chairs. */
 export async function changeSeatCount(doc: EventDocument, table: Table, seats: number): Promise<void> {
   const t = currentT();
-  const losing = guestsLosingSeats(doc, table.id, seats);
-  const displaced =
-    seats < table.seats ? seatedAt(doc, table.id).filter((guest) => (guest.seatIndex ?? 0) >= seats) : [];
+  const { losing, shifted } = planSeatChange(doc, table, seats);
+  const displaced = [...losing, ...shifted];
   const message = [
     losing.length > 0 && t('roomPlan.fewerSeats.losing', { count: losing.length, names: namesOf(losing) }),
     displaced.length > 0 && lockWarning(table, displaced),

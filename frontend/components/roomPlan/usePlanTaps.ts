@@ -7,7 +7,7 @@ import { findItem } from '@/domain/floorPlan/items';
 import { seatedAt } from '@/domain/seating/byHand';
 
 import type { PlanCamera } from './canvas/useCamera';
-import type { Focus, Subject } from './focus';
+import { type Focus, focusOnNewChair, type Subject } from './focus';
 
 interface Editor {
   doc: EventDocument;
@@ -20,7 +20,8 @@ interface Editor {
 /** What a tap on the plan does: it seats or swaps the guests in hand, and otherwise selects. */
 export function usePlanTaps({ doc, camera, focus, subject, setFocus }: Editor): (hit: Hit | null) => void {
   const { seat, swap } = useSeatingActions();
-  const guestIds = subject?.guests.map((guest) => guest.id) ?? [];
+  const guests = subject?.guests ?? [];
+  const guestIds = guests.map((guest) => guest.id);
 
   async function place({ id: tableId, seatIndex }: Hit): Promise<void> {
     const partner =
@@ -28,7 +29,7 @@ export function usePlanTaps({ doc, camera, focus, subject, setFocus }: Editor): 
         ? seatedAt(doc, tableId).find((guest) => guest.seatIndex === seatIndex)
         : undefined;
     const isDone = await (partner ? swap(guestIds[0], partner.id) : seat(guestIds, { tableId, seatIndex }));
-    if (isDone) setFocus(focus?.on === 'tray' ? { on: 'tray', guestIds: [] } : null);
+    if (isDone) setFocus(focus?.on === 'tray' ? { on: 'tray', guestIds: [] } : focusOnNewChair(guests[0]));
   }
 
   return (hit) => {

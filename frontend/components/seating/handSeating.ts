@@ -2,17 +2,20 @@ import { LIMITS } from '@/constants/limits';
 import { describeHarm, describeMoves } from '@/domain/checks/wording';
 import { byId } from '@/domain/event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
+import { chairAfterChange } from '@/domain/floorPlan/seatChange';
 import { setSeatCount } from '@/domain/floorPlan/tableEdits';
 import {
   firstTableWithRoom,
   partyOf,
   roomiestFor,
+  seatedAt,
   seatParty,
   type SeatTarget,
   swapGuests,
   unseatGuests,
   vacancyFor,
 } from '@/domain/seating/byHand';
+import { withGuests } from '@/domain/seating/byHand/edits';
 import { locksOverridden } from '@/domain/seating/byHand/overrides';
 import { describeHolds, guestNames, sentences } from '@/domain/seating/preview/causeWording';
 import type { Translate } from '@/locales';
@@ -38,8 +41,8 @@ export function editAndTell(eventId: string, label: string, edit: Edit, told: To
   return outcome !== 'refused';
 }
 
-/** Like `editAndTell`, but asks first when the edit touches a locked guest or table. */
-async function editByHand(doc: EventDocument, label: string, edit: Edit, told?: Told): Promise<boolean> {
+/** Asks when the edit touches a locked guest or table. */
+async function mayOverrideLocks(doc: EventDocument, edit: Edit): Promise<boolean> {
   const t = currentT();
   const holds = locksOverridden(doc, edit(doc));
   const question = {
@@ -47,8 +50,32 @@ async function editByHand(doc: EventDocument, label: string, edit: Edit, told?: 
     message: describeHolds(holds, t),
     label: t('seating.locks.confirm'),
   };
-  if (holds.length > 0 && !(await confirm(question))) return false;
-  return editAndTell(doc.event.id, label, edit, told);
+  return holds.length === 0 || confirm(question);
+}
+
+async function editByHand(doc: EventDocument, label: string, edit: Edit, told?: Told): Promise<boolean> {
+  return (await mayOverrideLocks(doc, edit)) && editAndTell(doc.event.id, label, edit, told);
+}
+
+/** Where a party now sits, and who at that table shifted along to make room. */
+function describeSeating(
+  before: EventDocument,
+  after: EventDocument,
+  table: Table,
+  guestIds: readonly string[],
+  t: Translate,
+): string {
+  const now = byId(after.guests);
+  const shifted = seatedAt(before, table.id).filter(
+    ({ id, seatIndex }) => !guestIds.includes(id) && now.get(id)?.seatIndex !== seatIndex,
+  );
+  if (shifted.length === 0) return describeMoves(before, after, t);
+  const alreadyShifted = withGuests(
+    before,
+    shifted.flatMap(({ id }) => now.get(id) ?? []),
+  );
+  const aside = t('seating.did.shifted', { names: guestNames(shifted, t), count: shifted.length });
+  return sentences([describeMoves(alreadyShifted, after, t), aside], t);
 }
 
 function refuse(message: string): false {
@@ -92,15 +119,22 @@ export async function seatByHand(
   const answer = missing > 0 ? await askAboutRoom(table, missing, t) : 'fits';
   if (answer === null) return false;
 
-  const target = { ...place, tableId: table.id, anyway: answer === 'anyway' };
-  const edit: Edit = (now) =>
-    seatParty(
-      answer === 'chairs' ? setSeatCount(now, table.id, table.seats + missing) : now,
-      guestIds,
-      target,
-    );
-  if (party.every(isThere) && edit(doc) === doc) showToast(t('seating.did.nothing'));
-  return editByHand(doc, t('seating.step.seat', { names: guestNames(party, t) }), edit);
+  // More chairs can renumber the others, so locks and moves are judged against the longer table.
+  const seats = table.seats + (answer === 'chairs' ? missing : 0);
+  const prepare: Edit = (now) => (answer === 'chairs' ? setSeatCount(now, table.id, seats) : now);
+  const tapped = place?.seatIndex;
+  const seatIndex = tapped === undefined ? undefined : (chairAfterChange(table, seats, tapped) ?? tapped);
+  const target = { tableId: table.id, seatIndex, anyway: answer === 'anyway' };
+  const seat: Edit = (now) => seatParty(now, guestIds, target);
+  const prepared = prepare(doc);
+  if (party.every(isThere) && seat(prepared) === prepared) showToast(t('seating.did.nothing'));
+  if (!(await mayOverrideLocks(prepared, seat))) return false;
+  return editAndTell(
+    doc.event.id,
+    t('seating.step.seat', { names: guestNames(party, t) }),
+    (now) => seat(prepare(now)),
+    (before, after) => describeSeating(prepare(before), after, table, guestIds, t),
+  );
 }
 
 export async function swapByHand(doc: EventDocument, guestAId: string, guestBId: string): Promise<boolean> {

@@ -5,10 +5,12 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { readStoredEvent, writeStoredEvent } from '../event/backup';
 import { addElement, deleteItem, duplicateItem, placeItem, resizeItem } from './itemEdits';
+import { chairsAt } from './chairs';
 import { bodyOf } from './items';
 import { findMisplaced } from './misplaced';
 import { readRoomSide, setRoom } from './room';
-import { addTables, guestsLosingSeats, renameTable, setSeatCount, tablesNeeded } from './tableEdits';
+import { planSeatChange } from './seatChange';
+import { addTables, renameTable, setSeatCount, tablesNeeded } from './tableEdits';
 import { renumberTables } from './tableNames';
 import { anyElement, anyRoom, anyTable, SEEDED } from './testing/arbitraries';
 import { scaleBar } from './units';
@@ -55,6 +57,9 @@ test('what is past a limit is refused', () => {
   expect(() => addTables(doc, { ...ROUNDS, count: 400 }, t)).toThrow('common.limit.tables');
   expect(() => setSeatCount(doc, 't1', 31)).toThrow('roomPlan.seatLimit');
   expect(() => renameTable(doc, 't1', '  ')).toThrow('common.nameRequired');
+  expect(() => renameTable(buildEvent({ tables: times(2) }), 't1', ' table  2')).toThrow(
+    'roomPlan.nameTaken',
+  );
   expect(() => placeItem(doc, T1, { x: 0 })).toThrow('roomPlan.pinnedRefusal');
 });
 
@@ -87,8 +92,38 @@ describe('the seat count', () => {
 
   test('below the occupancy, the highest seats are lost', () => {
     const doc = seatedOn(7, 0, 5, 2);
-    expect(guestsLosingSeats(doc, 't1', 3).map((guest) => guest.id)).toEqual(['g1']);
+    expect(planSeatChange(doc, doc.tables[0], 3).losing.map((guest) => guest.id)).toEqual(['g1']);
     expect(chairsOf(setSeatCount(doc, 't1', 3))).toEqual([null, 0, 1, 2]);
+  });
+
+  test('guests keep their side or end as a table grows, shrinks or overflows', () => {
+    const facing = (doc) =>
+      new Map(
+        chairsAt(doc.tables[0], doc.guests).flatMap(({ guest, rotation }) =>
+          guest ? [[guest.id, rotation]] : [],
+        ),
+      );
+    const taken = fc.uniqueArray(fc.nat(33), { size: 'max', maxLength: 32 });
+    fc.assert(
+      fc.property(anyTable, taken, fc.integer({ min: 1, max: 30 }), (table, indexes, seats) => {
+        fc.pre(table.shape !== 'round');
+        const doc = buildEvent({
+          tables: [table],
+          guests: indexes.map((seatIndex) => ({ tableId: 't1', seatIndex })),
+        });
+        const { losing, shifted } = planSeatChange(doc, doc.tables[0], seats);
+        const after = readStoredEvent(writeStoredEvent(setSeatCount(doc, 't1', seats)));
+        const kept = doc.guests.filter(
+          (guest) => guest.seatIndex < table.seats && ![...losing, ...shifted].includes(guest),
+        );
+        const [roomy, was, now] = [{ ...doc, guests: kept }, doc, after].map(facing);
+        for (const { id } of kept) expect([was.get(id), now.get(id)]).toEqual([roomy.get(id), roomy.get(id)]);
+        const chaired = after.guests.filter(({ seatIndex }) => seatIndex !== null && seatIndex < seats);
+        expect(chaired).toHaveLength(Math.min(seats, indexes.length));
+        if (seats >= table.seats) expect([...losing, ...shifted]).toEqual([]);
+      }),
+      { ...SEEDED, numRuns: 400 },
+    );
   });
 
   test('a chair added to an overfull table unseats nobody', () => {

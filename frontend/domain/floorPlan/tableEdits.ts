@@ -3,14 +3,16 @@ import type { Translate } from '@/locales';
 
 import { newId } from '../event/ids';
 import { checkCount, requiredName } from '../event/limits';
-import { byId, guestsByTable, withoutSeat } from '../event/lookup';
+import { byId, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
-import type { EventDocument, Guest, SeatingSides, Table, TableShape } from '../event/schema';
+import type { EventDocument, SeatingSides, Table, TableShape } from '../event/schema';
+import { foldText } from '../guests/names';
 import { freeSpot, middleOfFloor } from './freeFloor';
 import type { RoomPoint } from './geometry';
 import { patchItem, storedPose } from './itemEdits';
 import { bodyOf } from './items';
 import { type Anchor, layRows } from './rows';
+import { planSeatChange } from './seatChange';
 import { nextTableNames } from './tableNames';
 
 export interface TableOrder {
@@ -85,7 +87,14 @@ export function tablesNeeded(doc: EventDocument, seats: number): number {
   return Math.max(0, Math.ceil((coming - chairs) / seats));
 }
 
+/** Whether another table has this name, give or take case, accents and spaces. */
+export function isNameTaken(doc: EventDocument, tableId: string, name: string): boolean {
+  const wanted = foldText(name);
+  return doc.tables.some((table) => table.id !== tableId && foldText(table.name) === wanted);
+}
+
 export function renameTable(doc: EventDocument, tableId: string, name: string): EventDocument {
+  if (isNameTaken(doc, tableId, name)) throw new Refusal('roomPlan.nameTaken');
   return patchTable(doc, tableId, { name: requiredName(name) });
 }
 
@@ -104,27 +113,18 @@ export function resetTableSize(doc: EventDocument, tableId: string): EventDocume
   return patchTable(doc, tableId, { width: null, height: null });
 }
 
-/** Who would lose their seat if the table had only `seats`: those on its highest chairs. */
-export function guestsLosingSeats(doc: EventDocument, tableId: string, seats: number): readonly Guest[] {
-  const shrinks = seats < (byId(doc.tables).get(tableId)?.seats ?? 0);
-  return shrinks ? (guestsByTable(doc.guests).get(tableId) ?? []).slice(seats) : [];
-}
-
 /**
- * Guests on chairs that no longer exist shift to the highest free ones, keeping their order. Adding
- * chairs to an overfull table unseats nobody.
+ * Everyone keeps their side or end of the table, so their chair's number may change. Guests on chairs
+ * that no longer exist shift to free ones. Adding chairs to an overfull table unseats nobody.
  */
 export function setSeatCount(doc: EventDocument, tableId: string, seats: number): EventDocument {
   checkSeats(seats);
-  const losing = guestsLosingSeats(doc, tableId, seats);
+  const table = byId(doc.tables).get(tableId);
+  if (!table) return doc;
+  const { losing, chairs } = planSeatChange(doc, table, seats);
   const changed = new Map(losing.map((guest) => [guest, withoutSeat(guest)]));
-  const staying = (guestsByTable(doc.guests).get(tableId) ?? []).filter((guest) => !changed.has(guest));
-  const taken = new Set(staying.map((guest) => guest.seatIndex));
-  const free = Array.from({ length: seats }, (_, index) => index).filter((index) => !taken.has(index));
-  const standing = staying.filter((guest) => (guest.seatIndex ?? 0) >= seats).slice(0, free.length);
-  standing.forEach((guest, rank) =>
-    changed.set(guest, { ...guest, seatIndex: free[free.length - standing.length + rank] }),
-  );
+  for (const [guest, seatIndex] of chairs)
+    if (seatIndex !== guest.seatIndex) changed.set(guest, { ...guest, seatIndex });
   const guests = changed.size > 0 ? doc.guests.map((guest) => changed.get(guest) ?? guest) : doc.guests;
   return patchTable({ ...doc, guests }, tableId, { seats });
 }

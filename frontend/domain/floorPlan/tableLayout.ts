@@ -73,12 +73,26 @@ function chairsInOwnFrame(table: TableForm, count: number): ChairPose[] {
   });
 }
 
+/** Whether chairs stand along several edges, so that a chair's index alone does not say where it is. */
+export const hasCorners = (table: TableForm): boolean => table.shape !== 'round' && chairsWrap(table);
+
+/** Chairs past a table's seats stand off its corners, further out at each turn. */
+function cornerChairs(table: TableForm, count: number): ChairPose[] {
+  const { width, height } = tableSize(table);
+  return Array.from({ length: count }, (_, index) => {
+    const [right, down] = [index % 4 === 1 || index % 4 === 2 ? 1 : -1, index % 4 < 2 ? -1 : 1];
+    const x = right * ((width + CHAIR) / 2 + CHAIR * Math.floor(index / 4));
+    return { x, y: (down * (height + CHAIR)) / 2, rotation: right * (90 + down * 45) };
+  });
+}
+
 /**
- * The chairs in the room, clockwise round the table. A `count` past the table's seats squeezes the
- * extra chairs in, and moves all of them back once they would touch.
+ * The chairs in the room, clockwise round the table. A `count` past the table's seats adds chairs: off
+ * the corners where it has them, so that nobody loses their side or end, and otherwise squeezed in.
  */
 export function chairPositions(table: TableForm & Pose, count: number = table.seats): ChairPose[] {
-  return chairsInOwnFrame(table, count).map((chair) => {
+  const inLine = hasCorners(table) ? Math.min(count, table.seats) : count;
+  return [...chairsInOwnFrame(table, inLine), ...cornerChairs(table, count - inLine)].map((chair) => {
     const { x, y }: RoomPoint = fromFrame(table, chair);
     return { x, y, rotation: chair.rotation + table.rotation };
   });

@@ -128,4 +128,5 @@ export const roomPlan = {
     fromList: 'From a list',
   },
   openTable: 'Open %{name}',
+  nameTaken: 'Another table has this name.',
 } as const;

@@ -19,6 +19,7 @@ export const seating = {
       other: '%{names} changed chairs at %{tables}.',
     },
     unseated: { one: '%{names} no longer has a seat.', other: '%{names} no longer have a seat.' },
+    shifted: { one: '%{names} moved along.', other: '%{names} moved along.' },
     swapped: '%{names} changed places.',
     lockedSeats: { one: '%{count} seat locked.', other: '%{count} seats locked.' },
     unlockedSeats: { one: '%{count} seat unlocked.', other: '%{count} seats unlocked.' },

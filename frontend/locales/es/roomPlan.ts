@@ -135,4 +135,5 @@ export const roomPlan: Messages<'roomPlan'> = {
     fromList: 'De una lista',
   },
   openTable: 'Abrir %{name}',
+  nameTaken: 'Otra mesa ya tiene este nombre.',
 };

@@ -21,6 +21,7 @@ export const seating: Messages<'seating'> = {
       other: '%{names} cambian de silla en %{tables}.',
     },
     unseated: { one: '%{names} se queda sin asiento.', other: '%{names} se quedan sin asiento.' },
+    shifted: { one: '%{names} se desplaza de silla.', other: '%{names} se desplazan de silla.' },
     swapped: '%{names} han intercambiado sus sitios.',
     lockedSeats: { one: '%{count} asiento bloqueado.', other: '%{count} asientos bloqueados.' },
     unlockedSeats: { one: '%{count} asiento desbloqueado.', other: '%{count} asientos desbloqueados.' },

@@ -138,4 +138,5 @@ export const roomPlan: Messages<'roomPlan'> = {
     fromList: 'Dans une liste',
   },
   openTable: 'Ouvrir %{name}',
+  nameTaken: 'Une autre table porte déjà ce nom.',
 };

@@ -21,6 +21,7 @@ export const seating: Messages<'seating'> = {
       other: '%{names} changent de chaise (%{tables}).',
     },
     unseated: { one: '%{names} n’a plus de place.', other: '%{names} n’ont plus de place.' },
+    shifted: { one: '%{names} se décale.', other: '%{names} se décalent.' },
     swapped: '%{names} ont échangé leurs places.',
     lockedSeats: { one: '%{count} place verrouillée.', other: '%{count} places verrouillées.' },
     unlockedSeats: { one: '%{count} place déverrouillée.', other: '%{count} places déverrouillées.' },

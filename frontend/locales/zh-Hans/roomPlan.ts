@@ -123,4 +123,5 @@ export const roomPlan: Messages<'roomPlan'> = {
     fromList: '从列表选择',
   },
   openTable: '打开%{name}',
+  nameTaken: '已有餐桌使用这个名称。',
 };

@@ -15,6 +15,7 @@ export const seating: Messages<'seating'> = {
     moved: { other: '已将%{names}移到%{tables}。' },
     newChair: { other: '%{names}已在%{tables}换座。' },
     unseated: { other: '%{names}现在没有座位。' },
+    shifted: { other: '%{names}已顺延挪座。' },
     swapped: '%{names}已互换座位。',
     lockedSeats: { other: '已锁定 %{count} 个座位。' },
     unlockedSeats: { other: '已解锁 %{count} 个座位。' },

@@ -6,7 +6,7 @@ import type { EventDocument } from '@/domain/event/schema';
 import type { Camera } from '@/domain/floorPlan/camera';
 import { drawPlan } from '@/domain/floorPlan/drawing/drawPlan';
 import type { Primitive } from '@/domain/floorPlan/drawing/primitives';
-import { DETAIL, type PlanView } from '@/domain/floorPlan/drawing/view';
+import { namesFromScale, type PlanView } from '@/domain/floorPlan/drawing/view';
 import { clamp, type Size } from '@/domain/floorPlan/geometry';
 import { useT } from '@/hooks/useT';
 import { OWN_LAYER } from '@/services/canvasPlatform';
@@ -70,7 +70,10 @@ export function PlanPicture(props: PlanPictureProps): ReactElement {
         colours,
         t,
         units,
-        names: scale >= DETAIL.names && !isZooming ? { size: clamp(scale * 13, 12, 17) } : undefined,
+        names:
+          scale >= namesFromScale(doc.tables.length) && !isZooming
+            ? { size: clamp(scale * 13, 12, 17) }
+            : undefined,
         issueTableIds,
         misplaced,
         litTableIds,

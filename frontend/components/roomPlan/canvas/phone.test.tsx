@@ -19,7 +19,7 @@ const CALLBACKS = ['onTouchesDown', 'onTouchesMove', 'onTouchesUp', 'onTouchesCa
 async function openPlan() {
   const doc = buildEvent({ room: { width: 1000, depth: 1000 }, tables: [{ x: 500, y: 500 }] });
   renderInApp(<RoomPlanScreen />, doc);
-  const layout = { width: 400, height: 458 };
+  const layout = { width: 400, height: 472 };
   await act(async () =>
     fireEvent(screen.getByLabelText(/^Floor plan/), 'layout', { nativeEvent: { layout } }),
   );

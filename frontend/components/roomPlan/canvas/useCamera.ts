@@ -25,7 +25,7 @@ import type { Box, Size } from '@/domain/floorPlan/geometry';
 export const PICTURE_MARGIN = 120;
 /** The strip at the top of the canvas where its buttons float. */
 export const CONTROLS_HEIGHT = 44;
-/** A name may hang below the lowest item. */
+/** A name may stand above the highest item, or below the lowest. */
 const CAPTION_HEIGHT = 14;
 const FIT = { padding: 14, closest: 0.7 };
 const GLIDE = { duration: 320, easing: Easing.out(Easing.cubic) };
@@ -58,11 +58,11 @@ export interface PlanCamera {
 function fitted({ plan, frame }: CameraLimits): Camera {
   const camera = fitCamera(
     plan,
-    { ...frame, height: frame.height - CONTROLS_HEIGHT - CAPTION_HEIGHT },
+    { ...frame, height: frame.height - CONTROLS_HEIGHT - 2 * CAPTION_HEIGHT },
     FIT.padding,
     FIT.closest,
   );
-  return { ...camera, top: camera.top + CONTROLS_HEIGHT };
+  return { ...camera, top: camera.top + CONTROLS_HEIGHT + CAPTION_HEIGHT };
 }
 
 export function useCamera(plan: Box, frame: Size): PlanCamera {

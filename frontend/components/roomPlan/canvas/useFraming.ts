@@ -4,6 +4,8 @@ import {
   aim,
   type Camera,
   type CameraLimits,
+  carry,
+  fitCamera,
   middleOf,
   reveal,
   type ScreenPoint,
@@ -22,6 +24,8 @@ const MARGINS = {
   element: { side: 34, top: 100, foot: 34 },
   chair: { side: 70, top: 90, foot: 45 },
 };
+/** Far enough to see other tables, and close enough to tap their chairs. */
+const MOVING_SCALE = DETAIL.tappableDots * 1.05;
 const FOUND_SCALE = DETAIL.names * 1.5;
 
 function clearPart({ width, height }: Size, around: keyof typeof MARGINS): ScreenPoint & Size {
@@ -58,11 +62,16 @@ export function useFraming(camera: PlanCamera, focus: Focus | null, box: Box | n
     const before = lastFrame.current;
     lastFrame.current = frame;
     const hasShrunk = frame.height < before.height;
-    if (!box || !focus || !('ref' in focus)) {
+    const movingScale = Math.max(MOVING_SCALE, fitCamera(camera.limits.plan, frame).scale);
+    if (focus?.on === 'move' && !camera.showsAll() && from.scale > movingScale) {
+      const middle = middleOf(frame);
+      camera.glideTo(carry(from, middle, middle, movingScale / from.scale, camera.limits));
+    } else if (!box || !focus || !('ref' in focus)) {
       const wasWhole = hasShrunk && boxHolds(visibleBox(from, before), camera.limits.plan);
       if (wasWhole || camera.showsAll()) camera.fit();
     } else if (focus.on === 'chair' && focus.found) {
-      camera.glideTo(aim(centreOf(box), middleOf(frame), Math.max(from.scale, FOUND_SCALE)));
+      const scale = focus.keepsZoom ? from.scale : Math.max(from.scale, FOUND_SCALE);
+      camera.glideTo(aim(centreOf(box), middleOf(frame), scale), focus.keepsZoom);
     } else {
       const part = clearPart(frame, focus.on === 'chair' ? 'chair' : focus.ref.kind);
       camera.glideTo(reveal(hasShrunk ? slidUp(from, camera.limits) : from, box, part), true);

@@ -16,7 +16,7 @@ import { size } from '@/theme';
 import type { Marks } from '../canvas/PlanPicture';
 import type { PlanCamera } from '../canvas/useCamera';
 import { describeItem } from '../describeItem';
-import type { Focus, Subject } from '../focus';
+import { type Focus, focusOnNewChair, type Subject } from '../focus';
 import { editItem, removeItem } from '../itemActions';
 import { PickSheet } from './PickSheet';
 import { PositionButtons } from './PositionButtons';
@@ -100,7 +100,14 @@ export function Dock({
       return <Tray picked={guests} actions={enlarge} onClose={close} {...{ height, hasRoom, onPick }} />;
     }
     if (focus.on === 'move' || focus.on === 'swap')
-      return <PickSheet purpose={focus.on} onClose={close} {...{ guests, hasRoom }} />;
+      return (
+        <PickSheet
+          purpose={focus.on}
+          onDone={() => setFocus(focusOnNewChair(guests[0]))}
+          onClose={close}
+          {...{ guests, hasRoom }}
+        />
+      );
     if (!item) return null;
     if (isTable(item) && seatIndex !== null) return <ChairSheet table={item} {...{ seatIndex, setFocus }} />;
 

@@ -56,11 +56,12 @@ interface PickSheetProps {
   purpose: 'move' | 'swap';
   guests: readonly Guest[];
   hasRoom: boolean;
+  onDone: () => void;
   onClose: () => void;
 }
 
 /** Waits for the tap on the plan that says where seated guests move, or with whom one swaps. */
-export function PickSheet({ purpose, guests, hasRoom, onClose }: PickSheetProps): ReactElement {
+export function PickSheet({ purpose, guests, hasRoom, onDone, onClose }: PickSheetProps): ReactElement {
   const t = useT();
   const name = partyName(useEvent(), guests);
   const [isListOpen, setListOpen] = useState(false);
@@ -68,7 +69,7 @@ export function PickSheet({ purpose, guests, hasRoom, onClose }: PickSheetProps)
     const subtitle = t(hasRoom ? 'roomPlan.pick.table' : 'roomPlan.pick.noRoom');
     return (
       <SheetSurface title={t('roomPlan.step.move', { name })} subtitle={subtitle} onClose={onClose}>
-        <TableChoices guests={guests} onSeated={onClose} />
+        <TableChoices guests={guests} onSeated={onDone} />
       </SheetSurface>
     );
   }
@@ -85,7 +86,7 @@ export function PickSheet({ purpose, guests, hasRoom, onClose }: PickSheetProps)
         onPress={() => setListOpen(true)}
       />
       {isListOpen && (
-        <SwapPickerSheet guest={guests[0]} onSwapped={onClose} onClose={() => setListOpen(false)} />
+        <SwapPickerSheet guest={guests[0]} onSwapped={onDone} onClose={() => setListOpen(false)} />
       )}
     </SheetSurface>
   );

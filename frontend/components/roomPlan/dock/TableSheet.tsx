@@ -5,7 +5,7 @@ import { ChipGroup, Field, Stepper } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import type { Table } from '@/domain/event/schema';
 import { refTo } from '@/domain/floorPlan/items';
-import { renameTable, setTableShape, setTableSides } from '@/domain/floorPlan/tableEdits';
+import { isNameTaken, renameTable, setTableShape, setTableSides } from '@/domain/floorPlan/tableEdits';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
@@ -21,6 +21,9 @@ export type TableTab = (typeof TABS)[number];
 function NameField({ table }: { table: Table }): ReactElement {
   const t = useT();
   const [typed, setTyped] = useState<string | null>(null);
+  const isTaken = isNameTaken(useEvent(), table.id, typed ?? '');
+  const error =
+    typed?.trim() === '' ? t('common.nameRequired') : isTaken ? t('roomPlan.nameTaken') : undefined;
   const save = (): void => {
     if (typed?.trim()) editItem(table, 'change', (doc) => renameTable(doc, table.id, typed));
   };
@@ -30,7 +33,7 @@ function NameField({ table }: { table: Table }): ReactElement {
     <Field
       label={t('roomPlan.name')}
       value={typed ?? table.name}
-      error={typed?.trim() === '' ? t('common.nameRequired') : undefined}
+      error={error}
       maxLength={LIMITS.nameLength}
       selectTextOnFocus
       enterKeyHint="done"

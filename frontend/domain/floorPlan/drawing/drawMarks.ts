@@ -3,7 +3,7 @@ import { bodyOf, footprintOf, isTable, type PlanItem } from '../items';
 import type { IconName } from './icons';
 import type { PlanColours } from './primitives';
 import type { Sketch } from './sketch';
-import type { PlanView } from './view';
+import { DETAIL, type PlanView } from './view';
 
 export type Badge = Extract<IconName, 'issue' | 'misplaced' | 'lock' | 'pin'>;
 
@@ -62,7 +62,8 @@ export function drawMarks(sketch: Sketch, items: readonly PlanItem[], view: Plan
     if (badges.length === 0) continue;
     // Up close there is space on the top itself, where no name is written.
     const onTop = isTable(item) && view.names;
-    const { x, y } = shoulderOf(onTop ? inflate(bodyOf(item), -sketch.span(size * 0.7)) : footprintOf(item));
+    const inset = camera.scale >= DETAIL.names || !bodyOf(item).round ? sketch.span(size * 0.7) : 0;
+    const { x, y } = shoulderOf(onTop ? inflate(bodyOf(item), -inset) : footprintOf(item));
     badges.forEach((badge, index) => drawBadge(badge, { x: x - sketch.span(index * (size + 1)), y }));
   }
 }

@@ -23,7 +23,7 @@ import { bodyOf } from '../items';
 import { CHAIR } from '../tableLayout';
 import type { Sketch } from './sketch';
 import { balanceLines, LINE_HEIGHT, widestLine } from './textWidth';
-import { floorInView, lineWeight, type PlanView } from './view';
+import { DETAIL, floorInView, lineWeight, type PlanView } from './view';
 
 /** Where a name may stand: degrees round from the chair's back, and lines of text further out. */
 const NEAR_SPOTS = [0, 10, -10, 180].map((bearing) => ({ bearing, lines: 0 }));
@@ -56,15 +56,24 @@ const wholeName = cachedBy((guest: Guest): Layout[] => {
   return counts.map((count) => layOut(balanceLines(name, count)));
 });
 
+function isInLevelRow(chair: Chair, table: Table): boolean {
+  const isAtEnd = table.shape === 'rect' && (chair.rotation - table.rotation) % 180 !== 0;
+  return table.shape !== 'round' && !isAtEnd && Math.abs(turn({ x: 0, y: 1 }, chair.rotation).x) < 0.6;
+}
+
 /** The ways to write a name, from the fullest. Paper takes only the whole name. */
-function* spellings(guest: Guest, view: PlanView): Generator<Layout[]> {
-  yield wholeName(guest);
-  if (view.medium === 'paper') return;
+function* spellings(guest: Guest, chair: Chair, table: Table, view: PlanView): Generator<Layout[]> {
+  if (view.medium === 'paper') return yield wholeName(guest);
   const initial = (text: string | null): string => [...(text ?? '')][0] ?? '';
+  const initials = [layOut([initial(guest.firstName) + initial(guest.lastName)])];
+  if (view.camera.scale >= DETAIL.names) yield wholeName(guest);
+  // From further off, a name has one line, and chairs side by side in a level row have space for initials only.
+  else if (isInLevelRow(chair, table)) return yield initials;
+  else if (table.shape !== 'round') yield wholeName(guest).filter(({ lines }) => lines.length === 1);
   if (guest.lastName && !isChinese(guest.lastName))
     yield [layOut([`${guest.firstName} ${initial(guest.lastName)}.`])];
   yield [layOut([guest.firstName])];
-  yield [layOut([initial(guest.firstName) + initial(guest.lastName)])];
+  yield initials;
 }
 
 /** The box that touches the chair's rim on the given bearing. */
@@ -137,7 +146,7 @@ export function drawNames(
   }
 
   function place(guest: Guest, chair: Chair, table: Table): boolean {
-    for (const layouts of spellings(guest, view))
+    for (const layouts of spellings(guest, chair, table, view))
       for (const spots of [NEAR_SPOTS, FAR_SPOTS])
         if (spots.some((spot) => layouts.some((layout) => write(layout, chair, table, spot)))) return true;
     return false;

@@ -128,7 +128,7 @@ test('lines break at spaces and hyphens, and anywhere in Chinese', () => {
 
 test('a name too wide for an upright long table stands past its end, not over its chairs', () => {
   const doc = buildEvent({ tables: [{ name: 'Grandparents', shape: 'rect', seats: 20, rotation: 90 }] });
-  const name = textsOf(draw(doc, 0.3)).find(({ text }) => text === 'Grandparents');
+  const name = textsOf(draw(doc, 0.3)).find(({ text }) => text.startsWith('Grandparents'));
   const lowest = Math.max(
     ...chairPositions(doc.tables[0]).map((chair) => toScreen(cameraOn(doc, 0.3), chair).top),
   );

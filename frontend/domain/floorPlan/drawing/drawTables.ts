@@ -1,13 +1,13 @@
 import { guestsByTable } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { chairsAt } from '../chairs';
-import { type Box, clamp, fromFrame, type RoomPoint, type Shape } from '../geometry';
-import { bodyOf, footprintOf } from '../items';
+import { type Box, boxesMeet, clamp, fromFrame, type RoomPoint, type Shape } from '../geometry';
+import { bodyOf, footprintOf, itemBounds } from '../items';
 import { CHAIR } from '../tableLayout';
 import { drawChairs } from './drawChairs';
 import type { Paint } from './primitives';
 import type { Sketch } from './sketch';
-import { drawTableLabel } from './tableLabel';
+import { drawTableLabel, type IsClear } from './tableLabel';
 import { lineWeight, type PlanView, showsChairs } from './view';
 
 /** A `share` of a shape's outline: clockwise from the top of a disc, or along a rectangle from its left end. */
@@ -42,5 +42,13 @@ export function drawTables(
   for (const table of far) drawFilledRim(sketch, rim, footprintOf(table), taken(table) / table.seats);
   const chairs = near.flatMap((table) => chairsAt(table, guests));
   drawChairs(sketch, chairs, view);
-  return tables.flatMap((table) => drawTableLabel(sketch, table, taken(table), view) ?? []);
+  const labels: Box[] = [];
+  const isClear: IsClear = (box) =>
+    !labels.some((label) => boxesMeet(box, label)) &&
+    !tables.some((table) => boxesMeet(box, itemBounds(table)));
+  for (const table of tables) {
+    const label = drawTableLabel(sketch, table, taken(table), isClear, view);
+    if (label) labels.push(label);
+  }
+  return labels;
 }

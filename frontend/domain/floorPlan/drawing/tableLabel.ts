@@ -1,16 +1,6 @@
 import type { Table } from '../../event/schema';
-import { COMFORTABLE } from '../clearance';
-import {
-  type Box,
-  boxAround,
-  clamp,
-  type RoomPoint,
-  type Shape,
-  shapeOf,
-  type Size,
-  uprightSize,
-} from '../geometry';
-import { bodyOf, footprintOf } from '../items';
+import { type Box, boxAround, clamp, type RoomPoint, type Shape, shapeOf, type Size } from '../geometry';
+import { bodyOf, footprintOf, itemBounds } from '../items';
 import { CHAIR } from '../tableLayout';
 import { tableNumber } from '../tableNames';
 import { roomFor } from './fit';
@@ -28,6 +18,8 @@ interface Wording {
 type Fitted = [wording: Wording, size: number];
 
 const COUNT_GAP_EMS = 0.5;
+/** In points. */
+const WIDEST_CAPTION = 220;
 
 /** Every number counts as two digits or more, so that Table 9 and Table 10 are worded alike. */
 const padded = (text: string): string => text.replace(/\b\d\b/, '00');
@@ -78,31 +70,44 @@ function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView)
   return null;
 }
 
-/** A long table too thin for its name holds the count, and the name goes under it, clear of the chairs. */
-function drawWithNameBelow(
+/** Whether a box of floor is clear of other tables and their labels. */
+export type IsClear = (box: Box) => boolean;
+
+/** A long table too thin for its label has it underneath, clear of the chairs, if the floor there is free. */
+function drawLabelBelow(
   sketch: Sketch,
   table: Table,
-  surface: Shape,
   count: string,
+  isClear: IsClear,
   view: PlanView,
 ): Box | null {
   const footprint = footprintOf(table);
-  const { width, height } = uprightSize(footprint);
+  if (footprint.width < 2 * footprint.height) return null;
+  const surface = showsChairs(table, view) ? bodyOf(table) : footprint;
   const size = clamp(view.camera.scale * 26, SMALLEST_LABEL.screen, 14);
-  const name = [table.name, ...[...shortenings(table.name)].map(({ title }) => title[0])].find(
-    (text) => sketch.span(textWidth(text, size, true)) <= width + 2 * COMFORTABLE.tables,
-  );
-  if (!name || footprint.width < 2 * footprint.height) return null;
+  const em = sketch.span(size);
+  // Up close, guests' names may need the top, and the floor just past its end.
+  const holdsCount = !view.names && roomFor({ width: textWidth(count, 1), height: 1 }, surface) >= em;
+  const at = { x: footprint.x, y: itemBounds(table).maxY + (view.names ? 2.4 : 1.1) * em };
+  const names = [table.name, ...[...shortenings(table.name)].map(({ title }) => title[0])];
+  const label = (holdsCount ? names : [`${table.name} · ${count}`, ...names]).find((text) => {
+    const width = textWidth(text, size, true);
+    return width <= WIDEST_CAPTION && isClear(boxAround(at, { width: sketch.span(width), height: em }));
+  });
+  if (!label) return null;
   const { text, quietText, floor } = view.colours;
-  // Up close, guests' names may need the top.
-  if (!view.names && roomFor({ width: textWidth(count, 1), height: 1 }, surface) >= sketch.span(size))
-    sketch.text(count, surface, { size, bold: false, fill: quietText });
-  const below = { x: footprint.x, y: footprint.y + height / 2 + sketch.span(1.1 * size) };
-  return sketch.tag(name, below, { size, bold: true, fill: text }, floor);
+  if (holdsCount) sketch.text(count, surface, { size, bold: false, fill: quietText });
+  return sketch.tag(label, at, { size, bold: true, fill: text }, floor);
 }
 
 /** A table's name and seats taken, upright and as fully as they fit. Returns the floor that they cover. */
-export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view: PlanView): Box | null {
+export function drawTableLabel(
+  sketch: Sketch,
+  table: Table,
+  taken: number,
+  isClear: IsClear,
+  view: PlanView,
+): Box | null {
   const footprint = footprintOf(table);
   const surface = showsChairs(table, view) ? bodyOf(table) : footprint;
   const whole = (shape: Shape): Fitted | null =>
@@ -112,14 +117,13 @@ export function drawTableLabel(sketch: Sketch, table: Table, taken: number, view
       ? [{ title: balanceLines(table.name, 3) }, SMALLEST_LABEL.paper]
       : firstThatFits(shortenings(table.name), footprint, view);
   const onTop = whole(surface);
-  if (
+  // From afar, a number is label enough.
+  const lacksWords = !onTop?.[0].count && (tableNumber(table.name) === null || showsChairs(table, view));
+  const below =
     view.medium === 'screen' &&
-    !(view.names ? onTop : onTop?.[0].count) &&
-    tableNumber(table.name) === null
-  ) {
-    const caption = drawWithNameBelow(sketch, table, surface, `${taken}/${table.seats}`, view);
-    if (caption) return caption;
-  }
+    lacksWords &&
+    drawLabelBelow(sketch, table, `${taken}/${table.seats}`, isClear, view);
+  if (below) return below;
   // A name too long for the top hangs over its ends, and then over the chairs, on a plate of its own.
   const overEnds = surface.round ? footprint : { ...surface, width: surface.width + 3 * CHAIR };
   const fitted = onTop ?? whole(overEnds) ?? whole(footprint) ?? lastResort();

@@ -12,6 +12,9 @@ import type { PlanColours } from './primitives';
 /** The scales, in points a centimetre, from which the screen shows more. */
 export const DETAIL = { dots: 0.17, tappableDots: 0.28, names: 0.6 };
 
+/** A dinner's few tables have bare floor round them, so their names show from further off. */
+export const namesFromScale = (tableCount: number): number => (tableCount <= 3 ? 0.25 : DETAIL.names);
+
 /** The smallest label of a table or element, in points. */
 export const SMALLEST_LABEL = { screen: 10, paper: 5 };
 

@@ -1,0 +1,65 @@
+import { guestsByTable } from '../event/lookup';
+import type { EventDocument, Guest, Table } from '../event/schema';
+import { chairsPerEdge, hasCorners } from './tableLayout';
+
+/** What a new seat count does to those at a table. */
+export interface SeatChange {
+  /** Those on the highest chairs, when too few remain. */
+  losing: Guest[];
+  /** Those who stay at the table but whose own chair is taken away. */
+  shifted: Guest[];
+  /** The chair of each who stays. */
+  chairs: Map<Guest, number>;
+}
+
+/** The chair indexes along each edge. A round or one-sided table has one edge. */
+function edgesOf(table: Table, seats: number): number[][] {
+  let next = 0;
+  const counts = hasCorners(table) ? chairsPerEdge(table, seats) : [seats];
+  return counts.map((count) => Array.from({ length: count }, () => next++));
+}
+
+function locate(table: Table, seatIndex: number): { edge: number; place: number } | null {
+  const edges = edgesOf(table, table.seats);
+  const edge = edges.findIndex((indexes) => indexes.includes(seatIndex));
+  return edge < 0 ? null : { edge, place: seatIndex - edges[edge][0] };
+}
+
+/** The index of the same chair once the table has `seats`; undefined if there is no such chair. */
+export function chairAfterChange(table: Table, seats: number, seatIndex: number): number | undefined {
+  const at = locate(table, seatIndex);
+  return at ? edgesOf(table, seats)[at.edge][at.place] : undefined;
+}
+
+export function planSeatChange(doc: EventDocument, table: Table, seats: number): SeatChange {
+  const seated = guestsByTable(doc.guests).get(table.id) ?? [];
+  const staying = seats < table.seats ? seated.slice(0, seats) : seated;
+  const chairs = new Map<Guest, number>();
+  const indexOf = (guest: Guest): number => guest.seatIndex ?? 0;
+  for (const guest of staying) {
+    const chair = chairAfterChange(table, seats, indexOf(guest));
+    if (chair !== undefined) chairs.set(guest, chair);
+  }
+  const standing = (): Guest[] => staying.filter((guest) => !chairs.has(guest));
+  const shifted = standing().filter((guest) => indexOf(guest) < table.seats);
+
+  /** Gives the guests, in order, the highest free chairs of those offered, as far as they go. */
+  function hand(offered: readonly number[], guests: readonly Guest[]): void {
+    const taken = new Set(chairs.values());
+    const free = offered.filter((index) => !taken.has(index));
+    const served = guests.slice(0, free.length);
+    served.forEach((guest, rank) => chairs.set(guest, free[free.length - served.length + rank]));
+  }
+  const edges = edgesOf(table, seats);
+  edges.forEach((indexes, edge) =>
+    hand(
+      indexes,
+      standing().filter((guest) => locate(table, indexOf(guest))?.edge === edge),
+    ),
+  );
+  // The ends of a long table are places of honour, so they go last.
+  if (table.shape === 'rect') hand([...edges[0], ...(edges[2] ?? [])], standing());
+  hand(edges.flat(), standing());
+  standing().forEach((guest, rank) => chairs.set(guest, Math.max(indexOf(guest), seats + rank)));
+  return { losing: seated.slice(staying.length), shifted, chairs };
+}
