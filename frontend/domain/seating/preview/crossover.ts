@@ -1,9 +1,18 @@
 import { byId, groupBy, guestsByGroup } from '../../event/lookup';
 import type { EventDocument, Guest } from '../../event/schema';
-import { compareScores, type Proposal, scoreSeats } from '../solver';
+import { compareScores, type Proposal, type Score, scoreSeats } from '../solver';
 import type { Work } from './progress';
 
 type Seats = Proposal['seats'];
+
+/** How many guests may be reseated in the preview to spare one of them a real move. */
+const RESEATED_PER_MOVE = 12;
+
+/** A seat or a whole group is worth any reshuffle of the preview; a move or two is not. */
+function isWorthTaking(score: Score, over: Score, reseated: number): boolean {
+  const gain = compareScores({ ...over, moves: 0 }, { ...score, moves: 0 });
+  return gain === 0 ? RESEATED_PER_MOVE * (over.moves - score.moves) >= reseated : gain > 0;
+}
 
 /** The guests on whom two plans differ, in sets that share no table and no group with each other. */
 function independentDifferences(doc: EventDocument, a: Seats, b: Seats): Guest[][] {
@@ -29,9 +38,9 @@ function independentDifferences(doc: EventDocument, a: Seats, b: Seats): Guest[]
 }
 
 /**
- * Each guest's table in `kept`, except where `other` does better. A set of differences involves whole
+ * Each guest's table in `kept`, except where `other` does enough better. A set of differences involves whole
  * tables and whole groups, so it can be taken or left alone: the result is valid, and at least as good
- * as either plan. Only its tables count; the chairs must be arranged again.
+ * as `kept`. Only its tables count; the chairs must be arranged again.
  */
 export function* adoptImprovements(doc: EventDocument, kept: Seats, other: Seats): Work<Seats> {
   const seats = new Map(kept);
@@ -44,7 +53,7 @@ export function* adoptImprovements(doc: EventDocument, kept: Seats, other: Seats
     ];
     const groups = doc.groups.filter((group) => groupIds.has(group.id));
     const part = { ...doc, guests: affected, groups, separations: [] };
-    if (compareScores(scoreSeats(part, other), scoreSeats(part, kept)) < 0) {
+    if (isWorthTaking(scoreSeats(part, other), scoreSeats(part, kept), guests.length)) {
       for (const { id } of guests) {
         const seat = other.get(id);
         if (seat) seats.set(id, seat);

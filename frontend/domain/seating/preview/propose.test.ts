@@ -9,6 +9,7 @@ import { findBrokenInvariant } from '../../event/invariants';
 import { applySeats, compareScores } from '../solver';
 import { finish } from '../solver/solve';
 import { isSplit } from './causes';
+import { adoptImprovements } from './crossover';
 import { countReseated } from './diff';
 import { briefOf, canPlace, withdraw } from './draft';
 import { propose } from './propose';
@@ -74,6 +75,22 @@ test('choosing a table for one guest of a first seating disturbs few of the othe
   const { after } = take(shown, { kind: 'place', party, table });
   expect(guestIn(after, party[0].id).tableId).toBe(table.id);
   expect(countReseated(shown.after, after)).toBeLessThanOrEqual(10);
+});
+
+test.each([
+  [6, 2, 'taken'],
+  [30, 1, 'left'],
+])('a reshuffle of %i newcomers that saves %i real moves is %s', (newcomers, saved, fate) => {
+  const seated = times(saved, (seatIndex) => ({ tableId: 't1', seatIndex }));
+  const doc = buildEvent({
+    tables: times(2, () => ({ seats: 30 })),
+    guests: [...seated, ...times(newcomers)],
+  });
+  const seating = (tableOf) =>
+    new Map(doc.guests.map((guest, seatIndex) => [guest.id, { tableId: tableOf(guest), seatIndex }]));
+  const shown = seating(({ tableId }) => (tableId ? 't2' : 't1'));
+  const better = seating(({ tableId }) => tableId ?? 't2');
+  expect(finish(adoptImprovements(doc, shown, better))).toEqual(fate === 'taken' ? better : shown);
 });
 
 test('Try another gives a different plan with the same score, or keeps the shown one', () => {

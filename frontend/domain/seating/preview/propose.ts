@@ -18,6 +18,8 @@ import { stretch, type Work } from './progress';
 import { regroup } from './regroup';
 
 const SEEDS_TO_TRY = 2;
+/** The runs after a choice share the effort of one run, less what each spends outside its search. */
+const EFFORT = { fresh: 0.2, mended: 0.35, local: 0.1 };
 
 function requestFor(draft: Draft): SeatingRequest {
   const { mode, constraints } = briefOf(draft);
@@ -47,30 +49,38 @@ const countFaults = (doc: EventDocument, { seats }: Proposal): number =>
   );
 
 /**
- * A plan for an amended draft that is as good as a new run's, yet differs from the shown one as little
- * as it can: the shown plan is mended with the fewest changes, then takes from a new run only those
- * parts that score better.
+ * A plan for an amended draft that differs little from the shown one: the shown plan is mended with the
+ * fewest changes, then takes from a new run those parts that score enough better.
  */
 export function* proposeNear(draft: Draft, shown: Proposal): Work<Proposal> {
   if (draft.options.regroupId !== null) return yield* propose(draft);
   const brief = briefOf(draft);
   const request = requestFor(draft);
   const base = baseline(brief);
-  const fresh = yield* stretch(propose(draft), 0, 0.4);
+  const fresh = yield* stretch(propose(draft, { ...request, effort: EFFORT.fresh }), 0, 0.4);
   const anchor = anchoredAt(brief, shown.seats);
-  const mended = yield* stretch(solveInSlices(anchor, { ...request, mode: 'fewestChanges' }), 0.4, 0.8);
+  const mended = yield* stretch(
+    solveInSlices(anchor, { ...request, mode: 'fewestChanges', effort: EFFORT.mended }),
+    0.4,
+    0.8,
+  );
   let kept = mended.seats;
   // Mending counts a proposed move as dear as a real one, so its surroundings are solved again at true cost.
   if (scoreSeats(base, mended.seats).moves > fresh.score.moves) {
     const choices = settledPart(brief, shown.seats, mended.seats);
-    const local = yield* stretch(solveInSlices(brief.doc, { ...request, choices }), 0.8, 0.95);
+    const local = yield* stretch(
+      solveInSlices(brief.doc, { ...request, choices, effort: EFFORT.local }),
+      0.8,
+      0.95,
+    );
     kept = yield* stretch(adoptImprovements(base, kept, local.seats), 0.95, 0.97);
   }
   kept = yield* stretch(adoptImprovements(base, kept, fresh.seats), 0.97, 1);
   const tableOf = new Map([...kept].map(([guestId, seat]) => [guestId, seat.tableId]));
   const seats = arrangeChairs(brief.doc, request, tableOf);
   yield 1;
-  const near = { seats, score: scoreSeats(base, seats), proven: fresh.proven };
+  const score = scoreSeats(base, seats);
+  const near = { seats, score, proven: fresh.proven && compareScores(score, fresh.score) <= 0 };
   yield 1;
   // Mending an overfull table or a broken separation costs moves, so the score alone would undo it.
   return countFaults(brief.doc, near) > countFaults(brief.doc, fresh) ? fresh : near;

@@ -20,7 +20,7 @@ export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sli
   const random = new Random(request.seed);
 
   const model = yield* buildModel(doc, request, effort);
-  const budget = budgetFor(model);
+  const budget = budgetFor(model, request.effort);
   let plan = yield* Plan.ofHeldGuests(model, effort);
   const venue = surveyVenue(plan);
   effort.beginStage(0.1, 500 * doc.guests.length);
@@ -30,8 +30,11 @@ export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sli
   effort.beginStage(0.75, budget.searchForSeats);
   const hasChoice = model.movable.length > 0 && model.openTables.length > 0;
   const isProven = (): boolean => !hasChoice || compareTallies(plan, floor.tally) <= 0;
-  if (!isProven()) floor = yield* raiseFloor(venue, floor, effort.spent + budget.search / 4);
-  if (!isProven()) yield* improve(venue, plan, floor, random, budget.search, budget.searchForSeats);
+  const start = effort.spent;
+  if (!isProven()) floor = yield* raiseFloor(venue, floor, start + budget.floor);
+  const used = (effort.spent - start) * (request.effort ?? 1);
+  if (!isProven())
+    yield* improve(venue, plan, floor, random, budget.search - used, budget.searchForSeats - used);
   const proven = isProven();
 
   effort.beginStage(0.85, budget.informal);

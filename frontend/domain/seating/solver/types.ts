@@ -14,6 +14,8 @@ export interface SeatingRequest {
   joining?: ReadonlySet<string>;
   /** Seats already proposed. Someone ends at another table, wherever that can be had at the same score. */
   unlike?: ReadonlyMap<string, Seat>;
+  /** The share of the usual search to allow, for a caller that makes several runs; 1 when left out. */
+  effort?: number;
 }
 
 export interface Seat {

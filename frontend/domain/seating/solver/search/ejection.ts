@@ -4,6 +4,8 @@ import type { Party, Venue } from '../parties';
 import type { Random } from '../random';
 import type { Sliced } from '../types';
 
+/** The table of a party that waits. The app's bundler makes each use of an import a call, hence the copy. */
+const WAITING = NONE;
 const BARRED = 1 << 28;
 /** Weight for each guest whom an ejection would take from their home table. */
 const PER_MOVE = 3;
@@ -18,7 +20,7 @@ const PUSHES_TO_FADE = 30;
  * hard ones end up seated and the easy ones do the moving. This suits tight packing and dense separations.
  */
 export class EjectionSearch {
-  /** Each party's table, or NONE. */
+  /** Each party's table, or WAITING. */
   private readonly tableOf: number[];
   private readonly sizes: number[];
   private readonly weights: number[];
@@ -47,7 +49,7 @@ export class EjectionSearch {
     private readonly parties: readonly Party[],
     private readonly random: Random,
   ) {
-    this.tableOf = filled(parties.length, NONE);
+    this.tableOf = filled(parties.length, WAITING);
     this.sizes = parties.map((party) => party.guests.length);
     this.weights = [...this.sizes];
     this.gained = filled(parties.length, 0);
@@ -128,7 +130,7 @@ export class EjectionSearch {
 
   private eject(party: number): void {
     const table = this.tableOf[party];
-    this.tableOf[party] = NONE;
+    this.tableOf[party] = WAITING;
     this.free[table] += this.sizes[party];
     remove(this.sitting[table], party);
     if (table === this.parties[party].home) this.weights[party] -= PER_MOVE * this.parties[party].atHome;
@@ -147,7 +149,7 @@ export class EjectionSearch {
     for (let index = 0; index < rivals.length; index++) {
       const rival = rivals[index];
       const table = tableOf[rival];
-      if (table === NONE) continue;
+      if (table === WAITING) continue;
       isRival[rival] = stamp;
       rivalWeight[table] += weights[rival];
       rivalSeats[table] += sizes[rival];

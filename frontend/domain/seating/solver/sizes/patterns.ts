@@ -3,6 +3,8 @@ import { filled } from '../lists';
 import type { TableKind } from './problem';
 import { TOLERANCE } from './simplex';
 
+const LEAST_GAIN = TOLERANCE / 100;
+
 /** One way to fill a table. */
 export interface Pattern {
   /** A bit for each resident that stays. */
@@ -38,7 +40,7 @@ export class PatternFinder {
       let slot = 0;
       for (let size = seats < this.largestParty ? seats : this.largestParty; size > 0; size--) {
         const value = prices[size] + worth[seats - size];
-        if (value <= best + TOLERANCE / 100) continue;
+        if (value <= best + LEAST_GAIN) continue;
         best = value;
         slot = size;
       }
