@@ -83,6 +83,8 @@ test('a dot shows who sits there, and they swap and move by a tap on the plan', 
   await button(page, 'Swap').tap();
   await tapChair(page, second, 1);
   await expectSeats(page, ['t2.1', 't1.0']);
+  await expect(page.getByText('Table 2 · Chair 2'), 'the plan follows Ana').toBeVisible();
+  await button(page, 'Close').tap();
 
   await tapChair(page, first, 0);
   await button(page, 'Move').tap();
@@ -178,4 +180,16 @@ test('a guest who is shifted along is named', async ({ page }) => {
   await pick(page, 'Tom');
   await tapChair(page, table, 0);
   await expect(toast(page)).toContainText('Tom now sits at Table 1. Mary moved along.');
+});
+
+test.describe('with reduced motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the plan jumps to a guest, and is drawn again there with names', async ({ page }) => {
+    const tables = times(30, (index) => ({ x: (index % 5) * 400, y: Math.floor(index / 5) * 400 }));
+    await openPlan(page, { tables, guests: [at('t29', 3, { firstName: 'Zoé' })] }, { guest: 'g1' });
+    expect(await page.evaluate(() => matchMedia('(prefers-reduced-motion)').matches)).toBe(true);
+    await cameraAtRest(page);
+    await expect(page.getByTestId('camera').getByText('Zoé')).toBeInViewport();
+  });
 });

@@ -55,6 +55,9 @@ export interface PlanCamera {
   release: () => void;
 }
 
+const isSameCamera = (a: Camera, b: Camera): boolean =>
+  a.scale === b.scale && a.left === b.left && a.top === b.top;
+
 function fitted({ plan, frame }: CameraLimits): Camera {
   const camera = fitCamera(
     plan,
@@ -72,6 +75,12 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
   const destination = useRef<Camera | null>(null);
   const isWhole = useRef(true);
 
+  // A request can arrive after the movement has ended, as when reduced motion makes a glide one jump.
+  const restingAt = useRef<Camera | null>(null);
+  const drawAhead = useCallback((camera: Camera, ahead: DrawnCamera) => {
+    setDrawn(restingAt.current && isSameCamera(camera, restingAt.current) ? camera : ahead);
+  }, []);
+
   // Null while a new picture is on its way, so that a slow phone is never asked for several.
   const picture = useSharedValue<Camera | null>(null);
   useEffect(() => picture.set(drawn), [picture, drawn]);
@@ -82,12 +91,13 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
       if (!current || !isOutgrown(current, camera, limits, PICTURE_MARGIN)) return;
       picture.set(null);
       const ahead = leading(current, camera, limits.frame, PICTURE_MARGIN);
-      scheduleOnRN(setDrawn, { ...ahead, isZooming: camera.scale !== current.scale });
+      scheduleOnRN(drawAhead, { ...camera }, { ...ahead, isZooming: camera.scale !== current.scale });
     },
   );
 
   const arrive = useCallback((camera: Camera) => {
     destination.current = null;
+    restingAt.current = camera;
     setDrawn(camera);
   }, []);
 
@@ -96,8 +106,7 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
     const heading = (): Camera => destination.current ?? live.get();
     const glideTo = (camera: Camera, borrowed = false): void => {
       if (!borrowed) isWhole.current = false;
-      const from = heading();
-      if (from.scale === camera.scale && from.left === camera.left && from.top === camera.top) return;
+      if (isSameCamera(heading(), camera)) return;
       destination.current = camera;
       const onEnd = (finished?: boolean): void => {
         'worklet';
