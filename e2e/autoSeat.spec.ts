@@ -226,8 +226,9 @@ test('Accept all settles every oversize group as one choice, and reseats nobody'
   await openPreview(page, buildEvent({ groups: times(4), guests, tables: times(6) }));
   await button(page, 'Accept all 4').click();
   await expect(toast(page)).toContainText(
-    /now off for .* and 2 others\. Turn it on again in Guests › Groups\.$/,
+    /now off for .* and 2 others\. Turn it on again in Guests › Groups/,
   );
+  expect(await toast(page).textContent()).not.toContain('changed table');
   await expect(heading(page, 'Left to settle')).toBeHidden();
   await expect(page.getByText('1 choice of yours')).toBeVisible();
   expect((await apply(page)).groups.some((group) => group.keepTogether)).toBe(false);

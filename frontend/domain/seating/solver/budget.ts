@@ -28,7 +28,7 @@ export function budgetFor({ guests, movable, rivals }: Model, share = 1): Budget
   return {
     floor: search / 4,
     search: share * search,
-    searchForSeats: share * (isDense ? Math.min(12 * search, 28_000_000) : search),
+    searchForSeats: share * (isDense ? Math.min(12 * search, 35_000_000) : search),
     informal: (share * search) / 3,
     ties: isSmall ? 700_000 : 4_000_000,
     chairs: isSmall ? 400_000 : 2_000_000,

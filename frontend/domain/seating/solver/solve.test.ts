@@ -43,6 +43,42 @@ describe('generated events', () => {
   });
 });
 
+describe('classic colouring graphs', () => {
+  const edges = (count, areJoined) =>
+    times(count, (a) => times(a, (b) => (areJoined(a, b) ? [[a, b]] : [])).flat()).flat();
+  const queens = (side) =>
+    edges(side * side, (a, b) => {
+      const [across, down] = [(a % side) - (b % side), Math.floor(a / side) - Math.floor(b / side)];
+      return across === 0 || down === 0 || Math.abs(across) === Math.abs(down);
+    });
+  /** Mycielski's construction, which needs one more colour at each step and never has a triangle. */
+  function mycielski(count) {
+    if (count === 2) return [[0, 1]];
+    const half = (count - 1) / 2;
+    const shadowed = mycielski(half).flatMap(([a, b]) => [
+      [a, b],
+      [a + half, b],
+      [a, b + half],
+    ]);
+    return [...shadowed, ...times(half, (index) => [half + index, count - 1])];
+  }
+
+  it.each([
+    ['7 by 7 queens', 49, 7, queens(7)],
+    ['8 by 8 queens', 64, 9, queens(8)],
+    ['Mycielski', 47, 6, mycielski(47)],
+  ])('seats the %s graph at the fewest and smallest tables', (_, guests, tables, pairs) => {
+    const doc = buildEvent({
+      guests: times(guests),
+      tables: times(tables, () => ({ seats: Math.ceil(guests / tables) })),
+      separations: pairs.map((pair) => pair.map((guest) => `g${guest + 1}`)),
+    });
+    const { seats, score } = solve(doc, FEWEST);
+    expect(score).toEqual(PERFECT);
+    expect(brokenRule(readRequest(doc, FEWEST), tablesOf(doc, seats))).toBeNull();
+  });
+});
+
 describe('modes', () => {
   // A couple fits only if one of the two single guests changes table.
   const guests = [...seatedAt('t1', [{}]), ...seatedAt('t2', [{}]), ...family('f1', 2)];

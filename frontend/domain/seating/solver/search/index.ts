@@ -10,6 +10,8 @@ import { repack } from './repack';
 
 /** Steps for each group and table that ejection chains may go without progress. */
 const PATIENCE = 100;
+/** The last third of the steps for seats is spent only when at most this many are still to be found. */
+const NEAR_MISS = 2;
 const REUSES: Reuse[] = ['nothing', 'parts', 'leftOut'];
 
 /** The best plan that the search has passed through. */
@@ -50,7 +52,9 @@ export function* improve(
   const best = new Best(plan);
   const isProven = (): boolean => compareTallies(best.tally, floor.tally) <= 0;
   const lacksSeats = (): boolean => best.tally.unseated > floor.tally.unseated;
-  const allowed = (): number => (lacksSeats() ? stepsForSeats : steps);
+  const isNearMiss = (): boolean => best.tally.unseated <= floor.tally.unseated + NEAR_MISS;
+  const allowed = (): number =>
+    lacksSeats() ? Math.max(steps, isNearMiss() ? stepsForSeats : (2 * stepsForSeats) / 3) : steps;
   const groups = model.movableMembers.filter((members) => members.length > 0).length;
 
   for (let turn = 1; !isProven() && effort.spent < start + allowed(); turn++) {
