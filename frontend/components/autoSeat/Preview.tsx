@@ -109,7 +109,7 @@ export function Preview({ run, review, isErrand, onCancel, onOptions, onRerun }:
       subtitle={review.changesEvent ? t('autoSeat.preview.unsaved') : doc.event.name}
       layout="list"
       actions={
-        review.changedGuests > 0 && (
+        (review.changedGuests > 0 || review.draft.options.mode === 'startOver') && (
           <View style={styles.another}>
             <Button
               compact

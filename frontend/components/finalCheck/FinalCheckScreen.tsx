@@ -115,5 +115,5 @@ function AllClear(): ReactElement {
 
 const styles = StyleSheet.create({
   // The foot leaves room to scroll the last card's actions clear of a toast.
-  content: { flexGrow: 1, gap: 12, padding: space.md, paddingTop: space.sm, paddingBottom: 3 * space.xl },
+  content: { flexGrow: 1, gap: 12, padding: space.md, paddingTop: space.sm, paddingBottom: 5 * space.xl },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { AlertCard, type ButtonProps, type IconName, Text } from '@/components/ui';
 import type { Issue, UnseatedIssue } from '@/domain/checks';
-import { helpFor, obstacleTo } from '@/domain/checks/obstacles';
+import { alternativesTo, helpFor, obstacleTo } from '@/domain/checks/obstacles';
 import { explainIssue, issueTitle } from '@/domain/checks/wording';
 import { countGuests } from '@/domain/guests/counts';
 import { type Cause, seatShortage } from '@/domain/seating/preview/causes';
@@ -68,7 +68,6 @@ export const IssueCard = memo(function IssueCard({
   const t = useT();
   const doc = useEvent();
   const cause = obstacleTo(doc, issue);
-  const accept: Remedy[] = issue.kind === 'split' ? [{ kind: 'acceptSplit', groups: [issue.group] }] : [];
   return (
     <CheckCard
       kind={issue.kind}
@@ -78,7 +77,7 @@ export const IssueCard = memo(function IssueCard({
       fix={
         cause ? null : { label: t('finalCheck.fix'), icon: 'build-outline', onPress: () => fixes.fix(issue) }
       }
-      remedies={cause ? helpFor(doc, issue, cause) : accept}
+      remedies={cause ? helpFor(doc, issue, cause) : alternativesTo(doc, issue)}
       fixes={fixes}
     />
   );

@@ -1,7 +1,11 @@
 import { separatedFrom } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
+import { isHeadTable } from '../floorPlan/tableOrder';
 import { groupOf, hasNoChair, keepsChair, seatedAt } from '../seating/byHand';
 import type { SeparationIssue } from './issues';
+
+/** Less than one broken tie, so a head table is only the last among equals. */
+const HEAD_TABLE = 0.5;
 
 /** 1 when the guest would leave behind some of a group that is kept together. */
 function tiesBroken(doc: EventDocument, guest: Guest, table: readonly Guest[]): number {
@@ -28,7 +32,7 @@ export function exchangeFor(doc: EventDocument, { table, pair }: SeparationIssue
       for (const partner of there) {
         if (keepsChair(partner, otherTable) || hasNoChair(partner, otherTable)) continue;
         if (!canReplace(mover, partner, there) || !canReplace(partner, mover, here)) continue;
-        const cost = moverCost + tiesBroken(doc, partner, there);
+        const cost = moverCost + tiesBroken(doc, partner, there) + (isHeadTable(otherTable) ? HEAD_TABLE : 0);
         if (!best || cost < best.cost) best = { guests: [mover, partner], cost };
       }
     }

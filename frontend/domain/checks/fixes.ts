@@ -1,6 +1,7 @@
 import type { Translate } from '@/locales';
 
 import type { EventDocument, Guest } from '../event/schema';
+import { isHeadTable } from '../floorPlan/tableOrder';
 import {
   closeUpTables,
   keepsChair,
@@ -61,7 +62,10 @@ function* part(doc: EventDocument, issue: SeparationIssue): Sliced<EventDocument
   return exchange ? swapGuests(doc, exchange[0].id, exchange[1].id) : doc;
 }
 
-/** At the table with the most free seats, counting the group's own; between equals, the one where more of it sits. */
+/**
+ * At the table with the most free seats, counting the group's own; between equals, the one where more of it
+ * sits. A head table is the last resort.
+ */
 function regroup(doc: EventDocument, { group, parts, waiting }: SplitIssue): FixOutcome {
   const members = idsOf([...parts.flatMap(({ guests }) => guests), ...waiting]);
   const anchor = parts.find(({ table, guests }) => guests.some((guest) => keepsChair(guest, table)));
@@ -71,10 +75,11 @@ function regroup(doc: EventDocument, { group, parts, waiting }: SplitIssue): Fix
     .filter(({ missing, rivals }) => missing === 0 && rivals.length === 0)
     .map(({ table, others }) => ({
       tableId: table.id,
+      isHead: isHeadTable(table),
       free: table.seats - others.length,
       present: seatedAt(doc, table.id).length - others.length,
     }))
-    .sort((a, b) => b.free - a.free || b.present - a.present);
+    .sort((a, b) => +a.isHead - +b.isHead || b.free - a.free || b.present - a.present);
   if (!roomiest) return { kind: 'preview', groupId: group.id };
   return { kind: 'fixed', doc: seatParty(doc, members, { tableId: roomiest.tableId }) };
 }

@@ -3,7 +3,7 @@ import { countGuests } from '../guests/counts';
 import { keepsChair, seatedAt } from '../seating/byHand';
 import { type Cause, seatShortage, whyNoneLeaves, whyNoTable, whySplit } from '../seating/preview/causes';
 import { holdsOn } from '../seating/preview/constraints';
-import { type Remedy, remediesFor } from '../seating/preview/remedies';
+import { chairsForEveryoneAt, type Remedy, remediesFor } from '../seating/preview/remedies';
 import { exchangeFor } from './exchange';
 import { flawOf, type Issue, type SplitIssue } from './issues';
 
@@ -46,11 +46,17 @@ function obstacleToRegrouping(doc: EventDocument, { group, parts, waiting }: Spl
   return canBeCleared ? seatShortage(doc, waiting.length) : cause;
 }
 
+/** What the planner might prefer to the fix. */
+export function alternativesTo(doc: EventDocument, issue: Issue): Remedy[] {
+  if (issue.kind === 'overfull') return chairsForEveryoneAt(doc, issue.table);
+  return issue.kind === 'split' ? [{ kind: 'acceptSplit', groups: [issue.group] }] : [];
+}
+
 /** What would help where there is no fix. */
 export function helpFor(doc: EventDocument, issue: Issue, cause: Cause): Remedy[] {
   if (issue.kind !== 'split' || cause.kind !== 'shortOfSeats')
     return remediesFor(doc, { flaw: flawOf(issue), cause });
   // The group is split for want of seats, so what helps its unseated members comes first.
   const [moreSeats] = remediesFor(doc, { flaw: { kind: 'unseated', guests: [...issue.waiting] }, cause });
-  return [moreSeats, { kind: 'acceptSplit', groups: [issue.group] }];
+  return [moreSeats, ...alternativesTo(doc, issue)];
 }

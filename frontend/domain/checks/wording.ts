@@ -6,6 +6,7 @@ import { countGuests } from '../guests/counts';
 import { fullName } from '../guests/names';
 import { seatedAt } from '../seating/byHand';
 import { describeFlaw, guestNames, sentences, tableNames } from '../seating/preview/causeWording';
+import { chairAfterwards } from '../seating/preview/diff';
 import type { Remedy } from '../seating/preview/remedies';
 import { describeAcceptance } from '../seating/preview/remedyWording';
 import { flawOf, type Issue, issuesCaused } from './issues';
@@ -53,8 +54,10 @@ export function explainIssue(doc: EventDocument, issue: Issue, t: Translate): st
 export function describeMoves(before: EventDocument, after: EventDocument, t: Translate): string {
   const earlier = byId(before.guests);
   const changes = groupBy(after.guests, (guest) => {
-    const { tableId, seatIndex } = earlier.get(guest.id) ?? guest;
-    if (tableId === guest.tableId) return seatIndex === guest.seatIndex ? null : 'newChair';
+    const was = earlier.get(guest.id) ?? guest;
+    const { tableId } = was;
+    if (tableId === guest.tableId)
+      return chairAfterwards({ before, after }, was) === guest.seatIndex ? null : 'newChair';
     if (guest.tableId === null) return 'unseated';
     return tableId === null ? 'seated' : 'moved';
   });

@@ -101,7 +101,10 @@ export const autoSeat = {
       detail: 'Moves someone only to seat a guest or fix a problem.',
     },
     fillEmpty: { title: 'Only fill empty seats', detail: 'Moves nobody.' },
-    startOver: { title: 'Start over', detail: 'Ignores the present seats, except locked ones.' },
+    startOver: {
+      title: 'Start over',
+      detail: 'Ignores the present seats, except locked ones and the head table’s.',
+    },
   },
   scope: {
     label: 'Tables to use',

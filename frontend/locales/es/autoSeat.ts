@@ -112,7 +112,10 @@ export const autoSeat: Messages<'autoSeat'> = {
       detail: 'Solo mueve a alguien para sentar a otro o resolver un problema.',
     },
     fillEmpty: { title: 'Solo llenar asientos libres', detail: 'No mueve a nadie.' },
-    startOver: { title: 'Empezar de cero', detail: 'Ignora los asientos actuales, salvo los bloqueados.' },
+    startOver: {
+      title: 'Empezar de cero',
+      detail: 'Ignora los asientos actuales, salvo los bloqueados y los de la mesa presidencial.',
+    },
   },
   scope: {
     label: 'Mesas que usar',

@@ -109,7 +109,10 @@ export const autoSeat: Messages<'autoSeat'> = {
       detail: 'Ne déplace quelqu’un que pour placer un invité ou régler un problème.',
     },
     fillEmpty: { title: 'Remplir les places libres', detail: 'Ne déplace personne.' },
-    startOver: { title: 'Tout refaire', detail: 'Ignore les places actuelles, sauf celles verrouillées.' },
+    startOver: {
+      title: 'Tout refaire',
+      detail: 'Ignore les places actuelles, sauf celles verrouillées et celles de la table d’honneur.',
+    },
   },
   scope: {
     label: 'Tables à utiliser',

@@ -84,7 +84,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     label: '已入座的宾客',
     fewestChanges: { title: '尽量少改动', detail: '仅在需要安排他人或解决问题时才换座。' },
     fillEmpty: { title: '只填空位', detail: '不移动任何人。' },
-    startOver: { title: '重新排座', detail: '忽略现有座位，锁定的除外。' },
+    startOver: { title: '重新排座', detail: '忽略现有座位，锁定的和主桌的除外。' },
   },
   scope: {
     label: '使用哪些桌',

@@ -1,5 +1,6 @@
 import { byId, groupBy, guestsByGroup } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
+import { chairAfterChange } from '../../floorPlan/seatChange';
 import { type Constraints, type HoldReason, holdsOn, tableOf } from './constraints';
 
 export type Outcome = 'seated' | 'moved' | 'newChair' | 'lostSeat' | 'stays' | 'stillUnseated';
@@ -29,22 +30,33 @@ export interface Comparison {
 export const isChange = ({ outcome }: PartyRow): boolean =>
   outcome !== 'stays' && outcome !== 'stillUnseated';
 
-function outcomeOf(was: Guest, now: Guest): Outcome {
+/** The number that a guest's chair has afterwards. Chairs added to a table with corners renumber the others. */
+export function chairAfterwards(
+  { before, after }: Pick<Comparison, 'before' | 'after'>,
+  was: Guest,
+): number | null {
+  const [table, later] = [tableOf(before, was), tableOf(after, was)];
+  if (!table || !later || table.seats === later.seats || was.seatIndex === null) return was.seatIndex;
+  return chairAfterChange(table, later.seats, was.seatIndex) ?? was.seatIndex;
+}
+
+function outcomeOf(plans: Comparison, was: Guest, now: Guest): Outcome {
   if (now.tableId === null) return was.tableId === null ? 'stillUnseated' : 'lostSeat';
   if (was.tableId === null) return 'seated';
   if (was.tableId !== now.tableId) return 'moved';
-  return was.seatIndex === now.seatIndex ? 'stays' : 'newChair';
+  return chairAfterwards(plans, was) === now.seatIndex ? 'stays' : 'newChair';
 }
 
 /** Every attending guest, in exactly one row. */
-export function partyRows({ before, after, constraints }: Comparison): PartyRow[] {
+export function partyRows(plans: Comparison): PartyRow[] {
+  const { before, after, constraints } = plans;
   const earlier = byId(before.guests);
   const attends = (guest: Guest): boolean => guest.status !== 'absent';
   const holds = new Map(holdsOn(after, after.guests, constraints).map((hold) => [hold.guest, hold.reason]));
   const single = after.guests.filter(attends).map((guest) => {
     const was = earlier.get(guest.id) as Guest;
     const hold = holds.get(guest) ?? (constraints.choices?.has(guest.id) ? 'choice' : null);
-    return { guest, was, hold, outcome: outcomeOf(was, guest) };
+    return { guest, was, hold, outcome: outcomeOf(plans, was, guest) };
   });
   const parties = groupBy(single, ({ guest, was, hold, outcome }) =>
     guest.groupId === null ? guest : [guest.groupId, was.tableId, guest.tableId, outcome, hold].join('\n'),

@@ -174,6 +174,16 @@ test('a shortage is counted, and Add a table ends it', () => {
   expect(take(review, remediesOf(review)[0]).summary.unseated.after).toBe(0);
 });
 
+test('one guest too many gets a chair, and nobody at a long table reads as changing theirs', () => {
+  const seated = times(10, (seatIndex) => ({ tableId: 't1', seatIndex }));
+  const tables = [{ shape: 'rect', sides: 'ends', seats: 10 }];
+  const review = preview(buildEvent({ guests: [...seated, {}], tables }));
+  expect(cardsOf(review)[0].slice(2)).toEqual(['Add a chair to Table 1', 'Add a table']);
+  const { after, changedGuests } = take(review, remediesOf(review)[0]);
+  expect(after.guests.slice(0, 10)).not.toEqual(review.before.guests.slice(0, 10));
+  expect([changedGuests, after.guests[10].tableId]).toEqual([1, 't1']);
+});
+
 test('Seat anyway takes the chair farthest from the other guest, and can be taken back', () => {
   const review = preview(
     buildEvent({

@@ -3,7 +3,7 @@ import type { EventDocument, Guest, Table } from '../../event/schema';
 import { chairsWrap } from '../../floorPlan/tableLayout';
 import { seatedAt } from '../byHand';
 import { foesAmong, seatsLacking } from './constraints';
-import type { Comparison, PartyRow } from './diff';
+import { chairAfterwards, type Comparison, type PartyRow } from './diff';
 
 /** Why someone who had a seat gives it up. */
 export type Motive =
@@ -44,7 +44,9 @@ function whyNewChair({ before, after }: Comparison, row: PartyRow, others: Party
   const { group, from, to } = row;
   if (group && from && to && !sitsSideBySide(before, from, group.id) && sitsSideBySide(after, to, group.id))
     return { kind: 'closesUp' };
-  const chairs = new Set(row.guests.map(({ id }) => byId(before.guests).get(id)?.seatIndex));
+  const chairs = new Set(
+    row.guests.map(({ id }) => chairAfterwards({ before, after }, byId(before.guests).get(id) as Guest)),
+  );
   const rows = others.filter((other) => other.guests.some((guest) => chairs.has(guest.seatIndex)));
   return rows.length > 0 ? { kind: 'makesRoom', rows } : null;
 }

@@ -1,10 +1,11 @@
 import { findIssues } from '../../checks/issues';
 import { byId, withoutSeat } from '../../event/lookup';
-import type { EventDocument } from '../../event/schema';
+import type { EventDocument, Guest } from '../../event/schema';
 import {
   applySeats,
   arrangeChairs,
   compareScores,
+  headTablesAmong,
   type Proposal,
   scoreSeats,
   type SeatingRequest,
@@ -34,11 +35,13 @@ export function propose(draft: Draft, request = requestFor(draft)): Work<Proposa
   return group ? regroup(brief, group, request) : solveInSlices(brief.doc, request);
 }
 
-/** What moves are counted against. Start over ignores the unlocked seats. */
+/** What moves are counted against. Start over ignores the unlocked seats, but for those at head tables. */
 function baseline({ doc, mode, constraints }: Brief): EventDocument {
   if (mode !== 'startOver') return doc;
   const held = byId(holdsOn(doc, doc.guests, { tableIds: constraints.tableIds }).map((hold) => hold.guest));
-  return { ...doc, guests: doc.guests.map((guest) => (held.has(guest.id) ? guest : withoutSeat(guest))) };
+  const heads = headTablesAmong(doc.tables);
+  const counts = ({ id, tableId }: Guest): boolean => held.has(id) || heads.has(tableId ?? '');
+  return { ...doc, guests: doc.guests.map((guest) => (counts(guest) ? guest : withoutSeat(guest))) };
 }
 
 const countFaults = (doc: EventDocument, { seats }: Proposal): number =>

@@ -2,6 +2,7 @@ import { LIMITS } from '@/constants/limits';
 
 import { groupBy } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table, TableShape } from '../../event/schema';
+import { isHeadTable } from '../../floorPlan/tableOrder';
 import { seatedAt } from '../byHand';
 import { type Cause, membersToJoin } from './causes';
 import {
@@ -105,6 +106,35 @@ function roomForGroup(doc: EventDocument, group: Group, constraints: Constraints
   return [{ kind: 'addTables', count: 1, shape, seats: Math.max(seats, party.length), party }];
 }
 
+/** Chairs for one small party with no seat: beside its group, or else at the largest table. */
+function chairsForParty(doc: EventDocument, party: Guest[], constraints: Constraints): Remedy[] {
+  const { groupId } = party[0];
+  const isOneParty =
+    party.length === 1 || (groupId !== null && party.every((guest) => guest.groupId === groupId));
+  if (!isOneParty || party.length > MOST_EXTRA_CHAIRS) return [];
+  const relativesAt = (table: Table): number =>
+    seatedAt(doc, table.id).filter((guest) => groupId !== null && guest.groupId === groupId).length;
+  return doc.tables
+    .filter((table) => !closureOf(table, constraints) && seatedAt(doc, table.id).length <= table.seats)
+    .filter((table) => foesAmong(doc, party, [...party, ...seatedAt(doc, table.id)]).length === 0)
+    .map((table) => ({ table, count: seatsLacking(doc, table, party), relatives: relativesAt(table) }))
+    .sort(
+      (a, b) =>
+        b.relatives - a.relatives ||
+        +isHeadTable(a.table) - +isHeadTable(b.table) ||
+        a.count - b.count ||
+        b.table.seats - a.table.seats,
+    )
+    .slice(0, 1)
+    .flatMap(({ table, count }) => (count > 0 ? chairsAt(table, count, party) : []));
+}
+
+/** Up to the last place in use, since a locked guest cannot shift to an earlier chair. */
+export function chairsForEveryoneAt(doc: EventDocument, table: Table): Remedy[] {
+  const places = Math.max(...seatedAt(doc, table.id).map((guest) => (guest.seatIndex ?? 0) + 1));
+  return chairsAt(table, places - table.seats, []);
+}
+
 const LACK_OF_ROOM: Cause['kind'][] = ['tooLarge', 'noRoom', 'separated', 'anchored'];
 
 /** One or two remedies for a flaw, the likeliest first. */
@@ -118,19 +148,17 @@ export function remediesFor(
     case 'unseated':
       if (cause.kind === 'separated')
         return [...seatAnyway(doc, cause.party[0], cause.tables, constraints), tablesFor(doc, 1)];
-      return [...direct, tablesFor(doc, cause.kind === 'shortOfSeats' ? cause.missing : 1)];
+      if (cause.kind !== 'shortOfSeats') return [...direct, tablesFor(doc, 1)];
+      return [
+        ...(direct.length > 0 ? direct : chairsForParty(doc, flaw.guests, constraints)),
+        tablesFor(doc, cause.missing),
+      ];
     case 'split': {
       const room = LACK_OF_ROOM.includes(cause.kind) ? roomForGroup(doc, flaw.group, constraints) : [];
       return [...[...room, ...direct].slice(0, 1), { kind: 'acceptSplit', groups: [flaw.group] }];
     }
-    case 'overfull': {
-      // Up to the last place in use, since a locked guest cannot shift to an earlier chair.
-      const places = Math.max(...seatedAt(doc, flaw.table.id).map((guest) => (guest.seatIndex ?? 0) + 1));
-      return [
-        ...chairsAt(flaw.table, places - flaw.table.seats, []),
-        direct[0] ?? tablesFor(doc, flaw.extra),
-      ];
-    }
+    case 'overfull':
+      return [...chairsForEveryoneAt(doc, flaw.table), direct[0] ?? tablesFor(doc, flaw.extra)];
     case 'sharing':
       return [direct[0] ?? tablesFor(doc, 1)];
   }

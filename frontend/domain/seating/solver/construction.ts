@@ -46,6 +46,7 @@ export function* construct(plan: Plan, random: Random): Sliced {
 const PER_GUEST_SEATED = 1000;
 const WITH_OWN_GROUP = 2500;
 const LEAVING_ONE_ALONE = 1500;
+const STRANGERS_AT_HEAD_TABLE = 500;
 const PER_GUEST_AT_HOME = 100;
 const EXACT_FIT = 40;
 const PER_SPARE_SEAT = 4;
@@ -62,7 +63,7 @@ export function seatAtBestTables(
   noise: number,
 ): void {
   const { free, rivalsAt, membersAt, columns, model } = plan;
-  const { home, groupOf } = model;
+  const { home, groupOf, isHead } = model;
   const groupRow = groupOf[party[0]] * columns;
   let waiting = party;
   while (waiting.length > 0) {
@@ -94,6 +95,7 @@ export function seatAtBestTables(
       if (room === count) appeal += EXACT_FIT;
       if (relatives > 0) appeal += WITH_OWN_GROUP;
       else if (count < size && (count === 1 || count === size - 1)) appeal -= LEAVING_ONE_ALONE;
+      if (atHome === 0 && isHead[table]) appeal -= STRANGERS_AT_HEAD_TABLE;
       if (noise > 0) appeal += random.below(noise);
       if (appeal <= bestAppeal) continue;
       best = table;

@@ -1,3 +1,4 @@
+export { headTablesAmong } from './model';
 export { compareScores } from './score';
 export { applySeats, arrangeChairs, scoreSeats } from './seats';
 export { solve, solveInSlices } from './solve';

@@ -1,4 +1,5 @@
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
+import { isHeadTable } from '../../floorPlan/tableOrder';
 import type { Effort } from './effort';
 import { emptyLists, filled, range } from './lists';
 import type { SeatingRequest, Sliced } from './types';
@@ -15,6 +16,7 @@ export interface Model {
   /** The unlocked tables in scope. */
   openTables: number[];
   isOpen: boolean[];
+  isHead: boolean[];
 
   confirmed: boolean[];
   /** A guest's table before the run, or nowhere. */
@@ -34,12 +36,20 @@ export interface Model {
   movableMembers: number[][];
 }
 
+/** The tables of honour. In a room where most tables are one-sided, none is. */
+export function headTablesAmong(tables: readonly Table[]): Set<string> {
+  const heads = tables.filter(isHeadTable);
+  return new Set(2 * heads.length > tables.length ? [] : heads.map((table) => table.id));
+}
+
 export function* buildModel(doc: EventDocument, request: SeatingRequest, effort: Effort): Sliced<Model> {
   const { tables } = doc;
   const guests = doc.guests.filter((guest) => guest.status !== 'absent');
   const scope = request.tableIds && new Set(request.tableIds);
   const isOpen = tables.map((table) => !table.locked && (scope?.has(table.id) ?? true));
-  const { home, heldAt } = findHolds(guests, tables, isOpen, request);
+  const heads = headTablesAmong(tables);
+  const isHead = tables.map((table) => heads.has(table.id));
+  const { home, heldAt } = findHolds(guests, { tables, isOpen, isHead }, request);
   yield effort.pause();
   const kept = doc.groups.filter((group) => group.keepTogether);
   const groups = findGroups(guests, kept);
@@ -51,6 +61,7 @@ export function* buildModel(doc: EventDocument, request: SeatingRequest, effort:
     nowhere: tables.length,
     openTables: range(tables.length).filter((table) => isOpen[table]),
     isOpen,
+    isHead,
     confirmed: guests.map((guest) => guest.status === 'confirmed'),
     home,
     rivals,
@@ -85,8 +96,7 @@ function indexById(items: readonly { id: string }[]): Map<string | null, number>
 
 function findHolds(
   guests: readonly Guest[],
-  tables: readonly Table[],
-  isOpen: readonly boolean[],
+  { tables, isOpen, isHead }: Pick<Model, 'tables' | 'isOpen' | 'isHead'>,
   { mode, choices, joining }: SeatingRequest,
 ): Pick<Model, 'home' | 'heldAt'> {
   const nowhere = tables.length;
@@ -108,7 +118,7 @@ function findHolds(
     if (chosen === present || (isSeated && (locked || !isOpen[present]))) return hold(guest, present);
     if (chosen !== undefined && (chosen === nowhere || isOpen[chosen])) sent.push([guest, chosen]);
     if (isSeated ? mode === 'fillEmpty' : joining && !joining.has(id)) hold(guest, present);
-    if (mode === 'startOver') home[guest] = nowhere;
+    if (mode === 'startOver' && !isHead[present]) home[guest] = nowhere;
   });
 
   // Those sent elsewhere leave first, so that two of them can change places at full tables.

@@ -177,6 +177,41 @@ describe('tables', () => {
   });
 });
 
+describe('a head table', () => {
+  const tables = [{ shape: 'rect', sides: 'one', seats: 4 }, ...tablesSeating(4, 6)];
+  const couple = seatedAt('t1', [null, {}, {}]);
+
+  it('takes newcomers only when no other table has room', () => {
+    const atHead = (newcomers, count) =>
+      forEachSeed(
+        buildEvent({ tables, guests: [...couple, ...seatedAt('t2', times(2)), ...times(newcomers)] }),
+        {},
+        ({ guestsAt }) => expect(guestsAt('t1')).toHaveLength(count),
+      );
+    atHead(2, 2);
+    atHead(8, 2);
+    atHead(9, 3);
+  });
+
+  it('keeps its guests on their chairs through Start over, unless a group needs it', () => {
+    const doc = buildEvent({
+      groups: times(2),
+      tables,
+      guests: [...couple, ...family('f1', 4), ...times(3)],
+    });
+    forEachSeed(doc, { mode: 'startOver' }, ({ guestsAt, chairOf }) =>
+      expect(guestsAt('t1').map(({ id }) => [id, chairOf(id)])).toEqual([
+        ['g1', 1],
+        ['g2', 2],
+      ]),
+    );
+    const guests = [...couple, ...['f1', 'f2', 'f3'].flatMap((id) => family(id, 4))];
+    forEachSeed(buildEvent({ groups: times(3), tables, guests }), { mode: 'startOver' }, ({ score }) =>
+      expect(score).toMatchObject({ unseated: 0, harm: 0, moves: 2 }),
+    );
+  });
+});
+
 describe('separated people', () => {
   const gap = (doc, { tableOf, chairOf }, ...ids) => {
     const [a, b] = ids.map(

@@ -35,7 +35,7 @@ export interface Score {
 export interface Proposal {
   /** Every seated guest, locked ones included. */
   seats: ReadonlyMap<string, Seat>;
-  /** Start over is scored as if the unlocked seats had been empty. */
+  /** Start over is scored as if the unlocked seats had been empty, but for those at head tables. */
   score: Score;
   /** A lower bound proves that no better plan exists for this request. */
   proven: boolean;

@@ -7,6 +7,7 @@ import type { Plan } from '../plan';
 
 // What a host minds among plans of one score, the worst first.
 const CHILD_WITHOUT_ADULT = 5000;
+const STRANGER_AT_HEAD_TABLE = 2000;
 const PER_TABLE_OF_NAMESAKES = 1000;
 /** For each pair of namesakes at one table: it rewards the steps toward ending a split. */
 const PAIR_TOGETHER = -8;
@@ -65,9 +66,9 @@ export class Discomfort {
     return free === seats ? 0 : (EMPTY_SEATS * free * free) / seats + LATE_TABLE * table;
   }
 
-  /** A table's empty seats, its circles and its children. */
+  /** A table's empty seats, its circles, its children, and newcomers if it is a head table. */
   ofTable(table: number): number {
-    const { free, effort } = this.plan;
+    const { free, effort, model } = this.plan;
     const seated = this.plan.sitting[table].concat(this.held[table]);
     const circles: number[] = [];
     const counts: number[] = [];
@@ -75,6 +76,7 @@ export class Discomfort {
     for (let index = 0; index < seated.length; index++) {
       const guest = seated[index];
       if (this.isChild[guest] && this.isStranded(guest)) total += CHILD_WITHOUT_ADULT;
+      if (model.isHead[table] && model.home[guest] !== table) total += STRANGER_AT_HEAD_TABLE;
       const circle = this.circleOf[guest];
       if (circle === NONE) continue;
       const place = circles.indexOf(circle);

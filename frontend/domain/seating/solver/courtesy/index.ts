@@ -3,7 +3,7 @@ import type { Random } from '../random';
 import type { Seat, Sliced } from '../types';
 import { accompanyChild, drawPartsTogether, gather } from './groups';
 import { Host } from './host';
-import { avoidRivals, topUp, vacate } from './tables';
+import { avoidRivals, spareHeadTable, topUp, vacate } from './tables';
 
 /** The tries are partly random, so one pass that changes nothing does not mean that none would. */
 const QUIET_PASSES = 3;
@@ -20,6 +20,7 @@ export function* breakTies(plan: Plan, random: Random, steps: number): Sliced {
   const { splitGroups, circles, isChild } = host.discomfort;
   const children = splitGroups.flatMap((group) => model.members[group].filter((guest) => isChild[guest]));
   const withRivals = model.movable.filter((guest) => model.rivals[guest].length > 0);
+  const headTables = model.openTables.filter((table) => model.isHead[table]);
   const emptiestFirst = (): number[] =>
     host.tablesInUse().sort((a, b) => plan.free[b] - plan.free[a] || b - a);
   yield effort.pause();
@@ -38,6 +39,7 @@ export function* breakTies(plan: Plan, random: Random, steps: number): Sliced {
     const changes = host.changes;
     yield* sweep(random.shuffle(children), accompanyChild);
     yield* sweep(random.shuffle([...circles]), gather);
+    yield* sweep(headTables, spareHeadTable);
     yield* sweep(emptiestFirst(), vacate);
     yield* sweep(emptiestFirst(), topUp);
     yield* sweep(random.shuffle(splitGroups), drawPartsTogether);

@@ -1,6 +1,7 @@
 import type { Host } from './host';
 
 const FAR_TABLES_TRIED = 4;
+const ROOMY_TABLES_TRIED = 8;
 const STEPS_PER_TABLE = 30_000;
 const MOST_RIVALS = 3;
 
@@ -21,6 +22,19 @@ export function vacate(host: Host, table: number): void {
   if (guests.length === 0 || guests.length < seats - free[table]) return;
   if (hasRoom && host.attempt(guests, () => host.disperse(parties, others))) return;
   if (earlier !== undefined) host.exchange(guests, earlier, []);
+}
+
+/** Finds other tables for those who were newly placed at a head table. */
+export function spareHeadTable(host: Host, table: number): void {
+  const { plan, random } = host;
+  const others = plan.model.openTables.filter((other) => !plan.model.isHead[other]);
+  for (const party of host.partiesAt(table)) {
+    plan.effort.spent += 3 * others.length;
+    if (plan.tableOf[party[0]] !== table || host.attempt(party, () => host.disperse([party], others)))
+      continue;
+    const roomy = random.shuffle(others.filter((other) => plan.free[other] > 0));
+    roomy.slice(0, ROOMY_TABLES_TRIED).some((other) => host.send(party, other));
+  }
 }
 
 /** Brings a party over from a fuller table, outright or in exchange for a smaller one. */

@@ -7,12 +7,15 @@ export function readRequest(doc, request) {
   const open = doc.tables.filter((table) => !table.locked && (request.tableIds?.includes(table.id) ?? true));
   const openIds = open.map((table) => table.id);
   const guests = doc.guests.filter((guest) => guest.status !== 'absent');
+  const oneSided = doc.tables.filter(({ shape, sides }) => shape === 'rect' && sides === 'one');
+  const heads = oneSided.length <= doc.tables.length / 2 ? oneSided : [];
   const held = new Map();
   const home = new Map();
   for (const { id, tableId, locked } of guests) {
     const chosen = request.choices?.get(id);
+    const isAtHead = heads.some((table) => table.id === tableId);
     const staysPut = chosen === tableId || (tableId !== null && (locked || !openIds.includes(tableId)));
-    home.set(id, request.mode === 'startOver' && !staysPut ? null : tableId);
+    home.set(id, request.mode === 'startOver' && !staysPut && !isAtHead ? null : tableId);
     if (staysPut) held.set(id, tableId);
     else if (chosen === null || openIds.includes(chosen)) held.set(id, chosen);
     else if (tableId !== null && request.mode === 'fillEmpty') held.set(id, tableId);
