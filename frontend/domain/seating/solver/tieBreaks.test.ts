@@ -193,6 +193,16 @@ describe('a head table', () => {
     atHead(9, 3);
   });
 
+  it('stays empty if it can, and is otherwise filled like any other', () => {
+    for (const [guests, count] of [
+      [10, 0],
+      [11, 3],
+    ])
+      forEachSeed(buildEvent({ tables, guests: times(guests) }), {}, ({ guestsAt }) =>
+        expect(guestsAt('t1')).toHaveLength(count),
+      );
+  });
+
   it('keeps its guests on their chairs through Start over, unless a group needs it', () => {
     const doc = buildEvent({
       groups: times(2),

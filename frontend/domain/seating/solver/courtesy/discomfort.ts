@@ -73,10 +73,10 @@ export class Discomfort {
     const circles: number[] = [];
     const counts: number[] = [];
     let total = this.ofEmptySeats(table, free[table]);
+    if (model.isHead[table]) total += this.ofHeadTable(table, seated);
     for (let index = 0; index < seated.length; index++) {
       const guest = seated[index];
       if (this.isChild[guest] && this.isStranded(guest)) total += CHILD_WITHOUT_ADULT;
-      if (model.isHead[table] && model.home[guest] !== table) total += STRANGER_AT_HEAD_TABLE;
       const circle = this.circleOf[guest];
       if (circle === NONE) continue;
       const place = circles.indexOf(circle);
@@ -90,6 +90,13 @@ export class Discomfort {
     }
     effort.spent += 15 + 4 * seated.length;
     return total;
+  }
+
+  /** One that has no guests of its own counts once, or somebody would be left to sit there alone. */
+  private ofHeadTable(table: number, seated: readonly number[]): number {
+    const { home, heldAt } = this.plan.model;
+    const strangers = seated.filter((guest) => home[guest] !== table && heldAt[guest] === NONE).length;
+    return STRANGER_AT_HEAD_TABLE * (strangers < seated.length ? strangers : Math.min(1, strangers));
   }
 
   /** Whether a seated child of a group has no adult of it at their table. */
