@@ -12,10 +12,10 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { seatedAt } from '@/domain/event/lookup';
 import type { Table } from '@/domain/event/schema';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { foldText, fullName, searchFor } from '@/domain/guests/names';
-import { seatedAt } from '@/domain/seating/byHand';
 import { guestNames } from '@/domain/seating/preview/causeWording';
 import type { PartyRow } from '@/domain/seating/preview/diff';
 import type { Remedy } from '@/domain/seating/preview/remedies';

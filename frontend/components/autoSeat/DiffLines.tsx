@@ -2,9 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName, PersonRow, Pill, Row, Text } from '@/components/ui';
-import { byId } from '@/domain/event/lookup';
+import { byId, seatedAt } from '@/domain/event/lookup';
 import type { Table } from '@/domain/event/schema';
-import { seatedAt } from '@/domain/seating/byHand';
 import type { Outcome, PartyRow } from '@/domain/seating/preview/diff';
 import { withMatchesFirst } from '@/domain/seating/preview/listing';
 import type { Motive } from '@/domain/seating/preview/motives';

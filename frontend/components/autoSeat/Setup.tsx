@@ -15,11 +15,10 @@ import {
   StatTile,
   Text,
 } from '@/components/ui';
-import { byId } from '@/domain/event/lookup';
+import { byId, seatCount, seatedAt } from '@/domain/event/lookup';
 import type { EventDocument, Table } from '@/domain/event/schema';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { countGuests } from '@/domain/guests/counts';
-import { seatedAt } from '@/domain/seating/byHand';
 import type { RunOptions } from '@/domain/seating/preview/draft';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -30,7 +29,7 @@ import { ModePicker } from './ModePicker';
 function Outlook({ doc }: { doc: EventDocument }): ReactElement {
   const t = useT();
   const { attending, unseated } = countGuests(doc);
-  const seats = doc.tables.reduce((sum, table) => sum + table.seats, 0);
+  const seats = seatCount(doc);
   return (
     <Card>
       <Text role="heading" variant="title">

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Row, StatTile } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { findIssues } from '@/domain/checks';
-import { seatCount } from '@/domain/event/nextStep';
+import { seatCount } from '@/domain/event/lookup';
 import { STATUSES } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
 import { useEvent } from '@/hooks/useEvent';

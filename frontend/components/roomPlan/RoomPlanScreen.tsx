@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, HistoryButtons, IconButton, Screen } from '@/components/ui';
 import { tablesWithIssues } from '@/domain/checks';
-import { byId } from '@/domain/event/lookup';
+import { byId, seatCount } from '@/domain/event/lookup';
 import { middleOf, toRoom } from '@/domain/floorPlan/camera';
 import type { Size } from '@/domain/floorPlan/geometry';
 import { dropItem } from '@/domain/floorPlan/itemEdits';
@@ -82,7 +82,7 @@ export function RoomPlanScreen(): ReactElement {
   }
 
   const { seated, attending, unseated } = countGuests(doc);
-  const seats = t('common.seats', { count: tables.reduce((sum, table) => sum + table.seats, 0) });
+  const seats = t('common.seats', { count: seatCount(doc) });
   return (
     <Screen
       layout="canvas"

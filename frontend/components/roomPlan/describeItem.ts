@@ -1,7 +1,7 @@
+import { seatedAt } from '@/domain/event/lookup';
 import type { EventDocument } from '@/domain/event/schema';
 import { bodyOf, isTable, type PlanItem } from '@/domain/floorPlan/items';
 import { sizeText } from '@/domain/floorPlan/units';
-import { seatedAt } from '@/domain/seating/byHand';
 import type { Translate } from '@/locales';
 import { deviceUnits } from '@/services/measurement';
 

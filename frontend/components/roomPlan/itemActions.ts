@@ -1,3 +1,4 @@
+import { seatedAt } from '@/domain/event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
 import type { RoomPoint } from '@/domain/floorPlan/geometry';
 import { arrangeInGrid } from '@/domain/floorPlan/gridArrange';
@@ -9,7 +10,6 @@ import { setSeatCount } from '@/domain/floorPlan/tableEdits';
 import { renumberTables } from '@/domain/floorPlan/tableNames';
 import { furnitureLength } from '@/domain/floorPlan/units';
 import { fullName } from '@/domain/guests/names';
-import { seatedAt } from '@/domain/seating/byHand';
 import { deviceUnits } from '@/services/measurement';
 import { confirm } from '@/stores/dialog';
 import { announceEdit, editEvent } from '@/stores/editing';

@@ -1,10 +1,10 @@
 import { useSeatingActions } from '@/components/seating';
+import { seatedAt } from '@/domain/event/lookup';
 import type { EventDocument } from '@/domain/event/schema';
 import { aim, middleOf } from '@/domain/floorPlan/camera';
 import { DETAIL } from '@/domain/floorPlan/drawing/view';
 import type { Hit } from '@/domain/floorPlan/hitTest';
 import { findItem } from '@/domain/floorPlan/items';
-import { seatedAt } from '@/domain/seating/byHand';
 
 import type { PlanCamera } from './canvas/useCamera';
 import { type Focus, focusOnNewChair, type Subject } from './focus';

@@ -1,10 +1,10 @@
 import { type ReactElement, useCallback } from 'react';
 
 import { ListRow, PersonRow } from '@/components/ui';
-import { byId } from '@/domain/event/lookup';
+import { byId, seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
 import { fullName } from '@/domain/guests/names';
-import { candidatesFor, groupOf, type Party, seatedAt, swapPartners } from '@/domain/seating/byHand';
+import { candidatesFor, groupOf, type Party, swapPartners } from '@/domain/seating/byHand';
 import { tableNames } from '@/domain/seating/preview/causeWording';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button, Pill, Row, Stack, STATUS_LOOKS, Text } from '@/components/ui';
+import { seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
-import { attendingMembers, groupOf, seatedAt } from '@/domain/seating/byHand';
+import { attendingMembers, groupOf } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

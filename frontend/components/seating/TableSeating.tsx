@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button, IconButton, Row, Stack } from '@/components/ui';
+import { seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
-import { groupOf, seatedAt } from '@/domain/seating/byHand';
+import { groupOf } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { describeHarm, describeMoves } from '@/domain/checks/wording';
-import { byId } from '@/domain/event/lookup';
+import { byId, seatedAt } from '@/domain/event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
 import { chairAfterChange } from '@/domain/floorPlan/seatChange';
 import { setSeatCount } from '@/domain/floorPlan/tableEdits';
@@ -8,7 +8,6 @@ import {
   firstTableWithRoom,
   partyOf,
   roomiestFor,
-  seatedAt,
   seatParty,
   type SeatTarget,
   swapGuests,

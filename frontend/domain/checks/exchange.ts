@@ -1,7 +1,7 @@
-import { separatedFrom } from '../event/lookup';
+import { seatedAt, separatedFrom } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
 import { isHeadTable } from '../floorPlan/tableOrder';
-import { groupOf, hasNoChair, keepsChair, seatedAt } from '../seating/byHand';
+import { groupOf, hasNoChair, keepsChair } from '../seating/byHand';
 import type { SeparationIssue } from './issues';
 
 /** Less than one broken tie, so a head table is only the last among equals. */

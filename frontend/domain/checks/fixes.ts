@@ -1,11 +1,11 @@
 import type { Translate } from '@/locales';
 
+import { seatedAt } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
 import { isHeadTable } from '../floorPlan/tableOrder';
 import {
   closeUpTables,
   keepsChair,
-  seatedAt,
   seatParty,
   swapGuests,
   unseatGuests,

@@ -1,6 +1,6 @@
-import { byId, cachedBy, groupBy, guestsByGroup, needsSeat } from '../event/lookup';
+import { byId, cachedBy, groupBy, guestsByGroup, needsSeat, seatedAt } from '../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../event/schema';
-import { hasNoChair, seatedAt } from '../seating/byHand';
+import { hasNoChair } from '../seating/byHand';
 import type { Flaw } from '../seating/preview/explain';
 
 export interface UnseatedIssue {

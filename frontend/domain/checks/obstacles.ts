@@ -1,6 +1,7 @@
+import { seatedAt } from '../event/lookup';
 import type { EventDocument } from '../event/schema';
 import { countGuests } from '../guests/counts';
-import { keepsChair, seatedAt } from '../seating/byHand';
+import { keepsChair } from '../seating/byHand';
 import { type Cause, seatShortage, whyNoneLeaves, whyNoTable, whySplit } from '../seating/preview/causes';
 import { holdsOn } from '../seating/preview/constraints';
 import { chairsForEveryoneAt, type Remedy, remediesFor } from '../seating/preview/remedies';

@@ -1,10 +1,9 @@
 import type { Translate } from '@/locales';
 
-import { byId, groupBy } from '../event/lookup';
+import { byId, groupBy, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { countGuests } from '../guests/counts';
 import { fullName } from '../guests/names';
-import { seatedAt } from '../seating/byHand';
 import { describeFlaw, guestNames, sentences, tableNames } from '../seating/preview/causeWording';
 import { chairAfterwards } from '../seating/preview/diff';
 import type { Remedy } from '../seating/preview/remedies';

@@ -1,10 +1,10 @@
 import { checkCount } from '../event/limits';
-import { byId, cachedBy, groupBy } from '../event/lookup';
+import { byId, groupBy } from '../event/lookup';
 import type { EventDocument, Group, Guest } from '../event/schema';
 import { nameKey } from '../guests/duplicates';
 import { addGuests, type GuestChanges, updateGuests } from '../guests/edits';
 import { ensureGroups, groupNamed } from '../guests/groups';
-import { foldText } from '../guests/names';
+import { foldedName } from '../guests/names';
 import { matchGroups } from './matchGroups';
 import type { ListedGuest } from './readRows';
 
@@ -17,9 +17,6 @@ export interface MergePlan extends Record<Outcome, ListedGuest[]> {
   groups: ReadonlyMap<string, Group>;
 }
 
-// By name and not by id, since a backup may hold two groups of one name.
-const groupKey = cachedBy((group: Group): string => foldText(group.name));
-
 const differs = (row: ListedGuest, guest: Guest): boolean =>
   (row.status ?? guest.status) !== guest.status || (row.meal ?? guest.meal) !== guest.meal;
 
@@ -29,9 +26,10 @@ function matchRows(
   rows: readonly ListedGuest[],
   groups: MergePlan['groups'],
 ): Map<ListedGuest, Guest> {
+  // By name and not by id, since a backup may hold two groups of one name.
   const keyOfGroup = (reference: string | null, known: ReadonlyMap<string, Group>): string => {
     const group = known.get(reference ?? '');
-    return group ? groupKey(group) : (reference ?? '');
+    return group ? foldedName(group) : (reference ?? '');
   };
   const matches = new Map<ListedGuest, Guest>();
   const taken = new Set<Guest>();

@@ -1,8 +1,8 @@
 import { translator } from '@/locales';
 
-import { guestsByTable, needsSeat } from '../event/lookup';
+import { attendingGuests, guestsByTable, needsSeat } from '../event/lookup';
 import type { EventDocument } from '../event/schema';
-import { attendingGuests, type PrintJob, printJob } from './job';
+import { type PrintJob, printJob } from './job';
 import { alphabeticalPages } from './lists/alphabetical';
 import { byTablePages } from './lists/byTable';
 import { mealsPages } from './lists/meals';

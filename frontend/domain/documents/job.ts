@@ -1,6 +1,6 @@
 import { type Translate, translator } from '@/locales';
 
-import { guestsByTable, needsSeat } from '../event/lookup';
+import { attendingGuests, needsSeat, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import type { Size } from '../floorPlan/geometry';
 import { withTableNamesIn } from '../floorPlan/tableNames';
@@ -27,16 +27,13 @@ export function printJob(doc: EventDocument, settings: ExportSettings): PrintJob
 export const tablesWithGuests = ({ doc, t }: PrintJob): { table: Table; guests: readonly Guest[] }[] =>
   tablesInOrder(doc, t.language).map((table) => ({
     table,
-    guests: guestsByTable(doc.guests).get(table.id) ?? [],
+    guests: seatedAt(doc, table.id),
   }));
 
 export const eventDay = ({ doc, t }: PrintJob): string => (doc.event.date ? t.day(doc.event.date) : '');
 
 export const unseatedInOrder = ({ doc, t }: PrintJob): Guest[] =>
   alphabetically(doc.guests.filter(needsSeat), t.language);
-
-export const attendingGuests = (doc: EventDocument): Guest[] =>
-  doc.guests.filter((guest) => guest.status !== 'absent');
 
 export const chairNumber = ({ seatIndex }: Guest): string | undefined =>
   seatIndex === null ? undefined : String(seatIndex + 1);

@@ -1,4 +1,4 @@
-import type { Guest, Separation } from './schema';
+import type { EventDocument, Guest, Separation } from './schema';
 
 /** Caches by the identity of the input. Edits never mutate, so an unchanged list keeps its result. */
 export function cachedBy<Input extends object, Output>(
@@ -36,6 +36,16 @@ export const guestsByTable = cachedBy((guests: readonly Guest[]): ReadonlyMap<st
   for (const seated of tables.values()) seated.sort((a, b) => (a.seatIndex ?? 0) - (b.seatIndex ?? 0));
   return tables;
 });
+
+export const seatedAt = (doc: EventDocument, tableId: string): readonly Guest[] =>
+  guestsByTable(doc.guests).get(tableId) ?? [];
+
+export const seatCount = (doc: EventDocument): number =>
+  doc.tables.reduce((sum, table) => sum + table.seats, 0);
+
+/** Confirmed and pending guests. */
+export const attendingGuests = (doc: Pick<EventDocument, 'guests'>): Guest[] =>
+  doc.guests.filter((guest) => guest.status !== 'absent');
 
 /** The members of each group, absent ones included. */
 export const guestsByGroup = cachedBy((guests: readonly Guest[]): ReadonlyMap<string, readonly Guest[]> =>

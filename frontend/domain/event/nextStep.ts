@@ -1,11 +1,9 @@
 import { findIssues } from '../checks';
 import { countGuests } from '../guests/counts';
+import { seatCount } from './lookup';
 import type { EventDocument } from './schema';
 
 export type NextStep = 'addGuests' | 'addTables' | 'autoSeat' | 'check' | 'print';
-
-export const seatCount = (doc: EventDocument): number =>
-  doc.tables.reduce((sum, table) => sum + table.seats, 0);
 
 /** What a planner would sensibly do next with this event. */
 export function nextStep(doc: EventDocument): NextStep {

@@ -8,7 +8,7 @@ import { storedPose } from './itemEdits';
 import { bodyOf, itemsOf } from './items';
 import { findMisplaced } from './misplaced';
 import { type Anchor, layRows, type Rows } from './rows';
-import { chairsWrap } from './tableLayout';
+import { isHeadTable } from './tableOrder';
 
 export interface Arrangement extends Omit<Rows, 'spots'> {
   doc: EventDocument;
@@ -22,9 +22,9 @@ const squaredUp = (table: Table): Table =>
 
 /** The pinned tables, and any head table that stands clear: a one-sided table among others faces them on purpose. */
 function tablesThatStay(doc: EventDocument): Set<Table> {
-  const heads = doc.tables.filter((table) => !chairsWrap(table));
+  const heads = doc.tables.filter(isHeadTable);
   const candidates = doc.tables.filter(
-    (table) => table.pinned || (!chairsWrap(table) && 2 * heads.length < doc.tables.length),
+    (table) => table.pinned || (isHeadTable(table) && 2 * heads.length < doc.tables.length),
   );
   const misplaced = findMisplaced({ ...doc, tables: candidates });
   return new Set(candidates.filter((table) => table.pinned || !misplaced.has(table)));

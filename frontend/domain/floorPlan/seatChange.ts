@@ -1,4 +1,4 @@
-import { guestsByTable } from '../event/lookup';
+import { seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { chairsPerEdge, hasCorners } from './tableLayout';
 
@@ -32,7 +32,7 @@ export function chairAfterChange(table: Table, seats: number, seatIndex: number)
 }
 
 export function planSeatChange(doc: EventDocument, table: Table, seats: number): SeatChange {
-  const seated = guestsByTable(doc.guests).get(table.id) ?? [];
+  const seated = seatedAt(doc, table.id);
   const staying = seats < table.seats ? seated.slice(0, seats) : seated;
   const chairs = new Map<Guest, number>();
   const indexOf = (guest: Guest): number => guest.seatIndex ?? 0;

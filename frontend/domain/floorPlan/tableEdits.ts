@@ -3,7 +3,7 @@ import type { Translate } from '@/locales';
 
 import { newId } from '../event/ids';
 import { checkCount, requiredName } from '../event/limits';
-import { byId, withoutSeat } from '../event/lookup';
+import { attendingGuests, byId, seatCount, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, SeatingSides, Table, TableShape } from '../event/schema';
 import { foldText } from '../guests/names';
@@ -82,9 +82,7 @@ export function addTables(
 
 /** How many more tables of this size it takes for everyone who is coming to have a chair. */
 export function tablesNeeded(doc: EventDocument, seats: number): number {
-  const coming = doc.guests.filter((guest) => guest.status !== 'absent').length;
-  const chairs = doc.tables.reduce((sum, table) => sum + table.seats, 0);
-  return Math.max(0, Math.ceil((coming - chairs) / seats));
+  return Math.max(0, Math.ceil((attendingGuests(doc).length - seatCount(doc)) / seats));
 }
 
 /** Whether another table has this name, give or take case, accents and spaces. */

@@ -3,8 +3,9 @@ import type { Language } from '@/constants/languages';
 import { cachedBy } from '../event/lookup';
 import type { EventDocument, Table } from '../event/schema';
 import { sortedByName } from '../guests/names';
+import { chairsWrap } from './tableLayout';
 
-export const isHeadTable = (table: Table): boolean => table.shape === 'rect' && table.sides === 'one';
+export const isHeadTable = (table: Table): boolean => !chairsWrap(table);
 
 const ordersOf = cachedBy((_: readonly Table[]) => new Map<Language, Table[]>());
 

@@ -10,7 +10,7 @@ import {
   STATUSES,
 } from '../event/schema';
 import { nameKey, namesakesOf } from './duplicates';
-import { foldText, fullName, searchFor } from './names';
+import { foldedName, fullName, searchFor } from './names';
 import { createRanker } from './ranking';
 
 export const SORTS = ['name', 'group', 'status', 'table'] as const;
@@ -36,7 +36,6 @@ export interface ListEntry {
 }
 
 const shownName = cachedBy((guest: Guest) => fullName(guest));
-const foldedName = cachedBy((group: Group) => foldText(group.name));
 const rankNames = createRanker();
 const rankSections = { group: createRanker(), table: createRanker() };
 

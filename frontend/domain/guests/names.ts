@@ -1,5 +1,6 @@
 import type { Language } from '@/constants/languages';
 
+import { cachedBy } from '../event/lookup';
 import type { Guest } from '../event/schema';
 
 const CHINESE = /^[\p{Script=Han}·]+$/u;
@@ -34,6 +35,10 @@ export function foldText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+export const foldedName = cachedBy((named: Guest | { name: string }): string =>
+  foldText('name' in named ? named.name : fullName(named)),
+);
 
 /** A test for folded text: true when it holds every word of the query, in any order. */
 export function searchFor(query: string): (foldedText: string) => boolean {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { chairName, SeatDetails } from '@/components/seating';
 import { IconButton, SheetSurface } from '@/components/ui';
+import { seatedAt } from '@/domain/event/lookup';
 import type { Table } from '@/domain/event/schema';
 import { duplicateItem } from '@/domain/floorPlan/itemEdits';
 import { isTable, itemName, refTo } from '@/domain/floorPlan/items';
 import { fullName } from '@/domain/guests/names';
-import { seatedAt } from '@/domain/seating/byHand';
 import { useDismissKey } from '@/hooks/useDismissKey';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';

@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { PartyRow } from '@/components/seating';
 import { SearchSheet } from '@/components/seating/SearchSheet';
+import { attendingGuests } from '@/domain/event/lookup';
 import { fullName, sortedByName } from '@/domain/guests/names';
 import { guestSearch } from '@/domain/seating/byHand/parties';
 import { useEvent } from '@/hooks/useEvent';
@@ -17,16 +18,16 @@ interface FindGuestSheetProps {
 export function FindGuestSheet({ onChoose, onClose }: FindGuestSheetProps): ReactElement {
   const t = useT();
   const doc = useEvent();
+  const { guests } = doc;
   const everyone = useMemo(() => {
-    const coming = doc.guests.filter((guest) => guest.status !== 'absent');
-    const rows = coming.map((guest) => ({
+    const rows = attendingGuests({ guests }).map((guest) => ({
       key: guest.id,
       name: fullName(guest),
       group: null,
       guests: [guest],
     }));
     return sortedByName(rows, t.language);
-  }, [doc.guests, t.language]);
+  }, [guests, t.language]);
   const find = useCallback(
     (query: string) => {
       const matches = guestSearch(doc, query);

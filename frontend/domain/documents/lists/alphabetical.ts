@@ -1,5 +1,5 @@
-import { byId } from '../../event/lookup';
-import { attendingGuests, headCount, type PrintJob } from '../job';
+import { attendingGuests, byId } from '../../event/lookup';
+import { headCount, type PrintJob } from '../job';
 import { frame } from '../page/frame';
 import { byInitial, filedName } from './alphabet';
 import { listPages } from './list';

@@ -1,15 +1,9 @@
 import { PAPER } from '@/theme/paper';
 
+import { attendingGuests } from '../../event/lookup';
 import { type Guest, MEALS } from '../../event/schema';
 import { fullName } from '../../guests/names';
-import {
-  attendingGuests,
-  chairNumber,
-  headCount,
-  type PrintJob,
-  tablesWithGuests,
-  unseatedInOrder,
-} from '../job';
+import { chairNumber, headCount, type PrintJob, tablesWithGuests, unseatedInOrder } from '../job';
 import { frame } from '../page/frame';
 import type { Box } from '../page/paper';
 import { line, rect, stroke, text } from '../page/svg';

@@ -1,6 +1,6 @@
 import { PAPER_PLAN } from '@/theme/paper';
 
-import { guestsByTable } from '../../event/lookup';
+import { guestsByTable, seatedAt } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { type Camera, fitCamera } from '../../floorPlan/camera';
 import { drawPlan, type PlanDrawing } from '../../floorPlan/drawing/drawPlan';
@@ -71,7 +71,7 @@ function detailsOf(job: PrintJob, frame: Size, tables: readonly Table[]): PlanPa
   if (tables.length > 1) return cutInTwo(tables, floor).flatMap((half) => detailsOf(job, frame, half));
   const [closest] = cameras;
   if (closest.scale >= FARTHEST_NAMED) return [draw(job, frame, tables, closest, SMALLEST_NAME)];
-  const seated = guestsByTable(job.doc.guests).get(tables[0].id) ?? [];
+  const seated = seatedAt(job.doc, tables[0].id);
   return [{ ...draw(job, frame, tables, closest), namesLeftOut: [...seated] }];
 }
 

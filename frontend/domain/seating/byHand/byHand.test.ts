@@ -4,11 +4,11 @@ import { arbitraryEvent } from '@/domain/checks/testing/arbitraryEvent';
 import { findBrokenInvariant } from '@/domain/event/invariants';
 import { buildEvent, times } from '@/testing/buildEvent';
 
+import { seatedAt } from '../../event/lookup';
 import {
   firstTableWithRoom,
   lockConfirmedGuests,
   roomiestFor,
-  seatedAt,
   seatParty,
   setGuestsLocked,
   setTableLocked,

@@ -1,8 +1,8 @@
-import { byId, withoutSeat } from '../../event/lookup';
+import { byId, seatedAt, withoutSeat } from '../../event/lookup';
 import { Refusal } from '../../event/refusal';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { chairsWithParty, keepsChair, settledChairs } from './chairs';
-import { partyOf, seatedAt, vacancyFor } from './room';
+import { partyOf, vacancyFor } from './room';
 
 export interface SeatTarget {
   tableId: string;

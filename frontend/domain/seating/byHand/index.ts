@@ -6,7 +6,6 @@ export {
   firstTableWithRoom,
   partyOf,
   roomiestFor,
-  seatedAt,
   tablesWithRoomFor,
   type Vacancy,
   vacancyFor,

@@ -1,6 +1,6 @@
-import { byId, cachedBy, groupBy, needsSeat } from '../../event/lookup';
+import { byId, groupBy, needsSeat } from '../../event/lookup';
 import type { EventDocument, Group, Guest } from '../../event/schema';
-import { foldText, fullName, searchFor } from '../../guests/names';
+import { foldedName, fullName, searchFor } from '../../guests/names';
 
 /** Guests who are seated in one go: several of a group, or one guest. */
 export interface Party {
@@ -9,10 +9,6 @@ export interface Party {
   group: Group | null;
   guests: readonly Guest[];
 }
-
-export const foldedName = cachedBy((named: Guest | { name: string }): string =>
-  foldText('name' in named ? named.name : fullName(named)),
-);
 
 export const groupOf = (doc: EventDocument, guest: Guest): Group | null =>
   guest.groupId === null ? null : (byId(doc.groups).get(guest.groupId) ?? null);

@@ -1,6 +1,6 @@
 import type { Language } from '@/constants/languages';
 
-import { byId, guestsByGroup, guestsByTable, separatedFrom } from '../../event/lookup';
+import { byId, guestsByGroup, seatedAt, separatedFrom } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { isHeadTable, tablesInOrder } from '../../floorPlan/tableOrder';
 import { longestFreeRun } from './chairs';
@@ -12,9 +12,6 @@ export function partyOf(doc: EventDocument, guestIds: readonly string[]): Guest[
     .flatMap((id) => guests.get(id) ?? [])
     .filter((guest) => guest.status !== 'absent');
 }
-
-export const seatedAt = (doc: EventDocument, tableId: string): readonly Guest[] =>
-  guestsByTable(doc.guests).get(tableId) ?? [];
 
 /** What a table offers one party. */
 export interface Vacancy {

@@ -1,8 +1,8 @@
 import type { Language } from '@/constants/languages';
 
 import type { EventDocument } from '../../event/schema';
-import { searchFor } from '../../guests/names';
-import { foldedName, guestSearch } from './parties';
+import { foldedName, searchFor } from '../../guests/names';
+import { guestSearch } from './parties';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
 import { partyOf, type Vacancy, vacancyFor } from './room';
 

@@ -1,8 +1,7 @@
-import { needsSeat } from '../../event/lookup';
+import { needsSeat, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { searchFor } from '../../guests/names';
-import { foldedName, guestSearch } from './parties';
-import { seatedAt } from './room';
+import { foldedName, searchFor } from '../../guests/names';
+import { guestSearch } from './parties';
 
 /** One line of the by-table view. A null table stands for the guests who have none. */
 export type TableRow =

@@ -1,6 +1,5 @@
-import { byId, guestsByGroup } from '../../event/lookup';
+import { byId, guestsByGroup, seatedAt } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
-import { seatedAt } from '../byHand';
 import {
   type Closure,
   closureOf,

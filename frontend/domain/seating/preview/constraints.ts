@@ -1,6 +1,5 @@
-import { byId, separatedFrom } from '../../event/lookup';
+import { byId, seatedAt, separatedFrom } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { seatedAt } from '../byHand';
 
 /** What binds a run besides the event's own locks. */
 export interface Constraints {

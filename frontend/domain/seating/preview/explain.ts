@@ -1,6 +1,6 @@
-import { byId, needsSeat } from '../../event/lookup';
+import { byId, needsSeat, seatedAt } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
-import { hasNoChair, seatedAt } from '../byHand';
+import { hasNoChair } from '../byHand';
 import {
   type Cause,
   isSplit,

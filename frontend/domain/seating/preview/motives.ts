@@ -1,7 +1,6 @@
-import { byId, groupBy, guestsByGroup } from '../../event/lookup';
+import { byId, groupBy, guestsByGroup, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { chairsWrap } from '../../floorPlan/tableLayout';
-import { seatedAt } from '../byHand';
 import { foesAmong, seatsLacking } from './constraints';
 import { chairAfterwards, type Comparison, type PartyRow } from './diff';
 

@@ -1,9 +1,8 @@
 import { LIMITS } from '@/constants/limits';
 
-import { groupBy } from '../../event/lookup';
+import { groupBy, seatedAt } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table, TableShape } from '../../event/schema';
 import { isHeadTable } from '../../floorPlan/tableOrder';
-import { seatedAt } from '../byHand';
 import { type Cause, membersToJoin } from './causes';
 import {
   type Closure,

@@ -1,6 +1,5 @@
-import { byId } from '../../event/lookup';
+import { byId, seatedAt } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
-import { seatedAt } from '../byHand';
 import { type Closure, closureOf, foesAmong, freeSeats, seatsLacking } from './constraints';
 import { briefOf, canPlace, fixedGuests } from './draft';
 import type { Review } from './review';

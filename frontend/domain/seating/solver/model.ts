@@ -1,3 +1,4 @@
+import { attendingGuests } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
 import { isHeadTable } from '../../floorPlan/tableOrder';
 import type { Effort } from './effort';
@@ -44,7 +45,7 @@ export function headTablesAmong(tables: readonly Table[]): Set<string> {
 
 export function* buildModel(doc: EventDocument, request: SeatingRequest, effort: Effort): Sliced<Model> {
   const { tables } = doc;
-  const guests = doc.guests.filter((guest) => guest.status !== 'absent');
+  const guests = attendingGuests(doc);
   const scope = request.tableIds && new Set(request.tableIds);
   const isOpen = tables.map((table) => !table.locked && (scope?.has(table.id) ?? true));
   const heads = headTablesAmong(tables);
