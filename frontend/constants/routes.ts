@@ -1,6 +1,7 @@
 export type EventScreen =
   | 'guests'
-  | `guests/${'edit' | 'bulk' | 'import' | 'groups'}`
+  | `guests/${'edit' | 'bulk' | 'import' | 'groups' | 'circles'}`
+  | 'wishes'
   | 'plan'
   | 'auto-seat'
   | 'tables'

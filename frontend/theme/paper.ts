@@ -36,6 +36,9 @@ export const PAPER_PLAN: PlanColours = {
     buffet: FIXTURE,
     bar: FIXTURE,
     kidsArea: FIXTURE,
+    pillar: FIXTURE,
+    roundItem: FIXTURE,
+    rectItem: FIXTURE,
   },
 };
 

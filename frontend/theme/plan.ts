@@ -28,6 +28,9 @@ export const planColours: Record<Mode, PlanColours> = {
       buffet: '#F5B85C',
       bar: '#5CD2F5',
       kidsArea: '#8FD96B',
+      pillar: '#9FB4C7',
+      roundItem: '#9FB4C7',
+      rectItem: '#9FB4C7',
     },
   },
   light: {
@@ -49,6 +52,9 @@ export const planColours: Record<Mode, PlanColours> = {
       buffet: '#8A5608',
       bar: '#076A8F',
       kidsArea: '#356B17',
+      pillar: '#475569',
+      roundItem: '#475569',
+      rectItem: '#475569',
     },
   },
 };

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ChipGroup } from '@/components/ui';
-import { SEATING_SIDES, type SeatingSides, TABLE_SHAPES, type TableShape } from '@/domain/event/schema';
+import type { SeatingSides, TableShape } from '@/domain/event/schema';
+import { TABLE_SHAPES } from '@/domain/floorPlan/shapes';
+import { shapeUnit } from '@/domain/floorPlan/tableLayout';
 import { useT } from '@/hooks/useT';
 
 interface TableShapeChipsProps {
@@ -13,18 +15,19 @@ interface TableShapeChipsProps {
 
 export function TableShapeChips({ shape, sides, onShape, onSides }: TableShapeChipsProps): ReactElement {
   const t = useT();
+  const choices = shapeUnit({ shape }).sides;
   return (
     <>
       <ChipGroup
-        label={t('roomPlan.shape.label')}
-        options={TABLE_SHAPES.map((value) => ({ value, label: t(`roomPlan.shape.${value}`) }))}
+        label={t('room.shape.label')}
+        options={TABLE_SHAPES.map((value) => ({ value, label: t(`room.shape.${value}`) }))}
         value={shape}
         onChange={onShape}
       />
-      {shape === 'rect' && (
+      {choices.length > 0 && (
         <ChipGroup
-          label={t('roomPlan.sides.label')}
-          options={SEATING_SIDES.map((value) => ({ value, label: t(`roomPlan.sides.${value}`) }))}
+          label={t('room.sides.label')}
+          options={choices.map(({ value, name }) => ({ value, label: t(`room.sides.${name}`) }))}
           value={sides}
           onChange={onSides}
         />

@@ -3,7 +3,7 @@ import { type Translate, translator } from '@/locales';
 import { attendingGuests, needsSeat, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import type { Size } from '../floorPlan/geometry';
-import { withTableNamesIn } from '../floorPlan/tableNames';
+import { withGivenNames } from '../event/givenNames';
 import { tablesInOrder } from '../floorPlan/tableOrder';
 import { alphabetically } from './lists/alphabet';
 import { pageSize } from './page/paper';
@@ -20,7 +20,7 @@ export interface PrintJob {
 
 export function printJob(doc: EventDocument, settings: ExportSettings): PrintJob {
   const t = translator(settings.language);
-  return { doc: withTableNamesIn(doc, t), settings, t, page: pageSize(settings) };
+  return { doc: withGivenNames(doc, t), settings, t, page: pageSize(settings) };
 }
 
 /** Every table in order, with its guests in chair order. */

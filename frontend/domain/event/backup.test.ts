@@ -68,7 +68,7 @@ test.each([
   ['other JSON', '{"name":"x"}', 'not a backup'],
   ['a picture', Uint8Array.of(0xff, 0xd8, 0xff), 'not UTF-8'],
   ['a cut-off file', writeBackup([seated]).slice(0, -40), 'cut off'],
-  ['a newer version', '{"schemaVersion":2,"events":{}}', 'newer version'],
+  ['a newer version', '{"schemaVersion":3,"events":{}}', 'newer version'],
   ['no events', writeBackup([]), 'no events'],
   ['one event twice', writeBackup([seated, seated]), 'used twice'],
   ['an unknown status', withSecondGuest({ status: 'maybe' }), 'events[0].guests[1].status'],

@@ -7,7 +7,8 @@ import { withoutSeat } from './lookup';
 import { Refusal } from './refusal';
 import { type EventDocument, eventDocumentSchema } from './schema';
 
-export const SCHEMA_VERSION = 1;
+/** Version 2 only added optional fields, so the schema's defaults are the migration from version 1. */
+export const SCHEMA_VERSION = 2;
 
 const versioned = z.looseObject({ schemaVersion: z.int().min(1) });
 const backupSchema = z.object({ events: z.array(eventDocumentSchema) });

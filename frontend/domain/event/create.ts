@@ -3,7 +3,7 @@ import type { Translate } from '@/locales';
 
 import { newId } from './ids';
 import { requiredName } from './limits';
-import type { EventDocument } from './schema';
+import { COLLECTIONS, type EventDocument } from './schema';
 
 export function createEvent(name: string, date: string | null = null, id: string = newId()): EventDocument {
   const now = new Date().toISOString();
@@ -11,7 +11,9 @@ export function createEvent(name: string, date: string | null = null, id: string
     event: { id, name: requiredName(name), date, createdAt: now, updatedAt: now },
     guests: [],
     groups: [],
+    circles: [],
     separations: [],
+    wishes: [],
     tables: [],
     roomElements: [],
     room: null,
@@ -32,12 +34,7 @@ export function withNewId(doc: EventDocument): EventDocument {
   return {
     ...doc,
     event: { ...doc.event, id },
-    guests: doc.guests.map(adopt),
-    groups: doc.groups.map(adopt),
-    separations: doc.separations.map(adopt),
-    tables: doc.tables.map(adopt),
-    roomElements: doc.roomElements.map(adopt),
-    gifts: doc.gifts.map(adopt),
+    ...Object.fromEntries(COLLECTIONS.map((key) => [key, doc[key].map(adopt)])),
     giftShare: doc.giftShare && adopt(doc.giftShare),
   };
 }

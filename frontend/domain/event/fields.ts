@@ -15,3 +15,7 @@ export const nameField = z.string().trim().min(1).max(LIMITS.nameLength);
 export const noteField = z.string().max(LIMITS.noteLength);
 export const timestampField = z.iso.datetime({ offset: true });
 export const flagField = withDefault(z.boolean(), false);
+export const ownedFields = { id: idField, eventId: idField };
+
+export const listOf = <Item extends z.ZodType>(item: Item, most: number): z.ZodType<z.output<Item>[]> =>
+  withDefault(z.array(item).max(most), [] as z.output<Item>[]) as never;

@@ -14,10 +14,11 @@ import { setSeparations } from '../guests/separations';
 import * as hand from '../seating/byHand';
 import { applySeats, solve } from '../seating/solver';
 import { readStoredEvent, writeStoredEvent } from './backup';
+import { TABLE_SHAPES } from '../floorPlan/shapes';
 import { advance, EMPTY_HISTORY, stepBack, stepForward } from './history';
 import { findBrokenInvariant } from './invariants';
 import { Refusal } from './refusal';
-import { ELEMENT_KINDS, MEALS, SEATING_SIDES, STATUSES, TABLE_SHAPES } from './schema';
+import { ELEMENT_KINDS, MEALS, SEATING_SIDES, STATUSES } from './schema';
 
 const t = translator('en');
 

@@ -1,12 +1,20 @@
 import { LIMITS } from '@/constants/limits';
 
-import type { EventDocument } from './schema';
+import { type EventDocument, eventDocumentSchema } from './schema';
 
 /** Gifts stay out: undo must not take back a reservation that the server reported. */
-const UNDOABLE = ['guests', 'groups', 'separations', 'tables', 'roomElements', 'room'] as const;
+const planSchema = eventDocumentSchema.omit({
+  event: true,
+  gifts: true,
+  giftShare: true,
+  exportSettings: true,
+});
+
+/** What undo covers and a seating depends on: every part of an event that is not left out above. */
+export const PLAN_PARTS = planSchema.keyof().options;
 
 /** The collections that a step replaced. Untouched entities are shared, so a patch is small in memory. */
-export type Patch = Partial<Pick<EventDocument, (typeof UNDOABLE)[number]>>;
+export type Patch = Partial<Pick<EventDocument, (typeof PLAN_PARTS)[number]>>;
 
 export interface HistoryEntry {
   label: string;
@@ -40,9 +48,12 @@ export function isSameData(a: unknown, b: unknown): boolean {
   );
 }
 
+export const isSamePlan = (a: EventDocument, b: EventDocument): boolean =>
+  PLAN_PARTS.every((key) => isSameData(a[key], b[key]));
+
 /** Moves on to `next` as one step. A change that touches nothing undoable adds none. */
 export function advance({ doc, history }: Timeline, next: EventDocument, label: string): Timeline {
-  const changed = UNDOABLE.filter((key) => !isSameData(doc[key], next[key]));
+  const changed = PLAN_PARTS.filter((key) => !isSameData(doc[key], next[key]));
   if (changed.length === 0) return { doc: next, history };
   const patchTo = (state: EventDocument): Patch =>
     Object.fromEntries(changed.map((key) => [key, state[key]]));

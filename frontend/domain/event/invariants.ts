@@ -1,23 +1,24 @@
+import { isDangling, isWellFormed } from '../wishes/validity';
 import { byId } from './lookup';
-import type { EventDocument } from './schema';
+import { COLLECTIONS, type EventDocument } from './schema';
 
 export interface BrokenInvariant {
-  rule: 'repeatedId' | 'danglingId' | 'badSeat' | 'sharedChair' | 'badSeparation';
+  rule: 'repeatedId' | 'danglingId' | 'badSeat' | 'sharedChair' | 'badSeparation' | 'badWish';
   /** The id of the entity at fault. */
   id: string;
 }
 
 /** The first rule that the event breaks among those that a schema cannot state, or null. */
 export function findBrokenInvariant(doc: EventDocument): BrokenInvariant | null {
-  for (const items of [doc.guests, doc.groups, doc.separations, doc.tables, doc.roomElements, doc.gifts]) {
+  for (const key of COLLECTIONS) {
     const seen = new Set<string>();
-    for (const { id, eventId } of items) {
+    for (const { id, eventId } of doc[key]) {
       if (seen.has(id)) return { rule: 'repeatedId', id };
       if (eventId !== doc.event.id) return { rule: 'danglingId', id };
       seen.add(id);
     }
   }
-  return findBrokenGuest(doc) ?? findBrokenSeparation(doc);
+  return findBrokenGuest(doc) ?? findBrokenSeparation(doc) ?? findBrokenCircle(doc) ?? findBrokenWish(doc);
 }
 
 function findBrokenGuest(doc: EventDocument): BrokenInvariant | null {
@@ -48,6 +49,22 @@ function findBrokenSeparation(doc: EventDocument): BrokenInvariant | null {
     const pair = a < b ? `${a}\n${b}` : `${b}\n${a}`;
     if (a === b || pairs.has(pair)) return { rule: 'badSeparation', id };
     pairs.add(pair);
+  }
+  return null;
+}
+
+function findBrokenCircle(doc: EventDocument): BrokenInvariant | null {
+  const lacks = (circleId: string | null): boolean => circleId !== null && !byId(doc.circles).has(circleId);
+  const broken =
+    doc.guests.find(({ circleIds }) => circleIds.some(lacks)) ??
+    doc.tables.find(({ reservedFor }) => lacks(reservedFor));
+  return broken ? { rule: 'danglingId', id: broken.id } : null;
+}
+
+function findBrokenWish(doc: EventDocument): BrokenInvariant | null {
+  for (const wish of doc.wishes) {
+    if (isDangling(doc, wish)) return { rule: 'danglingId', id: wish.id };
+    if (!isWellFormed(wish)) return { rule: 'badWish', id: wish.id };
   }
   return null;
 }

@@ -3,7 +3,10 @@ import { LIMITS } from '@/constants/limits';
 import { Refusal } from './refusal';
 
 /** Refuses a collection that would grow to `total` items, past its limit. */
-export function checkCount(kind: 'guests' | 'tables' | 'separations' | 'gifts', total: number): void {
+export function checkCount(
+  kind: 'guests' | 'tables' | 'separations' | 'circles' | 'circlesOfGuest' | 'wishes' | 'gifts',
+  total: number,
+): void {
   if (total > LIMITS[kind]) throw new Refusal(`common.limit.${kind}`, { limit: LIMITS[kind] });
 }
 

@@ -52,6 +52,14 @@ export const guestsByGroup = cachedBy((guests: readonly Guest[]): ReadonlyMap<st
   groupBy(guests, (guest) => guest.groupId),
 );
 
+/** The members of each circle, absent ones included. */
+export const guestsByCircle = cachedBy((guests: readonly Guest[]): ReadonlyMap<string, readonly Guest[]> => {
+  const members = new Map<string, Guest[]>();
+  for (const guest of guests)
+    for (const id of guest.circleIds) if (!members.get(id)?.push(guest)) members.set(id, [guest]);
+  return members;
+});
+
 /** For each guest in a separation, the ids of those they may not share a table with. */
 export const separatedFrom = cachedBy(
   (separations: readonly Separation[]): ReadonlyMap<string, ReadonlySet<string>> => {

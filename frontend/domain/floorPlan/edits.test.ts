@@ -55,7 +55,7 @@ test('new tables take the lowest free numbers, whatever language the others were
 test('what is past a limit is refused', () => {
   const doc = buildEvent({ tables: [{ pinned: true }] });
   expect(() => addTables(doc, { ...ROUNDS, count: 400 }, t)).toThrow('common.limit.tables');
-  expect(() => setSeatCount(doc, 't1', 31)).toThrow('roomPlan.seatLimit');
+  expect(() => setSeatCount(doc, 't1', 31)).toThrow('room.seatLimit');
   expect(() => renameTable(doc, 't1', '  ')).toThrow('common.nameRequired');
   expect(() => renameTable(buildEvent({ tables: times(2) }), 't1', ' table  2')).toThrow(
     'roomPlan.nameTaken',

@@ -1,13 +1,14 @@
 import type { Translate } from '@/locales';
 
 import { newId } from '../event/ids';
-import { checkCount } from '../event/limits';
+import { checkCount, optionalName } from '../event/limits';
 import { withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import { type ElementKind, type EventDocument, FARTHEST, type RoomElement } from '../event/schema';
+import { withoutDanglingWishes } from '../wishes/edits';
 import { freeSpot } from './freeFloor';
 import { clamp, type Pose, type RoomPoint, type Shape, type Size, wholeDegrees } from './geometry';
-import { findItem, isTable, type ItemRef, type PlanItem } from './items';
+import { dimensionsOf, findItem, isTable, type ItemRef, type PlanItem } from './items';
 import { smallestSize } from './tableLayout';
 import { nextTableNames } from './tableNames';
 
@@ -18,9 +19,12 @@ const ELEMENT_SIZES: Record<ElementKind, Size> = {
   buffet: { width: 370, height: 90 },
   bar: { width: 300, height: 100 },
   kidsArea: { width: 300, height: 300 },
+  pillar: { width: 50, height: 50 },
+  roundItem: { width: 120, height: 120 },
+  rectItem: { width: 180, height: 80 },
 };
 
-export const SHORTEST_ELEMENT = 40;
+export const SHORTEST_ELEMENT = 20;
 export const LONGEST_ITEM = 5_000;
 
 /** Changes some fields of one item. An item that is gone, or already so, leaves the event as it is. */
@@ -53,14 +57,14 @@ export function placeItem(doc: EventDocument, ref: ItemRef, pose: Partial<Pose>)
 export const smallestItemSize = (item: PlanItem): Size =>
   isTable(item) ? smallestSize(item) : { width: SHORTEST_ELEMENT, height: SHORTEST_ELEMENT };
 
-/** Resizes an item about its centre. A round or square table follows the width alone. */
+/** Resizes an item about its centre. A round item or a square table follows the width alone. */
 export function resizeItem(doc: EventDocument, ref: ItemRef, size: Size): EventDocument {
   const item = findItem(doc, ref);
   if (!item) return doc;
   const least = smallestItemSize(item);
   const width = clamp(Math.round(size.width), least.width, LONGEST_ITEM);
   const height = clamp(Math.round(size.height), least.height, LONGEST_ITEM);
-  return patchItem(doc, ref, { width, height: isTable(item) && item.shape !== 'rect' ? width : height });
+  return patchItem(doc, ref, { width, height: dimensionsOf(item).length > 1 ? height : width });
 }
 
 /** Gives an item the place and turn in which a finger left it, and a room element the size too. */
@@ -75,12 +79,17 @@ export function setPinned(doc: EventDocument, ref: ItemRef, pinned: boolean): Ev
   return patchItem(doc, ref, { pinned });
 }
 
+/** A blank name gives the element that of its kind again. */
+export const renameElement = (doc: EventDocument, id: string, name: string): EventDocument =>
+  patchItem(doc, { kind: 'element', id }, { name: optionalName(name) });
+
 /** The new element is the last of the event's. */
 export function addElement(doc: EventDocument, kind: ElementKind, near?: RoomPoint): EventDocument {
   const element: RoomElement = {
     id: newId(),
     eventId: doc.event.id,
     kind,
+    name: null,
     x: 0,
     y: 0,
     rotation: 0,
@@ -99,15 +108,19 @@ export function duplicateItem(doc: EventDocument, ref: ItemRef, t: Translate): E
   if (!isTable(item)) return { ...doc, roomElements: [...doc.roomElements, { ...item, ...fresh }] };
   checkCount('tables', doc.tables.length + 1);
   const [name] = nextTableNames(doc.tables, 1, t);
-  return { ...doc, tables: [...doc.tables, { ...item, ...fresh, name, locked: false }] };
+  return {
+    ...doc,
+    tables: [...doc.tables, { ...item, ...fresh, name, nameTyped: false, locked: false, reservedFor: null }],
+  };
 }
 
 /** A table's guests lose their seats and stay on the list. */
 export function deleteItem(doc: EventDocument, { kind, id }: ItemRef): EventDocument {
-  if (kind === 'element') return { ...doc, roomElements: doc.roomElements.filter((item) => item.id !== id) };
-  return {
+  if (kind === 'element')
+    return withoutDanglingWishes({ ...doc, roomElements: doc.roomElements.filter((item) => item.id !== id) });
+  return withoutDanglingWishes({
     ...doc,
     tables: doc.tables.filter((table) => table.id !== id),
     guests: doc.guests.map((guest) => (guest.tableId === id ? withoutSeat(guest) : guest)),
-  };
+  });
 }

@@ -2,8 +2,28 @@ import type { Translate } from '@/locales';
 
 import { byId, cachedBy } from '../event/lookup';
 import type { EventDocument, Room, RoomElement, Table } from '../event/schema';
-import { type Box, boxOf, disc, fromFrame, type Shape, unite } from './geometry';
-import { CHAIR, chairPositions, chairsPerEdge, tableSize } from './tableLayout';
+import {
+  type Box,
+  boxOf,
+  disc,
+  distanceToShape,
+  grow,
+  type RoomPoint,
+  type Shape,
+  shapeOf,
+  unite,
+} from './geometry';
+import { type Dimension, WIDTH_AND_DEPTH } from './shapes/unit';
+import {
+  cachedByForm,
+  CHAIR,
+  chairPositions,
+  edgesOf,
+  inRoom,
+  shapeUnit,
+  type TableForm,
+  tableSize,
+} from './tableLayout';
 
 /** Anything that stands on the floor. */
 export type PlanItem = Table | RoomElement;
@@ -31,34 +51,72 @@ export function findItem(floor: Floor, { kind, id }: ItemRef): PlanItem | undefi
 export const itemsOf = (floor: Floor): PlanItem[] => [...floor.roomElements, ...floor.tables];
 
 export const itemName = (item: PlanItem, t: Translate): string =>
-  isTable(item) ? item.name : t(`roomPlan.element.${item.kind}`);
+  isTable(item) ? item.name : item.name || t(`room.element.${item.kind}`);
 
-/** A table's top, or the whole of a room element. */
+const isRound = (item: PlanItem): boolean =>
+  isTable(item) ? shapeUnit(item).isRound : item.kind === 'pillar' || item.kind === 'roundItem';
+
+/** The measures that the planner can set. With one alone, the depth follows the width. */
+export function dimensionsOf(item: PlanItem): readonly Dimension[] {
+  if (isTable(item)) return shapeUnit(item).dimensions;
+  return isRound(item) ? [{ side: 'width', name: 'diameter' }] : WIDTH_AND_DEPTH;
+}
+
+/** The one shape round a table's top, or the whole of a room element. */
 export const bodyOf = cachedBy((item: PlanItem): Shape => {
   const { x, y, rotation } = item;
   const { width, height } = isTable(item) ? tableSize(item) : item;
-  return { x, y, rotation, width, height, round: isTable(item) && item.shape === 'round' };
+  const round = isRound(item);
+  return { x, y, rotation, width, height: round ? width : height, round };
 });
+
+/** The solid pieces of an item: its body, or the bar and then the legs of a joined table. */
+export const topsOf = cachedBy((item: PlanItem): Shape[] =>
+  isTable(item)
+    ? shapeUnit(item)
+        .tops(tableSize(item))
+        .map((top) => inRoom(item, top))
+    : [bodyOf(item)],
+);
+
+/** A piece of a table's top, in the table's own frame, with the chairs that stand at it. */
+function withChairs(table: TableForm, top: Shape): Box {
+  const chairs = edgesOf(table).flatMap((edge) => edge.chairs);
+  const near = chairs.filter((chair) => distanceToShape(top, chair) <= CHAIR / 2 + 1);
+  const box = boxOf(top);
+  return top.round ? grow(box, CHAIR) : unite([box, ...near.map((chair) => boxOf(disc(chair, CHAIR)))]);
+}
+
+const ownFootprints = cachedByForm((table): Box[] =>
+  shapeUnit(table)
+    .tops(tableSize(table))
+    .map((top) => withChairs(table, top)),
+);
+
+const footprintIn = (table: Table, box: Box): Shape => ({
+  ...inRoom(table, shapeOf(box)),
+  round: isRound(table),
+});
+
+/** Each solid piece of an item with its chairs. */
+export const footprintsOf = cachedBy((item: PlanItem): Shape[] =>
+  isTable(item) ? ownFootprints(item).map((box) => footprintIn(item, box)) : [bodyOf(item)],
+);
 
 /** One shape round an item and its chairs. */
-export const footprintOf = cachedBy((item: PlanItem): Shape => {
-  const body = bodyOf(item);
-  if (!isTable(item)) return body;
-  if (body.round) return disc(body, body.width + 2 * CHAIR);
-  const [top, right, bottom, left] = chairsPerEdge(item, item.seats).map((chairs) => (chairs ? CHAIR : 0));
-  return {
-    ...body,
-    ...fromFrame(body, { x: (right - left) / 2, y: (bottom - top) / 2 }),
-    width: body.width + left + right,
-    height: body.height + top + bottom,
-  };
-});
+export const footprintOf = cachedBy((item: PlanItem): Shape =>
+  isTable(item) ? footprintIn(item, unite(ownFootprints(item))) : bodyOf(item),
+);
 
-/** An item's body and each of its chairs. */
-export function partsOf(item: PlanItem): Shape[] {
+/** From a point to the nearest piece of an item; negative inside. The floor within a U is not part of it. */
+export const distanceToItem = (item: PlanItem, point: RoomPoint): number =>
+  Math.min(...topsOf(item).map((top) => distanceToShape(top, point)));
+
+/** An item's pieces and each of its chairs. */
+export const partsOf = cachedBy((item: PlanItem): Shape[] => {
   const chairs = isTable(item) ? chairPositions(item) : [];
-  return [bodyOf(item), ...chairs.map((chair) => disc(chair, CHAIR))];
-}
+  return [...topsOf(item), ...chairs.map((chair) => disc(chair, CHAIR))];
+});
 
 /** The upright box round an item and its chairs. */
 export const itemBounds = cachedBy((item: PlanItem): Box => boxOf(footprintOf(item)));

@@ -1,6 +1,6 @@
 import { seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
-import { chairsPerEdge, hasCorners } from './tableLayout';
+import { chairEdges, edgesOf } from './tableLayout';
 
 /** What a new seat count does to those at a table. */
 export interface SeatChange {
@@ -12,15 +12,10 @@ export interface SeatChange {
   chairs: Map<Guest, number>;
 }
 
-/** The chair indexes along each edge. A round or one-sided table has one edge. */
-function edgesOf(table: Table, seats: number): number[][] {
-  let next = 0;
-  const counts = hasCorners(table) ? chairsPerEdge(table, seats) : [seats];
-  return counts.map((count) => Array.from({ length: count }, () => next++));
-}
+const indexesOf = (table: Table, seats: number): number[][] => chairEdges({ ...table, seats });
 
 function locate(table: Table, seatIndex: number): { edge: number; place: number } | null {
-  const edges = edgesOf(table, table.seats);
+  const edges = indexesOf(table, table.seats);
   const edge = edges.findIndex((indexes) => indexes.includes(seatIndex));
   return edge < 0 ? null : { edge, place: seatIndex - edges[edge][0] };
 }
@@ -28,7 +23,7 @@ function locate(table: Table, seatIndex: number): { edge: number; place: number 
 /** The index of the same chair once the table has `seats`; undefined if there is no such chair. */
 export function chairAfterChange(table: Table, seats: number, seatIndex: number): number | undefined {
   const at = locate(table, seatIndex);
-  return at ? edgesOf(table, seats)[at.edge][at.place] : undefined;
+  return at ? indexesOf(table, seats)[at.edge][at.place] : undefined;
 }
 
 export function planSeatChange(doc: EventDocument, table: Table, seats: number): SeatChange {
@@ -50,7 +45,7 @@ export function planSeatChange(doc: EventDocument, table: Table, seats: number):
     const served = guests.slice(0, free.length);
     served.forEach((guest, rank) => chairs.set(guest, free[free.length - served.length + rank]));
   }
-  const edges = edgesOf(table, seats);
+  const edges = indexesOf(table, seats);
   edges.forEach((indexes, edge) =>
     hand(
       indexes,
@@ -58,7 +53,7 @@ export function planSeatChange(doc: EventDocument, table: Table, seats: number):
     ),
   );
   // The ends of a long table are places of honour, so they go last.
-  if (table.shape === 'rect') hand([...edges[0], ...(edges[2] ?? [])], standing());
+  hand(edges.filter((_, edge) => !edgesOf(table)[edge].isEnd).flat(), standing());
   hand(edges.flat(), standing());
   standing().forEach((guest, rank) => chairs.set(guest, Math.max(indexOf(guest), seats + rank)));
   return { losing: seated.slice(staying.length), shifted, chairs };

@@ -1,4 +1,3 @@
-import { LIMITS } from '@/constants/limits';
 import type { Translate } from '@/locales';
 
 import { newId } from '../event/ids';
@@ -6,6 +5,7 @@ import { checkCount, requiredName } from '../event/limits';
 import { attendingGuests, byId, seatCount, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, SeatingSides, Table, TableShape } from '../event/schema';
+import { byFoldedName } from '../guests/groups';
 import { foldText } from '../guests/names';
 import { freeSpot, middleOfFloor } from './freeFloor';
 import type { RoomPoint } from './geometry';
@@ -13,6 +13,7 @@ import { patchItem, storedPose } from './itemEdits';
 import { bodyOf } from './items';
 import { type Anchor, layRows } from './rows';
 import { planSeatChange } from './seatChange';
+import { shapeUnit } from './tableLayout';
 import { nextTableNames } from './tableNames';
 
 export interface TableOrder {
@@ -22,9 +23,9 @@ export interface TableOrder {
   sides?: SeatingSides;
 }
 
-function checkSeats(seats: number): void {
-  if (!Number.isInteger(seats) || seats < 1 || seats > LIMITS.seatsAtTable)
-    throw new Refusal('roomPlan.seatLimit', { limit: LIMITS.seatsAtTable });
+function checkSeats(shape: TableShape, seats: number): void {
+  const limit = shapeUnit({ shape }).mostSeats;
+  if (!Number.isInteger(seats) || seats < 1 || seats > limit) throw new Refusal('room.seatLimit', { limit });
 }
 
 const patchTable = (doc: EventDocument, id: string, patch: Partial<Table>): EventDocument =>
@@ -40,10 +41,12 @@ export function blankTable(
     id: '',
     eventId,
     name: '',
+    nameTyped: false,
     shape,
     seats,
     ...place,
     locked: false,
+    reservedFor: null,
     sides,
     width: null,
     height: null,
@@ -58,7 +61,7 @@ export function addTables(
   near?: RoomPoint,
 ): EventDocument {
   const { count } = order;
-  checkSeats(order.seats);
+  checkSeats(order.shape, order.seats);
   checkCount('tables', doc.tables.length + count);
   const model = blankTable(doc.event.id, order);
   const names = nextTableNames(doc.tables, count, t);
@@ -85,21 +88,41 @@ export function tablesNeeded(doc: EventDocument, seats: number): number {
   return Math.max(0, Math.ceil((attendingGuests(doc).length - seatCount(doc)) / seats));
 }
 
-/** Whether another table has this name, give or take case, accents and spaces. */
+/** The table of this name, give or take case, accents and spaces. */
+export const tableNamed = (doc: EventDocument, name: string): Table | undefined =>
+  byFoldedName(doc.tables).get(foldText(name));
+
+/** Whether another table has this name. */
 export function isNameTaken(doc: EventDocument, tableId: string, name: string): boolean {
   const wanted = foldText(name);
   return doc.tables.some((table) => table.id !== tableId && foldText(table.name) === wanted);
 }
 
-export function renameTable(doc: EventDocument, tableId: string, name: string): EventDocument {
+export function renameTable(doc: EventDocument, tableId: string, text: string): EventDocument {
+  const name = requiredName(text);
+  if (byId(doc.tables).get(tableId)?.name === name) return doc;
   if (isNameTaken(doc, tableId, name)) throw new Refusal('roomPlan.nameTaken');
-  return patchTable(doc, tableId, { name: requiredName(name) });
+  return patchTable(doc, tableId, { name, nameTyped: true });
 }
 
-/** A new shape starts from its trade size. */
+/** Two tables change names. Their guests and places stay. */
+export function swapTableNames(doc: EventDocument, tableAId: string, tableBId: string): EventDocument {
+  const [a, b] = [tableAId, tableBId].map((id) => byId(doc.tables).get(id));
+  if (!a || !b) throw new Refusal('seating.refusal.tableGone');
+  const nameOf = ({ name, nameTyped }: Table): Partial<Table> => ({ name, nameTyped });
+  return patchTable(patchTable(doc, a.id, nameOf(b)), b.id, nameOf(a));
+}
+
+/** The same choice of sides if the shape has it. */
+export const sidesFor = (shape: TableShape, sides: SeatingSides): SeatingSides =>
+  shapeUnit({ shape }).sides.some(({ value }) => value === sides) ? sides : 'both';
+
+/** A new shape starts from its usual size. */
 export function setTableShape(doc: EventDocument, tableId: string, shape: TableShape): EventDocument {
-  if (byId(doc.tables).get(tableId)?.shape === shape) return doc;
-  return resetTableSize(patchTable(doc, tableId, { shape }), tableId);
+  const table = byId(doc.tables).get(tableId);
+  if (!table || table.shape === shape) return doc;
+  checkSeats(shape, table.seats);
+  return resetTableSize(patchTable(doc, tableId, { shape, sides: sidesFor(shape, table.sides) }), tableId);
 }
 
 export function setTableSides(doc: EventDocument, tableId: string, sides: SeatingSides): EventDocument {
@@ -116,9 +139,9 @@ export function resetTableSize(doc: EventDocument, tableId: string): EventDocume
  * that no longer exist shift to free ones. Adding chairs to an overfull table unseats nobody.
  */
 export function setSeatCount(doc: EventDocument, tableId: string, seats: number): EventDocument {
-  checkSeats(seats);
   const table = byId(doc.tables).get(tableId);
   if (!table) return doc;
+  checkSeats(table.shape, seats);
   const { losing, chairs } = planSeatChange(doc, table, seats);
   const changed = new Map(losing.map((guest) => [guest, withoutSeat(guest)]));
   for (const [guest, seatIndex] of chairs)

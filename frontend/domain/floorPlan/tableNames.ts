@@ -11,11 +11,14 @@ const NUMBERED_FORMS = new Set(
   LANGUAGES.map((language) => translator(language)('roomPlan.tableName', { number: '#' })),
 );
 
-/** The 7 of "Table 7", in any of the app's languages; null for a name that the planner chose. */
+/** The 7 of "Table 7", in any of the app's languages; null for any other name, "Table 007" included. */
 export function tableNumber(name: string): number | null {
-  const digits = /\d{1,4}/.exec(name)?.[0];
+  const digits = /[1-9]\d{0,3}/.exec(name)?.[0];
   return digits && NUMBERED_FORMS.has(name.replace(digits, '#')) ? Number(digits) : null;
 }
+
+/** The number that the app gave a table; null where the planner typed its name. */
+export const numberOf = ({ name, nameTyped }: Table): number | null => (nameTyped ? null : tableNumber(name));
 
 /** Names for new tables, taking the lowest numbers not in use. */
 export function nextTableNames(tables: readonly Table[], count: number, t: Translate): string[] {
@@ -37,22 +40,13 @@ function inReadingOrder(tables: readonly Table[]): Table[] {
   return rows.flatMap((row) => row.sort((a, b) => a.x - b.x));
 }
 
-/** Numbers the tables in reading order. Names that the planner chose stay. */
+/** Numbers the tables in reading order. Names in words stay. */
 export function renumberTables(doc: EventDocument, t: Translate): EventDocument {
   const numbered = inReadingOrder(doc.tables.filter((table) => tableNumber(table.name) !== null));
   const names = new Map(numbered.map((table, index) => [table, numberedName(index + 1, t)]));
   const tables = doc.tables.map((table) => {
     const name = names.get(table) ?? table.name;
-    return name === table.name ? table : { ...table, name };
-  });
-  return { ...doc, tables };
-}
-
-/** The event with the app's own table names in another language. Names that the planner chose stay. */
-export function withTableNamesIn(doc: EventDocument, t: Translate): EventDocument {
-  const tables = doc.tables.map((table) => {
-    const number = tableNumber(table.name);
-    return number === null ? table : { ...table, name: numberedName(number, t) };
+    return name === table.name ? table : { ...table, name, nameTyped: false };
   });
   return { ...doc, tables };
 }

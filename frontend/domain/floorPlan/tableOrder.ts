@@ -3,9 +3,14 @@ import type { Language } from '@/constants/languages';
 import { cachedBy } from '../event/lookup';
 import type { EventDocument, Table } from '../event/schema';
 import { sortedByName } from '../guests/names';
-import { chairsWrap } from './tableLayout';
 
-export const isHeadTable = (table: Table): boolean => !chairsWrap(table);
+export const isHeadTable = ({ shape, sides }: Table): boolean => shape === 'rect' && sides === 'one';
+
+/** The one-sided rectangles, unless most of the room's tables are such, as in a classroom. */
+export const headTables = cachedBy((tables: readonly Table[]): ReadonlySet<Table> => {
+  const oneSided = tables.filter(isHeadTable);
+  return new Set(2 * oneSided.length > tables.length ? [] : oneSided);
+});
 
 const ordersOf = cachedBy((_: readonly Table[]) => new Map<Language, Table[]>());
 
@@ -15,8 +20,9 @@ export function tablesInOrder(
   language: Language,
 ): readonly Table[] {
   const orders = ordersOf(tables);
+  const heads = headTables(tables);
   const order =
-    orders.get(language) ?? sortedByName(tables, language).sort((a, b) => +isHeadTable(b) - +isHeadTable(a));
+    orders.get(language) ?? sortedByName(tables, language).sort((a, b) => +heads.has(b) - +heads.has(a));
   orders.set(language, order);
   return order;
 }

@@ -3,6 +3,7 @@ import { checkCount, optionalName, optionalNote, requiredName } from '../event/l
 import { byId, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, Guest, Status } from '../event/schema';
+import { withoutDanglingWishes } from '../wishes/edits';
 
 /** What the planner may say about a guest. Seats are given by the seating edits. */
 export type GuestChanges = Partial<Omit<Guest, 'id' | 'eventId' | 'tableId' | 'seatIndex'>>;
@@ -10,23 +11,25 @@ export type NewGuest = GuestChanges & Pick<Guest, 'firstName'> & { id?: string }
 
 /** The guest with the changes made and tidied. Becoming absent frees the seat, and only a seat can be locked. */
 function revised(doc: EventDocument, guest: Guest, changes: GuestChanges): Guest {
-  const { firstName = guest.firstName, lastName = guest.lastName, notes = guest.notes } = changes;
-  const {
-    groupId = guest.groupId,
-    status = guest.status,
-    meal = guest.meal,
-    locked = guest.locked,
-  } = changes;
+  const given = Object.entries(changes).filter(([field, value]) => field in guest && value !== undefined);
+  const wanted: Guest = { ...guest, ...Object.fromEntries(given) };
+  const { groupId, status } = wanted;
+  const circleIds = [...new Set(wanted.circleIds)];
   if (groupId !== null && !byId(doc.groups).has(groupId)) throw new Refusal('guests.refused.groupGone');
+  if (!circleIds.every((id) => byId(doc.circles).has(id))) throw new Refusal('circles.refused.gone');
+  checkCount('circlesOfGuest', circleIds.length);
   const next = {
-    ...guest,
-    firstName: requiredName(firstName),
-    lastName: optionalName(lastName),
-    notes: optionalNote(notes),
-    groupId,
-    status,
-    meal,
-    locked,
+    ...wanted,
+    id: guest.id,
+    eventId: guest.eventId,
+    tableId: guest.tableId,
+    seatIndex: guest.seatIndex,
+    firstName: requiredName(wanted.firstName),
+    lastName: optionalName(wanted.lastName),
+    dish: optionalNote(wanted.dish),
+    allergies: optionalNote(wanted.allergies),
+    notes: optionalNote(wanted.notes),
+    circleIds,
   };
   return status === 'absent' || guest.tableId === null ? withoutSeat(next) : next;
 }
@@ -41,8 +44,11 @@ export function addGuests(doc: EventDocument, newcomers: readonly NewGuest[]): E
       firstName: '',
       lastName: null,
       groupId: null,
+      circleIds: [],
       status: 'pending',
       meal: 'standard',
+      dish: null,
+      allergies: null,
       notes: null,
       tableId: null,
       seatIndex: null,
@@ -82,14 +88,14 @@ export const setGroup = (
   groupId: string | null,
 ): EventDocument => updateAll(doc, guestIds, { groupId });
 
-/** Removes the guests and their separations. Their groups stay. */
+/** Removes the guests, with their separations and wishes. Their groups stay. */
 export function deleteGuests(doc: EventDocument, guestIds: readonly string[]): EventDocument {
   const gone = new Set(guestIds);
-  return {
+  return withoutDanglingWishes({
     ...doc,
     guests: doc.guests.filter(({ id }) => !gone.has(id)),
     separations: doc.separations.filter(
       ({ guestAId, guestBId }) => !gone.has(guestAId) && !gone.has(guestBId),
     ),
-  };
+  });
 }

@@ -3,12 +3,14 @@ import { requiredName } from '../event/limits';
 import { byId, cachedBy, guestsByGroup } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, Group } from '../event/schema';
+import { withoutDanglingWishes } from '../wishes/edits';
 import { setGroup } from './edits';
 import { foldText } from './names';
 
-const byFoldedName = cachedBy(
-  (groups: readonly Group[]) => new Map([...groups].reverse().map((group) => [foldText(group.name), group])),
-);
+export const byFoldedName = cachedBy(
+  (items: readonly { name: string }[]) =>
+    new Map([...items].reverse().map((item) => [foldText(item.name), item])),
+) as <Item extends { name: string }>(items: readonly Item[]) => ReadonlyMap<string, Item>;
 
 /** The first group of that name, whatever its case and accents. */
 export const groupNamed = (doc: EventDocument, name: string): Group | undefined =>
@@ -48,10 +50,13 @@ export const renameGroup = (doc: EventDocument, groupId: string, name: string): 
 export const setKeepTogether = (doc: EventDocument, groupId: string, keepTogether: boolean): EventDocument =>
   updateGroup(doc, groupId, { keepTogether });
 
-/** Removes the group. Its members stay, in their seats. */
+/** Removes the group and its wishes. Its members stay, in their seats. */
 export function deleteGroup(doc: EventDocument, groupId: string): EventDocument {
   const memberIds = (guestsByGroup(doc.guests).get(groupId) ?? []).map(({ id }) => id);
-  return { ...setGroup(doc, memberIds, null), groups: doc.groups.filter(({ id }) => id !== groupId) };
+  return withoutDanglingWishes({
+    ...setGroup(doc, memberIds, null),
+    groups: doc.groups.filter(({ id }) => id !== groupId),
+  });
 }
 
 /** A group's id, null for no group, or the name of one that may not exist yet. */

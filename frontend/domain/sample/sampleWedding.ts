@@ -45,11 +45,19 @@ function withRoom(doc: EventDocument, t: Translate): EventDocument {
   const table = (name: string, x: number, y: number, seats: number): Table => ({
     ...placed(x, y),
     ...{ name, seats, shape: 'round', sides: 'both', locked: false, width: null, height: null },
+    nameTyped: false,
+    reservedFor: null,
   });
   return {
     ...doc,
     room: ROOM,
-    roomElements: FURNITURE.map(([kind, x, y, width, height]) => ({ ...placed(x, y), kind, width, height })),
+    roomElements: FURNITURE.map(([kind, x, y, width, height]) => ({
+      ...placed(x, y),
+      kind,
+      name: null,
+      width,
+      height,
+    })),
     tables: [
       { ...table(t('events.sample.headTable'), 1_050, 250, 6), shape: 'rect', sides: 'one' },
       ...ROUNDS.map(([x, y, seats], index) => table(numberedName(index + 1, t), x, y, seats)),

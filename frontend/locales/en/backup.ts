@@ -28,6 +28,7 @@ export const backup = {
     badSeat: 'In “%{event}”, guest %{id} has an incomplete seat.',
     sharedChair: 'In “%{event}”, guest %{id} shares a chair with someone else.',
     badSeparation: 'In “%{event}”, separation %{id} is repeated or names one guest twice.',
+    badWish: 'In “%{event}”, wish %{id} names one guest twice or does not say whose it is.',
     notText: 'This is not UTF-8 text, so it is not a backup from this app or it is damaged.',
   },
 } as const;

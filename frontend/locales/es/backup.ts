@@ -30,6 +30,7 @@ export const backup: Messages<'backup'> = {
     badSeat: 'En «%{event}», el asiento del invitado %{id} está incompleto.',
     sharedChair: 'En «%{event}», el invitado %{id} comparte silla con otra persona.',
     badSeparation: 'En «%{event}», la separación %{id} está repetida o nombra dos veces al mismo invitado.',
+    badWish: 'En «%{event}», el deseo %{id} nombra dos veces al mismo invitado o no dice de quién es.',
     notText: 'No es texto UTF-8, así que no es una copia de esta aplicación o está dañada.',
   },
 };

@@ -30,6 +30,8 @@ export const backup: Messages<'backup'> = {
     badSeat: 'Dans « %{event} », la place de l’invité %{id} est incomplète.',
     sharedChair: 'Dans « %{event} », l’invité %{id} partage sa chaise avec quelqu’un.',
     badSeparation: 'Dans « %{event} », la séparation %{id} est en double ou cite deux fois le même invité.',
+    badWish:
+      'Dans « %{event} », le souhait %{id} cite deux fois le même invité ou ne dit pas qui il concerne.',
     notText:
       'Ce n’est pas du texte UTF-8 : ce n’est pas une sauvegarde de cette application, ou elle est abîmée.',
   },

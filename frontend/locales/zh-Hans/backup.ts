@@ -28,6 +28,7 @@ export const backup: Messages<'backup'> = {
     badSeat: '“%{event}”中宾客 %{id} 的座位信息不完整。',
     sharedChair: '“%{event}”中宾客 %{id} 与他人占用同一座位。',
     badSeparation: '“%{event}”中的分桌规则 %{id} 重复或两次指向同一位宾客。',
+    badWish: '“%{event}”中的座位意愿 %{id} 两次指向同一位宾客，或未说明属于谁。',
     notText: '这不是 UTF-8 文本，因此不是本应用的备份，或文件已损坏。',
   },
 };

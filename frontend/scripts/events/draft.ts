@@ -39,6 +39,8 @@ export class Draft {
     const table: Table = {
       ...this.owned('t', tables),
       name: `Table ${tables.length + 1}`,
+      nameTyped: false,
+      reservedFor: null,
       shape: 'round',
       seats,
       x: 0,
@@ -70,6 +72,9 @@ export class Draft {
         groupId: size > 1 ? group.id : null,
         status: random.oneIn(7) ? 'pending' : 'confirmed',
         meal: index % 4 > 1 && random.oneIn(2) ? 'kids' : adultMeal,
+        circleIds: [],
+        dish: null,
+        allergies: null,
         notes: null,
         tableId: null,
         seatIndex: null,

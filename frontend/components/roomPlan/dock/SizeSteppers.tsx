@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, Stack, Stepper } from '@/components/ui';
 import { LONGEST_ITEM, resizeItem, smallestItemSize } from '@/domain/floorPlan/itemEdits';
-import { bodyOf, isTable, type PlanItem, refTo } from '@/domain/floorPlan/items';
+import { bodyOf, dimensionsOf, isTable, type PlanItem, refTo } from '@/domain/floorPlan/items';
 import { resetTableSize } from '@/domain/floorPlan/tableEdits';
 import { furnitureLength } from '@/domain/floorPlan/units';
 import { useT } from '@/hooks/useT';
@@ -13,15 +13,6 @@ import { editItem } from '../itemActions';
 /** In centimetres: 10 cm or 6 inches for a table, 50 cm or a foot for a room element. */
 const STEPS = { metric: { table: 10, element: 50 }, imperial: { table: 15.24, element: 30.48 } };
 
-const SIDES = {
-  round: [{ side: 'width', name: 'diameter' }],
-  square: [{ side: 'width', name: 'side' }],
-  rect: [
-    { side: 'width', name: 'width' },
-    { side: 'height', name: 'depth' },
-  ],
-} as const;
-
 export function SizeSteppers({ item }: { item: PlanItem }): ReactElement {
   const t = useT();
   const units = deviceUnits();
@@ -31,7 +22,7 @@ export function SizeSteppers({ item }: { item: PlanItem }): ReactElement {
   const roundOff = (length: number): number => Math.round(length / step) * step;
   return (
     <Stack gap="xs">
-      {SIDES[isTable(item) ? item.shape : 'rect'].map(({ side, name }) => (
+      {dimensionsOf(item).map(({ side, name }) => (
         <Stepper
           key={side}
           label={t(`roomPlan.size.${name}`)}

@@ -25,7 +25,7 @@ export function AddElementSheet({ near, onAdded, onClose }: AddElementSheetProps
   const { elements } = usePlanColours();
 
   function add(kind: ElementKind): void {
-    const label = t('roomPlan.step.add', { name: t(`roomPlan.element.${kind}`) });
+    const label = t('roomPlan.step.add', { name: t(`room.element.${kind}`) });
     onClose();
     if (edit(label, (doc) => addElement(doc, kind, near())) === 'changed') onAdded();
   }
@@ -36,7 +36,7 @@ export function AddElementSheet({ near, onAdded, onClose }: AddElementSheetProps
         {ELEMENT_KINDS.map((kind) => (
           <Touchable
             key={kind}
-            label={t(`roomPlan.element.${kind}`)}
+            label={t(`room.element.${kind}`)}
             onPress={() => add(kind)}
             style={styles.tile}
           >
@@ -54,7 +54,7 @@ export function AddElementSheet({ near, onAdded, onClose }: AddElementSheetProps
               ]}
             />
             <Text variant="small" bold centered>
-              {t(`roomPlan.element.${kind}`)}
+              {t(`room.element.${kind}`)}
             </Text>
           </Touchable>
         ))}

@@ -8,6 +8,9 @@ export const ICONS = {
   bar: 'M4 4.5h16L12 13zM12 13v7M8 20h8M7.5 8h9',
   kidsArea:
     'M12 16c-3 0-6-3.5-6-7.5a6 6 0 0 1 12 0c0 4-3 7.5-6 7.5zM12 16c-2 2 2 3.5 0 6M9 8.5a3 3 0 0 1 3-3',
+  pillar: 'M5 4h14M7 7h10M7 17h10M5 20h14M9 7v10M12 7v10M15 7v10',
+  roundItem: 'M5 12a7 7 0 0 1 14 0a7 7 0 0 1-14 0',
+  rectItem: 'M4 7h16v10H4z',
   lock: 'M6 11h12v8H6zM8.5 11V8.5a3.5 3.5 0 0 1 7 0V11',
   pin: 'M8 4h8M9.5 4v6L7 14h10l-2.5-4V4M12 14v6',
   issue: 'M12 6v7M12 17.5v.1',

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
-import { ELEMENT_KINDS, SEATING_SIDES, TABLE_SHAPES } from '../../event/schema';
+import { ELEMENT_KINDS } from '../../event/schema';
+import { TABLE_SHAPES } from '../shapes';
+import { SEATING_SIDES } from '../shapes/unit';
 
 export const SEEDED = { seed: 20_270_612, numRuns: 150 };
 

@@ -1,7 +1,7 @@
 import { byId, seatedAt, withoutSeat } from '../../event/lookup';
 import { Refusal } from '../../event/refusal';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { chairsWithParty, keepsChair, settledChairs } from './chairs';
+import { chairsWithParty, hasNoChair, keepsChair, settledChairs } from './chairs';
 import { partyOf, vacancyFor } from './room';
 
 export interface SeatTarget {
@@ -63,15 +63,71 @@ export function seatParty(
   return closeUpAfter(withGuests(doc, reseated(table, chairs)), arriving);
 }
 
+const inPlaceOf = (guest: Guest, { tableId, seatIndex }: Guest): Guest =>
+  tableId === null ? withoutSeat(guest) : { ...guest, tableId, seatIndex };
+
+const swapped = (a: Guest, b: Guest): Guest[] => [inPlaceOf(a, b), inPlaceOf(b, a)];
+
 /** Each guest takes the other's place. When one has no seat, the other loses theirs. */
 export function swapGuests(doc: EventDocument, guestAId: string, guestBId: string): EventDocument {
   if (guestAId === guestBId) return doc;
   const [a, b] = partyOf(doc, [guestAId, guestBId]);
   if (!b) throw new Refusal('seating.refusal.absent');
   if (a.tableId === null && b.tableId === null) return doc;
-  const inPlaceOf = (guest: Guest, { tableId, seatIndex }: Guest): Guest =>
-    tableId === null ? withoutSeat(guest) : { ...guest, tableId, seatIndex };
-  return withGuests(doc, [inPlaceOf(a, b), inPlaceOf(b, a)]);
+  return withGuests(doc, swapped(a, b));
+}
+
+/** Each party takes the other's table. When one has no seats, the other loses theirs. */
+export function swapParties(
+  doc: EventDocument,
+  guestIdsA: readonly string[],
+  guestIdsB: readonly string[],
+): EventDocument {
+  const [a, b] = [guestIdsA, guestIdsB].map((ids) =>
+    partyOf(doc, ids).sort((x, y) => (x.seatIndex ?? 0) - (y.seatIndex ?? 0)),
+  );
+  if (a.length === 0 || b.length === 0) throw new Refusal('seating.refusal.absent');
+  if (a.length === b.length)
+    return withGuests(
+      doc,
+      a.flatMap((guest, place) => swapped(guest, b[place])),
+    );
+  // Each stays locked on the new chair, as when one guest is moved.
+  const lifted = withGuests(
+    doc,
+    [...a, ...b].map((guest) => ({ ...withoutSeat(guest), locked: guest.locked })),
+  );
+  const seatInPlaceOf = (
+    current: EventDocument,
+    party: Guest[],
+    [{ tableId, seatIndex }]: Guest[],
+  ): EventDocument =>
+    tableId === null
+      ? withGuests(current, party.map(withoutSeat))
+      : seatParty(
+          current,
+          party.map(({ id }) => id),
+          { tableId, seatIndex: seatIndex ?? 0 },
+        );
+  return closeUpAfter(seatInPlaceOf(seatInPlaceOf(lifted, a, b), b, a), [...a, ...b]);
+}
+
+/** Two tables' guests change tables, each in the same order. */
+export function swapTableGuests(doc: EventDocument, tableAId: string, tableBId: string): EventDocument {
+  const [a, b] = [tableAId, tableBId].map((id) => byId(doc.tables).get(id));
+  if (!a || !b) throw new Refusal('seating.refusal.tableGone');
+  const moved = (from: Table, to: Table): Guest[] => {
+    const guests = seatedAt(doc, from.id);
+    const missing = guests.length - to.seats;
+    if (missing > 0) throw new Refusal('seating.refusal.tooSmall', { table: to.name, count: missing });
+    const keepChairs = guests.every((guest) => !hasNoChair(guest, to));
+    return guests.map((guest, place) => ({
+      ...guest,
+      tableId: to.id,
+      seatIndex: keepChairs ? guest.seatIndex : place,
+    }));
+  };
+  return a === b ? doc : withGuests(doc, [...moved(a, b), ...moved(b, a)]);
 }
 
 export function unseatGuests(doc: EventDocument, guestIds: readonly string[]): EventDocument {

@@ -1,5 +1,13 @@
 export { hasNoChair, keepsChair } from './chairs';
-export { closeUpTables, seatParty, type SeatTarget, swapGuests, unseatGuests } from './edits';
+export {
+  closeUpTables,
+  seatParty,
+  type SeatTarget,
+  swapGuests,
+  swapParties,
+  swapTableGuests,
+  unseatGuests,
+} from './edits';
 export { lockConfirmedGuests, setGuestsLocked, setTableLocked, unlockedConfirmedGuests } from './locks';
 export {
   attendingMembers,

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/constants/limits';
+
+import { flagField, idField, listOf, nameField, noteField, ownedFields, withDefault } from '../event/fields';
+
+export const STATUSES = ['confirmed', 'pending', 'absent'] as const;
+export const MEALS = ['standard', 'vegetarian', 'vegan', 'glutenFree', 'halal', 'kosher', 'kids'] as const;
+
+export const guestSchema = z.object({
+  ...ownedFields,
+  firstName: nameField,
+  lastName: withDefault(z.string().max(LIMITS.nameLength), null),
+  groupId: withDefault(idField, null),
+  circleIds: listOf(idField, LIMITS.circlesOfGuest).transform((ids) => [...new Set(ids)]),
+  status: z.enum(STATUSES),
+  meal: withDefault(z.enum(MEALS), 'standard'),
+  dish: withDefault(noteField, null),
+  allergies: withDefault(noteField, null),
+  notes: withDefault(noteField, null),
+  tableId: withDefault(idField, null),
+  seatIndex: withDefault(z.int().min(0), null),
+  locked: flagField,
+});
+
+export const groupSchema = z.object({
+  ...ownedFields,
+  name: nameField,
+  keepTogether: withDefault(z.boolean(), true),
+});
+
+export const separationSchema = z.object({ ...ownedFields, guestAId: idField, guestBId: idField });

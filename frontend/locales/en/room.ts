@@ -1,0 +1,31 @@
+export const room = {
+  element: {
+    entrance: 'Entrance',
+    stage: 'Stage',
+    danceFloor: 'Dance floor',
+    buffet: 'Buffet',
+    bar: 'Bar',
+    kidsArea: 'Kids area',
+    pillar: 'Pillar',
+    roundItem: 'Round item',
+    rectItem: 'Rectangular item',
+  },
+  shape: {
+    label: 'Shape',
+    round: 'Round',
+    rect: 'Rectangular',
+    square: 'Square',
+    L: 'L shape',
+    T: 'T shape',
+    U: 'U shape',
+    E: 'E shape',
+  },
+  sides: {
+    label: 'Chairs',
+    both: 'Both sides',
+    ends: 'Sides and ends',
+    one: 'One side',
+    outside: 'Outside only',
+  },
+  seatLimit: 'A table of this shape has 1 to %{limit} seats.',
+} as const;
