@@ -41,7 +41,7 @@ export type UnknownWords = Record<keyof Meanings, Map<string, string>>;
 const NOT_GIVEN = /^(|[-–—]+|n\/?a)$/i;
 
 function nameIn(cell: (target: keyof Mapping) => string): Name {
-  const whole = splitName(cell('fullName'));
+  const whole = splitName(cell('fullName'), 'en');
   return { firstName: cell('firstName') || whole.firstName, lastName: cell('lastName') || whole.lastName };
 }
 

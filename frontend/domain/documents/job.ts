@@ -5,7 +5,7 @@ import type { EventDocument, Guest, Table } from '../event/schema';
 import type { Size } from '../floorPlan/geometry';
 import { withGivenNames } from '../event/givenNames';
 import { tablesInOrder } from '../floorPlan/tableOrder';
-import { alphabetically } from './lists/alphabet';
+import { alphabetically } from '../guests/filing';
 import { pageSize } from './page/paper';
 import type { ExportSettings } from './settings';
 

@@ -2,10 +2,11 @@ import type { Language } from '@/constants/languages';
 
 import { cachedBy } from '../event/lookup';
 import type { Guest } from '../event/schema';
+import { pinyinInitial, pinyinOrder } from './pinyin';
 
 const CHINESE = /^[\p{Script=Han}·]+$/u;
 const ACCENTS = /[\u0300-\u036f]/g;
-/** Letters that Unicode does not decompose, and the apostrophe that phones type. */
+/** Letters that Unicode does not decompose, and the apostrophes that phones type. */
 const PLAIN_FORMS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
@@ -15,6 +16,8 @@ const PLAIN_FORMS: Record<string, string> = {
   œ: 'oe',
   ı: 'i',
   '’': "'",
+  '‘': "'",
+  ʼ: "'",
 };
 
 export const isChinese = (text: string): boolean => CHINESE.test(text);
@@ -31,7 +34,7 @@ export function foldText(text: string): string {
     .normalize('NFKD')
     .replace(ACCENTS, '')
     .toLowerCase()
-    .replace(/[øłđßæœı’]/g, (letter) => PLAIN_FORMS[letter])
+    .replace(/[øłđßæœı’‘ʼ]/g, (letter) => PLAIN_FORMS[letter])
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -40,19 +43,36 @@ export const foldedName = cachedBy((named: Guest | { name: string }): string =>
   foldText('name' in named ? named.name : fullName(named)),
 );
 
-/** A test for folded text: true when it holds every word of the query, in any order. */
+/** Finds a word through any apostrophe, hyphen or full stop and, from the start of a word, through spaces. */
+function wordPattern(word: string): RegExp {
+  const letters = [...word].map((letter) => letter.replace(/[\\^$*+?()[\]{}|]/, '\\$&'));
+  return new RegExp(`${letters.join("['.-]?")}|(?:^| )${letters.join("[ '.-]?")}`);
+}
+
+/** A test for folded text: true when it holds every word of the query, in any order and however punctuated. */
 export function searchFor(query: string): (foldedText: string) => boolean {
-  const words = foldText(query).split(' ');
-  return (foldedText) => words.every((word) => foldedText.includes(word));
+  const words = foldText(query)
+    .replace(/['.]/g, '')
+    .split(/[ ,;、-]/);
+  const patterns = words.filter(Boolean).map(wordPattern);
+  return (foldedText) => patterns.every((pattern) => pattern.test(foldedText));
 }
 
 const collators = new Map<Language, Intl.Collator>();
 
-/** The language's own order (pinyin for Chinese), with "Table 2" before "Table 10". */
+/**
+ * The language's own order, with "Table 2" before "Table 10". Chinese goes by pinyin in every
+ * language, after the other texts of its letter.
+ */
 export function textOrder(language: Language): (a: string, b: string) => number {
   const collator = collators.get(language) ?? new Intl.Collator(language, { numeric: true });
   collators.set(language, collator);
-  return (a, b) => collator.compare(a, b);
+  return (a, b) => {
+    const initialA = pinyinInitial(a);
+    const initialB = pinyinInitial(b);
+    if (initialA && initialB) return pinyinOrder(a, b);
+    return collator.compare(initialA ? `${initialA}zzzz` : a, initialB ? `${initialB}zzzz` : b);
+  };
 }
 
 export function sortedByName<Item extends { name: string }>(

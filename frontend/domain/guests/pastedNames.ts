@@ -15,6 +15,7 @@ const nameOnLine = (line: string): Name =>
       .replace(LIST_MARK, '')
       .replace(/[;；、]$/, '')
       .replace(/^"([^"]*)"$/, '$1'),
+    'en',
   );
 
 /** One name a line. Lines copied from a spreadsheet give their name columns, and their header is passed over. */

@@ -58,5 +58,6 @@ export const csvImport = {
       'A quotation mark in row %{row} is never closed. Close or remove it, then save the file again.',
     noNameColumn: 'No column holds first names. Map one to First name or Full name, or give it that heading.',
   },
+  unnamed: { first: 'Guest of %{host}', further: 'Guest %{number} of %{host}' },
   nowAbsent: 'Now absent: %{names}',
 } as const;

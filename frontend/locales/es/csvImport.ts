@@ -58,5 +58,6 @@ export const csvImport: Messages<'csvImport'> = {
     noNameColumn:
       'Ninguna columna contiene los nombres. Asigna una a Nombre o a Nombre completo, o ponle ese encabezado.',
   },
+  unnamed: { first: 'Acompañante de %{host}', further: 'Acompañante %{number} de %{host}' },
   nowAbsent: 'Ahora ausentes: %{names}',
 };

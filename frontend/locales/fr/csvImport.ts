@@ -61,5 +61,6 @@ export const csvImport: Messages<'csvImport'> = {
     noNameColumn:
       'Aucune colonne ne contient les prénoms. Associez-en une à Prénom ou à Nom complet, ou donnez-lui cet en-tête.',
   },
+  unnamed: { first: 'Invité de %{host}', further: 'Invité %{number} de %{host}' },
   nowAbsent: 'Désormais absents : %{names}',
 };

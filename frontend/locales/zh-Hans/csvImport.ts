@@ -53,5 +53,6 @@ export const csvImport: Messages<'csvImport'> = {
     openQuote: '第 %{row} 行的引号没有闭合。请补全或删除后重新保存文件。',
     noNameColumn: '没有名字所在的列。请将某一列设为“名”或“姓名”，或给它加上这样的表头。',
   },
+  unnamed: { first: '%{host}的同伴', further: '%{host}的同伴%{number}' },
   nowAbsent: '改为缺席：%{names}',
 };

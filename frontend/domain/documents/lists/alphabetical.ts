@@ -1,7 +1,7 @@
 import { attendingGuests, byId } from '../../event/lookup';
+import { byInitial, filedName } from '../../guests/filing';
 import { headCount, type PrintJob } from '../job';
 import { frame } from '../page/frame';
-import { byInitial, filedName } from './alphabet';
 import { listPages } from './list';
 
 export function alphabeticalPages(job: PrintJob): string[] {
@@ -10,7 +10,7 @@ export function alphabeticalPages(job: PrintJob): string[] {
   const sections = byInitial(attendingGuests(doc), t.language).map(({ letter, guests }) => ({
     title: letter,
     rows: guests.map((guest) => ({
-      name: filedName(guest),
+      name: filedName(guest, t.language),
       trail: byId(doc.tables).get(guest.tableId ?? '')?.name ?? noTable,
     })),
   }));
