@@ -29,6 +29,7 @@ export const PAPER_PLAN: PlanColours = {
   action: PAPER.ink,
   warning: PAPER.ink,
   danger: PAPER.ink,
+  categories: [CHAIR],
   elements: {
     entrance: FIXTURE,
     stage: FIXTURE,

@@ -21,6 +21,7 @@ export const planColours: Record<Mode, PlanColours> = {
     confirmed: '#10B981',
     pending: '#F59E0B',
     locked: '#A78BFF',
+    categories: ['#4FB8FF', '#FF9F45', '#5FD68B', '#F47FC4', '#F2DC5D', '#B49BFF', '#4FDCD4', '#FF7A70'],
     elements: {
       entrance: '#9FB4C7',
       stage: '#F08BD8',
@@ -45,6 +46,7 @@ export const planColours: Record<Mode, PlanColours> = {
     confirmed: '#0B8A60',
     pending: '#B8720A',
     locked: '#5B3FD9',
+    categories: ['#1673C9', '#D2600A', '#1C8C4A', '#C7338C', '#9A7B00', '#7048D8', '#00868A', '#CC3333'],
     elements: {
       entrance: '#475569',
       stage: '#A02A83',

@@ -95,6 +95,7 @@ export const roomPlan = {
     set: 'Set the room size',
   },
   legend: { title: 'Legend', hint: 'Zoom in to see seats, then names.' },
+  colour: { noCircle: 'No circle', noGroup: 'No group' },
   emptyChair: 'Empty chair',
   list: {
     title: 'Tables and elements',

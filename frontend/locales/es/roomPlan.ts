@@ -102,6 +102,7 @@ export const roomPlan: Messages<'roomPlan'> = {
     set: 'Indicar el tamaño de la sala',
   },
   legend: { title: 'Leyenda', hint: 'Acerca el plano para ver los asientos y luego los nombres.' },
+  colour: { noCircle: 'Sin círculo', noGroup: 'Sin grupo' },
   emptyChair: 'Silla libre',
   list: {
     title: 'Mesas y elementos',

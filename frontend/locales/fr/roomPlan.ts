@@ -105,6 +105,7 @@ export const roomPlan: Messages<'roomPlan'> = {
     set: 'Définir les dimensions',
   },
   legend: { title: 'Légende', hint: 'Zoomez pour voir les places, puis les noms.' },
+  colour: { noCircle: 'Sans cercle', noGroup: 'Sans groupe' },
   emptyChair: 'Chaise libre',
   list: {
     title: 'Tables et éléments',

@@ -90,6 +90,7 @@ export const roomPlan: Messages<'roomPlan'> = {
     set: '设置场地尺寸',
   },
   legend: { title: '图例', hint: '放大可看到座位，再放大可看到姓名。' },
+  colour: { noCircle: '无圈子', noGroup: '无分组' },
   emptyChair: '空座',
   list: {
     title: '餐桌与设施',

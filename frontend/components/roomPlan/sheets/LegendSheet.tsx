@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Divider, Row, Sheet, Text } from '@/components/ui';
-import { drawBadgeSample, drawChairSample } from '@/domain/floorPlan/drawing/drawLegend';
+import { drawBadgeSample, drawDotSample } from '@/domain/floorPlan/drawing/drawLegend';
+import { EMPTY_LOOK, PLAIN_LOOK, replyLook } from '@/domain/floorPlan/drawing/looks';
 import type { Primitive } from '@/domain/floorPlan/drawing/primitives';
 import { useT } from '@/hooks/useT';
 
@@ -10,10 +11,10 @@ import { usePlanColours } from '../usePlanColours';
 
 const SAMPLE = 22;
 const CHAIRS = [
-  { state: 'empty', label: 'roomPlan.emptyChair' },
-  { state: 'confirmed', label: 'common.status.confirmed' },
-  { state: 'pending', label: 'common.status.pending' },
-  { state: 'locked', label: 'common.locked' },
+  { look: EMPTY_LOOK, label: 'roomPlan.emptyChair' },
+  { look: replyLook('confirmed'), label: 'common.status.confirmed' },
+  { look: replyLook('pending'), label: 'common.status.pending' },
+  { look: PLAIN_LOOK, label: 'common.locked' },
 ] as const;
 const BADGES = ['issue', 'misplaced', 'lock', 'pin'] as const;
 
@@ -31,8 +32,12 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
   const colours = usePlanColours();
   return (
     <Sheet title={t('roomPlan.legend.title')} subtitle={t('roomPlan.legend.hint')} onClose={onClose}>
-      {CHAIRS.map(({ state, label }) => (
-        <Entry key={state} sample={drawChairSample(state, SAMPLE, colours)} label={t(label)} />
+      {CHAIRS.map(({ look, label }) => (
+        <Entry
+          key={label}
+          sample={drawDotSample(look, SAMPLE, colours, look === PLAIN_LOOK)}
+          label={t(label)}
+        />
       ))}
       <Divider />
       {BADGES.map((badge) => (

@@ -1,57 +1,38 @@
+import type { Guest } from '../../event/schema';
 import type { Chair } from '../chairs';
-import { clamp, disc, type Pose } from '../geometry';
+import { clamp, disc, type RoomPoint } from '../geometry';
 import { CHAIR } from '../tableLayout';
-import type { PlanColours } from './primitives';
+import { dotPainter, EMPTY_LOOK, type Look, replyLook } from './looks';
+import type { Paint } from './primitives';
 import type { Sketch } from './sketch';
 import { lineWeight, type PlanView } from './view';
-
-export type ChairState = 'empty' | 'confirmed' | 'pending' | 'locked';
 
 export const DOT_RADIUS = 17;
 const BACKS_FROM_SCALE = 0.42;
 
-function stateOf({ guest }: Chair, view: PlanView): ChairState {
-  if (!guest) return 'empty';
-  if (view.medium === 'paper') return 'confirmed';
-  return guest.locked ? 'locked' : guest.status === 'pending' ? 'pending' : 'confirmed';
+export function lookOf(guest: Guest, view: PlanView): Look {
+  if (view.medium === 'paper') return replyLook('confirmed');
+  return view.colouring?.categoryOf(guest)?.look ?? replyLook(guest.status);
 }
 
-/** Draws dots that differ in shape as well as colour: a ring, a disc, a half disc and a square. */
-export function dotPainter(
-  sketch: Sketch,
-  colours: PlanColours,
-  strokeWidth: number,
-): (state: ChairState, at: Pose) => void {
-  const ring = DOT_RADIUS - sketch.span(strokeWidth) / 2;
-  const empty = { stroke: colours.emptyChair, strokeWidth };
-  const confirmed = { fill: colours.confirmed };
-  const pendingRing = { stroke: colours.pending, strokeWidth };
-  const pendingHalf = { fill: colours.pending };
-  const locked = { fill: colours.locked };
-  return (state, at) => {
-    if (state === 'empty') sketch.circle(empty, at, ring);
-    else if (state === 'confirmed') sketch.circle(confirmed, at, DOT_RADIUS);
-    else if (state === 'locked') sketch.shape(locked, { ...disc(at, DOT_RADIUS * 1.8), round: false }, 6);
-    else {
-      sketch.circle(pendingRing, at, ring);
-      sketch.arc(pendingHalf, at, ring, 180, 360);
-    }
-  };
+/** A locked guest's dot stands in a square frame, whatever it is coloured by. */
+export function drawLockFrame(sketch: Sketch, paint: Paint, at: RoomPoint): void {
+  sketch.shape(paint, { ...disc(at, CHAIR - 2), round: false }, 8);
 }
 
 export function drawChairs(sketch: Sketch, chairs: readonly Chair[], view: PlanView): void {
   const { colours, camera } = view;
   const weight = clamp(camera.scale * 3.5, 1, 2.5) * lineWeight(view);
-  const drawDot = dotPainter(sketch, colours, weight);
+  const drawDot = dotPainter(sketch, colours, DOT_RADIUS, weight);
   const back = { stroke: colours.tableEdge, strokeWidth: weight };
   const squeezedIn = { stroke: colours.danger, strokeWidth: weight };
-  const close = camera.scale >= BACKS_FROM_SCALE;
+  const locked = { stroke: colours.locked, strokeWidth: weight };
+  const isMarked = view.medium === 'screen';
   for (const chair of chairs) {
-    const state = stateOf(chair, view);
-    drawDot(state, chair);
-    if (chair.extra && view.medium === 'screen') sketch.circle(squeezedIn, chair, CHAIR / 2);
-    else if (close) sketch.arc(back, chair, CHAIR / 2, chair.rotation - 50, chair.rotation + 50);
-    if (close && state === 'locked')
-      sketch.icon('lock', chair, DOT_RADIUS * 1.5 * camera.scale, colours.floor, 2.2);
+    drawDot(chair.guest ? lookOf(chair.guest, view) : EMPTY_LOOK, chair);
+    if (isMarked && chair.extra) sketch.circle(squeezedIn, chair, CHAIR / 2);
+    if (isMarked && chair.guest?.locked) drawLockFrame(sketch, locked, chair);
+    else if (camera.scale >= BACKS_FROM_SCALE && !(isMarked && chair.extra))
+      sketch.arc(back, chair, CHAIR / 2, chair.rotation - 50, chair.rotation + 50);
   }
 }

@@ -9,8 +9,9 @@ import { boxAround, boxesMeet } from '../geometry';
 import { findMisplaced } from '../misplaced';
 import { chairPositions } from '../tableLayout';
 import { anyTable, SEEDED } from '../testing/arbitraries';
-import { drawChairSample } from './drawLegend';
+import { drawDotSample } from './drawLegend';
 import { drawPlan } from './drawPlan';
+import { EMPTY_LOOK, nthLook, PLAIN_LOOK, replyLook } from './looks';
 import { balanceLines, textWidth } from './textWidth';
 
 const colours = planColours.light;
@@ -103,13 +104,16 @@ test('paper shows no status, lock, pin or issue', () => {
     expect(pathIn(draw(marked, 0.5, marks), colours[ink])).toBeDefined();
 });
 
-test('the four kinds of dot differ in shape, not only in colour', () => {
-  const outlines = ['empty', 'confirmed', 'pending', 'locked'].map((state) =>
-    drawChairSample(state, 20, colours)
-      .map(({ d, fill }) => `${d} ${Boolean(fill)}`)
-      .join(),
+test('dots differ in shape, not only in colour', () => {
+  const looks = [EMPTY_LOOK, PLAIN_LOOK, replyLook('pending'), ...times(16, nthLook)];
+  const outlines = looks.flatMap((look) =>
+    [false, true].map((locked) =>
+      drawDotSample(look, 20, colours, locked)
+        .map(({ d, fill }) => `${d} ${Boolean(fill)}`)
+        .join(),
+    ),
   );
-  expect(new Set(outlines).size).toBe(4);
+  expect(new Set(outlines).size).toBe(2 * looks.length);
 });
 
 test('what is out of view is not drawn, and hundreds of tables share a few paths', () => {

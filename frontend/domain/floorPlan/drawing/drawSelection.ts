@@ -16,7 +16,7 @@ export function drawSelection(
   item: PlanItem,
   camera: Camera,
   colours: PlanColours,
-  withHandles: boolean,
+  withHandles = false,
 ): Primitive[] {
   const sketch = new Sketch(camera);
   const target = targetOf(item);

@@ -49,5 +49,7 @@ export interface PlanColours {
   action: string;
   warning: string;
   danger: string;
+  /** For circles, groups and meals. */
+  categories: readonly string[];
   elements: Record<ElementKind, string>;
 }

@@ -35,10 +35,19 @@ export class Sketch {
     this.add(paint, `M${points.map((point) => this.at(point)).join('L')}`);
   }
 
-  circle(paint: Paint, centre: RoomPoint, radius: number): void {
+  circle(paint: Paint, centre: RoomPoint, radius: number, sweep: 0 | 1 = 1): void {
     const r = tenths(radius * this.camera.scale);
     const start = this.at({ x: centre.x - radius, y: centre.y });
-    this.add(paint, `M${start}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0z`);
+    this.add(paint, `M${start}a${r} ${r} 0 1 ${sweep} ${2 * r} 0a${r} ${r} 0 1 ${sweep} ${-2 * r} 0z`);
+  }
+
+  /** Cuts a disc out of a figure of the same paint. Figures run clockwise, and this the other way. */
+  hole(paint: Paint, centre: RoomPoint, radius: number): void {
+    this.circle(paint, centre, radius, 0);
+  }
+
+  polygon(paint: Paint, corners: readonly RoomPoint[]): void {
+    this.add(paint, `M${corners.map((corner) => this.at(corner)).join('L')}z`);
   }
 
   /** Clockwise between two bearings, 0 being up. */

@@ -2,6 +2,7 @@ import type { Translate } from '@/locales';
 
 import type { Table } from '../../event/schema';
 import { type Camera, type ScreenPoint, visibleBox } from '../camera';
+import type { Colouring } from '../colouring';
 import type { Box, Size } from '../geometry';
 import type { PlanItem } from '../items';
 import type { Misplacement } from '../misplaced';
@@ -16,7 +17,7 @@ export const DETAIL = { dots: 0.17, tappableDots: 0.28, names: 0.6 };
 export const namesFromScale = (tableCount: number): number => (tableCount <= 3 ? 0.25 : DETAIL.names);
 
 /** The smallest label of a table or element, in points. */
-export const SMALLEST_LABEL = { screen: 10, paper: 5 };
+export const SMALLEST_LABEL = { screen: 10, paper: 6 };
 
 export interface PlanView {
   camera: Camera;
@@ -32,6 +33,8 @@ export interface PlanView {
   units?: Units;
   /** Writes guests' names at their chairs, `size` points high, for the given tables or else for all. */
   names?: { size: number; tableIds?: ReadonlySet<string> };
+  /** Without it, dots show replies. */
+  colouring?: Colouring;
   issueTableIds?: ReadonlySet<string>;
   misplaced?: ReadonlyMap<PlanItem, Misplacement>;
   /** These tables light up, and all else dims. */
