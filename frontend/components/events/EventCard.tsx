@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { STEP_ICONS, takeStep } from '@/components/hub/steps';
 import { Button, Card, IconButton, ProgressBar, Row, Stack, Text, Touchable } from '@/components/ui';
 import { hubRoute } from '@/constants/routes';
+import { stepToSeating } from '@/domain/event/nextStep';
 import type { EventDocument } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
 import { useT } from '@/hooks/useT';
@@ -18,6 +20,7 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
   const [isEditing, setEditing] = useState(false);
   const { id, name, date } = doc.event;
   const { attending, seated, absent } = countGuests(doc);
+  const step = stepToSeating(doc);
   const day = date ? t.day(date) : t('events.noDate');
   const counts = [
     t('common.guests', { count: attending }),
@@ -45,6 +48,22 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
         <ProgressBar label={t('common.seated')} fraction={seated / attending} />
         <Text variant="small">{counts}</Text>
       </Touchable>
+      {step && (
+        <Row style={styles.next}>
+          <Button
+            compact
+            variant="link"
+            icon={STEP_ICONS[step]}
+            label={t('events.card.next', { step: t(`events.hub.next.${step}`) })}
+            spokenLabel={spoken(t(`events.hub.next.${step}`))}
+            onPress={() => {
+              // Back from the step then leads to the hub, as it does everywhere else.
+              router.push(hubRoute(id));
+              takeStep(id, step);
+            }}
+          />
+        </Row>
+      )}
       <Row style={styles.actions}>
         <Row wrap grow>
           <Button
@@ -77,6 +96,7 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   summary: { gap: 10, padding: space.md, paddingBottom: 12 },
+  next: { marginTop: -12, paddingHorizontal: space.md, paddingBottom: space.xs },
   actions: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.md },
   grow: { flex: 1 },
 });

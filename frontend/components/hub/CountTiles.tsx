@@ -5,18 +5,24 @@ import { Row, StatTile } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { findIssues } from '@/domain/checks';
 import { seatCount } from '@/domain/event/lookup';
+import { awaitsSeating, nextStep } from '@/domain/event/nextStep';
 import { STATUSES } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
+import { takeStep } from './steps';
+
 export function CountTiles(): ReactElement {
   const t = useT();
   const doc = useEvent();
   const counts = countGuests(doc);
-  const issues = findIssues(doc).length;
   const seats = seatCount(doc);
   const missing = counts.attending - seats;
+  const shortage =
+    missing > 0
+      ? t('events.hub.missingSeats', { count: missing })
+      : counts.noChair > 0 && t('events.hub.noChair', { count: counts.noChair });
   const showGuests = (filter: Record<string, string>) => () =>
     router.push(eventRoute(doc.event.id, 'guests', filter));
 
@@ -33,26 +39,47 @@ export function CountTiles(): ReactElement {
           onPress={showGuests({ status })}
         />
       ))}
-      <StatTile
-        label={t('events.hub.issues')}
-        value={t.number(issues)}
-        context={t(issues > 0 ? 'events.hub.issuesOpen' : 'events.hub.issuesNone')}
-        tone={issues > 0 ? 'warning' : 'success'}
-        onPress={() => router.push(eventRoute(doc.event.id, 'check'))}
-      />
+      <IssuesTile />
       <StatTile
         label={t('common.seated')}
         value={t.number(counts.seated)}
-        context={t('events.hub.freeSeats', { count: Math.max(0, seats - counts.seated) })}
+        context={t('events.hub.freeSeats', { count: seats - counts.seated })}
         onPress={showGuests({ seated: 'yes' })}
       />
       <StatTile
         label={t('common.unseated')}
-        value={t.number(counts.unseated)}
-        context={missing > 0 ? t('events.hub.missingSeats', { count: missing }) : t('events.hub.enoughSeats')}
-        tone={missing > 0 ? 'warning' : 'quiet'}
+        value={t.number(counts.unseated + counts.noChair)}
+        context={shortage || t('events.hub.enoughSeats')}
+        tone={shortage ? 'warning' : 'quiet'}
         onPress={showGuests({ seated: 'no' })}
       />
     </Row>
+  );
+}
+
+function IssuesTile(): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  if (awaitsSeating(doc)) {
+    const step = nextStep(doc);
+    return (
+      <StatTile
+        label={t('events.hub.toDo')}
+        value={t.number(1)}
+        context={t(`events.hub.next.${step}`)}
+        tone="action"
+        onPress={() => takeStep(doc.event.id, step)}
+      />
+    );
+  }
+  const issues = findIssues(doc).length;
+  return (
+    <StatTile
+      label={t('events.hub.issues')}
+      value={t.number(issues)}
+      context={t(issues > 0 ? 'events.hub.issuesOpen' : 'events.hub.issuesNone')}
+      tone={issues > 0 ? 'warning' : 'success'}
+      onPress={() => takeStep(doc.event.id, 'check')}
+    />
   );
 }

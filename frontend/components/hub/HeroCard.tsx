@@ -1,25 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Countdown } from '@/components/events/Countdown';
-import { Button, Card, type IconName, ProgressBar, Row, Stack, StatTile, Text } from '@/components/ui';
-import { eventRoute } from '@/constants/routes';
-import { seatCount } from '@/domain/event/lookup';
-import { type NextStep, nextStep } from '@/domain/event/nextStep';
+import { Button, Card, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { nextStep } from '@/domain/event/nextStep';
 import { countGuests } from '@/domain/guests/counts';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { radius, RIBBON, withOpacity } from '@/theme';
 
-const STEPS: Record<NextStep, { icon: IconName; route: (eventId: string) => string }> = {
-  addGuests: { icon: 'person-add-outline', route: (id) => eventRoute(id, 'guests') },
-  addTables: { icon: 'add', route: (id) => eventRoute(id, 'plan', { add: 'tables' }) },
-  autoSeat: { icon: 'sparkles', route: (id) => eventRoute(id, 'auto-seat') },
-  check: { icon: 'shield-checkmark-outline', route: (id) => eventRoute(id, 'check') },
-  print: { icon: 'print-outline', route: (id) => eventRoute(id, 'exports', { document: 'floorPlan' }) },
-};
+import { ShortPath } from './ShortPath';
+import { STEP_ICONS, takeStep } from './steps';
 
 const RIM = RIBBON.map((color) => withOpacity(color, 0.5)) as [string, string, string];
 
@@ -43,11 +35,7 @@ export function HeroCard(): ReactElement {
             <Countdown date={date} />
           </Row>
         </Stack>
-        <Row>
-          <StatTile inset label={t('events.hub.guests')} value={t.number(attending)} />
-          <StatTile inset label={t('events.hub.tables')} value={t.number(doc.tables.length)} />
-          <StatTile inset label={t('events.hub.seats')} value={t.number(seatCount(doc))} />
-        </Row>
+        <ShortPath step={step} />
         {attending > 0 && (
           <Stack gap="sm">
             <ProgressBar label={progress} fraction={seated / attending} />
@@ -58,9 +46,9 @@ export function HeroCard(): ReactElement {
         )}
         <Button
           variant="primary"
-          icon={STEPS[step].icon}
+          icon={STEP_ICONS[step]}
           label={t(`events.hub.next.${step}`)}
-          onPress={() => router.push(STEPS[step].route(id))}
+          onPress={() => takeStep(id, step)}
         />
       </Card>
     </LinearGradient>

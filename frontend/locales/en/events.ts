@@ -49,6 +49,7 @@ export const events = {
     create: 'Create event',
   },
   card: {
+next: 'Next: %{step}',
     action: '%{action}: %{name}',
     seated: { one: '%{count} seated', other: '%{count} seated' },
     absent: { one: '%{count} absent', other: '%{count} absent' },
@@ -62,9 +63,9 @@ export const events = {
   },
   hub: {
     title: 'Overview',
-    guests: 'Expected',
-    tables: 'Tables',
-    seats: 'Seats',
+path: { room: 'Room', seat: 'Seat', print: 'Print', pdf: 'PDF' },
+toDo: 'To do',
+noChair: { one: '%{count} with no chair', other: '%{count} with no chair' },
     progress: '%{seated} of %{total} seated',
     next: {
       addGuests: 'Add your guests',

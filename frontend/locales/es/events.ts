@@ -53,6 +53,7 @@ export const events: Messages<'events'> = {
     create: 'Crear evento',
   },
   card: {
+next: 'Siguiente: %{step}',
     action: '%{action}: %{name}',
     seated: { one: '%{count} con asiento', other: '%{count} con asiento' },
     absent: { one: '%{count} ausente', other: '%{count} ausentes' },
@@ -67,9 +68,9 @@ export const events: Messages<'events'> = {
   },
   hub: {
     title: 'Resumen',
-    guests: 'Previstos',
-    tables: 'Mesas',
-    seats: 'Asientos',
+path: { room: 'Sala', seat: 'Sentar', print: 'Imprimir', pdf: 'PDF' },
+toDo: 'Por hacer',
+noChair: { one: '%{count} sin silla', other: '%{count} sin silla' },
     progress: '%{seated} de %{total} con asiento',
     next: {
       addGuests: 'Añadir tus invitados',
