@@ -30,7 +30,12 @@ export function ShortPath({ step }: { step: NextStep }): ReactElement {
   const isWrapped = useWindowDimensions().fontScale >= LARGE_TEXT;
   const { attending, seated, unseated } = countGuests(doc);
   const stages: Stage[] = [
-    { label: t('common.screen.guests'), icon: 'people-outline', screen: 'guests', figure: t.number(attending) },
+    {
+      label: t('common.screen.guests'),
+      icon: 'people-outline',
+      screen: 'guests',
+      figure: t.number(attending),
+    },
     {
       label: t('events.hub.path.room'),
       spokenLabel: t('common.screen.roomPlan'),
@@ -44,7 +49,12 @@ export function ShortPath({ step }: { step: NextStep }): ReactElement {
       screen: seated > 0 && unseated === 0 ? 'tables' : 'auto-seat',
       figure: t.number(seated),
     },
-    { label: t('events.hub.path.print'), icon: 'print-outline', screen: 'exports', figure: t('events.hub.path.pdf') },
+    {
+      label: t('events.hub.path.print'),
+      icon: 'print-outline',
+      screen: 'exports',
+      figure: t('events.hub.path.pdf'),
+    },
   ];
   const reached = STAGE_OF[step];
 
@@ -96,7 +106,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.subtle,
   },
   current: { borderColor: colors.action, backgroundColor: colors.tint.action },
-  tick: { position: 'absolute', right: -5, bottom: -4, borderRadius: radius.pill, backgroundColor: colors.card },
+  tick: {
+    position: 'absolute',
+    right: -5,
+    bottom: -4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
   // From the edge of the disc before to the edge of this one.
   link: {
     position: 'absolute',

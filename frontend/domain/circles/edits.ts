@@ -12,6 +12,22 @@ import { withoutDanglingWishes } from '../wishes/edits';
 export const circleNamed = (doc: EventDocument, name: string): Circle | undefined =>
   byFoldedName(doc.circles).get(foldText(name));
 
+/** A circle that the planner has named, and that the event does not have yet. */
+export const blankCircle = (doc: EventDocument, name: string): Circle => ({
+  id: newId(),
+  eventId: doc.event.id,
+  name: requiredName(name),
+  nameTyped: true,
+  mix: false,
+});
+
+/** The event with this circle, which it may have already. */
+export function withCircle(doc: EventDocument, circle: Circle): EventDocument {
+  if (byId(doc.circles).has(circle.id)) return doc;
+  checkCount('circles', doc.circles.length + 1);
+  return { ...doc, circles: [...doc.circles, circle] };
+}
+
 /** The event with a circle for each name. Those that it lacks are created, to be seated together. */
 export function ensureCircles(
   doc: EventDocument,
@@ -22,7 +38,7 @@ export function ensureCircles(
   for (const name of new Set(names)) {
     const key = foldText(name);
     if (created.has(key) || circleNamed(doc, name)) continue;
-    created.set(key, { id: newId(), eventId: doc.event.id, name: requiredName(name), nameTyped, mix: false });
+    created.set(key, { ...blankCircle(doc, name), nameTyped });
   }
   if (created.size === 0) return doc;
   checkCount('circles', doc.circles.length + created.size);
@@ -34,11 +50,18 @@ const updateCircle = (doc: EventDocument, circleId: string, changes: Partial<Cir
   circles: doc.circles.map((circle) => (circle.id === circleId ? { ...circle, ...changes } : circle)),
 });
 
-export function renameCircle(doc: EventDocument, circleId: string, text: string): EventDocument {
+/** The name, tidied, unless it is blank, too long or that of a circle other than `circleId`. */
+export function freeCircleName(doc: EventDocument, text: string, circleId?: string): string {
   const name = requiredName(text);
-  if (byId(doc.circles).get(circleId)?.name === name) return doc;
   const holder = circleNamed(doc, name);
-  if (holder && holder.id !== circleId) throw new Refusal('circles.refused.exists', { name: holder.name });
+  const isOwn = holder?.id === circleId || byId(doc.circles).get(circleId ?? '')?.name === name;
+  if (holder && !isOwn) throw new Refusal('circles.refused.exists', { name: holder.name });
+  return name;
+}
+
+export function renameCircle(doc: EventDocument, circleId: string, text: string): EventDocument {
+  const name = freeCircleName(doc, text, circleId);
+  if (byId(doc.circles).get(circleId)?.name === name) return doc;
   return updateCircle(doc, circleId, { name, nameTyped: true });
 }
 

@@ -1,6 +1,6 @@
 import { newId } from '../event/ids';
 import { checkCount } from '../event/limits';
-import { byId } from '../event/lookup';
+import { byId, separatedFrom } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument } from '../event/schema';
 
@@ -25,4 +25,30 @@ export function setSeparations(
   }
   checkCount('separations', separations.length);
   return { ...doc, separations };
+}
+
+export function addSeparation(
+  doc: EventDocument,
+  guestAId: string,
+  guestBId: string,
+  id = newId(),
+): EventDocument {
+  if (![guestAId, guestBId].every((guestId) => byId(doc.guests).has(guestId)))
+    throw new Refusal('guests.refused.guestGone');
+  if (guestAId === guestBId || separatedFrom(doc.separations).get(guestAId)?.has(guestBId)) return doc;
+  checkCount('separations', doc.separations.length + 1);
+  return { ...doc, separations: [...doc.separations, { id, eventId: doc.event.id, guestAId, guestBId }] };
+}
+
+export const deleteSeparation = (doc: EventDocument, guestAId: string, guestBId: string): EventDocument =>
+  changeSeparations(doc, guestAId, { added: [], removed: [guestBId] });
+
+/** Leaves the guest's other separations as they are. */
+export function changeSeparations(
+  doc: EventDocument,
+  guestId: string,
+  { added, removed }: Record<'added' | 'removed', readonly string[]>,
+): EventDocument {
+  const others = [...(separatedFrom(doc.separations).get(guestId) ?? [])];
+  return setSeparations(doc, guestId, [...others.filter((id) => !removed.includes(id)), ...added]);
 }

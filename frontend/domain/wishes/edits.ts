@@ -12,8 +12,8 @@ export type WishDraft =
 const meaningOf = (wish: Wish): string => [wish.kind, ...idsIn(wish).sort()].join('\n');
 
 /** The new wish is the last of the event's. One that the event already has changes nothing. */
-export function addWish(doc: EventDocument, draft: WishDraft): EventDocument {
-  const owned = { id: newId(), eventId: doc.event.id };
+export function addWish(doc: EventDocument, draft: WishDraft, id = newId()): EventDocument {
+  const owned = { id, eventId: doc.event.id };
   const wish: Wish =
     'placeId' in draft
       ? { ...owned, guestId: null, groupId: null, circleId: null, ...draft }

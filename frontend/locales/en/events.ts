@@ -49,7 +49,7 @@ export const events = {
     create: 'Create event',
   },
   card: {
-next: 'Next: %{step}',
+    next: 'Next: %{step}',
     action: '%{action}: %{name}',
     seated: { one: '%{count} seated', other: '%{count} seated' },
     absent: { one: '%{count} absent', other: '%{count} absent' },
@@ -63,9 +63,9 @@ next: 'Next: %{step}',
   },
   hub: {
     title: 'Overview',
-path: { room: 'Room', seat: 'Seat', print: 'Print', pdf: 'PDF' },
-toDo: 'To do',
-noChair: { one: '%{count} with no chair', other: '%{count} with no chair' },
+    path: { room: 'Room', seat: 'Seat', print: 'Print', pdf: 'PDF' },
+    toDo: 'To do',
+    noChair: { one: '%{count} with no chair', other: '%{count} with no chair' },
     progress: '%{seated} of %{total} seated',
     next: {
       addGuests: 'Add your guests',

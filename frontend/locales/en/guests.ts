@@ -26,6 +26,7 @@ export const guests = {
     separations: 'Not at the same table as',
   },
   noGroup: 'No group',
+  chooseGuests: 'Choose guests',
   duplicate: 'Duplicate',
   absentHint: 'Absent guests give up their seats.',
   namesakes: {
@@ -58,7 +59,6 @@ export const guests = {
     edit: 'Edit guest',
     firstNameRequired: 'Enter a first name.',
     namesake: 'Another guest has this name.',
-    pickSeparations: 'Choose guests',
     removeSeparation: 'Allow at the same table: %{name}',
     lockHint: 'Auto-seat and fixes leave this guest in place.',
     lockNeedsSeat: 'Only a seated guest can be locked.',

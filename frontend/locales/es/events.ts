@@ -53,7 +53,7 @@ export const events: Messages<'events'> = {
     create: 'Crear evento',
   },
   card: {
-next: 'Siguiente: %{step}',
+    next: 'Siguiente: %{step}',
     action: '%{action}: %{name}',
     seated: { one: '%{count} con asiento', other: '%{count} con asiento' },
     absent: { one: '%{count} ausente', other: '%{count} ausentes' },
@@ -68,9 +68,9 @@ next: 'Siguiente: %{step}',
   },
   hub: {
     title: 'Resumen',
-path: { room: 'Sala', seat: 'Sentar', print: 'Imprimir', pdf: 'PDF' },
-toDo: 'Por hacer',
-noChair: { one: '%{count} sin silla', other: '%{count} sin silla' },
+    path: { room: 'Sala', seat: 'Sentar', print: 'Imprimir', pdf: 'PDF' },
+    toDo: 'Por hacer',
+    noChair: { one: '%{count} sin silla', other: '%{count} sin silla' },
     progress: '%{seated} de %{total} con asiento',
     next: {
       addGuests: 'Añadir tus invitados',

@@ -29,6 +29,7 @@ export const guests: Messages<'guests'> = {
     separations: 'No en la misma mesa que',
   },
   noGroup: 'Sin grupo',
+  chooseGuests: 'Elegir invitados',
   duplicate: 'Duplicado',
   absentHint: 'Los invitados ausentes dejan libre su asiento.',
   namesakes: {
@@ -61,7 +62,6 @@ export const guests: Messages<'guests'> = {
     edit: 'Editar invitado',
     firstNameRequired: 'Escribe un nombre.',
     namesake: 'Otro invitado tiene este nombre.',
-    pickSeparations: 'Elegir invitados',
     removeSeparation: 'Permitir en la misma mesa: %{name}',
     lockHint: 'La asignación automática y los arreglos no mueven a este invitado.',
     lockNeedsSeat: 'Solo se puede bloquear a un invitado con asiento.',

@@ -53,7 +53,7 @@ export const events: Messages<'events'> = {
     create: 'Créer l’événement',
   },
   card: {
-next: 'À faire : %{step}',
+    next: 'À faire : %{step}',
     action: '%{action} : %{name}',
     seated: { one: '%{count} placé', other: '%{count} placés' },
     absent: { one: '%{count} absent', other: '%{count} absents' },
@@ -67,9 +67,9 @@ next: 'À faire : %{step}',
   },
   hub: {
     title: 'Vue d’ensemble',
-path: { room: 'Salle', seat: 'Placer', print: 'Imprimer', pdf: 'PDF' },
-toDo: 'À faire',
-noChair: { one: '%{count} sans chaise', other: '%{count} sans chaise' },
+    path: { room: 'Salle', seat: 'Placer', print: 'Imprimer', pdf: 'PDF' },
+    toDo: 'À faire',
+    noChair: { one: '%{count} sans chaise', other: '%{count} sans chaise' },
     progress: 'Placés : %{seated} sur %{total}',
     next: {
       addGuests: 'Ajouter vos invités',

@@ -29,6 +29,7 @@ export const guests: Messages<'guests'> = {
     separations: 'Pas à la même table que',
   },
   noGroup: 'Sans groupe',
+  chooseGuests: 'Choisir des invités',
   duplicate: 'Doublon',
   absentHint: 'Les invités absents libèrent leur place.',
   namesakes: {
@@ -61,7 +62,6 @@ export const guests: Messages<'guests'> = {
     edit: 'Modifier l’invité',
     firstNameRequired: 'Saisissez un prénom.',
     namesake: 'Un autre invité porte ce nom.',
-    pickSeparations: 'Choisir des invités',
     removeSeparation: 'Autoriser à la même table : %{name}',
     lockHint: 'Le placement auto et les corrections ne déplacent pas cet invité.',
     lockNeedsSeat: 'Seul un invité placé peut être verrouillé.',

@@ -42,7 +42,7 @@ export const events: Messages<'events'> = {
     create: '创建活动',
   },
   card: {
-next: '下一步：%{step}',
+    next: '下一步：%{step}',
     action: '%{action}：%{name}',
     seated: { other: '%{count} 位已入座' },
     absent: { other: '%{count} 位缺席' },
@@ -53,9 +53,9 @@ next: '下一步：%{step}',
   remove: { title: '删除“%{name}”？', message: '其宾客、平面图和礼物清单将从此设备删除，且无法撤销。' },
   hub: {
     title: '概览',
-path: { room: '场地', seat: '排座', print: '打印', pdf: 'PDF' },
-toDo: '待办',
-noChair: { other: '%{count} 位没有椅子' },
+    path: { room: '场地', seat: '排座', print: '打印', pdf: 'PDF' },
+    toDo: '待办',
+    noChair: { other: '%{count} 位没有椅子' },
     progress: '已入座 %{seated}/%{total}',
     next: {
       addGuests: '添加宾客',

@@ -45,11 +45,7 @@ export function SeparationsField({ guestId, value, onChange }: SeparationsFieldP
             }
           />
         ))}
-      <Button
-        icon="git-branch-outline"
-        label={t('guests.editor.pickSeparations')}
-        onPress={() => setPicking(true)}
-      />
+      <Button icon="git-branch-outline" label={t('guests.chooseGuests')} onPress={() => setPicking(true)} />
       {isPicking && (
         <GuestPicker guestId={guestId} chosen={value} onToggle={toggle} onClose={() => setPicking(false)} />
       )}

@@ -28,7 +28,7 @@ const byPosition = (_: ListEntry, index: number): string => `${index}`;
 
 export function GuestsScreen(): ReactElement {
   const t = useT();
-  const { event, guests, groups, tables } = useEvent();
+  const { event, guests, groups, circles, tables } = useEvent();
   const params = useLocalSearchParams<{ status?: string; meal?: string; seated?: string }>();
   const [view, setView] = useState<ListView>(() => ({ query: '', sort: 'name', filters: filtersIn(params) }));
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
@@ -41,8 +41,8 @@ export function GuestsScreen(): ReactElement {
 
   const { query, sort, filters } = useDeferredValue(view);
   const entries = useMemo(
-    () => listGuests({ guests, groups, tables }, sort, t.language),
-    [guests, groups, tables, sort, t],
+    () => listGuests({ guests, groups, circles, tables }, sort, t.language),
+    [guests, groups, circles, tables, sort, t],
   );
   const shown = useMemo(() => narrow(entries, query, filters), [entries, query, filters]);
   const selected = useMemo(() => guests.filter(({ id }) => selection?.has(id)), [guests, selection]);

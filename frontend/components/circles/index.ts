@@ -1,0 +1,2 @@
+export { AddReservedTableSheet } from './AddReservedTableSheet';
+export { ReservedPill, ReserveTableButton, ReserveTableSheet } from './ReserveTable';

@@ -1,0 +1,133 @@
+import { byId, guestsByTable } from '../event/lookup';
+import type { EventDocument, Guest, Table } from '../event/schema';
+import { chairNeighbours } from '../floorPlan/neighbours';
+import { fullName } from '../guests/names';
+import { sentences } from '../seating/preview/causeWording';
+import {
+  type Bond,
+  type Explain,
+  joined,
+  lockedAt,
+  mostSeats,
+  separatedPair,
+  startingBonds,
+  type Tie,
+} from './bonds';
+import { isPairWish, type PairWish, type Wish } from './schema';
+import { describeWish } from './wording';
+
+/** What the wishes granted so far have settled. */
+interface Settled {
+  doc: EventDocument;
+  bonds: Map<string, Bond>;
+  /** Who has to be on the chairs next to each guest. */
+  neighbours: Map<Guest, Guest[]>;
+  /** The beside or not-beside wish of each pair. */
+  chairWishes: Map<string, PairWish>;
+}
+
+/** Grants the wishes in the order they were made, so that of two that clash, the later gets the obstacle. */
+export function wishObstacles(doc: EventDocument): [Wish, Explain][] {
+  if (doc.wishes.length === 0) return [];
+  const settled = {
+    doc,
+    bonds: startingBonds(doc),
+    neighbours: lockedNeighbours(doc),
+    chairWishes: new Map(),
+  };
+  return doc.wishes.flatMap((wish): [Wish, Explain][] => {
+    const explain = isPairWish(wish) ? grantPair(settled, wish) : null;
+    return explain ? [[wish, explain]] : [];
+  });
+}
+
+function lockedNeighbours(doc: EventDocument): Map<Guest, Guest[]> {
+  const neighbours = new Map<Guest, Guest[]>();
+  for (const table of doc.tables) {
+    const held = (guestsByTable(doc.guests).get(table.id) ?? []).filter((guest) => lockedAt(doc, guest));
+    for (const guest of held) {
+      const chairs = chairNeighbours(table).beside[guest.seatIndex ?? 0] ?? [];
+      neighbours.set(
+        guest,
+        held.filter(({ seatIndex }) => chairs.includes(seatIndex ?? 0)),
+      );
+    }
+  }
+  return neighbours;
+}
+
+const settle = ({ bonds }: Settled, bond: Bond): void => bond.guests.forEach(({ id }) => bonds.set(id, bond));
+
+/** Names two ties that leave no table between them, where two are enough. */
+function noTable(some: readonly Tie[], others: readonly Tie[], unsaid?: Tie): Explain {
+  return (t) => {
+    const clashes = (a: Tie) => (b: Tie) => ![...a.tableIds].some((id) => b.tableIds.has(id));
+    const first = some.find((tie) => others.some(clashes(tie)));
+    const ties = first ? [first, others.find(clashes(first)) as Tie] : [...some, ...others].slice(-3);
+    const reasons = ties.filter((tie) => tie !== unsaid).map(({ explain }) => explain(t));
+    return sentences([t('circles.obstacle.noTable'), ...new Set(reasons)], t);
+  };
+}
+
+function grantPair(settled: Settled, wish: PairWish): Explain | null {
+  const { doc, bonds, neighbours, chairWishes } = settled;
+  const [first, second] = [bonds.get(wish.guestAId), bonds.get(wish.guestBId)];
+  if (!first || !second) return null;
+  const pair = [wish.guestAId, wish.guestBId].map((id) => byId(doc.guests).get(id) as Guest);
+
+  const key = [wish.guestAId, wish.guestBId].sort().join('\n');
+  const earlier = wish.kind !== 'sameTable' && chairWishes.get(key);
+  if (earlier && earlier.kind !== wish.kind)
+    return (t) => t('circles.obstacle.opposite', { wish: describeWish(doc, earlier, t) });
+
+  const [a, b] = pair;
+  const takesChair = wish.kind === 'beside' && !neighbours.get(a)?.includes(b);
+  const joins = wish.kind !== 'notBeside' && first !== second;
+  const explain =
+    (joins && tableObstacle(doc, first, second, pair)) || (takesChair && chairObstacle(settled, a, b));
+  if (explain) return explain;
+
+  if (wish.kind !== 'sameTable') chairWishes.set(key, wish);
+  if (joins) settle(settled, joined(first, second));
+  if (takesChair)
+    neighbours.set(a, [...(neighbours.get(a) ?? []), b]).set(b, [...(neighbours.get(b) ?? []), a]);
+  return null;
+}
+
+function tableObstacle(
+  doc: EventDocument,
+  first: Bond,
+  second: Bond,
+  pair: readonly Guest[],
+): Explain | null {
+  const rivals = separatedPair(doc, first.guests, second.guests);
+  if (rivals) {
+    const key = rivals.every((guest) => pair.includes(guest)) ? 'separated' : 'bringsSeparated';
+    return (t) => t(`circles.obstacle.${key}`, { names: t.list(rivals.map(fullName)) });
+  }
+  if (doc.tables.length === 0) return null;
+  const { guests, tables } = joined(first, second);
+  if (tables.length === 0) return noTable(first.ties, second.ties);
+  const count = mostSeats(tables);
+  return guests.length > count
+    ? (t) => t('circles.obstacle.tooMany', { guests: guests.length, count })
+    : null;
+}
+
+function chairObstacle({ doc, bonds, neighbours }: Settled, a: Guest, b: Guest): Explain | null {
+  for (const guest of [a, b]) {
+    const taken = neighbours.get(guest) ?? [];
+    const table = lockedAt(doc, guest);
+    const sides = table ? (chairNeighbours(table).beside[guest.seatIndex ?? 0]?.length ?? 2) : 2;
+    if (taken.length > 0 && taken.length >= sides)
+      return (t) =>
+        t('circles.obstacle.noSide', { name: fullName(guest), names: t.list(taken.map(fullName)) });
+  }
+  // The row of neighbours that starts at `a`. If it ends at `b`, the wish would close it into a ring.
+  const row = new Set([a]);
+  for (const guest of row) neighbours.get(guest)?.forEach((next) => row.add(next));
+  const fitsRing = (table: Table): boolean =>
+    table.seats === row.size && chairNeighbours(table).beside.every((chairs) => chairs.length === 2);
+  if (!row.has(b) || bonds.get(a.id)?.tables.some(fitsRing)) return null;
+  return (t) => t('circles.obstacle.ring', { names: t.list([...row].map(fullName), 3) });
+}

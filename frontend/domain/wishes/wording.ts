@@ -1,0 +1,49 @@
+import type { Translate } from '@/locales';
+
+import { byId } from '../event/lookup';
+import type { EventDocument, Separation, Table } from '../event/schema';
+import { itemName } from '../floorPlan/items';
+import { fullName } from '../guests/names';
+import type { WishDraft } from './edits';
+import type { WishSubject } from './subjects';
+
+function guestName(doc: EventDocument, guestId: string): string {
+  const guest = byId(doc.guests).get(guestId);
+  return guest ? fullName(guest) : '';
+}
+
+export function subjectName(doc: EventDocument, { guestId, groupId, circleId }: WishSubject): string {
+  if (guestId) return guestName(doc, guestId);
+  return (groupId ? byId(doc.groups).get(groupId) : byId(doc.circles).get(circleId ?? ''))?.name ?? '';
+}
+
+/** A place as it follows "near" or "far", with the article that its language wants. */
+function placeName(doc: EventDocument, placeId: string, t: Translate): string {
+  const element = byId(doc.roomElements).get(placeId);
+  if (element && !element.name) return t(`circles.place.${element.kind}`);
+  const place = element ?? byId(doc.tables).get(placeId);
+  return t('circles.place.named', { name: place ? itemName(place, t) : '' });
+}
+
+/** "Ana beside Luis", "Grandparents far from the stage". */
+export function describeWish(doc: EventDocument, wish: WishDraft, t: Translate): string {
+  if ('placeId' in wish) {
+    const place = placeName(doc, wish.placeId, t);
+    return t(`circles.sentence.${wish.kind}`, { who: subjectName(doc, wish), place });
+  }
+  const names = { who: guestName(doc, wish.guestAId), whom: guestName(doc, wish.guestBId) };
+  return t(`circles.sentence.${wish.kind}`, names);
+}
+
+export const describeSeparation = (
+  doc: EventDocument,
+  { guestAId, guestBId }: Pick<Separation, 'guestAId' | 'guestBId'>,
+  t: Translate,
+): string => t('circles.sentence.apart', { who: guestName(doc, guestAId), whom: guestName(doc, guestBId) });
+
+export function describeReservation(doc: EventDocument, table: Table, t: Translate): string {
+  const circle = subjectName(doc, { circleId: table.reservedFor });
+  return circle === table.name
+    ? t('circles.sentence.reservedForOwn', { table: table.name })
+    : t('circles.sentence.reserved', { table: table.name, circle });
+}
