@@ -44,3 +44,14 @@ test('a cancelled run does no more work and gives no result', async () => {
   await beIdle();
   expect([await result, clock]).toEqual([null, 12]);
 });
+
+test('long work lets go of the thread now and then, so that iOS fires its timers', async () => {
+  jest.useFakeTimers({ doNotFake: ['performance', 'requestIdleCallback'] });
+  const result = runInSlices(fourMsSteps(40), new AbortController().signal, () => {});
+  while (idleCallbacks.length > 0) await beIdle();
+  expect(clock).toBe(108);
+  await jest.advanceTimersByTimeAsync(1);
+  while (idleCallbacks.length > 0) await beIdle();
+  expect(await result).toBe('done');
+  jest.useRealTimers();
+});

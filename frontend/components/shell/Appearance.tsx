@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
@@ -11,17 +12,23 @@ import { ColorsProvider, PALETTES } from '@/theme';
 export function Appearance({ children }: { children: ReactNode }): ReactElement {
   const { chosen, language } = usePreferences();
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const followsSystem = chosen.appearance === 'automatic';
   const mode = chosen.appearance === 'automatic' ? system : chosen.appearance;
   const colors = PALETTES[mode];
-  useEffect(() => dressWindow({ ground: colors.ground, mode, language }), [colors, mode, language]);
+  useEffect(
+    () => dressWindow({ ground: colors.ground, mode, followsSystem, language }),
+    [colors, mode, followsSystem, language],
+  );
   const navigation = useMemo(() => {
     const base = mode === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.ground } };
   }, [colors, mode]);
+  const barInk = mode === 'dark' ? 'light' : 'dark';
 
   return (
     <ColorsProvider value={colors}>
-      <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barInk} />
+      <NavigationBar style={barInk} />
       <ThemeProvider value={navigation}>{children}</ThemeProvider>
     </ColorsProvider>
   );
