@@ -17,20 +17,45 @@ test('two quick clicks on one control both count', async ({ page }) => {
   await expect(button(page, 'Add 3 tables')).toBeVisible();
 });
 
-test('a tap just after a question appears does not answer it', async ({ page }) => {
-  await openEvent(page, buildEvent({}));
-  await button(page, 'Back').click();
-  // With the clock stopped, the second tap comes in time however slow the machine is.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await button(page, /^Delete: /).tap();
-  const answer = button(dialog(page), 'Delete');
-  const { x, y, width, height } = await answer.boundingBox();
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.clock.runFor(500);
-  await expect(answer).toBeVisible();
-  await page.clock.resume();
-  await answer.tap();
-  await expect(button(page, /^Delete: /)).toHaveCount(0);
-  await expect(dialog(page)).toHaveCount(0);
+/** Two taps of a finger at the middle of `control`, dated so that a slow machine cannot stretch the gap. */
+async function tapTwice(page, control, msApart, revealed) {
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  const session = await page.context().newCDPSession(page);
+  const start = Date.now();
+  const tapAt = async (ms) => {
+    const timestamp = (start + ms) / 1000;
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+  };
+  await tapAt(0);
+  await revealed.tap({ trial: true });
+  await tapAt(msApart);
+}
+
+test.describe('with a finger', () => {
+  test.use({ tapsAreQuick: true });
+
+  test('a second tap 450 ms later neither closes a question nor answers it', async ({ page }) => {
+    await openEvent(page, buildEvent({}));
+    await button(page, 'Back').click();
+    const answer = button(dialog(page), 'Delete');
+    await tapTwice(page, button(page, /^Delete: /), 450, answer);
+    await answer.click();
+    await expect(button(page, /^Delete: /)).toHaveCount(0);
+  });
+
+  for (const [msApart, seat] of [
+    [450, null],
+    [900, 't1'],
+  ]) {
+    test(`Apply ${seat ? 'takes' : 'ignores'} a tap ${msApart} ms after Preview`, async ({ page }) => {
+      await openEvent(page, buildEvent({ tables: [{}], guests: [{}] }), 'auto-seat');
+      await tapTwice(page, button(page, 'Preview seating'), msApart, button(page, 'Apply'));
+      if (!seat) await button(page, 'Cancel').click();
+      await expect(button(page, 'Apply')).toHaveCount(0);
+      await expect.poll(async () => (await storedEvent(page)).guests[0].tableId).toBe(seat);
+    });
+  }
 });

@@ -4,8 +4,23 @@ import { test as base, expect } from '@playwright/test';
 export * from './storage';
 export { expect };
 
+function spaceOutTouches() {
+  const { get } = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  Object.defineProperty(TouchEvent.prototype, 'timeStamp', {
+    get() {
+      return get.call(this) * 1000;
+    },
+  });
+}
+
 /** Playwright's `test`, failing on any console error or uncaught exception that the test did not expect. */
-export const test = base.extend<{ expectConsoleError: (pattern: RegExp) => void }>({
+export const test = base.extend<{ expectConsoleError: (pattern: RegExp) => void; tapsAreQuick: boolean }>({
+  // A script taps faster than anyone reads, so the app is told that its taps are far apart, unless a test asks.
+  tapsAreQuick: [false, { option: true }],
+  context: async ({ context, tapsAreQuick }, provide) => {
+    if (!tapsAreQuick) await context.addInitScript(spaceOutTouches);
+    await provide(context);
+  },
   expectConsoleError: [
     async ({ context }, provide) => {
       const errors: string[] = [];

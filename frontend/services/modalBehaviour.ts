@@ -11,7 +11,6 @@ export function onDismissKey(dismiss: () => void): () => void {
 
 /** Takes the focus from what a sheet or dialog now covers. Returns what gives it back. */
 export function takeFocus(_surface: View | null): () => void {
-  // KeyboardAvoidingView only notices a keyboard that opens after it, so one already open would cover the sheet.
   if (Keyboard.isVisible()) Keyboard.dismiss();
   return () => Keyboard.dismiss();
 }

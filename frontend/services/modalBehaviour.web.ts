@@ -1,5 +1,7 @@
 import type { View } from 'react-native';
 
+import { onBrowserBack } from './browserBack';
+
 const listeners: (() => void)[] = [];
 
 // On key-up, as react-native-web's own modals do: an open dropdown then stops the event first.
@@ -9,7 +11,11 @@ window.addEventListener('keyup', ({ key }) => {
 
 export function onDismissKey(dismiss: () => void): () => void {
   listeners.push(dismiss);
-  return () => listeners.splice(listeners.indexOf(dismiss), 1);
+  const stopListening = onBrowserBack(dismiss, 'sheet');
+  return () => {
+    listeners.splice(listeners.indexOf(dismiss), 1);
+    stopListening();
+  };
 }
 
 export function takeFocus(surface: View | null): () => void {

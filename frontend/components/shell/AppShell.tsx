@@ -4,6 +4,7 @@ import { SplashScreen } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { EmptyState, Screen } from '@/components/ui';
 import { Dialog } from '@/components/ui/Dialog';
@@ -11,8 +12,10 @@ import { OverlayHost } from '@/components/ui/Overlay';
 import { Toast } from '@/components/ui/Toast';
 import { useT } from '@/hooks/useT';
 import { loadPaperFonts } from '@/services/printing/fonts';
+import { noteTouch } from '@/services/taps';
 import { followConnection } from '@/stores/connection';
 import { followGiftShares } from '@/stores/giftSync';
+import { followKeyboard } from '@/stores/keyboard';
 import { useLibrary } from '@/stores/library';
 import { followOtherTabs, loadEvents } from '@/stores/persistence';
 import { loadPreferences } from '@/stores/preferences';
@@ -26,6 +29,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
   const [isStarted, setStarted] = useState(false);
   const hasFailed = useLibrary((state) => state.status === 'failed');
   useEffect(followConnection, []);
+  useEffect(followKeyboard, []);
   useEffect(followOtherTabs, []);
   useEffect(followGiftShares, []);
   useEffect(() => {
@@ -42,14 +46,16 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
 
   if (!isStarted) return null;
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <Appearance>
-        <OverlayHost>
-          {hasFailed ? <StorageUnavailable /> : children}
-          <Toast />
-          <Dialog />
-        </OverlayHost>
-      </Appearance>
+    <GestureHandlerRootView style={styles.fill} onTouchStart={noteTouch}>
+      <KeyboardProvider>
+        <Appearance>
+          <OverlayHost>
+            {hasFailed ? <StorageUnavailable /> : children}
+            <Toast />
+            <Dialog />
+          </OverlayHost>
+        </Appearance>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Stack } from './Layout';
 import { ModalFrame } from './ModalFrame';
+import { OpeningTitle } from './OpeningTitle';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -23,9 +24,7 @@ export function Dialog(): ReactElement | null {
       <ModalFrame key={title} label={title} onClose={() => settle(null)} placement="centre">
         <Card style={styles.card}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <OpeningTitle title={title} />
             {Boolean(message) && <Text tone="quiet">{message}</Text>}
             <Stack gap="sm" style={styles.answers}>
               {answers.map(({ value, label, destructive }, index) => (

@@ -1,9 +1,12 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Dropdown as Picker, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { foldText, searchFor } from '@/domain/guests/names';
 import { useT } from '@/hooks/useT';
+import { useTapGuard } from '@/hooks/useTapGuard';
+import { useKeyboard } from '@/stores/keyboard';
 import { radius, size, space, themedStyles, useTheme } from '@/theme';
 
 import type { Option } from './Chip';
@@ -33,6 +36,10 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
   const picker = useRef<IDropdownRef>(null);
   const [isOpen, setOpen] = useState(false);
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const isStray = useTapGuard(`${isOpen}`);
+  // The library centres its list on the whole screen, and a keyboard would cover the last matches.
+  const keyboard = useKeyboard((state) => (isOpen ? state.height : 0));
+  const { top } = useSafeAreaInsets();
   // The library writes into its items and takes a null value for no choice, so it gets copies by position.
   const items = useMemo(
     () => options.map(({ label }, index) => ({ label, position: `${index}` })),
@@ -60,7 +67,7 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
             value={`${chosen}`}
             placeholder=""
             selectedTextStyle={styles.hidden}
-            onChange={({ position }) => onChange(options[Number(position)].value)}
+            onChange={({ position }) => isStray() || onChange(options[Number(position)].value)}
             onFocus={() => setOpen(true)}
             onBlur={() => setOpen(false)}
             mode="modal"
@@ -74,7 +81,7 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
             flatListProps={{ accessibilityLabel: frame.label }}
             backgroundColor={colors.backdrop}
             activeColor={colors.tint.action}
-            containerStyle={styles.list}
+            containerStyle={[styles.list, { marginTop: top, marginBottom: keyboard + space.sm }]}
             style={styles.picker}
             renderRightIcon={() => null}
             renderItem={({ label }, selected) => (

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, size, space, themedStyles, typeScale } from '@/theme';
 
 import { Stack } from './Layout';
@@ -25,12 +26,18 @@ export function FieldLabel({ children }: { children: string }): ReactElement {
 /** The label above a control and the error or hint under it. */
 export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): ReactElement {
   const { label, hideLabel, hint, error, grow, children } = props;
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <Stack gap="xs" grow={grow}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       {children}
       {Boolean(error || hint) && (
-        <Text variant="meta" tone={error ? 'danger' : 'quiet'} role={error ? 'alert' : undefined}>
+        <Text
+          key={error ? 'error' : 'hint'}
+          variant="meta"
+          tone={error ? 'danger' : 'quiet'}
+          role={error ? 'alert' : undefined}
+        >
           {error || hint}
         </Text>
       )}

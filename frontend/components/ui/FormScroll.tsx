@@ -1,42 +1,37 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Keyboard, Platform, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
+import { type ScrollViewProps, useWindowDimensions } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { useScreenFocus } from '@/hooks/useScreenFocus';
+import { useKeyboard } from '@/stores/keyboard';
 import { space } from '@/theme';
 
-/** Keeps a field's label above it and its error under it in view too. */
-const MARGIN = space.lg;
+interface FormScrollProps extends ScrollViewProps {
+  /** The height of what is pinned between this view and the keyboard. */
+  footerHeight: number;
+}
 
-/**
- * A scroll view that may hold fields. When the keyboard makes it shorter, Android scrolls the focused
- * field back into view, but React Native on iOS does not.
- */
-export function FormScroll(props: ScrollViewProps): ReactElement {
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null!);
-  const shown = useRef({ top: 0, height: 0 });
-
+/** A scroll view that keeps the caret, and the field's error under it, clear of the keyboard. */
+export function FormScroll({ footerHeight, ...props }: FormScrollProps): ReactElement {
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const isFocused = useScreenFocus();
+  // The library would scroll by where the field was before its sheet rose, so it waits until all is still.
+  const isStill = useKeyboard((state) => isFocused && state.hasSettled);
   useEffect(() => {
-    if (Platform.OS !== 'ios') return;
-    // Not sooner: iOS limits a scroll to the size that the view has at that moment.
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      // A field outside this view has no layout in it, so nothing moves.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) => {
-        const y = Math.min(top - MARGIN, top + height + MARGIN - shown.current.height);
-        if (y > shown.current.top) scroll.current?.scrollTo({ y });
-      });
-    });
-    return () => subscription.remove();
-  }, []);
+    if (isStill) scroll.current?.assureFocusedInputVisible();
+  }, [isStill]);
 
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       {...props}
       ref={scroll}
-      innerViewRef={content}
+      enabled={isStill}
+      bottomOffset={footerHeight + space.xl + space.sm}
+      // Its other mode wraps the view in one that grows, which would make every sheet as tall as the screen.
+      mode="layout"
+      // The screen or sheet has made room for the keyboard, so the library must add none.
+      extraKeyboardSpace={-useWindowDimensions().height}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onLayout={({ nativeEvent }) => (shown.current.height = nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => (shown.current.top = nativeEvent.contentOffset.y)}
     />
   );
 }

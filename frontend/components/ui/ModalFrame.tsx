@@ -1,15 +1,19 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDismissKey } from '@/hooks/useDismissKey';
+import { useKeyboardRoom } from '@/hooks/useKeyboardRoom';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { takeFocus } from '@/services/modalBehaviour';
+import { holdPageOnceTyped } from '@/services/pageHold';
 import { makeWayForModal } from '@/stores/toast';
 import { motion, size, space, themedStyles } from '@/theme';
 
-const RISE = 48;
-const DOUBLE_TAP_MS = 400;
+// Keyframes end in the plain style. A value that an animation left behind could be forgotten in Expo Go.
+const FADE: CSSAnimationKeyframes = { from: { opacity: 0 } };
+const RISE: CSSAnimationKeyframes = { from: { transform: [{ translateY: 48 }] } };
 
 interface ModalFrameProps {
   label: string;
@@ -23,23 +27,39 @@ interface ModalFrameProps {
 /** What sheets and dialogs share: the backdrop, the entrance, the keyboard and the ways to close. */
 export function ModalFrame({ label, onClose, placement, tall, children }: ModalFrameProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { foot, isCramped } = useKeyboardRoom();
   const surface = useRef<View>(null);
-  const shown = useSharedValue(0);
+  const isStray = useTapGuard();
   useDismissKey(onClose);
   useEffect(makeWayForModal, []);
   useEffect(() => takeFocus(surface.current), []);
-  // Reanimated skips the animation where the system asks for reduced motion.
-  useEffect(() => shown.set(withTiming(1, { duration: motion.sheet })), [shown]);
-  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.get()) * RISE }] }));
+  useEffect(() => holdPageOnceTyped(surface.current), []);
+  const duration = useReducedMotion() ? 0 : motion.sheet;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Animated.View aria-hidden style={[styles.backdrop, fade]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
+    <View style={styles.fill}>
+      <Animated.View
+        aria-hidden
+        style={[styles.backdrop, { animationName: FADE, animationDuration: duration }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isStray(event) || onClose()}
+          style={styles.fill}
+        />
       </Animated.View>
-      <Animated.View style={[styles.stage, styles[placement], { marginTop: top + space.lg }, rise]}>
+      <Animated.View
+        style={[
+          styles.stage,
+          styles[placement],
+          { animationName: RISE, animationDuration: duration },
+          // A sheet's own padding for the home bar goes behind the keyboard.
+          { marginTop: top + (isCramped ? 0 : space.lg), marginBottom: foot - bottom },
+          { transitionProperty: 'marginBottom', transitionDuration: duration },
+        ]}
+      >
         <View
           ref={surface}
           role="dialog"
@@ -52,19 +72,8 @@ export function ModalFrame({ label, onClose, placement, tall, children }: ModalF
           {children}
         </View>
       </Animated.View>
-      <DoubleTapShield />
-    </KeyboardAvoidingView>
+    </View>
   );
-}
-
-/** Takes the second half of a double tap, which would press whatever has just appeared under the finger. */
-function DoubleTapShield(): ReactElement | null {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 const useStyles = themedStyles((colors) => ({

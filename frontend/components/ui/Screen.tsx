@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useKeyboardRoom } from '@/hooks/useKeyboardRoom';
 import { useScreenFocus } from '@/hooks/useScreenFocus';
 import { useT } from '@/hooks/useT';
 import { useToast } from '@/stores/toast';
@@ -37,7 +38,8 @@ export function Screen(props: ScreenProps): ReactElement {
   const styles = useStyles();
   const t = useT();
   const goBack = useGoBack();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const { foot, isCramped } = useKeyboardRoom();
   const isFocused = useScreenFocus();
   const [clearance, setClearance] = useState(0);
   useEffect(() => {
@@ -48,11 +50,14 @@ export function Screen(props: ScreenProps): ReactElement {
     <View
       style={[
         styles.ground,
-        { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        { paddingTop: top, paddingBottom: foot, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, layout !== 'canvas' && styles.column]}>
-        <Row gap="none" style={[styles.header, onBack === null && styles.headerWithoutBack]}>
+      <View style={[styles.fill, layout !== 'canvas' && styles.column]}>
+        <Row
+          gap="none"
+          style={[styles.header, onBack === null && styles.headerWithoutBack, isCramped && styles.away]}
+        >
           {onBack !== null && (
             <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />
           )}
@@ -70,7 +75,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </Row>
         <SaveFailure />
         {layout === 'scroll' ? (
-          <FormScroll style={styles.fill} contentContainerStyle={styles.content}>
+          <FormScroll footerHeight={clearance} style={styles.fill} contentContainerStyle={styles.content}>
             {children}
           </FormScroll>
         ) : (
@@ -80,7 +85,7 @@ export function Screen(props: ScreenProps): ReactElement {
           {footer && <View style={layout !== 'canvas' && styles.footer}>{footer}</View>}
           <AdBanner />
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }
@@ -91,6 +96,7 @@ const useStyles = themedStyles((colors) => ({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   header: { minHeight: 56, paddingHorizontal: space.xs },
   headerWithoutBack: { paddingLeft: space.md },
+  away: { display: 'none' },
   content: { flexGrow: 1, gap: space.md, padding: space.md, paddingTop: space.sm },
   footer: {
     gap: space.sm,

@@ -1,15 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardRoom } from '@/hooks/useKeyboardRoom';
 import { useT } from '@/hooks/useT';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { radius, RIBBON, space, themedStyles } from '@/theme';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { ModalFrame } from './ModalFrame';
+import { OpeningTitle } from './OpeningTitle';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -43,17 +46,24 @@ export function SheetSurface(props: SheetProps & { style?: StyleProp<ViewStyle> 
   const { title, subtitle, onClose, children, actions, footer, holdsList, style } = props;
   const styles = useStyles();
   const t = useT();
+  const { isCramped } = useKeyboardRoom();
+  const isStray = useTapGuard();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.surface, style]}>
       {/* The Close button is the same control for screen readers and keyboards. */}
-      <Pressable aria-hidden tabIndex={-1} hitSlop={12} onPress={() => onClose()} style={styles.grip}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        hitSlop={12}
+        onPress={(event) => isStray(event) || onClose()}
+        style={[styles.grip, isCramped && styles.away]}
+      >
         <LinearGradient colors={RIBBON} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.handle} />
       </Pressable>
-      <Row gap="none" style={styles.header}>
+      <Row gap="none" style={[styles.header, isCramped && styles.away]}>
         <Stack gap="none" grow>
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
+          <OpeningTitle title={title} lines={2} />
           {Boolean(subtitle) && (
             <Text variant="meta" tone="quiet">
               {subtitle}
@@ -66,11 +76,19 @@ export function SheetSurface(props: SheetProps & { style?: StyleProp<ViewStyle> 
       {holdsList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <FormScroll style={styles.scroll} contentContainerStyle={styles.body}>
+        <FormScroll
+          footerHeight={footer ? footerHeight : 0}
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
           {children}
         </FormScroll>
       )}
-      {footer && <View style={styles.body}>{footer}</View>}
+      {footer && (
+        <View style={styles.body} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -88,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
   grip: { alignSelf: 'center', paddingTop: space.sm, paddingHorizontal: space.lg },
   handle: { width: 44, height: 4, borderRadius: radius.pill },
   header: { paddingLeft: space.md, paddingRight: space.xs },
+  away: { display: 'none' },
   scroll: { flexGrow: 0 },
   body: { gap: 12, padding: space.md, paddingTop: space.sm },
   list: { flex: 1, gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },

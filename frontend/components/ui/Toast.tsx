@@ -1,8 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardRoom } from '@/hooks/useKeyboardRoom';
 import { useT } from '@/hooks/useT';
+import { announce } from '@/services/screenReader';
 import { hideToast, useToast } from '@/stores/toast';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -23,14 +25,16 @@ export function Toast(): ReactElement {
   const styles = useStyles();
   const t = useT();
   const { toast, clearance, openModals } = useToast();
-  const { top, bottom } = useSafeAreaInsets();
-  const place = openModals > 0 ? { top: top + space.sm } : { bottom: bottom + clearance + space.sm };
+  const { top } = useSafeAreaInsets();
+  const { foot, isCramped } = useKeyboardRoom();
+  const place =
+    openModals > 0 || isCramped ? { top: top + space.sm } : { bottom: foot + clearance + space.sm };
   const letterWidth = t.language === 'zh-Hans' ? 2 : 1;
   const isLong = toast?.action !== undefined && toast.message.length * letterWidth > MOST_BESIDE_BUTTONS;
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
     const readingTime = SHORTEST_MS + toast.message.length * MS_PER_CHARACTER;
     const timer = setTimeout(hideToast, readingTime + (toast.action ? MS_TO_ACT : 0));
     return () => clearTimeout(timer);

@@ -1,13 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  type GestureResponderEvent,
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { useTapGuard } from '@/hooks/useTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'aria-label'> {
   label: string;
@@ -15,19 +9,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-let lastPressed: unknown;
-
-/** A browser counts clicks, and the second of two can land on a control that the first has just revealed. */
-function isStray(event: GestureResponderEvent): boolean {
-  if (Platform.OS !== 'web') return false;
-  if ((event.nativeEvent as unknown as UIEvent).detail > 1 && event.currentTarget !== lastPressed)
-    return true;
-  lastPressed = event.currentTarget;
-  return false;
-}
-
-/** What every control is built on: it has a label and shows that it was pressed. */
+/** What every control is built on: it has a label, shows that it was pressed and ignores a stray tap. */
 export function Touchable({ label, style, disabled, onPress, ...rest }: TouchableProps): ReactElement {
+  const isStray = useTapGuard(label);
   return (
     <Pressable
       role="button"

@@ -1,41 +1,96 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard, ScrollView, TextInput } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { confirmDiscard } from '@/stores/dialog';
+import { followKeyboard } from '@/stores/keyboard';
+import { showToast } from '@/stores/toast';
 import { renderInApp } from '@/testing/renderInApp';
 
-import { Sheet } from '.';
-import { FormScroll } from './FormScroll';
+import { Dropdown, Field, Screen, Sheet, SheetSurface } from '.';
 
-const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
-const keyboard = (event) => act(() => DeviceEventEmitter.emit(event, { endCoordinates }));
+jest.mock('expo-router', () => ({}));
 
-afterEach(() => {
+followKeyboard();
+const listeners = Object.fromEntries(KeyboardEvents.addListener.mock.calls);
+const keyboard = (event, height = 0) => act(() => listeners[event]({ height }));
+const turnPhone = (width, height) =>
+  act(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
+
+/** The nearest value of a style, from `node` outwards. */
+const styleAround = (node, name) =>
+  StyleSheet.flatten(node.props.style)?.[name] ?? styleAround(node.parent, name);
+const nameField = <Field label="Name" value="" onChangeText={() => {}} />;
+
+beforeEach(() => {
+  turnPhone(390, 844);
   keyboard('keyboardDidHide');
-  jest.restoreAllMocks();
 });
 
 test('a dialog puts an open keyboard away, and a sheet leaves its own field focused', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   renderInApp(<Sheet title="Rename" onClose={() => {}} />);
   expect(dismiss).not.toHaveBeenCalled();
-  keyboard('keyboardDidShow');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
   await act(async () => void confirmDiscard());
   expect(dismiss).toHaveBeenCalledTimes(1);
+  fireEvent.press(screen.getByLabelText('Keep editing'));
 });
 
-test.each([
-  ['under the keyboard scrolls up until it shows', 500, 100, [[{ y: 324 }]]],
-  ['taller than the space left shows its top', 500, 400, [[{ y: 476 }]]],
-  ['in view stays where it is', 200, 100, []],
-])('on iOS a field %s', (_, top, height, scrolls) => {
-  const field = { measureLayout: (_content, report) => report(0, top, 390, height) };
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
-  render(<FormScroll testID="form" />);
-  const { scrollTo } = screen.UNSAFE_getByType(ScrollView).instance;
-  scrollTo.mockClear();
-  fireEvent.scroll(screen.getByTestId('form'), { nativeEvent: { contentOffset: { y: 50 } } });
-  fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height: 300 } } });
-  keyboard('keyboardDidShow');
-  expect(scrollTo.mock.calls).toEqual(scrolls);
+test('a screen and its toast stay above the keyboard', () => {
+  renderInApp(<Screen title="Guest">{nameField}</Screen>);
+  act(() => showToast('Deleted', { action: { label: 'Undo', onPress() {} } }));
+  keyboard('keyboardWillShow', 336);
+  expect(styleAround(screen.getByText('Guest'), 'paddingBottom')).toBe(336);
+  expect(styleAround(screen.getByLabelText('Undo'), 'bottom')).toBeGreaterThan(336);
+  keyboard('keyboardWillHide');
+  expect(styleAround(screen.getByText('Guest'), 'paddingBottom')).toBe(0);
+});
+
+test('a sheet rises with the keyboard, and only then scrolls to its field', () => {
+  renderInApp(
+    <Sheet title="Rename" onClose={() => {}}>
+      {nameField}
+    </Sheet>,
+  );
+  const { assureFocusedInputVisible } = screen.UNSAFE_getByType(ScrollView).instance;
+  assureFocusedInputVisible.mockClear();
+  keyboard('keyboardWillShow', 336);
+  expect(styleAround(screen.getByLabelText('Name'), 'marginBottom')).toBe(336);
+  expect(assureFocusedInputVisible).not.toHaveBeenCalled();
+  keyboard('keyboardDidShow', 336);
+  expect(assureFocusedInputVisible).toHaveBeenCalledTimes(1);
+});
+
+test('on a phone on its side, the headers give way to the field', () => {
+  renderInApp(
+    <Screen
+      layout="canvas"
+      title="Plan"
+      footer={
+        <SheetSurface title="Table 1" onClose={() => {}}>
+          {nameField}
+        </SheetSurface>
+      }
+    >
+      {null}
+    </Screen>,
+  );
+  keyboard('keyboardWillShow', 336);
+  expect(screen.getAllByRole('heading')).toHaveLength(2);
+  turnPhone(844, 390);
+  keyboard('keyboardWillShow', 209);
+  expect(screen.queryAllByRole('heading')).toEqual([]);
+  expect(screen.getByLabelText('Name')).toBeVisible();
+  keyboard('keyboardWillHide');
+  expect(screen.getAllByRole('heading')).toHaveLength(2);
+});
+
+test("a long dropdown's list ends above the keyboard", () => {
+  const options = Array.from({ length: 30 }, (_, value) => ({ value, label: `Group ${value}` }));
+  renderInApp(<Dropdown label="Group" options={options} value={0} onChange={() => {}} />);
+  const picker = () => screen.UNSAFE_getByProps({ labelField: 'label' });
+  act(() => picker().props.onFocus());
+  keyboard('keyboardWillShow', 336);
+  expect(StyleSheet.flatten(picker().props.containerStyle).marginBottom).toBeGreaterThan(336);
 });
