@@ -20,5 +20,14 @@ export async function readPreferences(): Promise<Preferences> {
   return preferencesSchema.parse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}'));
 }
 
-export const writePreferences = (preferences: Preferences): Promise<void> =>
-  AsyncStorage.setItem(KEY, JSON.stringify(preferences));
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+/** Changes only what it is given: another tab may have set the rest. */
+export function writePreferences(change: Partial<Preferences>): Promise<void> {
+  const written = lastWrite.then(async () => {
+    const stored = await readPreferences().catch(() => DEFAULT_PREFERENCES);
+    await AsyncStorage.setItem(KEY, JSON.stringify({ ...stored, ...change }));
+  });
+  lastWrite = written.catch(() => undefined);
+  return written;
+}

@@ -2,6 +2,7 @@ import { checkStoredSize, writeStoredEvent } from '@/domain/event/backup';
 import {
   advance,
   EMPTY_HISTORY,
+  type History,
   isSameData,
   stepBack,
   stepForward,
@@ -11,7 +12,7 @@ import { Refusal } from '@/domain/event/refusal';
 import type { Edit, EventDocument } from '@/domain/event/schema';
 
 import { setEntry, useLibrary } from './library';
-import { store } from './persistence';
+import { saveNow, store } from './persistence';
 import { currentT } from './preferences';
 import { hideToast, showToast, type Toast, useToast } from './toast';
 
@@ -23,22 +24,27 @@ export function editEvent(eventId: string, label: string, edit: Edit): EditOutco
   return change(eventId, (timeline) => advance(timeline, edit(timeline.doc), label));
 }
 
-/** Says what the last edit did, with an Undo action. */
+/** Says that something was done, once it is stored. After a failed write the red strip speaks instead. */
+export function announceStored(message: string, options: Omit<Toast, 'message'> = { tone: 'success' }): void {
+  void saveNow().then((isStored) => isStored && showToast(message, options));
+}
+
+/** Says what the last edit did, with an Undo action, once it is stored. */
 export function announceEdit(eventId: string, message: string, tone: Toast['tone'] = 'success'): void {
   const action = { label: currentT()('common.undo'), onPress: () => undo(eventId) };
-  showToast(message, { tone, action, untilNextEdit: true });
+  announceStep(eventId, message, { tone, action });
 }
 
 export function undo(eventId: string): void {
-  const past = useLibrary.getState().events.get(eventId)?.history.past ?? [];
+  const past = historyOf(eventId)?.past ?? [];
   if (change(eventId, stepBack) !== 'changed') return;
-  showToast(currentT()('common.undone', { label: past[past.length - 1].label }), { untilNextEdit: true });
+  announceStep(eventId, currentT()('common.undone', { label: past[past.length - 1].label }));
 }
 
 export function redo(eventId: string): void {
-  const future = useLibrary.getState().events.get(eventId)?.history.future ?? [];
+  const future = historyOf(eventId)?.future ?? [];
   if (change(eventId, stepForward) !== 'changed') return;
-  showToast(currentT()('common.redone', { label: future[0].label }), { untilNextEdit: true });
+  announceStep(eventId, currentT()('common.redone', { label: future[0].label }));
 }
 
 /** Adds an event, or replaces the one with its id. Returns false when it was refused. */
@@ -49,6 +55,16 @@ export function putEvent(doc: EventDocument): boolean {
 export function removeEvent(eventId: string): void {
   setEntry(eventId, null);
   store(eventId, null);
+}
+
+const historyOf = (eventId: string): History | undefined => useLibrary.getState().events.get(eventId)?.history;
+
+/** Says nothing of a step that a newer one, or another tab's, has overtaken by the time it is stored. */
+function announceStep(eventId: string, message: string, options: Omit<Toast, 'message'> = {}): void {
+  const history = historyOf(eventId);
+  void saveNow().then((isStored) => {
+    if (isStored && historyOf(eventId) === history) showToast(message, { ...options, untilNextEdit: true });
+  });
 }
 
 function change(eventId: string, step: (timeline: Timeline) => Timeline): EditOutcome {
@@ -65,7 +81,7 @@ function commit(timeline: Timeline): EditOutcome {
   const { id } = timeline.doc.event;
   const text = writeStoredEvent(timeline.doc);
   checkStoredSize(timeline.doc, text);
-  const isNewStep = timeline.history !== useLibrary.getState().events.get(id)?.history;
+  const isNewStep = timeline.history !== historyOf(id);
   if (isNewStep && useToast.getState().toast?.untilNextEdit) hideToast();
   setEntry(id, timeline);
   store(id, text);

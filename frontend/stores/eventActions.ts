@@ -2,16 +2,15 @@ import { copyName, duplicateEvent } from '@/domain/event/create';
 import type { EventDocument } from '@/domain/event/schema';
 
 import { confirm } from './dialog';
-import { putEvent, removeEvent } from './editing';
+import { announceStored, putEvent, removeEvent } from './editing';
 import { settleShareBeforeRemoval } from './giftRemoval';
 import { allEvents } from './library';
 import { currentT } from './preferences';
-import { showToast } from './toast';
 
 export function duplicate(doc: EventDocument): void {
   const t = currentT();
   const copy = duplicateEvent(doc, copyName(doc, allEvents(), t));
-  if (putEvent(copy)) showToast(t('events.duplicated', { name: copy.event.name }), { tone: 'success' });
+  if (putEvent(copy)) announceStored(t('events.duplicated', { name: copy.event.name }));
 }
 
 export async function deleteEvent(doc: EventDocument): Promise<void> {

@@ -26,15 +26,21 @@ export const getEvent = (id: string): EventDocument | undefined => useLibrary.ge
 export const allEvents = (): EventDocument[] =>
   [...useLibrary.getState().events.values()].map(({ doc }) => doc);
 
-/** Sets what is known under an id: an event, the reason it cannot be read, or nothing. */
-export function setEntry(id: string, entry: Timeline | Refusal | null): void {
+/** What is known under an id: an event, the reason it cannot be read, or nothing. */
+type Entry = Timeline | Refusal | null;
+
+export const setEntry = (id: string, entry: Entry): void => setEntries([[id, entry]]);
+
+export function setEntries(entries: readonly (readonly [string, Entry])[]): void {
   useLibrary.setState((state) => {
     const events = new Map(state.events);
     const unreadable = new Map(state.unreadable);
-    events.delete(id);
-    unreadable.delete(id);
-    if (entry instanceof Error) unreadable.set(id, entry);
-    else if (entry) events.set(id, entry);
+    for (const [id, entry] of entries) {
+      events.delete(id);
+      unreadable.delete(id);
+      if (entry instanceof Error) unreadable.set(id, entry);
+      else if (entry) events.set(id, entry);
+    }
     return { events, unreadable };
   });
 }

@@ -37,9 +37,9 @@ export async function loadPreferences(): Promise<void> {
 export function setPreferences(change: Partial<Preferences>): void {
   const chosen = { ...usePreferences.getState().chosen, ...change };
   usePreferences.setState(resolve(chosen));
-  writePreferences(chosen).catch(() => {
+  writePreferences(change).catch(() => {
     const t = currentT();
-    const action = { label: t('common.retry'), onPress: () => setPreferences({}) };
+    const action = { label: t('common.retry'), onPress: () => setPreferences(change) };
     showToast(t('events.settings.saveFailed'), { tone: 'danger', action });
   });
 }

@@ -5,7 +5,7 @@ import type { EventDetails } from '@/domain/event/schema';
 import { useT } from '@/hooks/useT';
 import { editEvent } from '@/stores/editing';
 
-import { EventFormSheet } from './EventFormSheet';
+import { type EventForm, EventFormSheet } from './EventFormSheet';
 
 export function EditEventSheet({
   event,
@@ -15,8 +15,11 @@ export function EditEventSheet({
   onClose: () => void;
 }): ReactElement {
   const t = useT();
-  const save = (name: string, date: string | null): void => {
-    editEvent(event.id, t('events.form.editTitle'), (doc) => setEventDetails(doc, name, date));
+  const save = (_: EventForm, changed: Partial<EventForm>): void => {
+    editEvent(event.id, t('events.form.editTitle'), (doc) => {
+ const { name, date } = { ...doc.event, ...changed };
+ return setEventDetails(doc, name, date);
+});
   };
   return <EventFormSheet event={event} onSave={save} onClose={onClose} />;
 }

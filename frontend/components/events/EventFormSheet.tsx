@@ -2,16 +2,21 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, Field, FieldFrame, Sheet, useFieldStyles } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
+import { changedFields } from '@/domain/event/changedFields';
 import type { EventDetails } from '@/domain/event/schema';
 import { useT } from '@/hooks/useT';
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { DayInput } from '@/services/dayInput';
 import { confirmDiscard } from '@/stores/dialog';
 import { useTheme } from '@/theme';
 
+export type EventForm = Pick<EventDetails, 'name' | 'date'>;
+
 interface EventFormSheetProps {
   /** Left out for a new event. */
   event?: EventDetails;
-  onSave: (name: string, date: string | null) => void;
+  /** `changed` is the part of `form` that the planner touched. */
+  onSave: (form: EventForm, changed: Partial<EventForm>) => void;
   onClose: () => void;
 }
 
@@ -19,24 +24,35 @@ export function EventFormSheet({ event, onSave, onClose }: EventFormSheetProps):
   const t = useT();
   const { mode } = useTheme();
   const fieldStyles = useFieldStyles();
-  const [name, setName] = useState(event?.name ?? '');
-  const [date, setDate] = useState(event?.date ?? null);
+  const [initial] = useState<EventForm>({ name: event?.name ?? '', date: event?.date ?? null });
+  const [name, setName] = useState(initial.name);
+  const [date, setDate] = useState(initial.date);
+  const [isDateInvalid, setDateInvalid] = useState(false);
+  // Half a date is cleared only by making the input anew.
+  const [timesCleared, setTimesCleared] = useState(0);
   const [wasSubmitted, setSubmitted] = useState(false);
   const errors = {
     name: name.trim() === '' ? t('common.nameRequired') : null,
     // A year typed as 27 would be the year 27.
-    date: date?.startsWith('0') ? t('events.form.badDate') : null,
+    date: isDateInvalid || date?.startsWith('0') ? t('events.form.badDate') : null,
   };
+  const changed = changedFields(initial, { name, date });
+  const isTouched = isDateInvalid || Object.keys(changed).length > 0;
+  useUnloadWarning(isTouched);
 
+  const clearDate = (): void => {
+    setDate(null);
+    setDateInvalid(false);
+    setTimesCleared(timesCleared + 1);
+  };
   const save = (): void => {
     setSubmitted(true);
     if (errors.name || errors.date) return;
     onClose();
-    onSave(name, date);
+    onSave({ name, date }, changed);
   };
   const close = async (): Promise<void> => {
-    const isUntouched = name === (event?.name ?? '') && date === (event?.date ?? null);
-    if (isUntouched || (await confirmDiscard())) onClose();
+    if (!isTouched || (await confirmDiscard())) onClose();
   };
 
   return (
@@ -59,9 +75,11 @@ export function EventFormSheet({ event, onSave, onClose }: EventFormSheetProps):
       />
       <FieldFrame label={t('events.form.date')} error={wasSubmitted ? errors.date : null}>
         <DayInput
+          key={timesCleared}
           label={t('events.form.date')}
           day={date}
           onChange={setDate}
+          onInvalid={setDateInvalid}
           text={date ? t.day(date) : t('events.form.chooseDate')}
           language={t.language}
           mode={mode}
@@ -69,8 +87,8 @@ export function EventFormSheet({ event, onSave, onClose }: EventFormSheetProps):
           textStyle={fieldStyles.input}
         />
       </FieldFrame>
-      {date !== null && (
-        <Button variant="link" compact label={t('events.form.clearDate')} onPress={() => setDate(null)} />
+      {(date !== null || isDateInvalid) && (
+        <Button variant="link" compact label={t('events.form.clearDate')} onPress={clearDate} />
       )}
     </Sheet>
   );

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, IconButton, Row, Screen, Text } from '@/components/ui';
 import { hubRoute } from '@/constants/routes';
-import { inCalendarOrder, today } from '@/domain/event/calendar';
+import { inCalendarOrder } from '@/domain/event/calendar';
 import { createEvent } from '@/domain/event/create';
 import type { EventDocument } from '@/domain/event/schema';
 import { sampleWedding } from '@/domain/sample/sampleWedding';
 import { useHeldWhileCovered } from '@/hooks/useHeldWhileCovered';
 import { useT } from '@/hooks/useT';
+import { useToday } from '@/hooks/useToday';
 import { importBackup } from '@/stores/backup';
 import { putEvent } from '@/stores/editing';
 
@@ -27,7 +28,7 @@ export function EventsScreen(): ReactElement {
   const timelines = useHeldWhileCovered((state) => state.events);
   const events = inCalendarOrder(
     [...timelines.values()].map(({ doc }) => doc),
-    today(),
+    useToday(),
   );
   const importButton = (
     <Button variant="link" icon="folder-open-outline" label={t('backup.import')} onPress={importBackup} />
@@ -82,7 +83,7 @@ export function EventsScreen(): ReactElement {
       )}
       {isCreating && (
         <EventFormSheet
-          onSave={(name, date) => addAndOpen(createEvent(name, date))}
+          onSave={({ name, date }) => addAndOpen(createEvent(name, date))}
           onClose={() => setCreating(false)}
         />
       )}
