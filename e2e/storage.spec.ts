@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readBackup, writeBackup } from '@/domain/event/backup';
+import { readBackup, writeBackup, writeStoredEvent } from '@/domain/event/backup';
 import { buildEvent } from '@/testing/buildEvent';
 
 import {
   button,
   dialog,
+  eventTexts,
   expect,
   field,
   openEvent,
@@ -91,9 +92,9 @@ test('while storage fails, changes stay on screen and in a backup, until Retry s
   page,
 }) => {
   await openEvent(page, buildEvent({ event: { name: 'Before' } }));
-  const write = await page.evaluateHandle(() => Storage.prototype.setItem);
+  const write = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
   await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
@@ -103,7 +104,7 @@ test('while storage fails, changes stay on screen and in a backup, until Retry s
   expect(readBackup(await exportBackup(page))[0].event.name).toBe('After');
   expect(await storedNames(page)).toEqual(['Before']);
 
-  await write.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
+  await write.evaluate((put) => void (IDBObjectStore.prototype.put = put));
   await button(page, 'Retry').click();
   await expect(page.getByRole('alert')).toBeHidden();
   expect(await storedNames(page)).toEqual(['After']);
@@ -116,7 +117,7 @@ test('an unreadable event is reported, and importing its backup leaves it untouc
   await expect(page.getByText('The data is cut off or damaged.')).toBeVisible();
   await importBackup(page, writeBackup([wedding]));
   await expect(button(page, `Edit: ${wedding.event.name}`)).toBeVisible();
-  expect(await page.evaluate(() => localStorage.getItem('event:wedding'))).toBe(damaged);
+  expect((await eventTexts(page)).wedding).toBe(damaged);
 });
 
 test('a second tab follows the first', async ({ page, context }) => {
@@ -131,11 +132,8 @@ test('a second tab follows the first', async ({ page, context }) => {
 test('a tab that missed a newer version never overwrites it', async ({ page }) => {
   await openEvent(page, buildEvent());
   await expect(page.getByRole('heading', { name: 'Test event' })).toBeVisible();
-  // A page gets no storage event for its own writes, just as a frozen tab gets none for another's.
-  await page.evaluate(
-    (entry) => void Object.assign(localStorage, entry),
-    storageEntry(buildEvent({ event: { name: 'Newer' } })),
-  );
+  // Nobody tells the app, just as a frozen tab hears nothing of another's write.
+  await eventTexts(page, { event: writeStoredEvent(buildEvent({ event: { name: 'Newer' } })) });
   await rename(page, 'Stale');
   await expect(dialog(page)).toContainText('changed in another tab');
   await expect.poll(() => storedNames(page)).toEqual(['Newer', 'Stale (copy)']);

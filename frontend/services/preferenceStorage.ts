@@ -10,6 +10,8 @@ export const APPEARANCES = ['automatic', 'light', 'dark'] as const;
 const preferencesSchema = z.object({
   language: z.enum(['device', ...LANGUAGES]).catch('device'),
   appearance: z.enum(APPEARANCES).catch('automatic'),
+  planMode: z.enum(['room', 'people']).catch('people'),
+  colourBy: z.enum(['reply', 'circle', 'group', 'meal']).catch('reply'),
 });
 
 export type Preferences = z.output<typeof preferencesSchema>;

@@ -19,9 +19,26 @@ import { hideToast, showToast, type Toast, useToast } from './toast';
 /** `refused` has already been explained to the planner. */
 export type EditOutcome = 'changed' | 'unchanged' | 'refused';
 
-/** Applies an edit as one undo step and stores the event. `label` names the step, as in "Move Table 3". */
-export function editEvent(eventId: string, label: string, edit: Edit): EditOutcome {
-  return change(eventId, (timeline) => advance(timeline, edit(timeline.doc), label));
+let lastRun: { run: string; history: History } | undefined;
+
+/**
+ * Applies an edit as one undo step and stores the event. `label` names the step, as in "Move Table 3".
+ * Edits that follow each other with the same `run`, such as the letters of a name, share a step.
+ */
+export function editEvent(eventId: string, label: string, edit: Edit, run?: string): EditOutcome {
+  return change(eventId, (timeline) => {
+    const joins = run !== undefined && lastRun?.run === run && lastRun.history === timeline.history;
+    const start = joins ? withoutLastStep(timeline) : timeline;
+    const next = advance(start, edit(timeline.doc), label);
+    if (run === undefined || isSameData(next.doc, timeline.doc)) return next;
+    lastRun = next.history === start.history ? undefined : { run, history: next.history };
+    return next;
+  });
+}
+
+function withoutLastStep(timeline: Timeline): Timeline {
+  const { doc, history } = stepBack(timeline);
+  return { doc, history: { ...history, future: [] } };
 }
 
 /** Says that something was done, once it is stored. After a failed write the red strip speaks instead. */
@@ -57,7 +74,8 @@ export function removeEvent(eventId: string): void {
   store(eventId, null);
 }
 
-const historyOf = (eventId: string): History | undefined => useLibrary.getState().events.get(eventId)?.history;
+const historyOf = (eventId: string): History | undefined =>
+  useLibrary.getState().events.get(eventId)?.history;
 
 /** Says nothing of a step that a newer one, or another tab's, has overtaken by the time it is stored. */
 function announceStep(eventId: string, message: string, options: Omit<Toast, 'message'> = {}): void {

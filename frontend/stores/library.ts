@@ -1,8 +1,11 @@
 import { create } from 'zustand';
 
+import { withGivenNames } from '@/domain/event/givenNames';
 import type { Timeline } from '@/domain/event/history';
 import type { Refusal } from '@/domain/event/refusal';
 import type { EventDocument } from '@/domain/event/schema';
+
+import { currentT, usePreferences } from './preferences';
 
 export interface LibraryState {
   status: 'loading' | 'ready' | 'failed';
@@ -39,8 +42,13 @@ export function setEntries(entries: readonly (readonly [string, Entry])[]): void
       events.delete(id);
       unreadable.delete(id);
       if (entry instanceof Error) unreadable.set(id, entry);
-      else if (entry) events.set(id, entry);
+      else if (entry) events.set(id, { ...entry, doc: withGivenNames(entry.doc, currentT()) });
     }
     return { events, unreadable };
   });
 }
+
+// The names that the app gave follow its language. That is no edit, so nothing is stored.
+usePreferences.subscribe(({ language }, before) => {
+  if (language !== before.language) setEntries([...useLibrary.getState().events]);
+});

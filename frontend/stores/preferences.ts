@@ -30,7 +30,7 @@ export const currentT = (): Translate => translator(usePreferences.getState().la
 
 export async function loadPreferences(): Promise<void> {
   setRegion(deviceRegion());
-  // Two settings are no reason to keep the planner from her events.
+  // A few settings are no reason to keep the planner from her events.
   usePreferences.setState(resolve(await readPreferences().catch(() => DEFAULT_PREFERENCES)));
 }
 

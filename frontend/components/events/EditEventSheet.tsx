@@ -17,9 +17,9 @@ export function EditEventSheet({
   const t = useT();
   const save = (_: EventForm, changed: Partial<EventForm>): void => {
     editEvent(event.id, t('events.form.editTitle'), (doc) => {
- const { name, date } = { ...doc.event, ...changed };
- return setEventDetails(doc, name, date);
-});
+      const { name, date } = { ...doc.event, ...changed };
+      return setEventDetails(doc, name, date);
+    });
   };
   return <EventFormSheet event={event} onSave={save} onClose={onClose} />;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/constants/limits';
 
+import { compactMembers } from './compact';
 import { findBrokenInvariant } from './invariants';
 import { withoutSeat } from './lookup';
 import { Refusal } from './refusal';
@@ -15,7 +16,7 @@ const backupSchema = z.object({ events: z.array(eventDocumentSchema) });
 
 /** The text of one event as the device stores it. */
 export const writeStoredEvent = (doc: EventDocument): string =>
-  JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...doc });
+  `{"schemaVersion":${SCHEMA_VERSION},${compactMembers(doc)}}`;
 
 export const readStoredEvent = (text: string): EventDocument =>
   checkInvariants(validate(eventDocumentSchema, readVersioned(text)));

@@ -28,8 +28,7 @@ export function setEventDetails(doc: EventDocument, name: string, date: string |
 }
 
 /** The same event under a new id. */
-export function withNewId(doc: EventDocument): EventDocument {
-  const id = newId();
+export function withNewId(doc: EventDocument, id: string = newId()): EventDocument {
   const adopt = <Item>(item: Item): Item => ({ ...item, eventId: id });
   return {
     ...doc,

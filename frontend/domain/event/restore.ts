@@ -1,9 +1,12 @@
+import { translator } from '@/locales';
+
+import { withGivenNames } from './givenNames';
 import { isSameData } from './history';
 import type { EventDocument } from './schema';
 
-/** What the planner made, without when she saved it and what the gift server has said. */
+/** What the planner made, without when or in which language she saved it, and what the gift server has said. */
 const workIn = (doc: EventDocument): unknown => ({
-  ...doc,
+  ...withGivenNames(doc, translator('en')),
   event: { ...doc.event, updatedAt: null },
   gifts: doc.gifts.map(({ title, note, price, url }) => [title, note, price, url]),
   giftShare: null,

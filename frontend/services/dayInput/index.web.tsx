@@ -2,7 +2,14 @@ import type { CSSProperties, ReactElement, SyntheticEvent } from 'react';
 
 import type { DayInputProps } from './props';
 
-export function DayInput({ label, day, onChange, onInvalid, boxStyle, textStyle }: DayInputProps): ReactElement {
+export function DayInput({
+  label,
+  day,
+  onChange,
+  onInvalid,
+  boxStyle,
+  textStyle,
+}: DayInputProps): ReactElement {
   const { paddingHorizontal, ...box } = boxStyle;
   const { color, fontSize } = textStyle;
   const style = {

@@ -69,7 +69,8 @@ export async function readEventText(id: string): Promise<string | null> {
 /** Checks and writes in one transaction, so that of two tabs only one can win. */
 export async function writeEvents(writes: readonly EventWrite[]): Promise<WriteOutcome> {
   const outcome = await inTransaction(async (store): Promise<WriteOutcome> => {
-    for (const { id, expected } of writes) if (((await store.get(id)) ?? null) !== expected) return 'outdated';
+    for (const { id, expected } of writes)
+      if (((await store.get(id)) ?? null) !== expected) return 'outdated';
     for (const { id, text } of writes) await (text === null ? store.delete(id) : store.put(text, id));
     return 'written';
   });
