@@ -1,14 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Chip, Row, Sheet, Stack, Stepper, Text } from '@/components/ui';
+import { AddReservedTableSheet } from '@/components/circles';
+import { NumberField } from '@/components/room/NumberField';
+import { Button, Chip, Row, Sheet, Stack, Text } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
-import type { Table } from '@/domain/event/schema';
+import type { OwnTableKind } from '@/domain/circles/ownTables';
+import type { Table, TableShape } from '@/domain/event/schema';
 import { fitCamera } from '@/domain/floorPlan/camera';
 import { drawPlan } from '@/domain/floorPlan/drawing/drawPlan';
 import type { RoomPoint } from '@/domain/floorPlan/geometry';
 import { bodyOf, itemBounds } from '@/domain/floorPlan/items';
-import { addTables, blankTable, type TableOrder, tablesNeeded } from '@/domain/floorPlan/tableEdits';
+import {
+  addTables,
+  blankTable,
+  sidesFor,
+  suggestedSeats,
+  type TableOrder,
+  tablesNeeded,
+} from '@/domain/floorPlan/tableEdits';
+import { shapeUnit } from '@/domain/floorPlan/tableLayout';
 import { sizeText } from '@/domain/floorPlan/units';
 import { useEdit } from '@/hooks/useEdit';
 import { useEvent } from '@/hooks/useEvent';
@@ -20,8 +31,11 @@ import { Drawing } from './Drawing';
 import { TableShapeChips } from './TableShapeChips';
 import { usePlanColours } from './usePlanColours';
 
-const PREVIEW = { width: 280, height: 96 };
+const PREVIEW = { width: 280, height: 112 };
 const QUICK_COUNTS = [5, 10, 20];
+
+/** One such table often seats the whole party. */
+const isLarge = (table: Pick<Table, 'shape'>): boolean => shapeUnit(table).mostSeats > LIMITS.seatsAtTable;
 
 function TablePreview({ table }: { table: Table }): ReactElement {
   const t = useT();
@@ -59,20 +73,33 @@ export function AddTablesSheet({
   const doc = useEvent();
   const edit = useEdit();
   const [form, setForm] = useState<Required<Omit<TableOrder, 'count'>>>(() => {
-    // The next table is most often like the last, unless that was a head table.
-    const last = doc.tables.filter(({ sides }) => sides !== 'one').pop();
+    // The next table is most often like the last, unless that was one of a kind.
+    const last = doc.tables.filter((table) => table.sides !== 'one' && !isLarge(table)).pop();
     return { shape: last?.shape ?? 'round', seats: last?.seats ?? 8, sides: last?.sides ?? 'both' };
   });
   const [wanted, setWanted] = useState<number | 'enough'>(forEveryone ? 'enough' : 1);
+  const [ownKind, setOwnKind] = useState<OwnTableKind | null>(null);
   const needed = tablesNeeded(doc, form.seats);
   const count = wanted === 'enough' ? Math.max(1, needed) : wanted;
   const label = t('roomPlan.addTables.confirm', { count });
+
+  function chooseShape(shape: TableShape): void {
+    const isAlike = isLarge({ shape }) === isLarge(form);
+    const seats = isLarge({ shape }) ? suggestedSeats(doc, shape) : shapeUnit({ shape }).usualSeats;
+    setForm({ shape, sides: sidesFor(shape, form.sides), seats: isAlike ? form.seats : seats });
+    if (!isAlike && isLarge({ shape })) setWanted(1);
+  }
 
   function add(): void {
     if (edit(label, (current) => addTables(current, { ...form, count }, t, near?.())) !== 'changed') return;
     onClose();
     onAdded?.(count);
   }
+
+  if (ownKind)
+    return (
+      <AddReservedTableSheet kind={ownKind} near={near} onClose={onClose} onAdded={() => onAdded?.(1)} />
+    );
 
   return (
     <Sheet
@@ -81,19 +108,17 @@ export function AddTablesSheet({
       footer={<Button variant="primary" label={label} onPress={add} />}
     >
       <TablePreview table={blankTable(doc.event.id, form)} />
-      <TableShapeChips
-        {...form}
-        onShape={(shape) => setForm({ ...form, shape })}
-        onSides={(sides) => setForm({ ...form, sides })}
-      />
-      <Stepper
+      <TableShapeChips {...form} onShape={chooseShape} onSides={(sides) => setForm({ ...form, sides })} />
+      <NumberField
+        isLive
         label={t('roomPlan.seats')}
         value={form.seats}
         min={1}
-        max={LIMITS.seatsAtTable}
+        max={shapeUnit(form).mostSeats}
         onChange={(seats) => setForm({ ...form, seats })}
       />
-      <Stepper
+      <NumberField
+        isLive
         label={t('roomPlan.addTables.count')}
         value={count}
         min={1}
@@ -113,6 +138,12 @@ export function AddTablesSheet({
           QUICK_COUNTS.map((quick) => (
             <Chip key={quick} label={t('common.tables', { count: quick })} onPress={() => setWanted(quick)} />
           ))}
+        <Chip icon="star-outline" label={t('circles.given.headTable')} onPress={() => setOwnKind('head')} />
+        <Chip
+          icon="balloon-outline"
+          label={t('circles.given.childrensTable')}
+          onPress={() => setOwnKind('children')}
+        />
       </Row>
     </Sheet>
   );

@@ -3,9 +3,12 @@ import * as fc from 'fast-check';
 import { translator } from '@/locales';
 import { buildEvent, times } from '@/testing/buildEvent';
 
+import * as circles from '../circles/edits';
 import { arrangeInGrid } from '../floorPlan/gridArrange';
 import * as items from '../floorPlan/itemEdits';
 import { setRoom } from '../floorPlan/room';
+import { TABLE_SHAPES } from '../floorPlan/shapes';
+import { SEATING_SIDES } from '../floorPlan/shapes/unit';
 import * as tables from '../floorPlan/tableEdits';
 import { renumberTables } from '../floorPlan/tableNames';
 import * as guests from '../guests/edits';
@@ -13,17 +16,23 @@ import * as groups from '../guests/groups';
 import { setSeparations } from '../guests/separations';
 import * as hand from '../seating/byHand';
 import { applySeats, solve } from '../seating/solver';
+import { addWish } from '../wishes/edits';
 import { readStoredEvent, writeStoredEvent } from './backup';
-import { TABLE_SHAPES } from '../floorPlan/shapes';
 import { advance, EMPTY_HISTORY, stepBack, stepForward } from './history';
 import { findBrokenInvariant } from './invariants';
 import { Refusal } from './refusal';
-import { ELEMENT_KINDS, MEALS, SEATING_SIDES, STATUSES } from './schema';
+import { ELEMENT_KINDS, MEALS, STATUSES } from './schema';
 
 const t = translator('en');
 
 const START = buildEvent({
   groups: times(3),
+  circles: times(2),
+  wishes: [
+    { kind: 'beside', guestAId: 'g3', guestBId: 'g4' },
+    { kind: 'near', placeId: 'e1', groupId: 'f1' },
+    { kind: 'far', placeId: 't2', circleId: 'c1' },
+  ],
   tables: times(3, () => ({ seats: 4 })),
   roomElements: times(1),
   guests: times(12, (n) => ({
@@ -60,6 +69,14 @@ function editsOf(doc, [a, b, c]) {
     () => groups.setKeepTogether(doc, group, a % 2 === 0),
     () => groups.deleteGroup(doc, group),
     () => setSeparations(doc, guest, [other, idOf(doc.guests, c)]),
+    () => circles.addToCircle(doc, [guest, other], idOf(doc.circles, c)),
+    () => circles.reserveTable(doc, table, idOf(doc.circles, a)),
+    () => circles.deleteCircle(doc, idOf(doc.circles, a)),
+    () => addWish(doc, { kind: 'sameTable', guestAId: guest, guestBId: other }),
+    () => addWish(doc, { kind: 'near', guestId: guest, placeId: item.id }),
+    () => hand.swapTableGuests(doc, table, idOf(doc.tables, a)),
+    () => hand.swapParties(doc, [guest], [other, idOf(doc.guests, c)]),
+    () => tables.swapTableNames(doc, table, idOf(doc.tables, a)),
     () => tables.addTables(doc, { count: 1 + (a % 2), shape: pick(TABLE_SHAPES, b), seats: 1 + (c % 8) }, t),
     () => tables.setSeatCount(doc, table, a % 9),
     () => tables.setTableShape(doc, table, pick(TABLE_SHAPES, a)),

@@ -7,7 +7,7 @@ import { chairsAt } from './chairs';
 import { DETAIL } from './drawing/view';
 import { boxHolds, disc, distance, distanceToShape, gapBetween, grow } from './geometry';
 import { hitTest } from './hitTest';
-import { bodyOf, footprintOf, planBounds } from './items';
+import { topsOf, footprintOf, planBounds } from './items';
 import { findMisplaced } from './misplaced';
 import { CHAIR, chairPositions, chairsWrap, tableSize } from './tableLayout';
 import { anyTable, SEEDED } from './testing/arbitraries';
@@ -40,7 +40,7 @@ test('chairs never overlap each other or the table, whatever its shape, size and
       const chairs = chairPositions(table, table.seats + extra);
       expect(chairs).toHaveLength(table.seats + extra);
       const gaps = chairs.flatMap((chair, index) => [
-        gapBetween(disc(chair, CHAIR), bodyOf(table)),
+        ...topsOf(table).map((top) => gapBetween(disc(chair, CHAIR), top)),
         ...chairs.slice(0, index).map((other) => distance(chair, other) - CHAIR),
       ]);
       expect(Math.min(...gaps)).toBeGreaterThan(-HAIR);

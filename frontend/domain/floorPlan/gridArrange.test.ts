@@ -78,3 +78,21 @@ test('a head table stays where it was put, but a classroom of one-sided tables i
   expect(arrange({ room, tables: [head, ...heap(6)] }).doc.tables[0]).toMatchObject(head);
   expect(arrange({ room, tables: [head, { ...head, y: 900 }] }).doc.tables[0].rotation).toBe(0);
 });
+
+test('a true grid, in number order, comes before a zigzag with wider gaps', () => {
+  const { doc, outside } = arrange({
+    room: { width: 1800, depth: 2400 },
+    roomElements: [
+      { x: 900, y: 1200, width: 500, height: 500 },
+      { kind: 'stage', x: 900, y: 125, width: 500, height: 250 },
+    ],
+    tables: heap(24),
+  });
+  const gapsAlong = (axis) => {
+    const lines = [...new Set(doc.tables.map((table) => table[axis]))].sort((a, b) => a - b);
+    return lines.slice(1).map((line, index) => line - lines[index]);
+  };
+  expect(outside).toBe(0);
+  expect(Math.min(...gapsAlong('x'), ...gapsAlong('y'))).toBeGreaterThan(250);
+  expect([...doc.tables].sort((a, b) => a.y - b.y || a.x - b.x)).toEqual(doc.tables);
+});

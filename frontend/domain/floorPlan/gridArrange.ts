@@ -8,24 +8,19 @@ import { storedPose } from './itemEdits';
 import { bodyOf, itemsOf } from './items';
 import { findMisplaced } from './misplaced';
 import { type Anchor, layRows, type Rows } from './rows';
-import { isHeadTable } from './tableOrder';
+import { headTables } from './tableOrder';
 
 export interface Arrangement extends Omit<Rows, 'spots'> {
   doc: EventDocument;
 }
 
-/** A rectangle or square turns to the nearest right angle. */
+/** A table with corners turns to the nearest right angle. */
 const squaredUp = (table: Table): Table =>
-  table.shape === 'round'
-    ? table
-    : { ...table, rotation: wholeDegrees(Math.round(table.rotation / 90) * 90) };
+  bodyOf(table).round ? table : { ...table, rotation: wholeDegrees(Math.round(table.rotation / 90) * 90) };
 
 /** The pinned tables, and any head table that stands clear: a one-sided table among others faces them on purpose. */
 function tablesThatStay(doc: EventDocument): Set<Table> {
-  const heads = doc.tables.filter(isHeadTable);
-  const candidates = doc.tables.filter(
-    (table) => table.pinned || (isHeadTable(table) && 2 * heads.length < doc.tables.length),
-  );
+  const candidates = doc.tables.filter((table) => table.pinned || headTables(doc.tables).has(table));
   const misplaced = findMisplaced({ ...doc, tables: candidates });
   return new Set(candidates.filter((table) => table.pinned || !misplaced.has(table)));
 }

@@ -8,7 +8,7 @@ import { type ElementKind, type EventDocument, FARTHEST, type RoomElement } from
 import { withoutDanglingWishes } from '../wishes/edits';
 import { freeSpot } from './freeFloor';
 import { clamp, type Pose, type RoomPoint, type Shape, type Size, wholeDegrees } from './geometry';
-import { dimensionsOf, findItem, isTable, type ItemRef, type PlanItem } from './items';
+import { bodyOf, dimensionsOf, findItem, isTable, type ItemRef, type PlanItem } from './items';
 import { smallestSize } from './tableLayout';
 import { nextTableNames } from './tableNames';
 
@@ -58,9 +58,10 @@ export const smallestItemSize = (item: PlanItem): Size =>
   isTable(item) ? smallestSize(item) : { width: SHORTEST_ELEMENT, height: SHORTEST_ELEMENT };
 
 /** Resizes an item about its centre. A round item or a square table follows the width alone. */
-export function resizeItem(doc: EventDocument, ref: ItemRef, size: Size): EventDocument {
+export function resizeItem(doc: EventDocument, ref: ItemRef, change: Partial<Size>): EventDocument {
   const item = findItem(doc, ref);
   if (!item) return doc;
+  const size = { ...bodyOf(item), ...change };
   const least = smallestItemSize(item);
   const width = clamp(Math.round(size.width), least.width, LONGEST_ITEM);
   const height = clamp(Math.round(size.height), least.height, LONGEST_ITEM);

@@ -2,15 +2,14 @@ import type { EventDocument, Room } from '../event/schema';
 import { boxHolds, centreOf, clamp, sizeOf } from './geometry';
 import { storedPose } from './itemEdits';
 import { type PlanItem, planBounds, roomBounds } from './items';
-import { UNIT_LENGTHS, type Units } from './units';
+import { readNumber, UNIT_LENGTHS, type Units } from './units';
 
 /** In metres or feet. The range in feet is the wider. */
 export const ROOM_SIDES = { metric: { least: 2, most: 300 }, imperial: { least: 6, most: 1_000 } };
 
 /** A side as typed, with a decimal point or comma, in centimetres; null unless it is a number within the limits. */
 export function readRoomSide(text: string, units: Units): number | null {
-  const typed = text.normalize('NFKC').trim();
-  const length = /^\d+([.,]\d{0,2})?$/.test(typed) ? Number(typed.replace(',', '.')) : NaN;
+  const length = readNumber(text) ?? NaN;
   const { least, most } = ROOM_SIDES[units];
   return length >= least && length <= most ? Math.round(length * UNIT_LENGTHS[units].room) : null;
 }

@@ -91,36 +91,52 @@ function fill(
   });
 }
 
-/** From the neatest to the most thorough: centred blocks that grow, the room edge to edge, then small steps. */
-function* latticesIn(walls: Box, tables: readonly Shape[], spacing: Spacing): Generator<Lattice> {
-  const area = grow(walls, spacing.tables / 2 - spacing.walls);
-  const { width, height } = sizeOf(area);
-  const centred = (cell: Size, columns: number, rows: number): Lattice => {
-    const { x, y } = centreOf(area);
-    return {
-      corner: { x: x - (columns * cell.width) / 2, y: y - (rows * cell.height) / 2 },
-      cell,
-      columns,
-      rows,
-    };
+const areaWithin = (walls: Box, spacing: Spacing): Box => grow(walls, spacing.tables / 2 - spacing.walls);
+
+function centredIn(area: Box, cell: Size, columns: number, rows: number): Lattice {
+  const { x, y } = centreOf(area);
+  return {
+    corner: { x: x - (columns * cell.width) / 2, y: y - (rows * cell.height) / 2 },
+    cell,
+    columns,
+    rows,
   };
+}
+
+/** True grids, the neatest first: centred blocks that grow, then the room edge to edge, then blocks against a wall. */
+function* gridsIn(walls: Box, tables: readonly Shape[], spacing: Spacing): Generator<Lattice> {
+  const area = areaWithin(walls, spacing);
+  const { width, height } = sizeOf(area);
   const cell = cellFor(tables, spacing.tables);
   const [mostColumns, mostRows] = [Math.floor(width / cell.width), Math.floor(height / cell.height)];
-  if (mostColumns > 0 && mostRows > 0) {
-    const cells = cellsNeeded(tables, cell, spacing.tables);
-    let columns = Math.min(mostColumns, cells, Math.ceil(Math.sqrt((cells * mostColumns) / mostRows)));
-    let rows = Math.min(mostRows, Math.ceil(cells / columns));
-    for (;;) {
-      if (columns * rows >= cells) yield centred(cell, columns, rows);
-      if (columns === mostColumns && rows === mostRows) break;
-      if (rows === mostRows || (columns < mostColumns && columns / mostColumns <= rows / mostRows)) columns++;
-      else rows++;
-    }
-    yield centred({ width: width / mostColumns, height: height / mostRows }, mostColumns, mostRows);
+  if (mostColumns <= 0 || mostRows <= 0) return;
+  const cells = cellsNeeded(tables, cell, spacing.tables);
+  let columns = Math.min(mostColumns, cells, Math.ceil(Math.sqrt((cells * mostColumns) / mostRows)));
+  let rows = Math.min(mostRows, Math.ceil(cells / columns));
+  for (;;) {
+    if (columns * rows >= cells) yield centredIn(area, cell, columns, rows);
+    if (columns === mostColumns && rows === mostRows) break;
+    if (rows === mostRows || (columns < mostColumns && columns / mostColumns <= rows / mostRows)) columns++;
+    else rows++;
   }
+  const spread = { width: width / columns, height: height / rows };
+  yield centredIn(area, spread, columns, rows);
+  if (columns * rows < cells) return;
+  // Rows that shift towards one end can clear a dance floor or a stage that centred ones touch.
+  for (const across of [cell.width, spread.width]) {
+    const lattice = centredIn(area, { width: across, height: cell.height }, columns, rows);
+    for (const y of [area.minY, area.maxY - rows * cell.height])
+      yield { ...lattice, corner: { ...lattice.corner, y } };
+  }
+}
+
+/** Small steps, which find space where no grid does, though not in straight rows. */
+function* stepsIn(walls: Box, tables: readonly Shape[], spacing: Spacing): Generator<Lattice> {
+  const area = areaWithin(walls, spacing);
+  const cell = cellFor(tables, spacing.tables);
   const step = { width: cell.width / FINE_STEPS, height: cell.height / FINE_STEPS };
-  const steps = (length: number, by: number): number => Math.max(0, Math.floor(length / by));
-  yield centred(step, steps(width, step.width), steps(height, step.height));
+  const steps = (side: keyof Size): number => Math.max(0, Math.floor(sizeOf(area)[side] / step[side]));
+  yield centredIn(area, step, steps('width'), steps('height'));
 }
 
 function onOpenFloor(tables: readonly Shape[], fixed: readonly PlanItem[], anchor: Anchor): RoomPoint[] {
@@ -147,12 +163,13 @@ export function layRows(floor: Floor, tables: readonly Shape[], anchor: Anchor):
 
   const walls = roomBounds(floor.room);
   let best: Spots = tables.map(() => undefined);
-  for (const spacing of SPACINGS)
-    for (const lattice of latticesIn(walls, tables, spacing)) {
-      const spots = fill(lattice, tables, fixed, spacing);
-      if (placedCount(spots) === tables.length) return { spots: spots as RoomPoint[], spacing, outside: 0 };
-      if (placedCount(spots) > placedCount(best)) best = spots;
-    }
+  for (const latticesIn of [gridsIn, stepsIn])
+    for (const spacing of SPACINGS)
+      for (const lattice of latticesIn(walls, tables, spacing)) {
+        const spots = fill(lattice, tables, fixed, spacing);
+        if (placedCount(spots) === tables.length) return { spots: spots as RoomPoint[], spacing, outside: 0 };
+        if (placedCount(spots) > placedCount(best)) best = spots;
+      }
 
   const leftOver = tables.filter((_, index) => !best[index]);
   const below = onOpenFloor(leftOver, fixed, {

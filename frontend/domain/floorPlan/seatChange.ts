@@ -1,13 +1,15 @@
-import { seatedAt } from '../event/lookup';
+import { byId, groupBy, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { chairEdges, edgesOf } from './tableLayout';
 
 /** What a new seat count does to those at a table. */
 export interface SeatChange {
-  /** Those on the highest chairs, when too few remain. */
+  /** Those who lose their seat, when too few remain. */
   losing: Guest[];
   /** Those who stay at the table but whose own chair is taken away. */
   shifted: Guest[];
+  /** Those of the shifted who end up on another side or end. */
+  crossing: Guest[];
   /** The chair of each who stays. */
   chairs: Map<Guest, number>;
 }
@@ -26,9 +28,17 @@ export function chairAfterChange(table: Table, seats: number, seatIndex: number)
   return at ? indexesOf(table, seats)[at.edge][at.place] : undefined;
 }
 
-export function planSeatChange(doc: EventDocument, table: Table, seats: number): SeatChange {
+/** `leavingIds` lose their seats. While too few remain, so do those on the highest chairs. */
+export function planSeatChange(
+  doc: EventDocument,
+  table: Table,
+  seats: number,
+  leavingIds: readonly string[] = [],
+): SeatChange {
   const seated = seatedAt(doc, table.id);
-  const staying = seats < table.seats ? seated.slice(0, seats) : seated;
+  const staying = seated
+    .filter(({ id }) => !leavingIds.includes(id))
+    .slice(0, seats < table.seats ? seats : Infinity);
   const chairs = new Map<Guest, number>();
   const indexOf = (guest: Guest): number => guest.seatIndex ?? 0;
   for (const guest of staying) {
@@ -56,5 +66,22 @@ export function planSeatChange(doc: EventDocument, table: Table, seats: number):
   hand(edges.filter((_, edge) => !edgesOf(table)[edge].isEnd).flat(), standing());
   hand(edges.flat(), standing());
   standing().forEach((guest, rank) => chairs.set(guest, Math.max(indexOf(guest), seats + rank)));
-  return { losing: seated.slice(staying.length), shifted, chairs };
+  const crossing = shifted.filter(
+    (guest) => !edges[locate(table, indexOf(guest))?.edge ?? 0].includes(chairs.get(guest) as number),
+  );
+  return { losing: seated.filter((guest) => !chairs.has(guest)), shifted, crossing, chairs };
+}
+
+/** For each keep-together group that a change parts, those who leave and those who stay. */
+export function partedBy(
+  doc: EventDocument,
+  { losing, chairs }: SeatChange,
+): { leaving: Guest[]; staying: Guest[] }[] {
+  return [...groupBy(losing, (guest) => guest.groupId)]
+    .filter(([groupId]) => byId(doc.groups).get(groupId)?.keepTogether)
+    .map(([groupId, leaving]) => ({
+      leaving,
+      staying: [...chairs.keys()].filter((guest) => guest.groupId === groupId),
+    }))
+    .filter(({ staying }) => staying.length > 0);
 }

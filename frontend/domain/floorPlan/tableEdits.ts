@@ -92,6 +92,13 @@ export function tablesNeeded(doc: EventDocument, seats: number): number {
 export const tableNamed = (doc: EventDocument, name: string): Table | undefined =>
   byFoldedName(doc.tables).get(foldText(name));
 
+/** The seats for one large table: as many as are lacking, where that suits its shape. */
+export function suggestedSeats(doc: EventDocument, shape: TableShape): number {
+  const { usualSeats, mostSeats } = shapeUnit({ shape });
+  const lacking = attendingGuests(doc).length - seatCount(doc);
+  return lacking >= usualSeats / 2 && lacking <= mostSeats ? lacking : usualSeats;
+}
+
 /** Whether another table has this name. */
 export function isNameTaken(doc: EventDocument, tableId: string, name: string): boolean {
   const wanted = foldText(name);
@@ -138,11 +145,16 @@ export function resetTableSize(doc: EventDocument, tableId: string): EventDocume
  * Everyone keeps their side or end of the table, so their chair's number may change. Guests on chairs
  * that no longer exist shift to free ones. Adding chairs to an overfull table unseats nobody.
  */
-export function setSeatCount(doc: EventDocument, tableId: string, seats: number): EventDocument {
+export function setSeatCount(
+  doc: EventDocument,
+  tableId: string,
+  seats: number,
+  leavingIds?: readonly string[],
+): EventDocument {
   const table = byId(doc.tables).get(tableId);
   if (!table) return doc;
   checkSeats(table.shape, seats);
-  const { losing, chairs } = planSeatChange(doc, table, seats);
+  const { losing, chairs } = planSeatChange(doc, table, seats, leavingIds);
   const changed = new Map(losing.map((guest) => [guest, withoutSeat(guest)]));
   for (const [guest, seatIndex] of chairs)
     if (seatIndex !== guest.seatIndex) changed.set(guest, { ...guest, seatIndex });

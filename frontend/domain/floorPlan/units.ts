@@ -10,6 +10,16 @@ export const UNIT_LENGTHS = {
   imperial: { room: 30.48, furniture: 2.54 },
 } as const;
 
+/** A number as typed, with a decimal point or comma and up to two decimals; null for anything else. */
+export function readNumber(text: string): number | null {
+  const typed = text.normalize('NFKC').trim();
+  return /^-?\d+([.,]\d{0,2})?$/.test(typed) ? Number(typed.replace(',', '.')) : null;
+}
+
+/** A number as it stands in a field, which `readNumber` reads back. */
+export const numberToType = (value: number, t: Translate): string =>
+  new Intl.NumberFormat(t.language, { maximumFractionDigits: 2, useGrouping: false }).format(value);
+
 /** In metres or feet, to a tenth. */
 const inRoomUnits = (centimetres: number, units: Units): number =>
   Math.round((centimetres / UNIT_LENGTHS[units].room) * 10) / 10;

@@ -28,4 +28,17 @@ export const room = {
     outside: 'Outside only',
   },
   seatLimit: 'A table of this shape has 1 to %{limit} seats.',
+  sizeField: { metric: '%{side} (cm)', imperial: '%{side} (in)' },
+  place: { x: 'Centre from the left', y: 'Centre from the top', rotation: 'Rotation (°)' },
+  fewerSeats: {
+    title: 'Change %{name} to %{seats}?',
+    choose: 'Choose who leaves this table.',
+    losing: { one: '%{names} will lose their seat.', other: '%{names} will lose their seats.' },
+    parts: 'This parts %{leaving} from %{staying}.',
+    crossing: {
+      one: '%{names} will move to another side of the table.',
+      other: '%{names} will move to another side of the table.',
+    },
+    confirm: 'Change the seats',
+  },
 } as const;

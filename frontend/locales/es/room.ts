@@ -30,4 +30,17 @@ export const room: Messages<'room'> = {
     outside: 'Solo por fuera',
   },
   seatLimit: 'Una mesa de esta forma tiene de 1 a %{limit} asientos.',
+  sizeField: { metric: '%{side} (cm)', imperial: '%{side} (pulg.)' },
+  place: { x: 'Centro desde la izquierda', y: 'Centro desde arriba', rotation: 'Giro (°)' },
+  fewerSeats: {
+    title: '¿Dejar %{name} en %{seats}?',
+    choose: 'Elige quién deja esta mesa.',
+    losing: { one: '%{names} perderá su asiento.', other: '%{names} perderán su asiento.' },
+    parts: 'Esto separa a %{leaving} de %{staying}.',
+    crossing: {
+      one: '%{names} pasará a otro lado de la mesa.',
+      other: '%{names} pasarán a otro lado de la mesa.',
+    },
+    confirm: 'Cambiar los asientos',
+  },
 };

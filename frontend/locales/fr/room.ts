@@ -30,4 +30,17 @@ export const room: Messages<'room'> = {
     outside: 'À l’extérieur',
   },
   seatLimit: 'Une table de cette forme compte de 1 à %{limit} places.',
+  sizeField: { metric: '%{side} (cm)', imperial: '%{side} (po)' },
+  place: { x: 'Centre depuis la gauche', y: 'Centre depuis le haut', rotation: 'Rotation (°)' },
+  fewerSeats: {
+    title: 'Passer %{name} à %{seats} ?',
+    choose: 'Choisissez qui quitte cette table.',
+    losing: { one: '%{names} perdra sa place.', other: '%{names} perdront leur place.' },
+    parts: 'Cela sépare %{leaving} de %{staying}.',
+    crossing: {
+      one: '%{names} changera de côté de la table.',
+      other: '%{names} changeront de côté de la table.',
+    },
+    confirm: 'Modifier les places',
+  },
 };

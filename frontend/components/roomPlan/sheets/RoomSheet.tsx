@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Field, Row, Sheet } from '@/components/ui';
 import type { Room } from '@/domain/event/schema';
 import { readRoomSide, ROOM_SIDES, setRoom, suggestedRoom } from '@/domain/floorPlan/room';
-import { UNIT_LENGTHS } from '@/domain/floorPlan/units';
+import { numberToType, UNIT_LENGTHS } from '@/domain/floorPlan/units';
 import { useEdit } from '@/hooks/useEdit';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -21,7 +21,6 @@ export function RoomSheet({ onSaved, onClose }: { onSaved: () => void; onClose: 
   const [typed, setTyped] = useState<Partial<Record<keyof Room, string>>>({});
   const [isChecked, setChecked] = useState(false);
   const shown = doc.room ?? suggestedRoom(doc, units);
-  const format = new Intl.NumberFormat(t.language, { maximumFractionDigits: 2, useGrouping: false });
   const lengthOf = (side: keyof Room): number | null =>
     typed[side] === undefined ? Math.round(shown[side]) : readRoomSide(typed[side], units);
 
@@ -49,7 +48,7 @@ export function RoomSheet({ onSaved, onClose }: { onSaved: () => void; onClose: 
             key={side}
             grow
             label={t(`roomPlan.room.field.${units}`, { side: t(`roomPlan.size.${side}`) })}
-            value={typed[side] ?? format.format(shown[side] / UNIT_LENGTHS[units].room)}
+            value={typed[side] ?? numberToType(shown[side] / UNIT_LENGTHS[units].room, t)}
             error={
               isChecked && lengthOf(side) === null ? t('roomPlan.room.invalid', ROOM_SIDES[units]) : undefined
             }

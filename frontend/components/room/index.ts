@@ -1,0 +1,3 @@
+export { ElementName } from './ElementName';
+export { ItemMeasures } from './ItemMeasures';
+export { TableFormFields } from './TableFormFields';
