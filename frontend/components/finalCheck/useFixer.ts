@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { editAndTell } from '@/components/seating/handSeating';
+import { editAndTell } from '@/components/seating/editByHand';
 import { eventRoute } from '@/constants/routes';
 import type { Issue } from '@/domain/checks';
 import { fixInSlices, remedyInSlices, seatInSlices } from '@/domain/checks/fixes';

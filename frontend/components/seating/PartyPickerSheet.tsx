@@ -3,8 +3,17 @@ import { type ReactElement, useCallback } from 'react';
 import { ListRow, PersonRow } from '@/components/ui';
 import { byId, seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
+import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { fullName } from '@/domain/guests/names';
-import { candidatesFor, groupOf, type Party, swapPartners } from '@/domain/seating/byHand';
+import {
+  candidatesFor,
+  groupOf,
+  partiesToSwapAt,
+  type Party,
+  partyName,
+  swapPartners,
+} from '@/domain/seating/byHand';
+import { guestSearch } from '@/domain/seating/byHand/parties';
 import { tableNames } from '@/domain/seating/preview/causeWording';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -18,13 +27,17 @@ interface PickerProps {
   find: (query: string) => readonly Party[];
   /** Resolves to true when the sheet has done its job. */
   onPick: (guestIds: string[]) => Promise<boolean>;
+  /** Called before `onClose`, once it has. */
+  onPicked?: () => void;
   onClose: () => void;
 }
 
-function Picker({ onPick, ...sheet }: PickerProps): ReactElement {
+function Picker({ onPick, onPicked, ...sheet }: PickerProps): ReactElement {
   const t = useT();
   const pick = async ({ guests }: Party): Promise<void> => {
-    if (await onPick(guests.map((guest) => guest.id))) sheet.onClose();
+    if (!(await onPick(guests.map((guest) => guest.id)))) return;
+    onPicked?.();
+    sheet.onClose();
   };
   return (
     <SearchSheet
@@ -91,11 +104,43 @@ export function SwapPickerSheet({ guest, onClose, onSwapped }: SwapPickerProps):
   const doc = useEvent();
   const { swap } = useSeatingActions();
   const find = useCallback((query: string) => swapPartners(doc, guest, query), [doc, guest]);
-  const swapWith = async ([otherId]: string[]): Promise<boolean> => {
-    const isDone = await swap(guest.id, otherId);
-    if (isDone) onSwapped?.();
-    return isDone;
-  };
   const title = t('seating.picker.swapWith', { name: fullName(guest) });
-  return <Picker title={title} find={find} onPick={swapWith} onClose={onClose} />;
+  return (
+    <Picker
+      title={title}
+      find={find}
+      onPick={([otherId]) => swap(guest.id, otherId)}
+      onPicked={onSwapped}
+      onClose={onClose}
+    />
+  );
+}
+
+interface SwapPartyProps extends Omit<SwapPickerProps, 'guest'> {
+  /** Those of one group who share a table. */
+  party: Party;
+}
+
+/** Swaps a party with one at another table, chosen from those with which everyone keeps a chair. */
+export function SwapPartySheet({ party, onClose, onSwapped }: SwapPartyProps): ReactElement {
+  const t = useT();
+  const doc = useEvent();
+  const { swapParties } = useSeatingActions();
+  const guestIds = party.guests.map(({ id }) => id);
+  const find = (query: string): Party[] => {
+    const matches = guestSearch(doc, query);
+    return tablesInOrder(doc, t.language)
+      .flatMap((table) => partiesToSwapAt(doc, guestIds, table))
+      .filter(({ guests }) => guests.some(matches));
+  };
+  const title = t('seating.picker.swapWith', { name: partyName(party) });
+  return (
+    <Picker
+      title={title}
+      find={find}
+      onPick={(ids) => swapParties(guestIds, ids)}
+      onPicked={onSwapped}
+      onClose={onClose}
+    />
+  );
 }

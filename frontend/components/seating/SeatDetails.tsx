@@ -3,11 +3,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button, Pill, Row, Stack, STATUS_LOOKS, Text } from '@/components/ui';
 import { seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
-import { attendingMembers, groupOf } from '@/domain/seating/byHand';
+import { attendingMembers, groupOf, partiesAt } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
-import { PartyPickerSheet, SwapPickerSheet } from './PartyPickerSheet';
+import { PartyPickerSheet, SwapPartySheet, SwapPickerSheet } from './PartyPickerSheet';
 import { TablePickerSheet } from './TablePickerSheet';
 import { useSeatingActions } from './useSeatingActions';
 
@@ -51,12 +51,13 @@ export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactN
   const doc = useEvent();
   const actions = useSeatingActions();
   const [moving, setMoving] = useState<string[] | null>(null);
-  const [isSwapping, setSwapping] = useState(false);
-  const { onMove = setMoving, onSwap = () => setSwapping(true) } = props;
+  const [swapping, setSwapping] = useState<'guest' | 'party' | null>(null);
+  const { onMove = setMoving, onSwap = () => setSwapping('guest') } = props;
 
   const group = groupOf(doc, guest);
   const memberIds = group ? attendingMembers(doc, group.id).map((member) => member.id) : [];
   const isSeated = guest.tableId !== null;
+  const party = partiesAt(doc, guest.tableId ?? '').find((at) => at.group && at.group === group);
   const unseat = async (): Promise<void> => {
     if (await actions.unseat([guest.id])) onLeft?.();
   };
@@ -66,7 +67,12 @@ export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactN
       <Row wrap>
         {group && <Pill tone="accent" icon="people" label={group.name} />}
         <Pill {...STATUS_LOOKS[guest.status]} label={t(`common.status.${guest.status}`)} />
-        <Pill tone="quiet" icon="restaurant-outline" label={t(`common.meal.${guest.meal}`)} />
+        <Pill
+          tone="quiet"
+          icon="restaurant-outline"
+          label={[t(`common.meal.${guest.meal}`), guest.dish].filter(Boolean).join(' · ')}
+        />
+        {guest.allergies !== null && <Pill tone="danger" icon="warning" label={guest.allergies} />}
         {guest.locked && <Pill tone="accent" icon="lock-closed" label={t('common.locked')} />}
       </Row>
       {guest.notes !== null && (
@@ -101,6 +107,15 @@ export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactN
           label={t('seating.action.swap')}
           onPress={() => onSwap(guest.id)}
         />
+        {party && (
+          <Button
+            compact
+            grow
+            icon="swap-horizontal"
+            label={t('seating.action.swapGroup', { count: party.guests.length })}
+            onPress={() => setSwapping('party')}
+          />
+        )}
         {isSeated && (
           <>
             <Button
@@ -122,7 +137,12 @@ export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactN
         {children}
       </Row>
       {moving && <TablePickerSheet guestIds={moving} onSeated={onLeft} onClose={() => setMoving(null)} />}
-      {isSwapping && <SwapPickerSheet guest={guest} onSwapped={onLeft} onClose={() => setSwapping(false)} />}
+      {swapping === 'guest' && (
+        <SwapPickerSheet guest={guest} onSwapped={onLeft} onClose={() => setSwapping(null)} />
+      )}
+      {swapping === 'party' && party && (
+        <SwapPartySheet party={party} onSwapped={onLeft} onClose={() => setSwapping(null)} />
+      )}
     </Stack>
   );
 }

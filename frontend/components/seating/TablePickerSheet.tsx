@@ -1,12 +1,14 @@
 import { type ReactElement, useCallback } from 'react';
 
 import { Button, ListRow, Pill } from '@/components/ui';
-import type { EventDocument, Guest } from '@/domain/event/schema';
-import { partyOf, type TableChoice, tableChoices, whoSits } from '@/domain/seating/byHand';
+import { seatedAt } from '@/domain/event/lookup';
+import type { EventDocument } from '@/domain/event/schema';
+import { describeFit, partyOf, type TableChoice, tableChoices, whoSits } from '@/domain/seating/byHand';
 import { guestNames } from '@/domain/seating/preview/causeWording';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
+import { describeAbsent } from './handSeating';
 import { SearchSheet } from './SearchSheet';
 import { useSeatingActions } from './useSeatingActions';
 
@@ -37,13 +39,11 @@ export function TablePickerSheet({ guestIds, onClose, onSeated }: TablePickerPro
   return (
     <SearchSheet
       title={t('seating.picker.tableTitle')}
-      subtitle={guestNames(party, t)}
+      subtitle={[guestNames(party, t), describeAbsent(doc, guestIds, t)].filter(Boolean).join(' · ')}
       searchLabel={t('seating.picker.searchTables')}
       emptyMessage={t('seating.refusal.noTables')}
       find={find}
-      renderItem={(choice) => (
-        <ChoiceRow doc={doc} choice={choice} party={party} onPress={() => seatAt(choice.table.id)} />
-      )}
+      renderItem={(choice) => <ChoiceRow doc={doc} choice={choice} onPress={() => seatAt(choice.table.id)} />}
       footer={
         doc.tables.length > 0 && party.some((guest) => guest.tableId === null) ? (
           <Button variant="primary" label={t('seating.picker.first')} onPress={seatAt} />
@@ -54,27 +54,31 @@ export function TablePickerSheet({ guestIds, onClose, onSeated }: TablePickerPro
   );
 }
 
-interface ChoiceRowProps {
+function ChoiceRow({
+  doc,
+  choice,
+  onPress,
+}: {
   doc: EventDocument;
   choice: TableChoice;
-  party: readonly Guest[];
   onPress: () => void;
-}
-
-function ChoiceRow({ doc, choice, party, onPress }: ChoiceRowProps): ReactElement {
+}): ReactElement {
   const t = useT();
-  const { table, others, missing, rivals, isPresent } = choice;
-  const taken = others.length + party.filter((guest) => guest.tableId === table.id).length;
+  const { table, missing, isPresent } = choice;
+  const seated = seatedAt(doc, table.id);
+  const { against, inFavour } = isPresent ? { against: [], inFavour: [] } : describeFit(doc, choice, t);
   const room =
     missing > 0
       ? t('seating.picker.short', { count: missing })
-      : t('seating.free', { count: table.seats - taken });
+      : t('seating.free', { count: table.seats - seated.length });
+  const reasons = [...against, ...inFavour];
   const meta = [
     isPresent ? t('seating.picker.present') : room,
     table.locked && t('common.locked'),
-    rivals.length > 0 ? t('seating.picker.rivals', { names: guestNames(rivals, t) }) : whoSits(doc, others),
+    ...(reasons.length > 0 ? reasons : [whoSits(doc, seated)]),
   ];
-  const tone = isPresent || missing > 0 ? 'quiet' : rivals.length > 0 || table.locked ? 'warning' : 'success';
+  const tone =
+    isPresent || missing > 0 ? 'quiet' : against.length > 0 || table.locked ? 'warning' : 'success';
   const icons = { quiet: 'remove', warning: 'warning-outline', success: 'checkmark' } as const;
   return (
     <ListRow
@@ -82,8 +86,8 @@ function ChoiceRow({ doc, choice, party, onPress }: ChoiceRowProps): ReactElemen
       meta={meta.filter(Boolean).join(' · ')}
       icon={table.locked ? 'lock-closed' : icons[tone]}
       tone={tone}
-      lines={2}
-      trailing={<Pill tone="quiet" label={`${taken}/${table.seats}`} />}
+      lines={3}
+      trailing={<Pill tone="quiet" label={`${seated.length}/${table.seats}`} />}
       onPress={onPress}
     />
   );

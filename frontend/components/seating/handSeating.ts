@@ -1,60 +1,32 @@
-import { LIMITS } from '@/constants/limits';
-import { describeHarm, describeMoves } from '@/domain/checks/wording';
-import { byId, seatedAt } from '@/domain/event/lookup';
+import { describeMoves } from '@/domain/checks/wording';
+import { byId, seatedAt, separatedFrom } from '@/domain/event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
 import { chairAfterChange } from '@/domain/floorPlan/seatChange';
 import { setSeatCount } from '@/domain/floorPlan/tableEdits';
+import { shapeUnit } from '@/domain/floorPlan/tableLayout';
 import {
   firstTableWithRoom,
+  bestSwapsAt,
+  type Party,
+  partyName,
   partyOf,
   roomiestFor,
   seatParty,
   type SeatTarget,
-  swapGuests,
   unseatGuests,
-  vacancyFor,
+  seatsMissing,
 } from '@/domain/seating/byHand';
 import { withGuests } from '@/domain/seating/byHand/edits';
-import { locksOverridden } from '@/domain/seating/byHand/overrides';
-import { describeHolds, guestNames, sentences } from '@/domain/seating/preview/causeWording';
+import { guestNames, sentences } from '@/domain/seating/preview/causeWording';
 import type { Translate } from '@/locales';
 import { ask, confirm } from '@/stores/dialog';
-import { announceEdit, editEvent } from '@/stores/editing';
-import { getEvent } from '@/stores/library';
 import { currentT } from '@/stores/preferences';
 import { showToast } from '@/stores/toast';
 
-type Told = (before: EventDocument, after: EventDocument, t: Translate) => string;
+import { editAndTell, editByHand, mayOverrideLocks, refuse } from './editByHand';
+import { swapPartiesByHand } from './handSwaps';
 
-/** Applies an edit, and says what it did and what it broke, with Undo. False when it was refused. */
-export function editAndTell(eventId: string, label: string, edit: Edit, told: Told = describeMoves): boolean {
-  const t = currentT();
-  const before = getEvent(eventId);
-  const outcome = editEvent(eventId, label, edit);
-  const after = getEvent(eventId);
-  if (outcome === 'changed' && before && after) {
-    const harm = describeHarm(before, after, t);
-    const message = sentences([told(before, after, t), harm ?? ''].filter(Boolean), t);
-    announceEdit(eventId, message, harm ? 'warning' : 'success');
-  }
-  return outcome !== 'refused';
-}
-
-/** Asks when the edit touches a locked guest or table. */
-async function mayOverrideLocks(doc: EventDocument, edit: Edit): Promise<boolean> {
-  const t = currentT();
-  const holds = locksOverridden(doc, edit(doc));
-  const question = {
-    title: t('seating.locks.title'),
-    message: describeHolds(holds, t),
-    label: t('seating.locks.confirm'),
-  };
-  return holds.length === 0 || confirm(question);
-}
-
-async function editByHand(doc: EventDocument, label: string, edit: Edit, told?: Told): Promise<boolean> {
-  return (await mayOverrideLocks(doc, edit)) && editAndTell(doc.event.id, label, edit, told);
-}
+export { editAndTell };
 
 /** Where a party now sits, and who at that table shifted along to make room. */
 function describeSeating(
@@ -77,27 +49,65 @@ function describeSeating(
   return sentences([describeMoves(alreadyShifted, after, t), aside], t);
 }
 
-function refuse(message: string): false {
-  showToast(message, { tone: 'danger' });
-  return false;
-}
-
 function whyNowhere(doc: EventDocument, guestIds: readonly string[], t: Translate): string {
   if (doc.tables.length === 0) return t('seating.refusal.noTables');
   const roomiest = roomiestFor(doc, guestIds);
   if (!roomiest) return t('seating.refusal.allLocked');
-  if (roomiest.missing === 0) return t('seating.refusal.rivals');
+  if (roomiest.missing === 0) return t('seating.refusal.barred');
   return t('seating.refusal.noRoom', { table: roomiest.table.name, count: roomiest.missing });
 }
 
-function askAboutRoom(table: Table, count: number, t: Translate): Promise<'chairs' | 'anyway' | null> {
-  const chairs = { value: 'chairs', label: t('seating.small.addChairs', { count }) } as const;
-  const anyway = { value: 'anyway', label: t('seating.small.anyway') } as const;
-  return ask({
+const MOST_SWAPS_OFFERED = 2;
+
+/** What to do about a table that is `count` seats short: add chairs, overfill it, or swap with a party there. */
+async function askAboutRoom(
+  doc: EventDocument,
+  guestIds: readonly string[],
+  table: Table,
+  count: number,
+): Promise<'chairs' | 'anyway' | Party | null> {
+  const t = currentT();
+  const swaps = bestSwapsAt(doc, guestIds, table).slice(0, MOST_SWAPS_OFFERED);
+  const canGrow = table.seats + count <= shapeUnit(table).mostSeats;
+  const answer = await ask({
     title: t('seating.small.title'),
     message: t('seating.refusal.tooSmall', { table: table.name, count }),
-    answers: table.seats + count <= LIMITS.seatsAtTable ? [chairs, anyway] : [anyway],
+    answers: [
+      ...swaps.map((party) => ({
+        value: party.key,
+        label: t('seating.small.swap', { name: partyName(party) }),
+      })),
+      ...(canGrow ? [{ value: 'chairs', label: t('seating.small.addChairs', { count }) }] : []),
+      { value: 'anyway', label: t('seating.small.anyway') },
+    ],
   });
+  return answer === 'chairs' || answer === 'anyway'
+    ? answer
+    : (swaps.find(({ key }) => key === answer) ?? null);
+}
+
+/** Asks before guests who are separated from each other are put at one table. */
+async function maySitTogether(doc: EventDocument, party: readonly Guest[]): Promise<boolean> {
+  const t = currentT();
+  for (const guest of party) {
+    const others = separatedFrom(doc.separations).get(guest.id);
+    const other =
+      others && party.find(({ id, tableId }) => others.has(id) && (!tableId || tableId !== guest.tableId));
+    if (!other) continue;
+    const message = t('seating.separated.message', { names: guestNames([guest, other], t) });
+    return confirm({ title: t('seating.separated.title'), message, label: t('seating.small.anyway') });
+  }
+  return true;
+}
+
+/** A sentence on those of the guests who are passed over as absent, or nothing. */
+export function describeAbsent(doc: EventDocument, guestIds: readonly string[], t: Translate): string {
+  const absent = guestIds
+    .flatMap((id) => byId(doc.guests).get(id) ?? [])
+    .filter(({ status }) => status === 'absent');
+  return absent.length > 0
+    ? t('seating.did.absent', { names: guestNames(absent, t), count: absent.length })
+    : '';
 }
 
 export type Place = Omit<SeatTarget, 'anyway'>;
@@ -113,10 +123,18 @@ export async function seatByHand(
   const table = place ? byId(doc.tables).get(place.tableId) : firstTableWithRoom(doc, guestIds, t.language);
   if (!table) return refuse(place ? t('seating.refusal.tableGone') : whyNowhere(doc, guestIds, t));
 
+  if (!(await maySitTogether(doc, party))) return false;
+
   const isThere = (guest: Guest): boolean => guest.tableId === table.id;
-  const missing = party.every(isThere) ? 0 : vacancyFor(doc, guestIds)(table).missing;
-  const answer = missing > 0 ? await askAboutRoom(table, missing, t) : 'fits';
+  const missing = party.every(isThere) ? 0 : seatsMissing(doc, party, table);
+  const answer = missing > 0 ? await askAboutRoom(doc, guestIds, table, missing) : 'fits';
   if (answer === null) return false;
+  if (typeof answer === 'object')
+    return swapPartiesByHand(
+      doc,
+      guestIds,
+      answer.guests.map(({ id }) => id),
+    );
 
   // More chairs can renumber the others, so locks and moves are judged against the longer table.
   const seats = table.seats + (answer === 'chairs' ? missing : 0);
@@ -132,23 +150,14 @@ export async function seatByHand(
     doc.event.id,
     t('seating.step.seat', { names: guestNames(party, t) }),
     (now) => seat(prepare(now)),
-    (before, after) => describeSeating(prepare(before), after, table, guestIds, t),
-  );
-}
-
-export async function swapByHand(doc: EventDocument, guestAId: string, guestBId: string): Promise<boolean> {
-  const t = currentT();
-  const pair = partyOf(doc, [guestAId, guestBId]);
-  if (pair.length < 2) return false;
-  const names = guestNames(pair, t);
-  const told = pair.every((guest) => guest.tableId)
-    ? () => t('seating.did.swapped', { names })
-    : describeMoves;
-  return editByHand(
-    doc,
-    t('seating.step.swap', { names }),
-    (now) => swapGuests(now, guestAId, guestBId),
-    told,
+    (before, after) =>
+      sentences(
+        [
+          describeSeating(prepare(before), after, table, guestIds, t),
+          describeAbsent(doc, guestIds, t),
+        ].filter(Boolean),
+        t,
+      ),
   );
 }
 

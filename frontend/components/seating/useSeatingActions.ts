@@ -10,13 +10,17 @@ import { editEvent } from '@/stores/editing';
 import { getEvent } from '@/stores/library';
 import { currentT } from '@/stores/preferences';
 
-import { type Place, seatByHand, swapByHand, unseatByHand } from './handSeating';
+import { type Place, seatByHand, unseatByHand } from './handSeating';
+import { swapPartiesByHand, swapTablesByHand } from './handSwaps';
 
 /** Each promise is false when the planner backed out or was told why it cannot be done. */
 export interface SeatingActions {
   /** Seats or moves guests. With no place, the app picks the first table with room. */
   seat: (guestIds: readonly string[], place?: Place) => Promise<boolean>;
   swap: (guestAId: string, guestBId: string) => Promise<boolean>;
+  swapParties: (guestIdsA: readonly string[], guestIdsB: readonly string[]) => Promise<boolean>;
+  /** Two tables' guests change tables. */
+  swapTables: (tableAId: string, tableBId: string) => Promise<boolean>;
   unseat: (guestIds: readonly string[]) => Promise<boolean>;
   lockSeat: (guest: Guest, locked: boolean) => void;
   lockTable: (table: Table, locked: boolean) => void;
@@ -36,7 +40,11 @@ function actionsFor(eventId: string): SeatingActions {
 
   return {
     seat: onEvent(seatByHand),
-    swap: onEvent(swapByHand),
+    swap: onEvent((doc, guestAId: string, guestBId: string) =>
+      swapPartiesByHand(doc, [guestAId], [guestBId]),
+    ),
+    swapParties: onEvent(swapPartiesByHand),
+    swapTables: onEvent(swapTablesByHand),
     unseat: onEvent(unseatByHand),
     lockSeat: (guest, locked) =>
       editEvent(eventId, lockStep(guestNames([guest], currentT()), locked), (doc) =>

@@ -9,12 +9,12 @@ import {
   seatParty,
   swapGuests,
   unseatGuests,
-  vacancyFor,
   hasNoChair,
 } from '../seating/byHand';
 import type { Cause } from '../seating/preview/causes';
 import { amend, briefOf, startDraft } from '../seating/preview/draft';
 import type { Remedy } from '../seating/preview/remedies';
+import { rankTables } from '../seating/rules';
 import { applySeats, compareScores, type Proposal, solveInSlices } from '../seating/solver';
 import type { Sliced } from '../seating/solver/types';
 import { exchangeFor } from './exchange';
@@ -71,8 +71,12 @@ function regroup(doc: EventDocument, { group, parts, waiting }: SplitIssue): Fix
   const anchor = parts.find(({ table, guests }) => guests.some((guest) => keepsChair(guest, table)));
   const [roomiest] = (anchor ? [anchor.table] : doc.tables)
     .filter((table) => !table.locked)
-    .map(vacancyFor(doc, members))
-    .filter(({ missing, rivals }) => missing === 0 && rivals.length === 0)
+    .flatMap((table) => rankTables(doc, members).find((fit) => fit.table === table) ?? [])
+    .filter(({ missing, breaks }) => missing === 0 && !breaks.some(({ kind }) => kind === 'separation'))
+    .map(({ table }) => ({
+      table,
+      others: seatedAt(doc, table.id).filter(({ id }) => !members.includes(id)),
+    }))
     .map(({ table, others }) => ({
       tableId: table.id,
       isHead: isHeadTable(table),

@@ -11,13 +11,15 @@ import { useT } from '@/hooks/useT';
 
 import { GuestSheet } from '../GuestSheet';
 import { PartyPickerSheet } from '../PartyPickerSheet';
+import { SwapTablesSheet } from '../SwapTablesSheet';
 import { useSeatingActions } from '../useSeatingActions';
 import { ByTableMenu } from './ByTableMenu';
 import type { LineHandlers } from './TableHeading';
 import { TableList } from './TableList';
 import { useFolding } from './useFolding';
 
-type OpenSheet = { kind: 'menu' } | { kind: 'guest'; guestId: string } | { kind: 'seat'; tableId: string };
+type OpenSheet =
+  { kind: 'menu' } | { kind: 'guest'; guestId: string } | { kind: 'seat' | 'swap'; tableId: string };
 
 /** Who sits at each table, with every hand edit. */
 export function ByTableScreen(): ReactElement {
@@ -33,6 +35,7 @@ export function ByTableScreen(): ReactElement {
       setOpen,
       openGuest: ({ id }) => setSheet({ kind: 'guest', guestId: id }),
       seatAt: (tableId) => setSheet({ kind: 'seat', tableId }),
+      swapTable: (tableId) => setSheet({ kind: 'swap', tableId }),
       toggleChosen: (tableId) =>
         setChosen((present) => {
           const next = new Set(present);
@@ -91,7 +94,7 @@ export function ByTableScreen(): ReactElement {
       />
     </>
   );
-  const seatingAt = sheet?.kind === 'seat' && byId(doc.tables).get(sheet.tableId);
+  const sheetTable = sheet && 'tableId' in sheet && byId(doc.tables).get(sheet.tableId);
   const { seated, attending } = countGuests(doc);
 
   return (
@@ -126,7 +129,8 @@ export function ByTableScreen(): ReactElement {
           />
         </GuestSheet>
       )}
-      {seatingAt && <PartyPickerSheet table={seatingAt} onClose={close} />}
+      {sheetTable && sheet.kind === 'seat' && <PartyPickerSheet table={sheetTable} onClose={close} />}
+      {sheetTable && sheet.kind === 'swap' && <SwapTablesSheet table={sheetTable} onClose={close} />}
     </Screen>
   );
 }

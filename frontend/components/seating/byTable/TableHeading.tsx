@@ -13,6 +13,7 @@ export interface LineHandlers {
   toggleChosen: (tableId: string) => void;
   openGuest: (guest: Guest) => void;
   seatAt: (tableId: string) => void;
+  swapTable: (tableId: string) => void;
 }
 
 interface TableHeadingProps {

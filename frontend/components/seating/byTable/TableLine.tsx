@@ -59,7 +59,7 @@ export function TableLine({ row, checked, canFold, handlers }: TableLineProps): 
     case 'foot':
       return (
         <Row wrap gap="none" style={[styles.slice, styles.padded, styles.bottom, styles.foot]}>
-          {table ? <TableLinks table={table} onSeat={handlers.seatAt} /> : <AutoSeatLink />}
+          {table ? <TableLinks table={table} handlers={handlers} /> : <AutoSeatLink />}
         </Row>
       );
   }
@@ -67,10 +67,10 @@ export function TableLine({ row, checked, canFold, handlers }: TableLineProps): 
 
 const TableLinks = memo(function TableLinks({
   table,
-  onSeat,
+  handlers,
 }: {
   table: Table;
-  onSeat: (tableId: string) => void;
+  handlers: LineHandlers;
 }): ReactElement {
   const t = useT();
   const { recalculate } = useSeatingActions();
@@ -86,7 +86,12 @@ const TableLinks = memo(function TableLinks({
       <Button
         {...link(t('seating.action.seatParty'))}
         icon="person-add-outline"
-        onPress={() => onSeat(table.id)}
+        onPress={() => handlers.seatAt(table.id)}
+      />
+      <Button
+        {...link(t('seating.action.swapTable'))}
+        icon="swap-horizontal"
+        onPress={() => handlers.swapTable(table.id)}
       />
       {!table.locked && (
         <Button

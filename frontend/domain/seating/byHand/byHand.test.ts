@@ -8,11 +8,14 @@ import { seatedAt } from '../../event/lookup';
 import {
   firstTableWithRoom,
   lockConfirmedGuests,
+  partiesToSwapAt,
   roomiestFor,
   seatParty,
   setGuestsLocked,
   setTableLocked,
   swapGuests,
+  swapParties,
+  swapTableGuests,
   tablesWithRoomFor,
   unseatGuests,
 } from '.';
@@ -173,4 +176,35 @@ test('the locks that an edit overrides are known', () => {
   expect(overridden(seatParty(doc, ['A'], { tableId: 't2' }))).toEqual(['A', 't2']);
   expect(overridden(unseatGuests(doc, ['c']))).toEqual(['t2']);
   expect(overridden(seatParty(doc, ['b'], { tableId: 't3' }))).toEqual([]);
+});
+
+describe('swaps', () => {
+  const at = (doc, tableId) =>
+    seatedAt(doc, tableId)
+      .map(({ id }) => id)
+      .join('');
+
+  test('parties of different sizes change tables and stay side by side', () => {
+    const doc = swapParties(sketch(['abcd', 'e.fg']), ['b', 'c'], ['f']);
+    expect([at(doc, 't1'), at(doc, 't2')]).toEqual(['afd', 'ebcg']);
+    expect(findBrokenInvariant(doc)).toBeNull();
+  });
+
+  test('a swap that would leave someone without a chair is refused, and is not offered', () => {
+    const doc = sketch(['abcd', 'efgh'], { kin: 'gh' });
+    expect(() => swapParties(doc, ['b', 'c'], ['f'])).toThrow('seating.refusal.tooSmall');
+    expect(partiesToSwapAt(doc, ['b', 'c'], doc.tables[1]).map(({ guests }) => guests.length)).toEqual([2]);
+  });
+
+  test('two tables change guests in their order, if both have the seats', () => {
+    const doc = swapTableGuests(sketch(['a...b', 'cd.']), 't1', 't2');
+    expect([at(doc, 't1'), at(doc, 't2')]).toEqual(['cd', 'ab']);
+    expect(() => swapTableGuests(sketch(['abc', 'd.']), 't1', 't2')).toThrow('seating.refusal.tooSmall');
+  });
+});
+
+test('unlocking gives a guest who was squeezed in the chair that has come free', () => {
+  const chairOf = (doc, id) => doc.guests.find((guest) => guest.id === id).seatIndex;
+  expect(chairOf(setTableLocked(sketch(['a.|b'], { table: { locked: true } }), 't1', false), 'b')).toBe(1);
+  expect(chairOf(setGuestsLocked(sketch(['a.|B']), ['B'], false), 'B')).toBe(1);
 });

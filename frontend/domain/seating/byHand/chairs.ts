@@ -1,5 +1,5 @@
 import type { Guest, Table } from '../../event/schema';
-import { chairsWrap } from '../../floorPlan/tableLayout';
+import { chairNeighbours } from '../../floorPlan/neighbours';
 
 /** Who sits on each of the real chairs. */
 type Chairs = (Guest | null)[];
@@ -8,6 +8,15 @@ type Chairs = (Guest | null)[];
 export const keepsChair = (guest: Guest, table: Table): boolean => guest.locked || table.locked;
 
 export const hasNoChair = (guest: Guest, table: Table): boolean => (guest.seatIndex ?? 0) >= table.seats;
+
+/** Whether two chairs are side by side or face each other. */
+function areNeighbours(table: Table, a: number, b: number): boolean {
+  const { beside, facing } = chairNeighbours(table);
+  return beside[a].includes(b) || facing[a].includes(b);
+}
+
+/** Whether the last chair leads on to the first. */
+const isRing = (table: Table): boolean => areNeighbours(table, 0, table.seats - 1);
 
 /** The table's chairs, after guests who had none have taken any that are free. */
 export function settledChairs(table: Table, seated: readonly Guest[]): Map<number, Guest> {
@@ -51,8 +60,10 @@ export function longestFreeRun(table: Table, staying: readonly Guest[]): number 
   const taken = settledChairs(table, staying);
   let longest = 0;
   let run = 0;
-  for (let step = 0; step < table.seats * (chairsWrap(table) ? 2 : 1); step++) {
-    run = taken.has(step % table.seats) ? 0 : run + 1;
+  for (let step = 0; step < 2 * table.seats; step++) {
+    const chair = step % table.seats;
+    const isUnbroken = step > 0 && areNeighbours(table, chair, (step - 1) % table.seats);
+    run = taken.has(chair) ? 0 : isUnbroken ? run + 1 : 1;
     longest = Math.max(longest, run);
   }
   return Math.min(longest, table.seats);
@@ -75,7 +86,7 @@ function* gapsToClose(table: Table, present: Chairs, count: number): Generator<[
   const free = chairs.filter((index) => !present[index]);
   for (let first = 0; first < free.length; first++) {
     const gaps = [...free, ...free].slice(first, first + count);
-    if (chairsWrap(table)) {
+    if (isRing(table)) {
       // Cutting the ring before the gaps lets guests shift one way, and after them the other.
       yield [gaps, indexesFrom(gaps[0], table.seats)];
       yield [gaps, indexesFrom(gaps[count - 1] + 1, table.seats)];
@@ -104,33 +115,51 @@ function* runLayouts(table: Table, present: Chairs, party: readonly Guest[]): Ge
   }
 }
 
+/** The runs that are free as they stand. */
+function* freeRuns(table: Table, present: Chairs, party: readonly Guest[]): Generator<[Chairs, number[]]> {
+  const starts = isRing(table) ? table.seats : table.seats - party.length + 1;
+  for (let start = 0; start < starts; start++) {
+    const run = indexesFrom(start, table.seats).slice(0, party.length);
+    if (run.some((index) => present[index])) continue;
+    const layout = [...present];
+    run.forEach((index, place) => (layout[index] = party[place]));
+    yield [layout, run];
+  }
+}
+
 function bestRun(table: Table, present: Chairs, party: readonly Guest[], tapped?: number): Chairs | null {
   if (party.length === 0) return present;
+  // Shifting others along has many more ways, which at a table of 100 are worth sparing.
+  const free = [...freeRuns(table, present, party)].filter(
+    ([, run]) => tapped === undefined || run.includes(tapped),
+  );
   let best: { layout: Chairs; cost: number[] } | null = null;
-  for (const [layout, run] of runLayouts(table, present, party)) {
+  for (const [layout, run] of free.length > 0 ? free : runLayouts(table, present, party)) {
     const shifted = present.filter((guest, index) => guest && layout[index] !== guest).length;
     const kept = party.filter((guest, place) => guest.tableId === table.id && guest.seatIndex === run[place]);
     // Compared in order, lower first.
     const cost = [
       Number(tapped !== undefined && !run.includes(tapped)),
-      Number(shifted > 0),
       -kinSideBySide(table, layout),
       shifted,
       tapped === undefined ? -kept.length : run.indexOf(tapped),
     ];
-    if (!best || isLower(cost, best.cost)) best = { layout, cost };
+    if (!best || compareInOrder(cost, best.cost) < 0) best = { layout, cost };
   }
   return best?.layout ?? null;
 }
 
-function isLower(a: readonly number[], b: readonly number[]): boolean {
-  const first = a.findIndex((value, index) => value !== b[index]);
-  return first >= 0 && a[first] < b[first];
-}
+/** Compares two lists of costs by their first difference. */
+export const compareInOrder = (a: readonly number[], b: readonly number[]): number =>
+  a.reduce((gap, value, place) => gap || value - b[place], 0);
 
 /** How many pairs of neighbours belong to one group. */
 function kinSideBySide(table: Table, layout: Chairs): number {
-  const after = (index: number): Guest | null =>
-    layout[chairsWrap(table) ? (index + 1) % layout.length : index + 1];
-  return layout.filter((guest, index) => guest?.groupId && guest.groupId === after(index)?.groupId).length;
+  let pairs = 0;
+  layout.forEach((guest, chair) => {
+    const next = (chair + 1) % layout.length;
+    if (guest?.groupId && guest.groupId === layout[next]?.groupId && areNeighbours(table, chair, next))
+      pairs++;
+  });
+  return pairs;
 }

@@ -1,13 +1,5 @@
 export { hasNoChair, keepsChair } from './chairs';
-export {
-  closeUpTables,
-  seatParty,
-  type SeatTarget,
-  swapGuests,
-  swapParties,
-  swapTableGuests,
-  unseatGuests,
-} from './edits';
+export { closeUpTables, seatParty, type SeatTarget, unseatGuests } from './edits';
 export { lockConfirmedGuests, setGuestsLocked, setTableLocked, unlockedConfirmedGuests } from './locks';
 export {
   attendingMembers,
@@ -15,8 +7,17 @@ export {
   partyOf,
   roomiestFor,
   tablesWithRoomFor,
-  type Vacancy,
-  vacancyFor,
+  seatsMissing,
 } from './room';
-export { candidatesFor, groupOf, type Party, partiesAmong, swapPartners, whoSits } from './parties';
-export { type TableChoice, tableChoices } from './tableChoices';
+export {
+  candidatesFor,
+  groupOf,
+  type Party,
+  partiesAmong,
+  partyName,
+  swapPartners,
+  whoSits,
+} from './parties';
+export { type TableChoice, tableChoices, tablesMatching } from './tableChoices';
+export { describeFit } from './fitWording';
+export { bestSwapsAt, partiesAt, partiesToSwapAt, swapGuests, swapParties, swapTableGuests } from './swaps';

@@ -25,14 +25,24 @@ export function guestSearch(doc: EventDocument, query: string): (guest: Guest) =
 
 const alone = (guest: Guest): Party => ({ key: `guest:${guest.id}`, group: null, guests: [guest] });
 
+/** Guests of one group, or one guest, as a party. */
+export function partyFrom(doc: EventDocument, guests: readonly Guest[]): Party {
+  const group = groupOf(doc, guests[0]);
+  return group && guests.length > 1
+    ? { key: `group:${group.id}:${guests[0].id}`, group, guests }
+    : alone(guests[0]);
+}
+
+/** "Ruiz family (4)", or a guest's name. */
+export const partyName = ({ group, guests }: Party): string =>
+  group ? `${group.name}\u00a0(${guests.length})` : fullName(guests[0]);
+
 /** The guests that a search finds among `guests`, those of a group after a party that holds them all. */
 export function partiesAmong(doc: EventDocument, guests: readonly Guest[], query: string): Party[] {
   const matches = guestSearch(doc, query);
   return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)].flatMap(([, members]) => {
     const found = members.filter(matches).map(alone);
-    const group = groupOf(doc, members[0]);
-    if (!group || members.length < 2 || found.length === 0) return found;
-    return [{ key: `group:${group.id}:${members[0].id}`, group, guests: members }, ...found];
+    return members.length < 2 || found.length === 0 ? found : [partyFrom(doc, members), ...found];
   });
 }
 
@@ -56,8 +66,6 @@ const MOST_PARTIES_NAMED = 12;
 export function whoSits(doc: EventDocument, guests: readonly Guest[]): string {
   return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)]
     .slice(0, MOST_PARTIES_NAMED)
-    .map(([party, members]) =>
-      'name' in party && members.length > 1 ? `${party.name}\u00a0(${members.length})` : fullName(members[0]),
-    )
+    .map(([, members]) => partyName(partyFrom(doc, members)))
     .join(' · ');
 }

@@ -1,9 +1,10 @@
 import type { Language } from '@/constants/languages';
 
-import { byId, guestsByGroup, seatedAt, separatedFrom } from '../../event/lookup';
+import { byId, guestsByGroup, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { isHeadTable, tablesInOrder } from '../../floorPlan/tableOrder';
-import { longestFreeRun } from './chairs';
+import { headTables, tablesInOrder } from '../../floorPlan/tableOrder';
+import { type Effect, rankTables } from '../rules';
+import { compareInOrder, longestFreeRun } from './chairs';
 
 /** The named guests who can be seated, each once: absent ones never are. */
 export function partyOf(doc: EventDocument, guestIds: readonly string[]): Guest[] {
@@ -13,76 +14,68 @@ export function partyOf(doc: EventDocument, guestIds: readonly string[]): Guest[
     .filter((guest) => guest.status !== 'absent');
 }
 
-/** What a table offers one party. */
-export interface Vacancy {
-  table: Table;
-  /** Those at the table who are not in the party. */
-  others: readonly Guest[];
-  /** Chairs that the party lacks here; 0 when it fits. */
-  missing: number;
-  /** Those at the table who are separated from a member of the party. */
-  rivals: readonly Guest[];
-  /** Those at the table who share a group with a member of the party. */
-  kin: readonly Guest[];
+/** Chairs that a table lacks for the party; 0 when it fits. */
+export function seatsMissing(doc: EventDocument, party: readonly Guest[], table: Table): number {
+  const arriving = party.filter((guest) => guest.tableId !== table.id);
+  return Math.max(0, seatedAt(doc, table.id).length + arriving.length - table.seats);
 }
-
-/** Weighs tables for one party. */
-export function vacancyFor(doc: EventDocument, guestIds: readonly string[]): (table: Table) => Vacancy {
-  const party = partyOf(doc, guestIds);
-  const members = new Set(party.map((guest) => guest.id));
-  const groupIds = new Set(party.map((guest) => guest.groupId));
-  const rivalIds = new Set(
-    party.flatMap((guest) => [...(separatedFrom(doc.separations).get(guest.id) ?? [])]),
-  );
-  return (table) => {
-    const others = seatedAt(doc, table.id).filter((guest) => !members.has(guest.id));
-    return {
-      table,
-      others,
-      missing: Math.max(0, others.length + party.length - table.seats),
-      rivals: others.filter((guest) => rivalIds.has(guest.id)),
-      kin: others.filter((guest) => guest.groupId !== null && groupIds.has(guest.groupId)),
-    };
-  };
-}
-
-const openVacancies = (doc: EventDocument, guestIds: readonly string[]): Vacancy[] =>
-  doc.tables.filter((table) => !table.locked).map(vacancyFor(doc, guestIds));
 
 /** The ids of the unlocked tables with a free chair for every member of the party. */
 export function tablesWithRoomFor(doc: EventDocument, guestIds: readonly string[]): Set<string> {
-  return new Set(openVacancies(doc, guestIds).flatMap(({ table, missing }) => (missing ? [] : table.id)));
+  const party = partyOf(doc, guestIds);
+  return new Set(
+    doc.tables.flatMap((table) => (table.locked || seatsMissing(doc, party, table) ? [] : table.id)),
+  );
 }
 
 /**
- * Where a party sits when the planner names no table: with the rest of its group, or else at the
- * first table with enough consecutive free chairs, or else at the first where shifting along makes
- * room. Locked tables and those of people it is separated from are passed over, and a head table comes last.
+ * Where a party sits when the planner names no table: with the rest of its group, or else at the first
+ * table with enough consecutive free chairs, or else at the first where shifting along makes room. Tables
+ * that break fewest wishes come first and a head table last. Locks, separations and reservations are kept.
  */
 export function firstTableWithRoom(
   doc: EventDocument,
   guestIds: readonly string[],
   language: Language = 'en',
 ): Table | null {
-  const size = partyOf(doc, guestIds).length;
-  const fitting = tablesInOrder(doc, language)
-    .map(vacancyFor(doc, guestIds))
-    .filter(({ table, missing, rivals }) => !table.locked && missing === 0 && rivals.length === 0);
-  const ordinary = fitting.filter(({ table }) => !isHeadTable(table));
-  const chosen =
-    fitting.find(({ kin }) => kin.length > 0) ??
-    ordinary.find(({ table, others }) => longestFreeRun(table, others) >= size) ??
-    ordinary.at(0) ??
-    fitting.at(0);
-  return chosen?.table ?? null;
+  const party = partyOf(doc, guestIds);
+  const isBarred = ({ kind, guests }: Effect): boolean =>
+    kind === 'outsider' || (kind === 'separation' && guests.some((guest) => !party.includes(guest)));
+  const fits = new Map(rankTables(doc, guestIds).map((fit) => [fit.table, fit]));
+  const [first] = tablesInOrder(doc, language)
+    .flatMap((table) => fits.get(table) ?? [])
+    .filter(({ table, missing, breaks }) => !table.locked && missing === 0 && !breaks.some(isBarred))
+    .map(({ table, breaks, known }) => {
+      const others = seatedAt(doc, table.id).filter((guest) => !party.includes(guest));
+      const hasKin = known.some(
+        ({ groupId }) => groupId !== null && party.some((guest) => guest.groupId === groupId),
+      );
+      const unmet = breaks.filter(({ kind }) => kind === 'wish' || kind === 'reservation').length;
+      const isApart = !hasKin || breaks.some(({ kind }) => kind === 'reservation');
+      return {
+        table,
+        cost: [
+          +isApart,
+          unmet,
+          +headTables(doc.tables).has(table),
+          +(longestFreeRun(table, others) < party.length),
+        ],
+      };
+    })
+    .sort((a, b) => compareInOrder(a.cost, b.cost));
+  return first?.table ?? null;
 }
 
 /** The unlocked table that lacks the fewest chairs for the party, or null when none is unlocked. */
-export function roomiestFor(doc: EventDocument, guestIds: readonly string[]): Vacancy | null {
-  return openVacancies(doc, guestIds).reduce<Vacancy | null>(
-    (best, vacancy) => (best && best.missing <= vacancy.missing ? best : vacancy),
-    null,
+export function roomiestFor(
+  doc: EventDocument,
+  guestIds: readonly string[],
+): { table: Table; missing: number } | null {
+  const party = partyOf(doc, guestIds);
+  const open = doc.tables.flatMap((table) =>
+    table.locked ? [] : { table, missing: seatsMissing(doc, party, table) },
   );
+  return open.sort((a, b) => a.missing - b.missing)[0] ?? null;
 }
 
 /** The members of a group who are not absent. */

@@ -1,41 +1,33 @@
 import type { Language } from '@/constants/languages';
 
-import type { EventDocument } from '../../event/schema';
+import { seatedAt } from '../../event/lookup';
+import type { EventDocument, Table } from '../../event/schema';
 import { foldedName, searchFor } from '../../guests/names';
-import { guestSearch } from './parties';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
-import { partyOf, type Vacancy, vacancyFor } from './room';
+import { rankTables, type TableFit } from '../rules';
+import { guestSearch } from './parties';
 
-export interface TableChoice extends Vacancy {
-  key: string;
-  /** The whole party sits here already. */
-  isPresent: boolean;
+export type TableChoice = TableFit & { key: string };
+
+/** The tables that a search finds, by their name or a guest's, in the order of their names. */
+export function tablesMatching(doc: EventDocument, query: string, language: Language): Table[] {
+  const matchesName = searchFor(query);
+  const matchesGuest = guestSearch(doc, query);
+  return tablesInOrder(doc, language).filter(
+    (table) => matchesName(foldedName(table)) || seatedAt(doc, table.id).some(matchesGuest),
+  );
 }
 
-/** Lower suits the party better. */
-function rankOf({ table, missing, rivals, kin, isPresent }: TableChoice): number {
-  if (isPresent || missing > 0) return 3;
-  if (table.locked || rivals.length > 0) return 2;
-  return kin.length > 0 ? 0 : 1;
-}
-
-/** The tables that a search finds, by their name or a guest's: those that suit the party first. */
+/** The tables that a search finds: those that suit the party first, and its own table last. */
 export function tableChoices(
   doc: EventDocument,
   guestIds: readonly string[],
   query: string,
   language: Language,
 ): TableChoice[] {
-  const party = partyOf(doc, guestIds);
-  const matchesName = searchFor(query);
-  const matchesGuest = guestSearch(doc, query);
-  return tablesInOrder(doc, language)
-    .map(vacancyFor(doc, guestIds))
-    .filter(({ table, others }) => matchesName(foldedName(table)) || others.some(matchesGuest))
-    .map((vacancy) => ({
-      ...vacancy,
-      key: vacancy.table.id,
-      isPresent: party.every((guest) => guest.tableId === vacancy.table.id),
-    }))
-    .sort((a, b) => rankOf(a) - rankOf(b));
+  const found = new Set(tablesMatching(doc, query, language));
+  return rankTables(doc, guestIds)
+    .filter(({ table }) => found.has(table))
+    .map((fit) => ({ ...fit, key: fit.table.id }))
+    .sort((a, b) => +a.isPresent - +b.isPresent);
 }

@@ -1,0 +1,58 @@
+import { describeHarm, describeMoves } from '@/domain/checks/wording';
+import { Refusal } from '@/domain/event/refusal';
+import type { Edit, EventDocument } from '@/domain/event/schema';
+import { locksOverridden } from '@/domain/seating/byHand/overrides';
+import { describeHolds, sentences } from '@/domain/seating/preview/causeWording';
+import type { Translate } from '@/locales';
+import { confirm } from '@/stores/dialog';
+import { announceEdit, editEvent } from '@/stores/editing';
+import { getEvent } from '@/stores/library';
+import { currentT } from '@/stores/preferences';
+import { showToast } from '@/stores/toast';
+
+type Told = (before: EventDocument, after: EventDocument, t: Translate) => string;
+
+/** Applies an edit, and says what it did and what it broke, with Undo. False when it was refused. */
+export function editAndTell(eventId: string, label: string, edit: Edit, told: Told = describeMoves): boolean {
+  const t = currentT();
+  const before = getEvent(eventId);
+  const outcome = editEvent(eventId, label, edit);
+  const after = getEvent(eventId);
+  if (outcome === 'changed' && before && after) {
+    const harm = describeHarm(before, after, t);
+    const message = sentences([told(before, after, t), harm ?? ''].filter(Boolean), t);
+    announceEdit(eventId, message, harm ? 'warning' : 'success');
+  }
+  return outcome !== 'refused';
+}
+
+/** Asks when the edit touches a locked guest or table. */
+export async function mayOverrideLocks(doc: EventDocument, edit: Edit): Promise<boolean> {
+  const t = currentT();
+  const holds = locksOverridden(doc, edit(doc));
+  const question = {
+    title: t('seating.locks.title'),
+    message: describeHolds(holds, t),
+    label: t('seating.locks.confirm'),
+  };
+  return holds.length === 0 || confirm(question);
+}
+
+export async function editByHand(
+  doc: EventDocument,
+  label: string,
+  edit: Edit,
+  told?: Told,
+): Promise<boolean> {
+  try {
+    return (await mayOverrideLocks(doc, edit)) && editAndTell(doc.event.id, label, edit, told);
+  } catch (error) {
+    if (error instanceof Refusal) return refuse(error.explain(currentT()));
+    throw error;
+  }
+}
+
+export function refuse(message: string): false {
+  showToast(message, { tone: 'danger' });
+  return false;
+}
