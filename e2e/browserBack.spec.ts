@@ -7,7 +7,7 @@ const pressBack = (page) => page.evaluate(() => History.prototype.back.call(hist
 test("the browser's Back asks before it leaves a form, and works as ever afterwards", async ({ page }) => {
   await openEvent(page, buildEvent({ guests: [{ firstName: 'Ana' }] }));
   const hub = page.url();
-  await button(page, /^Guests/).click();
+  await button(page, 'Guests').last().click();
   await button(page, /^Ana/).click();
   await field(page, 'First name').fill('Anabel');
 

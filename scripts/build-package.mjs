@@ -6,8 +6,8 @@ import { build } from 'esbuild';
 
 execFileSync(process.execPath, ['scripts/export-web.mjs'], {
   stdio: 'inherit',
-  // The package shares through its own origin, whatever server this shell names.
-  env: { ...process.env, EXPO_PUBLIC_GIFT_SERVER_URL: '/' },
+  // The package shares through its own origin, and is served from its root, whatever this shell says.
+  env: { ...process.env, EXPO_PUBLIC_GIFT_SERVER_URL: '/', WEB_PATH: '' },
 });
 rmSync('dist', { recursive: true, force: true });
 cpSync('frontend/dist/web', 'dist/web', { recursive: true });

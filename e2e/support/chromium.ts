@@ -23,6 +23,6 @@ export const PHONE: BrowserContextOptions = {
   isMobile: true,
   locale: 'en-GB',
   colorScheme: 'dark',
-  // The offline copy has tests of its own. Elsewhere it would only fill a cache, and hide requests from `route`.
+  // The offline copy has tests of its own. Elsewhere it would only hide requests from `route`.
   serviceWorkers: 'block',
 };

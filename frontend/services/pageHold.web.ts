@@ -1,32 +1,16 @@
 import { onBrowserBack } from './browserBack';
 import type * as Phone from './pageHold';
-
-const holds = new Set<object>();
-
-/** Whether the page has input that only lives in a form. */
-export const isPageHeld = (): boolean => holds.size > 0;
-
-window.addEventListener('beforeunload', (event) => {
-  if (isPageHeld()) event.preventDefault();
-});
+import { warnBeforeUnload } from './unloadWarning';
 
 export const holdPage: typeof Phone.holdPage = (goBack) => {
-  const stopListening = onBrowserBack(goBack, 'screen');
-  holds.add(goBack);
-  return () => {
-    holds.delete(goBack);
-    stopListening();
-  };
+  const releases = [onBrowserBack(goBack, 'screen'), warnBeforeUnload(() => true)];
+  return () => releases.forEach((release) => release());
 };
 
 export const holdPageOnceTyped: typeof Phone.holdPageOnceTyped = (surface) => {
-  const element = surface as unknown as HTMLElement | null;
-  const hold = ({ target }: Event): void => {
-    if ((target as Element).role !== 'searchbox') holds.add(hold);
-  };
-  element?.addEventListener('input', hold);
-  return () => {
-    element?.removeEventListener('input', hold);
-    holds.delete(hold);
-  };
+  let isTyped = false;
+  (surface as unknown as HTMLElement | null)?.addEventListener('input', ({ target }) => {
+    isTyped ||= (target as Element).getAttribute('role') !== 'searchbox';
+  });
+  return warnBeforeUnload(() => isTyped);
 };

@@ -17,6 +17,7 @@ import { followConnection } from '@/stores/connection';
 import { followGiftShares } from '@/stores/giftSync';
 import { followKeyboard } from '@/stores/keyboard';
 import { useLibrary } from '@/stores/library';
+import { followNewVersions } from '@/stores/newVersion';
 import { followOtherTabs, loadEvents } from '@/stores/persistence';
 import { loadPreferences } from '@/stores/preferences';
 
@@ -33,14 +34,12 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
   useEffect(followOtherTabs, []);
   useEffect(followGiftShares, []);
   useEffect(() => {
-    void Promise.allSettled([
-      loadPreferences(),
-      loadEvents(),
-      loadAsync(Ionicons.font),
-      loadPaperFonts(),
-    ]).then(() => {
+    // Start-up does not wait for these. Exports asks for them again, and says so if they fail.
+    loadPaperFonts().catch(() => {});
+    void Promise.allSettled([loadPreferences(), loadEvents(), loadAsync(Ionicons.font)]).then(() => {
       setStarted(true);
       void SplashScreen.hideAsync();
+      followNewVersions();
     });
   }, []);
 

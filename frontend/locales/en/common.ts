@@ -74,5 +74,6 @@ export const common = {
     file: 'This file is over the limit of %{limit} MB.',
   },
   fileUnreadable: 'The file could not be opened. Try again.',
+  newVersion: { ready: 'A new version is ready.', restart: 'Restart' },
   dismiss: 'Dismiss',
 } as const;

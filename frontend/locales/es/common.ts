@@ -72,5 +72,6 @@ export const common: Messages<'common'> = {
     file: 'Este archivo supera el límite de %{limit} MB.',
   },
   fileUnreadable: 'No se pudo abrir el archivo. Inténtalo de nuevo.',
+  newVersion: { ready: 'Hay una versión nueva lista.', restart: 'Reiniciar' },
   dismiss: 'Ocultar',
 };

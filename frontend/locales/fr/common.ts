@@ -77,5 +77,6 @@ export const common: Messages<'common'> = {
     file: 'Ce fichier dépasse la limite de %{limit} Mo.',
   },
   fileUnreadable: 'Impossible d’ouvrir le fichier. Réessayez.',
+  newVersion: { ready: 'Une nouvelle version est prête.', restart: 'Relancer' },
   dismiss: 'Masquer',
 };

@@ -67,5 +67,6 @@ export const common: Messages<'common'> = {
     file: '此文件超过 %{limit} MB 的上限。',
   },
   fileUnreadable: '无法打开文件，请重试。',
+  newVersion: { ready: '新版本已就绪。', restart: '重新启动' },
   dismiss: '知道了',
 };
