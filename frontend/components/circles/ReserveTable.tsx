@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { GuestsPicker, type Ticks } from '@/components/guests/GuestPicker';
-import { editAndTell } from '@/components/seating/handSeating';
+import { editAndTell } from '@/components/seating/editByHand';
 import { Button, Pill } from '@/components/ui';
 import { mayAsk } from '@/components/wishes/mayAsk';
 import { addToCircle, reserveTable, withCircle } from '@/domain/circles/edits';

@@ -5,7 +5,7 @@ import type { Circle, EventDocument } from '@/domain/event/schema';
 import { tableNames } from '@/domain/seating/preview/causeWording';
 import type { Translate } from '@/locales';
 
-export const CIRCLE_ICON = 'people-circle-outline';
+export const CIRCLE_ICON = 'color-filter-outline';
 
 export const circleIcon = ({ mix }: Pick<Circle, 'mix'>): IconName => (mix ? 'shuffle' : CIRCLE_ICON);
 

@@ -14,15 +14,18 @@ interface GuestRowProps {
 
 export const GuestRow = memo(function GuestRow(props: GuestRowProps): ReactElement {
   const { entry, checked, onPress, onLongPress } = props;
-  const { guest, name, groupName, tableName, duplicate } = entry;
+  const { guest, name, groupName, circleNames, tableName, seat, duplicate } = entry;
   const t = useT();
   const isAbsent = guest.status === 'absent';
   const look = STATUS_LOOKS[guest.status];
   const status = t(`common.status.${guest.status}`);
   const details = [
     !isAbsent && (tableName ?? t('common.unseated')),
-    groupName,
+    seat === 'noChair' && t('seating.noChair'),
+    groupName ?? circleNames.find((circle) => circle !== tableName),
     guest.meal !== 'standard' && t(`common.meal.${guest.meal}`),
+    guest.allergies && t('guests.allergic', { allergies: guest.allergies }),
+    guest.dish,
   ];
   const marks = [guest.locked && t('common.locked'), duplicate && t('guests.duplicate')];
   return (

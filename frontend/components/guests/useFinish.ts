@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { editAndTell } from '@/components/seating/handSeating';
+import { editAndTell } from '@/components/seating/editByHand';
 import type { Edit, EventDocument } from '@/domain/event/schema';
 import { useEvent } from '@/hooks/useEvent';
 import { useGoBack } from '@/hooks/useGoBack';

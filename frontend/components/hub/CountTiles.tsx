@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Row, StatTile } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
-import { findIssues } from '@/domain/checks';
 import { seatCount } from '@/domain/event/lookup';
 import { awaitsSeating, nextStep } from '@/domain/event/nextStep';
 import { STATUSES } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
+import { findIssues } from '@/domain/seating/rules';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

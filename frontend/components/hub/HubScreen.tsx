@@ -2,20 +2,15 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { EditEventSheet } from '@/components/events/EditEventSheet';
-import { Button, IconButton, ListRow, Row, RowGroup, Screen } from '@/components/ui';
+import { IconButton, ListRow, RowGroup, Screen } from '@/components/ui';
 import { eventRoute, type EventScreen } from '@/constants/routes';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
+import { CircleLinks } from './CircleLinks';
 import { CountTiles } from './CountTiles';
 import { HeroCard } from './HeroCard';
 import { MealBreakdown } from './MealBreakdown';
-
-/** The two screens that a planner returns to all the time stand above the fold. */
-const DAILY = [
-  { name: 'guests', screen: 'guests', icon: 'people-outline' },
-  { name: 'roomPlan', screen: 'plan', icon: 'map-outline' },
-] as const;
 
 const FURTHER = [
   { name: 'autoSeat', screen: 'auto-seat', icon: 'sparkles-outline' },
@@ -51,18 +46,7 @@ export function HubScreen(): ReactElement {
       }
     >
       <HeroCard />
-      <Row wrap>
-        {DAILY.map(({ name, screen, icon }) => (
-          <Button
-            key={name}
-            grow
-            compact
-            icon={icon}
-            label={t(`common.screen.${name}`)}
-            onPress={open(screen)}
-          />
-        ))}
-      </Row>
+      <CircleLinks />
       {guests.length > 0 && <CountTiles />}
       <MealBreakdown />
       <RowGroup>

@@ -47,7 +47,7 @@ export function ShortPath({ step }: { step: NextStep }): ReactElement {
       label: t('events.hub.path.seat'),
       icon: 'sparkles-outline',
       screen: seated > 0 && unseated === 0 ? 'tables' : 'auto-seat',
-      figure: t.number(seated),
+      figure: t('events.hub.path.share', { percent: Math.floor((100 * seated) / Math.max(1, attending)) }),
     },
     {
       label: t('events.hub.path.print'),

@@ -19,10 +19,11 @@ export async function mayAsk(doc: EventDocument, edit: Edit, t: Translate): Prom
   if (obstacles.length === 0) return true;
   const reasons = obstacles
     .slice(0, MOST_EXPLAINED)
-    .map(({ describe, explain }) => t('circles.obstacle.about', { wish: describe(t), reason: explain(t) }));
+    .map(({ describe, explain }) => `${t('circles.quoted', { wish: describe(t) })}\n${explain(t)}`);
   return confirm({
     title: t('circles.obstacle.title', { count: obstacles.length }),
     message: reasons.join('\n\n'),
     label: t('circles.obstacle.keep'),
+    destructive: true,
   });
 }

@@ -1,5 +1,5 @@
-import { findIssues } from '../checks';
 import { countGuests } from '../guests/counts';
+import { findIssues } from '../seating/rules';
 import { seatCount } from './lookup';
 import type { EventDocument } from './schema';
 

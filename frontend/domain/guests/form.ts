@@ -1,38 +1,43 @@
-import { newId } from '../event/ids';
-import { separatedFrom } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
 import { addGuests, updateGuest } from './edits';
 import { type GroupChoice, inGroup } from './groups';
-import { setSeparations } from './separations';
 
-/** What the guest editor holds. */
+/** The guest editor's fields. */
 export interface GuestForm extends Pick<Guest, 'firstName' | 'status' | 'meal' | 'locked'> {
   lastName: string;
+  dish: string;
+  allergies: string;
   notes: string;
   group: GroupChoice;
-  separatedIds: readonly string[];
 }
 
 /** The form as it stands for a guest, or blank for a new one. */
-export const formOf = (doc: EventDocument, guest?: Guest): GuestForm => ({
+export const formOf = (guest?: Guest): GuestForm => ({
   firstName: guest?.firstName ?? '',
   lastName: guest?.lastName ?? '',
   group: guest?.groupId ?? null,
   status: guest?.status ?? 'pending',
   meal: guest?.meal ?? 'standard',
+  dish: guest?.dish ?? '',
+  allergies: guest?.allergies ?? '',
   notes: guest?.notes ?? '',
-  separatedIds: [...(separatedFrom(doc.separations).get(guest?.id ?? '') ?? [])],
   locked: guest?.locked ?? false,
 });
 
-/** Saves the guest, a new group and the separations in one edit. With no `guestId` the guest is new. */
-export function saveForm(doc: EventDocument, form: GuestForm, guestId?: string): EventDocument {
-  const { group, separatedIds, ...details } = form;
-  const id = guestId ?? newId();
-  const saved = inGroup(doc, group, (grouped, groupId) =>
-    guestId
-      ? updateGuest(grouped, id, { ...details, groupId })
-      : addGuests(grouped, [{ ...details, groupId, id }]),
-  );
-  return setSeparations(saved, id, separatedIds);
+/** Adds the guest, and a new group if they are the first of one. */
+export const addFromForm = (
+  doc: EventDocument,
+  id: string,
+  { group, ...details }: GuestForm,
+): EventDocument =>
+  inGroup(doc, group, (grouped, groupId) => addGuests(grouped, [{ ...details, groupId, id }]));
+
+/** Writes the fields that were touched, and no others. */
+export function updateFromForm(
+  doc: EventDocument,
+  id: string,
+  { group, ...details }: Partial<GuestForm>,
+): EventDocument {
+  if (group === undefined) return updateGuest(doc, id, details);
+  return inGroup(doc, group, (grouped, groupId) => updateGuest(grouped, id, { ...details, groupId }));
 }

@@ -16,13 +16,21 @@ export const byFoldedName = cachedBy(
 export const groupNamed = (doc: EventDocument, name: string): Group | undefined =>
   byFoldedName(doc.groups).get(foldText(name));
 
+/** A group that the event does not have yet. */
+export const blankGroup = (doc: EventDocument, name: string): Group => ({
+  id: newId(),
+  eventId: doc.event.id,
+  name: requiredName(name),
+  keepTogether: true,
+});
+
 /** The event with a group for each name. Those that it lacks are created, to be kept together. */
 export function ensureGroups(doc: EventDocument, names: Iterable<string>): EventDocument {
   const created = new Map<string, Group>();
   for (const name of new Set(names)) {
     const key = foldText(name);
     if (created.has(key) || groupNamed(doc, name)) continue;
-    created.set(key, { id: newId(), eventId: doc.event.id, name: requiredName(name), keepTogether: true });
+    created.set(key, blankGroup(doc, name));
   }
   return created.size === 0 ? doc : { ...doc, groups: [...doc.groups, ...created.values()] };
 }

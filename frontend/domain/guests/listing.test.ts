@@ -10,11 +10,12 @@ import { createRanker } from './ranking';
 const doc = buildEvent({
   tables: [{ name: 'Table 10' }, { name: 'Table 2' }],
   groups: [{ name: 'Work' }, { name: 'Équipe' }],
+  circles: [{ name: 'Choir' }],
   guests: [
     { firstName: 'Zoé', lastName: 'Roux', groupId: 'f2', tableId: 't1', seatIndex: 0, meal: 'vegan' },
     { firstName: 'Émile', status: 'absent', meal: 'vegan' },
     { firstName: 'Fay', status: 'pending', groupId: 'f1', tableId: 't2', seatIndex: 0 },
-    { firstName: 'zoe ', lastName: 'ROUX' },
+    { firstName: 'zoe ', lastName: 'ROUX', circleIds: ['c1'], dish: 'Bœuf', allergies: 'Sésame' },
   ],
 });
 const ids = (entries) => entries.map(({ guest }) => guest.id).join(' ');
@@ -37,6 +38,11 @@ test.each([
   ['equipe', {}, 'g1'],
   ['', { status: 'absent' }, 'g2'],
   ['', { groupId: null }, 'g2 g4'],
+  ['choir', {}, 'g4'],
+  ['boeuf', {}, 'g4'],
+  ['sesame', {}, 'g4'],
+  ['', { circleId: 'c1' }, 'g4'],
+  ['', { circleId: null }, 'g2 g3 g1'],
   ['', { meal: 'vegan' }, 'g1'],
   ['', { meal: 'vegan', status: 'absent' }, 'g2'],
   ['', { seated: false }, 'g4'],

@@ -2,7 +2,7 @@ import { newId } from '../event/ids';
 import { checkCount } from '../event/limits';
 import { byId, separatedFrom } from '../event/lookup';
 import { Refusal } from '../event/refusal';
-import type { EventDocument } from '../event/schema';
+import type { EventDocument, Guest } from '../event/schema';
 
 /** Makes `otherIds` the whole list of those who may not share a table with the guest. */
 export function setSeparations(
@@ -51,4 +51,18 @@ export function changeSeparations(
 ): EventDocument {
   const others = [...(separatedFrom(doc.separations).get(guestId) ?? [])];
   return setSeparations(doc, guestId, [...others.filter((id) => !removed.includes(id)), ...added]);
+}
+
+/** One of `some` and one of `others` who must not share a table. */
+export function separatedPair(
+  doc: EventDocument,
+  some: readonly Guest[],
+  others: readonly Guest[],
+): [Guest, Guest] | null {
+  for (const guest of some) {
+    const rivals = separatedFrom(doc.separations).get(guest.id);
+    const rival = rivals && others.find(({ id }) => rivals.has(id));
+    if (rival) return [guest, rival];
+  }
+  return null;
 }

@@ -2,20 +2,33 @@ import { LANGUAGES } from '@/constants/languages';
 import { translator } from '@/locales';
 
 import { readStoredEvent, writeStoredEvent } from '../event/backup';
+import { withGivenNames } from '../event/givenNames';
 import { nextStep } from '../event/nextStep';
-import { countGuests } from '../guests/counts';
 import { solve } from '../seating/solver';
+import { findObstacles } from '../wishes/obstacles';
 import { sampleWedding } from './sampleWedding';
 
 test.each(LANGUAGES)('the sample in %s is a valid event that is ready for Auto-seat', (language) => {
   const doc = sampleWedding(translator(language));
   expect(readStoredEvent(writeStoredEvent(doc))).toEqual(doc);
   expect(doc.guests).toHaveLength(120);
-  expect(countGuests(doc).seated).toBe(0);
+  expect(doc.guests.filter(({ tableId }) => tableId)).toMatchObject([
+    { firstName: 'Ana', seatIndex: 2, locked: true },
+    { firstName: 'Noah', seatIndex: 3, locked: true },
+  ]);
+  expect(findObstacles(doc).size).toBe(0);
   expect(nextStep(doc)).toBe('autoSeat');
 });
 
 test('everyone in the sample can be seated with no group split', () => {
   const { score } = solve(sampleWedding(translator('en')), { mode: 'fewestChanges', seed: 1 });
   expect(score).toMatchObject({ unseated: 0, harm: 0 });
+});
+
+test('its tables and circles follow the language', () => {
+  const names = ({ tables, circles }) => [...tables, ...circles].map(({ name }) => name);
+  const spanish = translator('es');
+  expect(names(withGivenNames(sampleWedding(translator('en')), spanish))).toEqual(
+    names(sampleWedding(spanish)),
+  );
 });

@@ -1,99 +1,101 @@
 import type { Translate } from '@/locales';
 
+import { addToCircle, circleNamed, ensureCircles, reserveTable, setMix } from '../circles/edits';
+import { seatHosts } from '../circles/ownTables';
 import { createEvent } from '../event/create';
-import { newId } from '../event/ids';
-import type { ElementKind, EventDocument, Meal, Table } from '../event/schema';
-import { numberedName } from '../floorPlan/tableNames';
+import type { Circle, EventDocument, Meal } from '../event/schema';
 import { addGuests, type NewGuest } from '../guests/edits';
+import { blankGroup } from '../guests/groups';
 import { fullName } from '../guests/names';
-import { CIRCLES, FAMILIES, FEUDS, ON_THEIR_OWN } from './households';
+import { addSeparation } from '../guests/separations';
+import { addWish } from '../wishes/edits';
+import { ALLERGIES, FEUDS, GUESTS, HOSTS, OVERLAPS, PAIR_WISHES, PLACE_WISHES } from './households';
+import { withSampleRoom } from './room';
 
-const ROOM = { width: 2_100, depth: 2_100 };
+type CircleKey = keyof typeof GUESTS | keyof typeof OVERLAPS | 'children';
 
-/** Kind, centre and size. */
-const FURNITURE: [ElementKind, number, number, number, number][] = [
-  ['danceFloor', 1_050, 720, 520, 480],
-  ['stage', 1_800, 170, 440, 220],
-  ['bar', 290, 130, 400, 110],
-  ['buffet', 370, 1_980, 520, 100],
-  ['kidsArea', 1_820, 1_930, 400, 220],
-  ['entrance', 1_050, 2_050, 240, 80],
-];
+const CIRCLES = [...Object.keys(GUESTS), ...Object.keys(OVERLAPS), 'children'] as CircleKey[];
+const DISHES = ['beef', 'salmon', 'beef'] as const;
 
-/** Centre and seats of each round table: either side of the dance floor, then behind it. */
-const ROUNDS = [
-  ...[520, 880].flatMap((y) => [220, 570, 1_530, 1_880].map((x) => [x, y, 8])),
-  ...[480, 860, 1_240, 1_620].map((x) => [x, 1_260, 8]),
-  ...[650, 1_450].map((x) => [x, 1_640, 10]),
-];
+const circleId = (doc: EventDocument, key: CircleKey, t: Translate): string =>
+  (circleNamed(doc, t(`circles.given.${key}`)) as Circle).id;
 
-/** About 120 guests, none seated yet, in a furnished room. */
+const guestId = (doc: EventDocument, name: string): string =>
+  doc.guests.find((guest) => fullName(guest) === name)?.id as string;
+
+/** 120 guests in circles, with wishes and two reserved tables, in a furnished room. Only the couple is seated. */
 export function sampleWedding(t: Translate): EventDocument {
-  const doc = createEvent(t('events.sample.name'));
-  return withFeuds(withGuests(withRoom(doc, t), t));
-}
-
-function withRoom(doc: EventDocument, t: Translate): EventDocument {
-  const placed = (x: number, y: number) => ({
-    id: newId(),
-    eventId: doc.event.id,
-    x,
-    y,
-    rotation: 0,
-    pinned: false,
-  });
-  const table = (name: string, x: number, y: number, seats: number): Table => ({
-    ...placed(x, y),
-    ...{ name, seats, shape: 'round', sides: 'both', locked: false, width: null, height: null },
-    nameTyped: false,
-    reservedFor: null,
-  });
-  return {
-    ...doc,
-    room: ROOM,
-    roomElements: FURNITURE.map(([kind, x, y, width, height]) => ({
-      ...placed(x, y),
-      kind,
-      name: null,
-      width,
-      height,
-    })),
-    tables: [
-      { ...table(t('events.sample.headTable'), 1_050, 250, 6), shape: 'rect', sides: 'one' },
-      ...ROUNDS.map(([x, y, seats], index) => table(numberedName(index + 1, t), x, y, seats)),
-    ],
-  };
+  const names = CIRCLES.map((key) => t(`circles.given.${key}`));
+  const empty = ensureCircles(createEvent(t('events.sample.name')), names, { nameTyped: false });
+  return [withSampleRoom, withGuests, withOverlaps, withReservations, withWishes].reduce(
+    (doc, add) => add(doc, t),
+    empty,
+  );
 }
 
 function withGuests(doc: EventDocument, t: Translate): EventDocument {
-  const families = FAMILIES.map((line) => line.split(': ')).map(([name, members]) => ({
-    name: t('events.sample.family', { name }),
-    members: readMembers(members, name),
-  }));
-  const circles = Object.entries(CIRCLES).map(([key, members]) => ({
-    name: t(`events.sample.${key as keyof typeof CIRCLES}`),
-    members: readMembers(members),
-  }));
-  const parties = [...circles, ...families].map((party) => ({ ...party, id: newId() }));
-  const groups = parties.map(({ id, name }) => ({ id, eventId: doc.event.id, name, keepTogether: true }));
-  const grouped = parties.flatMap(({ id, members }) => members.map((member) => ({ ...member, groupId: id })));
-  return addGuests({ ...doc, groups }, [...grouped, ...readMembers(ON_THEIR_OWN)]);
+  const groups = [...doc.groups];
+  const guests = Object.entries(GUESTS).flatMap(([circle, lines]) =>
+    lines.flatMap((line) => {
+      const [members, family] = line.split(': ').reverse();
+      const group = family ? blankGroup(doc, t('events.sample.family', { name: family })) : null;
+      if (group) groups.push(group);
+      return members.split(', ').map((member, index) => ({
+        ...readMember(member, family, index, t),
+        groupId: group?.id,
+        circleIds: [circleId(doc, member.includes('*') ? 'children' : (circle as CircleKey), t)],
+      }));
+    }),
+  );
+  return addGuests({ ...doc, groups }, guests);
 }
 
-function readMembers(members: string, familyName?: string): NewGuest[] {
-  return members.split(', ').map((member) => {
-    const [name, meal = 'standard'] = member.replace(/[?!]/, '').split('/');
-    const [firstName, lastName = familyName] = name.split(' ');
-    const status = member.includes('?') ? 'pending' : member.includes('!') ? 'absent' : 'confirmed';
-    return { firstName, lastName, status, meal: meal as Meal };
-  });
+function readMember(member: string, family: string | undefined, index: number, t: Translate): NewGuest {
+  const [name, meal = 'standard'] = member.replace(/[?!*]/g, '').split('/');
+  const [firstName, lastName = family] = name.split(' ');
+  const status = member.includes('?') ? 'pending' : member.includes('!') ? 'absent' : 'confirmed';
+  const allergy = ALLERGIES[`${firstName} ${lastName}` as keyof typeof ALLERGIES];
+  const hasChosen = meal === 'standard' && status === 'confirmed';
+  return {
+    ...{ firstName, lastName, status, meal: meal as Meal },
+    dish: hasChosen ? t(`events.sample.${DISHES[(index + name.length) % DISHES.length]}`) : null,
+    allergies: allergy ? t(`events.sample.${allergy}`) : null,
+  };
 }
 
-function withFeuds(doc: EventDocument): EventDocument {
-  const ids = new Map(doc.guests.map((guest) => [fullName(guest), guest.id]));
-  const separations = FEUDS.map((names) => {
-    const [guestAId, guestBId] = names.map((name) => ids.get(name) as string);
-    return { id: newId(), eventId: doc.event.id, guestAId, guestBId };
-  });
-  return { ...doc, separations };
+function withOverlaps(doc: EventDocument, t: Translate): EventDocument {
+  const joined = Object.entries(OVERLAPS).reduce(
+    (now, [circle, names]) =>
+      addToCircle(
+        now,
+        names.map((name) => guestId(doc, name)),
+        circleId(doc, circle as CircleKey, t),
+      ),
+    doc,
+  );
+  return setMix(joined, circleId(doc, 'photographers', t), true);
+}
+
+function withReservations(doc: EventDocument, t: Translate): EventDocument {
+  const [head, children] = doc.tables;
+  const reserved = reserveTable(doc, children.id, circleId(doc, 'children', t));
+  const hostIds = HOSTS.map((name) => guestId(doc, name));
+  return seatHosts(reserveTable(reserved, head.id, circleId(doc, 'headTable', t)), head, hostIds);
+}
+
+function withWishes(doc: EventDocument, t: Translate): EventDocument {
+  const pairs = PAIR_WISHES.map(([a, kind, b]) => ({
+    kind,
+    guestAId: guestId(doc, a),
+    guestBId: guestId(doc, b),
+  }));
+  const places = PLACE_WISHES.map(([who, kind, place]) => ({
+    kind,
+    placeId: (doc.roomElements.find((element) => element.kind === place) ?? doc.tables[0]).id,
+    ...(who.includes(' ')
+      ? { guestId: guestId(doc, who) }
+      : { circleId: circleId(doc, who as CircleKey, t) }),
+  }));
+  const wished = [...pairs, ...places].reduce((now, wish) => addWish(now, wish), doc);
+  return FEUDS.reduce((now, [a, b]) => addSeparation(now, guestId(doc, a), guestId(doc, b)), wished);
 }

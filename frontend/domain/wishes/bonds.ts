@@ -1,9 +1,10 @@
 import type { Translate } from '@/locales';
 
 import { reservedTables } from '../circles/reservations';
-import { attendingGuests, byId, groupBy, separatedFrom } from '../event/lookup';
+import { attendingGuests, byId, groupBy } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { fullName } from '../guests/names';
+import { separatedPair } from '../guests/separations';
 
 export type Explain = (t: Translate) => string;
 
@@ -20,7 +21,7 @@ export interface Bond {
   tables: readonly Table[];
 }
 
-export const idsOf = (items: readonly { id: string }[]): Set<string> => new Set(items.map(({ id }) => id));
+const idsOf = (items: readonly { id: string }[]): Set<string> => new Set(items.map(({ id }) => id));
 
 export const mostSeats = (tables: readonly Table[]): number =>
   Math.max(0, ...tables.map(({ seats }) => seats));
@@ -38,20 +39,6 @@ export function joined(a: Bond, b: Bond): Bond {
     ties: [...a.ties, ...b.ties],
     tables: shared ? a.tables.filter((table) => shared.has(table)) : a.tables,
   };
-}
-
-/** One of `some` and one of `others` who must not share a table. */
-export function separatedPair(
-  doc: EventDocument,
-  some: readonly Guest[],
-  others: readonly Guest[],
-): [Guest, Guest] | null {
-  for (const guest of some) {
-    const rivals = separatedFrom(doc.separations).get(guest.id);
-    const rival = rivals && others.find(({ id }) => rivals.has(id));
-    if (rival) return [guest, rival];
-  }
-  return null;
 }
 
 /** Each attending guest's bond before any wish: their group, unless it is bound to be split anyway. */

@@ -2,7 +2,8 @@ import { reservedTables } from '../circles/reservations';
 import { seatedAt } from '../event/lookup';
 import type { EventDocument } from '../event/schema';
 import { fullName } from '../guests/names';
-import { type Explain, lockedAt, separatedPair } from './bonds';
+import { separatedPair } from '../guests/separations';
+import { type Explain, lockedAt } from './bonds';
 import { attendingOf } from './subjects';
 
 /** Why the tables reserved for a circle cannot take it, or null when they can. */

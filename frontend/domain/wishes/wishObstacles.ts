@@ -1,19 +1,13 @@
-import { byId, guestsByTable } from '../event/lookup';
+import { byId, cachedBy, guestsByTable } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { chairNeighbours } from '../floorPlan/neighbours';
 import { fullName } from '../guests/names';
+import { separatedPair } from '../guests/separations';
 import { sentences } from '../seating/preview/causeWording';
-import {
-  type Bond,
-  type Explain,
-  joined,
-  lockedAt,
-  mostSeats,
-  separatedPair,
-  startingBonds,
-  type Tie,
-} from './bonds';
-import { isPairWish, type PairWish, type Wish } from './schema';
+import { tablesMeeting, wishStatus } from '../seating/rules';
+import { type Bond, type Explain, joined, lockedAt, mostSeats, startingBonds, type Tie } from './bonds';
+import { isPairWish, type PairWish, type PlaceWish, type Wish } from './schema';
+import { attendingOf } from './subjects';
 import { describeWish } from './wording';
 
 /** What the wishes granted so far have settled. */
@@ -36,7 +30,7 @@ export function wishObstacles(doc: EventDocument): [Wish, Explain][] {
     chairWishes: new Map(),
   };
   return doc.wishes.flatMap((wish): [Wish, Explain][] => {
-    const explain = isPairWish(wish) ? grantPair(settled, wish) : null;
+    const explain = isPairWish(wish) ? grantPair(settled, wish) : grantPlace(settled, wish);
     return explain ? [[wish, explain]] : [];
   });
 }
@@ -69,11 +63,36 @@ function noTable(some: readonly Tie[], others: readonly Tie[], unsaid?: Tie): Ex
   };
 }
 
+function grantPlace(settled: Settled, wish: PlaceWish): Explain | null {
+  const { doc, bonds } = settled;
+  const guests = attendingOf(doc, wish);
+  const tableIds = tablesMeeting(doc, wish);
+  if (tableIds.size === 0) return null;
+  const tie: Tie = { tableIds, explain: (t) => t('circles.tie.wish', { wish: describeWish(doc, wish, t) }) };
+  const meeting = cachedBy((tables: readonly Table[]) => tables.filter(({ id }) => tableIds.has(id)));
+  const concerned = [...new Set(guests.flatMap(({ id }) => bonds.get(id) ?? []))];
+
+  const blocked = concerned.find(({ tables }) => meeting(tables).length === 0);
+  if (blocked) return noTable(blocked.ties, [tie], tie);
+  const usable = new Set([...new Set(concerned.map(({ tables }) => tables))].flatMap(meeting));
+  const seats = [...usable].reduce((sum, table) => sum + table.seats, 0);
+  if (guests.length > seats)
+    return (t) => t('circles.obstacle.fewSeats', { guests: guests.length, count: seats });
+
+  for (const bond of concerned) {
+    const tables = meeting(bond.tables);
+    if (tables.length < bond.tables.length) settle(settled, { ...bond, ties: [...bond.ties, tie], tables });
+  }
+  return null;
+}
+
 function grantPair(settled: Settled, wish: PairWish): Explain | null {
   const { doc, bonds, neighbours, chairWishes } = settled;
   const [first, second] = [bonds.get(wish.guestAId), bonds.get(wish.guestBId)];
   if (!first || !second) return null;
   const pair = [wish.guestAId, wish.guestBId].map((id) => byId(doc.guests).get(id) as Guest);
+  if (pair.every((guest) => lockedAt(doc, guest)) && wishStatus(doc).get(wish.id) === 'unmet')
+    return (t) => t('circles.obstacle.bothLocked', { names: t.list(pair.map(fullName)) });
 
   const key = [wish.guestAId, wish.guestBId].sort().join('\n');
   const earlier = wish.kind !== 'sameTable' && chairWishes.get(key);

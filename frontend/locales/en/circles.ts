@@ -145,7 +145,6 @@ export const circles = {
   },
   obstacle: {
     title: { one: 'This cannot hold', other: '%{count} wishes cannot hold' },
-    about: '%{wish}: %{reason}',
     keep: 'Keep it anyway',
     separated: '%{names} must not share a table.',
     bringsSeparated: 'It would bring %{names} to one table, and they must not share one.',
@@ -176,4 +175,5 @@ export const circles = {
     outsider: '%{name} cannot join a table that is locked, or reserved for others.',
     wish: 'There is already the wish “%{wish}”.',
   },
+  quoted: '“%{wish}”',
 } as const;

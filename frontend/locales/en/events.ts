@@ -63,7 +63,7 @@ export const events = {
   },
   hub: {
     title: 'Overview',
-    path: { room: 'Room', seat: 'Seat', print: 'Print', pdf: 'PDF' },
+    path: { room: 'Room', seat: 'Seat', print: 'Print', pdf: 'PDF', share: '%{percent}%' },
     toDo: 'To do',
     noChair: { one: '%{count} with no chair', other: '%{count} with no chair' },
     progress: '%{seated} of %{total} seated',
@@ -104,11 +104,11 @@ export const events = {
   },
   sample: {
     name: 'Sample wedding',
-    headTable: 'Head table',
     family: '%{name} family',
-    couple: 'The couple and witnesses',
-    university: 'University friends',
-    colleagues: 'Colleagues',
-    neighbours: 'Neighbours',
+    beef: 'Beef',
+    salmon: 'Salmon',
+    peanuts: 'Peanuts',
+    shellfish: 'Shellfish',
+    sesame: 'Sesame',
   },
 } as const;

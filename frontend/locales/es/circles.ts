@@ -147,7 +147,6 @@ export const circles: Messages<'circles'> = {
   },
   obstacle: {
     title: { one: 'Esto no es posible', other: '%{count} deseos son imposibles' },
-    about: '%{wish}: %{reason}',
     keep: 'Mantenerlo igualmente',
     separated: '%{names} no deben compartir mesa.',
     bringsSeparated: 'Juntaría a %{names}, que no deben compartir mesa.',
@@ -178,4 +177,5 @@ export const circles: Messages<'circles'> = {
     outsider: '%{name} no puede ir a una mesa bloqueada o reservada para otros.',
     wish: 'Ya existe el deseo «%{wish}».',
   },
+  quoted: '«%{wish}»',
 };

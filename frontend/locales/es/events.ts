@@ -68,7 +68,7 @@ export const events: Messages<'events'> = {
   },
   hub: {
     title: 'Resumen',
-    path: { room: 'Sala', seat: 'Sentar', print: 'Imprimir', pdf: 'PDF' },
+    path: { room: 'Sala', seat: 'Sentar', print: 'Imprimir', pdf: 'PDF', share: '%{percent} %' },
     toDo: 'Por hacer',
     noChair: { one: '%{count} sin silla', other: '%{count} sin silla' },
     progress: '%{seated} de %{total} con asiento',
@@ -109,11 +109,11 @@ export const events: Messages<'events'> = {
   },
   sample: {
     name: 'Boda de ejemplo',
-    headTable: 'Mesa presidencial',
     family: 'Familia %{name}',
-    couple: 'Novios y testigos',
-    university: 'Amigos de la universidad',
-    colleagues: 'Compañeros de trabajo',
-    neighbours: 'Vecinos',
+    beef: 'Ternera',
+    salmon: 'Salmón',
+    peanuts: 'Cacahuetes',
+    shellfish: 'Marisco',
+    sesame: 'Sésamo',
   },
 };

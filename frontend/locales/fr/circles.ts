@@ -148,7 +148,6 @@ export const circles: Messages<'circles'> = {
   },
   obstacle: {
     title: { one: 'Ce n’est pas possible', other: '%{count} souhaits sont impossibles' },
-    about: '%{wish} : %{reason}',
     keep: 'Garder quand même',
     separated: '%{names} ne doivent pas être à la même table.',
     bringsSeparated: 'Cela réunirait %{names}, qui ne doivent pas être à la même table.',
@@ -179,4 +178,5 @@ export const circles: Messages<'circles'> = {
     outsider: '%{name} ne peut pas rejoindre une table verrouillée, ou réservée à d’autres.',
     wish: 'Il y a déjà le souhait « %{wish} ».',
   },
+  quoted: '« %{wish} »',
 };

@@ -67,7 +67,7 @@ export const events: Messages<'events'> = {
   },
   hub: {
     title: 'Vue d’ensemble',
-    path: { room: 'Salle', seat: 'Placer', print: 'Imprimer', pdf: 'PDF' },
+    path: { room: 'Salle', seat: 'Placer', print: 'Imprimer', pdf: 'PDF', share: '%{percent} %' },
     toDo: 'À faire',
     noChair: { one: '%{count} sans chaise', other: '%{count} sans chaise' },
     progress: 'Placés : %{seated} sur %{total}',
@@ -108,11 +108,11 @@ export const events: Messages<'events'> = {
   },
   sample: {
     name: 'Mariage d’exemple',
-    headTable: 'Table d’honneur',
     family: 'Famille %{name}',
-    couple: 'Les mariés et les témoins',
-    university: 'Amis de la fac',
-    colleagues: 'Collègues',
-    neighbours: 'Voisins',
+    beef: 'Bœuf',
+    salmon: 'Saumon',
+    peanuts: 'Arachides',
+    shellfish: 'Crustacés',
+    sesame: 'Sésame',
   },
 };

@@ -136,7 +136,6 @@ export const circles: Messages<'circles'> = {
   state: { met: '已满足', unmet: '未满足', waiting: '尚未入座', absent: '暂不适用', blocked: '无法满足' },
   obstacle: {
     title: { other: '有 %{count} 项无法满足' },
-    about: '%{wish}：%{reason}',
     keep: '仍然保留',
     separated: '%{names}不能同桌。',
     bringsSeparated: '这会让%{names}坐到一桌，但他们不能同桌。',
@@ -156,4 +155,5 @@ export const circles: Messages<'circles'> = {
     outsider: '%{name}不能坐已锁定或留给别人的桌子。',
     wish: '已有意愿“%{wish}”。',
   },
+  quoted: '“%{wish}”',
 };

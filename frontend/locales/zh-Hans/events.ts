@@ -53,7 +53,7 @@ export const events: Messages<'events'> = {
   remove: { title: '删除“%{name}”？', message: '其宾客、平面图和礼物清单将从此设备删除，且无法撤销。' },
   hub: {
     title: '概览',
-    path: { room: '场地', seat: '排座', print: '打印', pdf: 'PDF' },
+    path: { room: '场地', seat: '排座', print: '打印', pdf: 'PDF', share: '%{percent}%' },
     toDo: '待办',
     noChair: { other: '%{count} 位没有椅子' },
     progress: '已入座 %{seated}/%{total}',
@@ -94,11 +94,11 @@ export const events: Messages<'events'> = {
   },
   sample: {
     name: '婚礼示例',
-    headTable: '主桌',
     family: '%{name}家',
-    couple: '新人及伴郎伴娘',
-    university: '大学同学',
-    colleagues: '同事',
-    neighbours: '邻居',
+    beef: '牛肉',
+    salmon: '三文鱼',
+    peanuts: '花生',
+    shellfish: '贝类',
+    sesame: '芝麻',
   },
 };

@@ -1,33 +1,26 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
-import { SearchSheet } from '@/components/seating/SearchSheet';
 import { Button, FieldFrame, IconButton, PersonRow } from '@/components/ui';
-import { byId } from '@/domain/event/lookup';
-import { listGuests, narrow } from '@/domain/guests/listing';
+import { byId, separatedFrom } from '@/domain/event/lookup';
+import type { Guest } from '@/domain/event/schema';
 import { fullName } from '@/domain/guests/names';
-import { useEvent } from '@/hooks/useEvent';
+import { changeSeparations, deleteSeparation } from '@/domain/guests/separations';
 import { useT } from '@/hooks/useT';
 
-import { GuestRow } from '../GuestRow';
-
-interface SeparationsFieldProps {
-  /** The guest being edited, who is not offered. */
-  guestId?: string;
-  value: readonly string[];
-  onChange: (guestIds: readonly string[]) => void;
-}
+import { GuestsPicker } from '../GuestPicker';
+import type { Draft } from '../useDraft';
 
 /** The guests who may not share a table with this one. */
-export function SeparationsField({ guestId, value, onChange }: SeparationsFieldProps): ReactElement {
+export function SeparationsField({ guestId, draft }: { guestId: string; draft: Draft }): ReactElement {
   const t = useT();
-  const doc = useEvent();
+  const { doc, stage, propose } = draft;
   const [isPicking, setPicking] = useState(false);
-  const toggle = (id: string): void =>
-    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+  const isOther = useCallback(({ id }: Guest) => id !== guestId, [guestId]);
+  const otherIds = [...(separatedFrom(doc.separations).get(guestId) ?? [])];
 
   return (
     <FieldFrame label={t('guests.field.separations')}>
-      {value
+      {otherIds
         .flatMap((id) => byId(doc.guests).get(id) ?? [])
         .map((other) => (
           <PersonRow
@@ -40,46 +33,22 @@ export function SeparationsField({ guestId, value, onChange }: SeparationsFieldP
                 icon="close"
                 tone="quiet"
                 label={t('guests.editor.removeSeparation', { name: fullName(other) })}
-                onPress={() => toggle(other.id)}
+                onPress={() => stage((now) => deleteSeparation(now, guestId, other.id))}
               />
             }
           />
         ))}
       <Button icon="git-branch-outline" label={t('guests.chooseGuests')} onPress={() => setPicking(true)} />
       {isPicking && (
-        <GuestPicker guestId={guestId} chosen={value} onToggle={toggle} onClose={() => setPicking(false)} />
+        <GuestsPicker
+          doc={doc}
+          title={t('guests.field.separations')}
+          offers={isOther}
+          chosen={otherIds}
+          onChange={(ticks) => propose((now) => changeSeparations(now, guestId, ticks))}
+          onClose={() => setPicking(false)}
+        />
       )}
     </FieldFrame>
-  );
-}
-
-interface GuestPickerProps {
-  guestId?: string;
-  chosen: readonly string[];
-  onToggle: (guestId: string) => void;
-  onClose: () => void;
-}
-
-function GuestPicker({ guestId, chosen, onToggle, onClose }: GuestPickerProps): ReactElement {
-  const t = useT();
-  const doc = useEvent();
-  const others = useMemo(
-    () => listGuests(doc, 'name', t.language).filter(({ guest }) => guest.id !== guestId),
-    [doc, guestId, t],
-  );
-  const find = useCallback((query: string) => narrow(others, query), [others]);
-  return (
-    <SearchSheet
-      title={t('guests.field.separations')}
-      subtitle={t('guests.list.selected', { count: chosen.length })}
-      searchLabel={t('guests.list.search')}
-      emptyMessage={t('seating.picker.nobody')}
-      find={find}
-      renderItem={(entry) => (
-        <GuestRow entry={entry} checked={chosen.includes(entry.key)} onPress={onToggle} />
-      )}
-      footer={<Button variant="primary" label={t('common.done')} onPress={onClose} />}
-      onClose={onClose}
-    />
   );
 }

@@ -1,61 +1,43 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import { Button, Divider, EmptyState, HistoryButtons, ListRow, Screen } from '@/components/ui';
+import { outgrowsTables } from '@/domain/circles/fromGroup';
+import { offersCircles } from '@/domain/circles/relevance';
 import { guestsByGroup } from '@/domain/event/lookup';
-import type { Group } from '@/domain/event/schema';
 import { sortedGroups } from '@/domain/guests/listing';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
-import { LIST_LAYOUT } from '../listLayout';
+import { RosterScreen } from '../roster/RosterScreen';
 import { GroupSheet } from './GroupSheet';
 
 export function GroupsScreen(): ReactElement {
   const t = useT();
-  const { groups, guests } = useEvent();
-  const [editing, setEditing] = useState<{ group?: Group } | null>(null);
-  const sorted = useMemo(() => sortedGroups(groups, t.language), [groups, t]);
-  const create = { label: t('guests.groups.new'), icon: 'add', onPress: () => setEditing({}) } as const;
-
-  const describe = ({ id, keepTogether }: Group): string =>
-    [
-      t('common.guests', { count: guestsByGroup(guests).get(id)?.length ?? 0 }),
-      t(keepTogether ? 'guests.groups.together' : 'guests.groups.apart'),
-    ].join(' · ');
-
+  const doc = useEvent();
+  const groups = useMemo(() => sortedGroups(doc.groups, t.language), [doc.groups, t]);
   return (
-    <Screen
-      layout="list"
+    <RosterScreen
       title={t('guests.groups.title')}
-      actions={<HistoryButtons />}
-      footer={groups.length > 0 ? <Button {...create} variant="primary" /> : undefined}
-    >
-      <FlatList
-        {...LIST_LAYOUT}
-        data={sorted}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item: group }) => (
-          <ListRow
-            chevron
-            lines={2}
-            icon={group.keepTogether ? 'people' : 'people-outline'}
-            tone={group.keepTogether ? 'accent' : 'quiet'}
-            title={group.name}
-            meta={describe(group)}
-            onPress={() => setEditing({ group })}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="people-outline"
-            title={t('guests.groups.emptyTitle')}
-            message={t('guests.groups.emptyMessage')}
-            action={create}
-          />
-        }
-      />
-      {editing && <GroupSheet group={editing.group} onClose={() => setEditing(null)} />}
-    </Screen>
+      intro={offersCircles(doc) ? t('circles.difference') : undefined}
+      newLabel={t('guests.groups.new')}
+      empty={{
+        icon: 'people-outline',
+        title: t('guests.groups.emptyTitle'),
+        message: t('guests.groups.emptyMessage'),
+      }}
+      items={groups}
+      lookOf={(group) => {
+        const size = t('common.guests', { count: guestsByGroup(doc.guests).get(group.id)?.length ?? 0 });
+        if (outgrowsTables(doc, group))
+          return {
+            icon: 'warning-outline',
+            tone: 'warning',
+            meta: `${size} · ${t('circles.makeCircle.title')}`,
+          };
+        return group.keepTogether
+          ? { icon: 'people', tone: 'accent', meta: `${size} · ${t('guests.groups.together')}` }
+          : { icon: 'people-outline', tone: 'quiet', meta: `${size} · ${t('guests.groups.apart')}` };
+      }}
+      renderSheet={(group, onClose) => <GroupSheet group={group} onClose={onClose} />}
+    />
   );
 }

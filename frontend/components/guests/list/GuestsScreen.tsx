@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import {
   type ReactElement,
   useCallback,
@@ -12,16 +12,16 @@ import { FlatList } from 'react-native';
 
 import { Button, Divider, EmptyState, HistoryButtons, IconButton, Row, Screen } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
-import { byId } from '@/domain/event/lookup';
 import { type ListEntry, listGuests, narrow } from '@/domain/guests/listing';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
 import { GuestRow } from '../GuestRow';
 import { LIST_LAYOUT } from '../listLayout';
-import { filtersIn } from './filterChoices';
-import { ListControls, type ListView } from './ListControls';
+import { GuestsMenu } from './GuestsMenu';
+import { ListControls } from './ListControls';
 import { SelectionActions } from './SelectionActions';
+import { useListView } from './useListView';
 
 /** A search then refills the rows on screen, which costs less than building new ones. */
 const byPosition = (_: ListEntry, index: number): string => `${index}`;
@@ -29,15 +29,10 @@ const byPosition = (_: ListEntry, index: number): string => `${index}`;
 export function GuestsScreen(): ReactElement {
   const t = useT();
   const { event, guests, groups, circles, tables } = useEvent();
-  const params = useLocalSearchParams<{ status?: string; meal?: string; seated?: string }>();
-  const [view, setView] = useState<ListView>(() => ({ query: '', sort: 'name', filters: filtersIn(params) }));
+  const [view, setView] = useListView();
+  const [isMenuOpen, setMenuOpen] = useState(false);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   const list = useRef<FlatList<ListEntry>>(null);
-
-  const filteredGroup = view.filters.groupId;
-  if (filteredGroup && !byId(groups).has(filteredGroup)) {
-    setView({ ...view, filters: { ...view.filters, groupId: undefined } });
-  }
 
   const { query, sort, filters } = useDeferredValue(view);
   const entries = useMemo(
@@ -71,11 +66,8 @@ export function GuestsScreen(): ReactElement {
     [selection, toggle, openGuest],
   );
 
-  const go = (screen: 'edit' | 'bulk' | 'import' | 'groups') => () => {
-    // A search left in the box would hide the guests who are about to be added.
-    setView({ ...view, query: '' });
+  const go = (screen: 'edit' | 'bulk' | 'import') => () =>
     router.push(eventRoute(event.id, `guests/${screen}`));
-  };
   const addOne = { label: t('guests.list.addOne'), icon: 'add', onPress: go('edit') } as const;
   const addMany = { label: t('guests.bulk.title'), onPress: go('bulk') };
   const importFile = { label: t('csvImport.title'), onPress: go('import') };
@@ -92,12 +84,16 @@ export function GuestsScreen(): ReactElement {
     actions: (
       <>
         <HistoryButtons />
-        <IconButton icon="people-outline" label={t('guests.groups.title')} onPress={go('groups')} />
         <IconButton
           icon="checkbox-outline"
           label={t('guests.list.select')}
           disabled={guests.length === 0}
           onPress={() => setSelection(new Set())}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('guests.list.more')}
+          onPress={() => setMenuOpen(true)}
         />
       </>
     ),
@@ -166,6 +162,7 @@ export function GuestsScreen(): ReactElement {
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={shown.length === 0 ? emptyState : null}
       />
+      {isMenuOpen && <GuestsMenu onClose={() => setMenuOpen(false)} />}
     </Screen>
   );
 }

@@ -34,9 +34,9 @@ interface ListControlsProps {
 /** The search box, the sheet of sorts and filters, and a chip to remove each filter in force. */
 export function ListControls({ view, onChange, shownCount }: ListControlsProps): ReactElement {
   const t = useT();
-  const { groups } = useEvent();
+  const { groups, circles } = useEvent();
   const [isOpen, setOpen] = useState(false);
-  const choices = useMemo(() => filterChoices(groups, t), [groups, t]);
+  const choices = useMemo(() => filterChoices({ groups, circles }, t), [groups, circles, t]);
   const chosen = ({ key, options }: FilterChoice): number =>
     options.findIndex(({ value }) => value === view.filters[key]);
   const choose = ({ key, options }: FilterChoice, index: number): void =>
@@ -106,7 +106,8 @@ export function ListControls({ view, onChange, shownCount }: ListControlsProps):
             onChange={(sort) => onChange({ ...view, sort })}
           />
           <Row>{choices.slice(0, 2).map(picker)}</Row>
-          <Row>{choices.slice(2).map(picker)}</Row>
+          <Row>{choices.slice(2, 4).map(picker)}</Row>
+          {choices.length > 4 && <Row>{choices.slice(4).map(picker)}</Row>}
         </Sheet>
       )}
     </Stack>

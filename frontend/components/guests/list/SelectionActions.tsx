@@ -1,9 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { CirclePicker } from '@/components/circles/CirclePicker';
 import { TablePickerSheet } from '@/components/seating';
-import { editAndTell } from '@/components/seating/handSeating';
+import { editAndTell } from '@/components/seating/editByHand';
 import { Button, IconButton, ListRow, Row, Sheet, STATUS_LOOKS } from '@/components/ui';
-import { type Edit, type Guest, type Status, STATUSES } from '@/domain/event/schema';
+import { mayAsk } from '@/components/wishes/mayAsk';
+import { addToCircle, removeFromCircle, withCircle } from '@/domain/circles/edits';
+import { offersCircles } from '@/domain/circles/relevance';
+import { type Circle, type Edit, type Guest, type Status, STATUSES } from '@/domain/event/schema';
 import { deleteGuests, setGroup, setStatus } from '@/domain/guests/edits';
 import { type GroupChoice, inGroup, lacksGroupName } from '@/domain/guests/groups';
 import { guestNames } from '@/domain/seating/preview/causeWording';
@@ -24,31 +28,42 @@ interface SelectionActionsProps {
 export function SelectionActions({ guests, onDone }: SelectionActionsProps): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const [sheet, setSheet] = useState<'seat' | 'status' | 'group' | null>(null);
+  const [sheet, setSheet] = useState<'seat' | 'status' | 'group' | 'circle' | null>(null);
   const ids = useMemo(() => guests.map(({ id }) => id), [guests]);
   const names = guestNames(guests, t);
   const close = (): void => setSheet(null);
   useDismissKey(onDone);
 
-  function apply(label: string, edit: Edit): void {
-    if (editAndTell(doc.event.id, label, edit, () => label)) onDone();
+  async function apply(label: string, edit: Edit): Promise<void> {
+    if ((await mayAsk(doc, edit, t)) && editAndTell(doc.event.id, label, edit, () => label)) onDone();
   }
 
   async function changeStatus(status: Status): Promise<void> {
     if (status === 'absent' && !(await mayMarkAbsent(doc, guests, t))) return;
-    apply(t('guests.did.status', { names, status: t(`common.status.${status}`) }), (now) =>
+    await apply(t('guests.did.status', { names, status: t(`common.status.${status}`) }), (now) =>
       setStatus(now, ids, status),
     );
   }
 
-  const changeGroup = (choice: GroupChoice): void =>
+  const changeGroup = (choice: GroupChoice): Promise<void> =>
     apply(t('guests.did.group', { names }), (now) =>
       inGroup(now, choice, (grouped, groupId) => setGroup(grouped, ids, groupId)),
     );
 
+  const areAllIn = ({ id }: Circle): boolean => guests.every(({ circleIds }) => circleIds.includes(id));
+
+  function changeCircle(circle: Circle): Promise<void> {
+    const values = { names, name: circle.name };
+    return areAllIn(circle)
+      ? apply(t('circles.members.left', values), (now) => removeFromCircle(now, ids, circle.id))
+      : apply(t('circles.members.joined', values), (now) =>
+          addToCircle(withCircle(now, circle), ids, circle.id),
+        );
+  }
+
   async function remove(): Promise<void> {
     if (await mayDelete(doc, guests, t))
-      apply(t('guests.did.deleted', { names }), (now) => deleteGuests(now, ids));
+      await apply(t('guests.did.deleted', { names }), (now) => deleteGuests(now, ids));
   }
 
   const action = { compact: true, grow: true, disabled: guests.length === 0 };
@@ -62,6 +77,9 @@ export function SelectionActions({ guests, onDone }: SelectionActionsProps): Rea
       />
       <Button {...action} label={t('guests.field.status')} onPress={() => setSheet('status')} />
       <Button {...action} label={t('guests.field.group')} onPress={() => setSheet('group')} />
+      {offersCircles(doc) && (
+        <Button {...action} label={t('circles.one')} onPress={() => setSheet('circle')} />
+      )}
       <IconButton
         filled
         icon="trash-outline"
@@ -83,6 +101,16 @@ export function SelectionActions({ guests, onDone }: SelectionActionsProps): Rea
             />
           ))}
         </Sheet>
+      )}
+      {sheet === 'circle' && (
+        <CirclePicker
+          doc={doc}
+          title={t('circles.members.join')}
+          subtitle={names}
+          isTicked={areAllIn}
+          onPick={changeCircle}
+          onClose={close}
+        />
       )}
       {sheet === 'group' && <GroupSheet guests={guests} onSave={changeGroup} onClose={close} />}
     </Row>

@@ -1,6 +1,6 @@
 import type { Option } from '@/components/ui';
-import { type Group, MEALS, STATUSES } from '@/domain/event/schema';
-import type { GuestFilters } from '@/domain/guests/listing';
+import { type EventDocument, MEALS, STATUSES } from '@/domain/event/schema';
+import { type GuestFilters, sortedCircles } from '@/domain/guests/listing';
 import type { Translate } from '@/locales';
 
 import { groupOptions, mealOptions, statusOptions } from '../options';
@@ -11,8 +11,20 @@ export interface FilterChoice {
   options: readonly Option<GuestFilters[keyof GuestFilters]>[];
 }
 
-/** The four filters, each with what it can be set to. */
-export const filterChoices = (groups: readonly Group[], t: Translate): FilterChoice[] => [
+const circleChoice = (circles: EventDocument['circles'], t: Translate): FilterChoice => ({
+  key: 'circleId',
+  label: t('circles.one'),
+  options: [
+    { value: null, label: t('circles.none') },
+    ...sortedCircles(circles, t.language).map(({ id, name }) => ({ value: id, label: name })),
+  ],
+});
+
+/** The filters, each with what it can be set to. */
+export const filterChoices = (
+  { groups, circles }: Pick<EventDocument, 'groups' | 'circles'>,
+  t: Translate,
+): FilterChoice[] => [
   { key: 'status', label: t('guests.field.status'), options: statusOptions(t) },
   {
     key: 'seated',
@@ -28,6 +40,7 @@ export const filterChoices = (groups: readonly Group[], t: Translate): FilterCho
     options: [{ value: null, label: t('guests.noGroup') }, ...groupOptions(groups, t)],
   },
   { key: 'meal', label: t('guests.field.meal'), options: mealOptions(t) },
+  ...(circles.length > 0 ? [circleChoice(circles, t)] : []),
 ];
 
 /** The filters that a link asks for. Values that mean nothing are passed over. */
