@@ -108,3 +108,21 @@ test('one guest among 2,000 is found without drawing them all', async ({ page })
   await expect(row(page, 'Éloïse')).toBeVisible();
   await expect(page.getByText('Table 247')).toBeVisible();
 });
+
+test('two tables change guests in two taps, and two parties in three', async ({ page }) => {
+  await button(page, 'Swap with a table: Table 1').click();
+  await row(dialog(page), 'Table 3').click();
+  await expect(toast(page)).toContainText('The guests of Table 1 and Table 3 changed tables.');
+  await expectSeats(page, '3 3 2 1');
+
+  await act(page, 'Ana', 'Swap the group (2)');
+  await row(dialog(page), 'Tom').click();
+  await expectSeats(page, '1 1 2 3');
+});
+
+test('a party sent to a table that is too small is offered a swap', async ({ page }) => {
+  await act(page, 'Luis', 'Move the group (2)');
+  await row(dialog(page), 'Table 3').click();
+  await button(dialog(page), 'Swap with Tom').click();
+  await expectSeats(page, '3 3 2 1');
+});

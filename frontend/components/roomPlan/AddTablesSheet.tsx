@@ -135,6 +135,7 @@ export function AddTablesSheet({
           />
         )}
         {needed === 0 &&
+          !isLarge(form) &&
           QUICK_COUNTS.map((quick) => (
             <Chip key={quick} label={t('common.tables', { count: quick })} onPress={() => setWanted(quick)} />
           ))}
