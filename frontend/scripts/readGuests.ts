@@ -1,10 +1,16 @@
-// `npm run -s read-guests -- FILE` prints a CSV file as the app's import reads it, with the pre-filled mapping.
+// `npm run -s read-guests -- FILE` prints a CSV file as the app imports it into an empty event, with the pre-filled mapping.
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
+import { applyImport } from '@/domain/csv/apply';
+import { circleNamesOf } from '@/domain/csv/circles';
+import { explainFaults } from '@/domain/csv/faults';
 import { guessMapping } from '@/domain/csv/mapping';
-import { explainFaults, readRows, validGuests } from '@/domain/csv/readRows';
+import { NO_DECISIONS, planImport } from '@/domain/csv/plan';
+import { readRows } from '@/domain/csv/readRows';
 import { openSheet } from '@/domain/csv/sheet';
+import { createEvent } from '@/domain/event/create';
+import { byId } from '@/domain/event/lookup';
 import { Refusal } from '@/domain/event/refusal';
 import { translator } from '@/locales';
 
@@ -13,14 +19,20 @@ const t = translator('en');
 function report(path: string): object {
   // npm runs scripts from the project's root, wherever it was called.
   const sheet = openSheet(readFileSync(resolve(process.env.INIT_CWD ?? '', path)));
-  const { rows } = readRows(sheet, guessMapping(sheet));
+  const { rows } = readRows(sheet, guessMapping(sheet), t);
+  const empty = createEvent('Guests');
+  const doc = applyImport(empty, planImport(empty, rows, NO_DECISIONS, t), t);
   return {
-    guests: validGuests(rows).map(({ firstName, lastName, group, status, meal }) => ({
-      firstName,
-      lastName,
-      group,
-      status: status ?? 'pending',
-      meal: meal ?? 'standard',
+    guests: doc.guests.map((guest) => ({
+      firstName: guest.firstName,
+      lastName: guest.lastName,
+      group: byId(doc.groups).get(guest.groupId ?? '')?.name ?? null,
+      status: guest.status,
+      meal: guest.meal,
+      circles: circleNamesOf(doc, guest),
+      dish: guest.dish,
+      allergies: guest.allergies,
+      table: byId(doc.tables).get(guest.tableId ?? '')?.name ?? null,
     })),
     errors: rows
       .filter(({ faults }) => faults.length > 0)

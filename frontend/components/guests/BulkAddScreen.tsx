@@ -5,28 +5,31 @@ import { AlertCard, Button, Field, Screen } from '@/components/ui';
 import { checkCount } from '@/domain/event/limits';
 import { Refusal } from '@/domain/event/refusal';
 import { countNamesakes } from '@/domain/guests/duplicates';
-import { addGuests } from '@/domain/guests/edits';
-import { type GroupChoice, inGroup, lacksGroupName } from '@/domain/guests/groups';
-import { fullName } from '@/domain/guests/names';
-import { readPastedNames } from '@/domain/guests/pastedNames';
+import { type GroupChoice, lacksGroupName } from '@/domain/guests/groups';
+import type { NameChoices } from '@/domain/guests/party';
+import { addPasted, type PastedLine, readPastedNames } from '@/domain/guests/pastedNames';
 import type { Name } from '@/domain/guests/splitName';
 import { useT } from '@/hooks/useT';
+import type { Translate } from '@/locales';
 
 import { attempt } from './attempt';
 import { GroupField } from './GroupField';
+import { useNameControls } from './import/NameParts';
+import { PastedPreview, unsureLines } from './import/PastedPreview';
 import { useFinish } from './useFinish';
 
-const NAMES_SHOWN = 5;
+const everyoneOn = (lines: readonly PastedLine[]): Name[] => lines.flatMap(({ members }) => members);
 
-/** How the first lines were read. Not joined by commas, which a name may hold. */
-const previewOf = (names: readonly Name[]): string =>
-  names.slice(0, NAMES_SHOWN).map(fullName).join(' · ') + (names.length > NAMES_SHOWN ? ' …' : '');
-
-function readNames(text: string, guestCount: number): Name[] | Refusal {
+function readLines(
+  text: string,
+  choices: NameChoices,
+  guestCount: number,
+  t: Translate,
+): PastedLine[] | Refusal {
   return attempt(() => {
-    const names = readPastedNames(text);
-    checkCount('guests', guestCount + names.length);
-    return names;
+    const lines = readPastedNames(text, t, choices);
+    checkCount('guests', guestCount + everyoneOn(lines).length);
+    return lines;
   });
 }
 
@@ -35,36 +38,36 @@ export function BulkAddScreen(): ReactElement {
   const [text, setText] = useState('');
   const [group, setGroup] = useState<GroupChoice>(null);
   const [hasTried, setTried] = useState(false);
+  const controls = useNameControls();
   const { doc, finish } = useFinish(text.trim() !== '');
 
   const settledText = useDeferredValue(text);
-  const reading = useMemo(() => readNames(settledText, doc.guests.length), [settledText, doc.guests]);
-  const names = useMemo(() => (reading instanceof Refusal ? [] : reading), [reading]);
-  const namesakes = useMemo(() => countNamesakes(doc.guests, names), [doc.guests, names]);
+  const reading = useMemo(
+    () => readLines(settledText, controls.choices, doc.guests.length, t),
+    [settledText, controls.choices, doc.guests, t],
+  );
+  const lines = useMemo(() => (reading instanceof Refusal ? [] : reading), [reading]);
+  const namesakes = useMemo(() => countNamesakes(doc.guests, everyoneOn(lines)), [doc.guests, lines]);
+  const [count, questions] = [everyoneOn(lines).length, unsureLines(lines).length];
 
   function add(): void {
     setTried(true);
     // The preview may be a keystroke behind.
-    const latest = readNames(text, doc.guests.length);
-    if (latest instanceof Refusal || lacksGroupName(group)) return;
-    finish(t('guests.did.added', { names: t('common.guests', { count: latest.length }) }), (now) =>
-      inGroup(now, group, (grouped, groupId) =>
-        addGuests(
-          grouped,
-          latest.map((name) => ({ ...name, groupId })),
-        ),
-      ),
-    );
+    const latest = readLines(text, controls.choices, doc.guests.length, t);
+    if (latest instanceof Refusal || unsureLines(latest).length > 0 || lacksGroupName(group)) return;
+    const names = t('common.guests', { count: everyoneOn(latest).length });
+    finish(t('guests.did.added', { names }), (now) => addPasted(now, latest, group));
   }
 
+  const ready = count > 0 ? t('guests.bulk.add', { count }) : t('common.add');
   return (
     <Screen
       title={t('guests.bulk.title')}
       footer={
         <Button
           variant="primary"
-          label={names.length > 0 ? t('guests.bulk.add', { count: names.length }) : t('common.add')}
-          disabled={names.length === 0}
+          label={questions > 0 ? t('csvImport.ask.first', { count: questions }) : ready}
+          disabled={count === 0 || questions > 0}
           onPress={add}
         />
       }
@@ -78,7 +81,7 @@ export function BulkAddScreen(): ReactElement {
         placeholder={t('guests.bulk.example')}
         value={text}
         onChangeText={setText}
-        hint={names.length > 0 ? previewOf(names) : t('guests.bulk.hint')}
+        hint={t('csvImport.names.forms')}
         error={reading instanceof Refusal ? reading.explain(t) : null}
         style={styles.names}
       />
@@ -90,8 +93,9 @@ export function BulkAddScreen(): ReactElement {
           message={t('guests.namesakes.message')}
         />
       )}
+      <PastedPreview lines={lines} controls={controls} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ names: { height: 200 } });
+const styles = StyleSheet.create({ names: { height: 160 } });

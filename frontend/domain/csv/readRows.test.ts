@@ -3,23 +3,21 @@ import { MEALS, STATUSES } from '@/domain/event/schema';
 import { translator } from '@/locales';
 import { times } from '@/testing/buildEvent';
 
-import { guessMapping, mapColumn } from './mapping';
-import { readRows, validGuests } from './readRows';
-import { openSheet } from './sheet';
+import { mapColumn } from './mapping';
+import { read } from './testing/importText';
 
-const open = (content) => openSheet(typeof content === 'string' ? Buffer.from(content) : content);
-function read(content, meanings) {
-  const sheet = open(content);
-  return readRows(sheet, guessMapping(sheet), meanings);
-}
 const guestsIn = (content) =>
-  validGuests(read(content).rows).map((guest) =>
-    [guest.firstName, guest.lastName, guest.group, guest.status, guest.meal]
-      .map((part) => part ?? '')
-      .join('|'),
-  );
+  read(content)
+    .rows.flatMap(({ people, faults }) => (faults.length > 0 ? [] : people))
+    .map((guest) =>
+      [guest.firstName, guest.lastName, guest.group, guest.reply, guest.meal]
+        .map((part) => part ?? '')
+        .join('|'),
+    );
 const faultsIn = (content, meanings) =>
-  read(content, meanings).rows.flatMap((row) => row.faults.map((fault) => `${row.number} ${fault.kind}`));
+  read(content, meanings && { meanings }).rows.flatMap((row) =>
+    row.faults.map((fault) => `${row.number} ${fault.kind}`),
+  );
 
 const HEADER = 'First name,Last name,Group,Status,Meal';
 const BODY = 'Inès,Roux,Family,confirmed,vegan\nOmar,Haddad,Work,absent,halal\n';
@@ -46,11 +44,12 @@ describe('a file as people save it reads like a clean one', () => {
       'header repeated': `${HEADER}\n${BODY.replace('\n', `\n${HEADER}\n`)}`,
       'ruled lines': `${HEADER}\n---,---\n${BODY}======`,
       'a column named only in the title': `List,,,,,Age\n${HEADER}\n${BODY.replaceAll('\n', ',30\n')}`,
+      'a total': `${CLEAN}Total,2`,
       'no header': BODY,
       'no header, under a title': `Our guest list,,,,\n\n${BODY}`,
       'Chinese commas': CLEAN.replaceAll(',', '，'),
       'no header, numbered, with e-mail': BODY.replace(/^(.+)$/gm, '1,$1,a@example.com'),
-      'other columns': `Plus one first name,RSVP date,${HEADER}\n${BODY.replace(/^(?=.)/gm, 'Sam,2027-01-01,')}`,
+      'other columns': `Emergency contact first name,RSVP date,${HEADER}\n${BODY.replace(/^(?=.)/gm, 'Sam,2027-01-01,')}`,
     }),
   )('%s', (_, text) => expect(guestsIn(text)).toEqual(GUESTS));
 });
@@ -75,9 +74,10 @@ describe('name columns', () => {
     ['First name,Last name,Group\nTom', ['Tom||||']],
   ])('%j', (text, guests) => expect(guestsIn(text)).toEqual(guests));
 
-  test('a target is fed by one column', () => {
-    expect(mapColumn({ firstName: 0, group: 1 }, 1, 'firstName')).toEqual({ firstName: 1 });
-    expect(mapColumn({ firstName: 0, group: 1 }, 1, 'ignore')).toEqual({ firstName: 0 });
+  test('a name is fed by one column, and circles by any number', () => {
+    expect(mapColumn({ 0: 'firstName', 1: 'group' }, 1, 'firstName')).toEqual({ 1: 'firstName' });
+    expect(mapColumn({ 0: 'firstName', 1: 'group' }, 1, 'ignore')).toEqual({ 0: 'firstName' });
+    expect(mapColumn({ 0: 'circles' }, 1, 'circles')).toEqual({ 0: 'circles', 1: 'circles' });
   });
 });
 
@@ -96,13 +96,13 @@ describe('statuses and meals', () => {
   test('reply words are understood in any case', () => {
     const replies = ['ATTENDING', 'Regret', 'no response', 'Yes.', 'No', 'maybe', 'Confirmé(e)', 'n/a'];
     const { rows } = read(['Name,RSVP', ...replies.map((reply) => `Tom,${reply}`)].join('\n'));
-    expect(rows.map((row) => row.guest.status)).toEqual([
+    expect(rows.map((row) => row.people[0].reply)).toEqual([
       'confirmed',
       'absent',
-      'pending',
+      null,
       'confirmed',
       'absent',
-      'pending',
+      'maybe',
       'confirmed',
       null,
     ]);

@@ -1,59 +1,185 @@
 import { LIMITS } from '@/constants/limits';
 import type { Translate } from '@/locales';
 
+import { checkCount } from '../event/limits';
+import { groupBy } from '../event/lookup';
 import { Refusal } from '../event/refusal';
-import type { Meal, Status } from '../event/schema';
-import { type Name, saysSomething, splitName } from '../guests/splitName';
-import { type Mapping, targetOf } from './mapping';
+import { nameKey } from '../guests/duplicates';
+import { fullName } from '../guests/names';
+import { headCountOf, partyName } from '../guests/namesInText';
+import { LARGEST_PARTY, membersOf, type NameChoices, NO_NAME_CHOICES } from '../guests/party';
+import type { Name } from '../guests/splitName';
+import type { Fault } from './faults';
+import type { Food } from './food';
+import type { Target } from './headings';
+import { columnsFor, type Mapping, targetOf } from './mapping';
 import type { Row } from './parse';
-import { guestRowsOf, mayBeTitle, type Sheet } from './sheet';
-import { MEAL_WORDS, STATUS_WORDS, wordKey } from './vocabulary';
+import { cellReader, type RowCells } from './rowCells';
+import {
+  circlesOf,
+  foodOf,
+  isChildBy,
+  type Meanings,
+  NO_MEANINGS,
+  type OnUnknown,
+  replyOf,
+  tableOf,
+} from './rowDetails';
+import { peopleOn, type RowPeople } from './rowPeople';
+import { cannotBeName, guestRowsOf, headerOf, mayBeTitle, type Sheet } from './sheet';
+import { ageClassIn, countIn, type Reply, wordKey } from './vocabulary';
+
+/** Those who came together. They become one group if the file gives them none. */
+export interface Party {
+  name: string;
+}
 
 /** A guest as a file tells of them. Null is a cell left blank, which changes nothing for a known guest. */
-export interface ListedGuest extends Name {
+export interface ListedGuest extends Name, Food {
+  /** The row's number and the place on it. */
+  key: string;
+  row: number;
+  /** The first person on the row, for those after them. */
+  host: ListedGuest | null;
+  party: Party | null;
+  /** The app made up this name, or else may have split it wrongly. */
+  naming: 'given' | 'split' | 'unnamed';
   group: string | null;
-  status: Status | null;
-  meal: Meal | null;
+  /** For each circle column. */
+  circles: readonly (readonly string[])[];
+  isChild: boolean | null;
+  reply: Reply | null;
   notes: string | null;
+  table: string | null;
+  chair: number | null;
 }
 
-export type Fault =
-  | { kind: 'noFirstName' | 'longName' | 'longNote' | 'extraCells' | 'title' }
-  | { kind: 'status' | 'meal'; value: string };
-
-/** A row, and its guest. It can be imported when it has no faults. */
+/** A row, and whom it becomes. It can be imported when it has no faults. */
 export interface ReadRow extends Row {
-  guest: ListedGuest;
+  people: ListedGuest[];
   faults: Fault[];
+  /** The text that the planner may read the other way, as one guest or several. */
+  question: string | null;
 }
 
-/** What the planner says that a file's own words mean ("Beef" is the standard meal), by word key. */
-export interface Meanings {
-  status: ReadonlyMap<string, Status>;
-  meal: ReadonlyMap<string, Meal>;
+export interface Choices extends NameChoices {
+  meanings: Meanings;
 }
 
-export const NO_MEANINGS: Meanings = { status: new Map(), meal: new Map() };
+export const NO_CHOICES: Choices = { ...NO_NAME_CHOICES, meanings: NO_MEANINGS };
 
 /** The words of a status or meal column that the app does not know, by word key, as first written. */
 export type UnknownWords = Record<keyof Meanings, Map<string, string>>;
 
-const NOT_GIVEN = /^(|[-–—]+|n\/?a)$/i;
+export interface Reading {
+  rows: ReadRow[];
+  unknownWords: UnknownWords;
+}
 
-function nameIn(cell: (target: keyof Mapping) => string): Name {
-  const whole = splitName(cell('fullName'), 'en');
-  return { firstName: cell('firstName') || whole.firstName, lastName: cell('lastName') || whole.lastName };
+interface Context {
+  choices: Choices;
+  t: Translate;
+  onUnknown: OnUnknown;
+  hasReplies: boolean;
+  asksIfChild: boolean;
+}
+
+function listPeople(row: Row, cells: RowCells, people: RowPeople, context: Context): ListedGuest[] {
+  const { choices, t, onUnknown } = context;
+  const members = membersOf(people, choices, t);
+  const { hostCount, named } = people;
+  const isNobodyComing = !context.hasReplies && cells.all('headCount').some((cell) => countIn(cell) === 0);
+  const reply = isNobodyComing ? 'absent' : replyOf(cells.one('status'), choices.meanings, onUnknown);
+  const companionReply = replyOf(cells.one('companionStatus'), choices.meanings, onUnknown) ?? reply;
+
+  // An age class among the circles is about the guest, not those who come with them.
+  const columns = circlesOf(cells);
+  const isAge = (name: string): boolean =>
+    !cells.isExport && /^(child|kid|enfant|ni|adult|儿|小|成|大)/i.test(name) && Boolean(ageClassIn(name));
+  const circles = columns.map((names) => names.filter((name) => !isAge(name)));
+  const age = cells.one('age') || columns.flat().find(isAge);
+  const isChild = age ? isChildBy(age, context.asksIfChild) : null;
+
+  const party =
+    members.length > 1 ? { name: partyName(members.slice(0, named.length), members.length) } : null;
+  const [group, table, notes] = [cells.one('group') || null, tableOf(cells), cells.lines('notes') || null];
+  const listed: ListedGuest[] = [];
+  members.forEach(({ firstName, lastName }, index) => {
+    const isAChild = index >= members.length - people.children || people.namedChildren.includes(named[index]);
+    const food = foodOf(cells, { index, hostCount, headCount: members.length }, choices.meanings, onUnknown);
+    listed.push({
+      key: `${row.number}.${index}`,
+      row: row.number,
+      firstName,
+      lastName,
+      host: listed[0] ?? null,
+      party,
+      naming: index >= named.length ? 'unnamed' : people.presplit.includes(named[index]) ? 'given' : 'split',
+      group,
+      circles,
+      isChild: isAChild || (index < hostCount ? isChild : null),
+      reply: index < hostCount || isAChild ? reply : companionReply,
+      meal: food.meal,
+      dish: food.dish,
+      allergies: food.allergies,
+      notes: index === 0 ? notes : null,
+      table,
+      chair: (index === 0 && countIn(cells.one('chair'))) || null,
+    });
+  });
+  return listed;
+}
+
+const isOver = (texts: readonly (string | null)[], limit: number): boolean =>
+  texts.some((text) => text !== null && text.length > limit);
+
+function faultsOf(listed: readonly ListedGuest[]): Fault[] {
+  const faults: Fault[] = [];
+  const circles = listed[0]?.circles.flat() ?? [];
+  const names = listed.flatMap(({ firstName, lastName, group, table }) => [
+    firstName,
+    lastName,
+    group,
+    table,
+  ]);
+  const texts = listed.flatMap(({ notes, dish, allergies }) => [notes, dish, allergies]);
+  if (isOver([...names, ...circles], LIMITS.nameLength)) faults.push({ kind: 'longName' });
+  if (isOver(texts, LIMITS.noteLength)) faults.push({ kind: 'longNote' });
+  if (circles.length > LIMITS.circlesOfGuest) faults.push({ kind: 'manyCircles' });
+  return faults;
+}
+
+/** A plus-one who has a row of their own comes once, and the two rows make one party. */
+function joinOwnRows(rows: readonly ReadRow[], companions: ReadonlySet<ListedGuest>): void {
+  if (companions.size === 0) return;
+  const owners = groupBy(rows, ({ people, faults }) =>
+    people[0] && faults.length === 0 ? nameKey(people[0]) : null,
+  );
+  for (const row of rows) {
+    row.people = row.people.filter((person) => {
+      const isFullName = person.lastName !== null || !/[a-z]/i.test(person.firstName);
+      const own = companions.has(person) && isFullName ? owners.get(nameKey(person)) : undefined;
+      if (own?.length !== 1) return true;
+      for (const member of own[0].people) member.party = row.people[0].party;
+      return false;
+    });
+  }
 }
 
 /** Reads every row through the mapping, or refuses a sheet that has no names, no rows or too many. */
 export function readRows(
   sheet: Sheet,
   mapping: Mapping,
-  meanings: Meanings = NO_MEANINGS,
-): { rows: ReadRow[]; unknownWords: UnknownWords } {
+  t: Translate,
+  choices: Choices = NO_CHOICES,
+): Reading {
   const body = guestRowsOf(sheet);
-  if ((mapping.firstName ?? mapping.fullName) === undefined)
+  if (!Object.values(mapping).some((target) => target === 'firstName' || target === 'fullName'))
     throw new Refusal('csvImport.refused.noNameColumn');
+  const titlesOf = (target: Target): string =>
+    columnsFor(mapping, target)
+      .map((column) => headerOf(sheet)?.cells[column] ?? '')
+      .join(' ');
 
   const top = sheet.rows.slice(0, sheet.headerIndex + 1);
   const width = sheet.hasHeader ? Math.max(...top.map(({ cells }) => cells.length)) : Infinity;
@@ -61,68 +187,54 @@ export function readRows(
   const strayColumns = sheet.columns.filter(
     (column) => column >= width && targetOf(mapping, column) === 'ignore',
   );
+  // Names are split by the customs of the file's language, where its headings tell.
+  const nameTitle = titlesOf('fullName');
+  const language = /nombre|invitad/i.test(nameTitle)
+    ? 'es'
+    : /\b(name|guest|nom)s?\b/i.test(nameTitle)
+      ? 'en'
+      : t.language;
+  const cellsOf = cellReader(sheet, mapping);
   const unknownWords: UnknownWords = { status: new Map(), meal: new Map() };
-  const keys = new Map<string, string>();
+  const companions = new Set<ListedGuest>();
+  let faults: Fault[] = [];
+  let total = 0;
+
+  const context: Context = {
+    choices,
+    t,
+    hasReplies: columnsFor(mapping, 'status').length > 0,
+    asksIfChild: !/\b(age|edad)\b|âge|年龄/i.test(titlesOf('age')),
+    onUnknown: (word, isExplained) => {
+      const words = unknownWords[word.kind];
+      if (!words.has(wordKey(word.value))) words.set(wordKey(word.value), word.value);
+      if (!isExplained && !faults.some(({ kind }) => kind === word.kind)) faults.push(word);
+    },
+  };
 
   const rows = body.map((row): ReadRow => {
-    const faults: Fault[] = [];
-    const text = (target: keyof Mapping): string => row.cells[mapping[target] ?? -1] ?? '';
-    const cell = (target: keyof Mapping): string =>
-      saysSomething(text(target)) ? text(target).replace(/\s+/g, ' ') : '';
+    faults = [];
+    const cells = cellsOf(row);
+    const found = peopleOn(cells, language, choices);
+    const host = found.hostCount > 0 && found.named[0].firstName ? found.named[0] : null;
+    const isTooLarge = headCountOf(found) > LARGEST_PARTY;
+    if (!host) faults.push({ kind: 'noFirstName' });
+    else if (!cells.isExport && cannotBeName(fullName(host)))
+      faults.push({ kind: 'notAName', value: fullName(host) });
+    if (isTooLarge) faults.push({ kind: 'largeParty' });
+    if (found.badCount) faults.push({ kind: 'count', value: found.badCount });
 
-    function meaningOf<Value>(
-      kind: keyof Meanings,
-      known: Map<string, Value>,
-      taught: ReadonlyMap<string, Value>,
-    ): Value | null {
-      const value = text(kind);
-      if (NOT_GIVEN.test(value)) return null;
-      const key = keys.get(value) ?? wordKey(value);
-      keys.set(value, key);
-      if (!known.has(key) && !unknownWords[kind].has(key)) unknownWords[kind].set(key, value);
-      const meaning = known.get(key) ?? taught.get(key) ?? null;
-      if (meaning === null) faults.push({ kind, value });
-      return meaning;
-    }
+    const kept = isTooLarge ? { ...found, named: found.named.slice(0, 1), adults: 0, children: 0 } : found;
+    const people = host ? listPeople(row, cells, kept, context) : [];
+    checkCount('guests', (total += people.length));
+    for (const person of people.slice(found.hostCount, found.named.length)) companions.add(person);
 
-    const name = nameIn(cell);
-    if (!name.firstName) faults.push({ kind: 'noFirstName' });
-    const guest = {
-      ...name,
-      group: cell('group') || null,
-      status: meaningOf('status', STATUS_WORDS, meanings.status),
-      meal: meaningOf('meal', MEAL_WORDS, meanings.meal),
-      notes: text('notes') || null,
-    };
-    if (
-      [guest.firstName, guest.lastName, guest.group].some((part) => part && part.length > LIMITS.nameLength)
-    ) {
-      faults.push({ kind: 'longName' });
-    }
-    if (text('notes').length > LIMITS.noteLength) faults.push({ kind: 'longNote' });
+    faults.push(...faultsOf(people));
     if (strayColumns.some((column) => row.cells[column])) faults.push({ kind: 'extraCells' });
     if (mayBeTitle(sheet, row)) faults.push({ kind: 'title' });
-    return { ...row, guest, faults };
+    if (found.isUnsure && faults.length === 0) faults.push({ kind: 'unsure', value: found.question ?? '' });
+    return { number: row.number, cells: row.cells, people, faults, question: found.question };
   });
+  joinOwnRows(rows, companions);
   return { rows, unknownWords };
 }
-
-export const validGuests = (rows: readonly ReadRow[]): ListedGuest[] =>
-  rows.filter(({ faults }) => faults.length === 0).map(({ guest }) => guest);
-
-function explainFault(fault: Fault, t: Translate): string {
-  switch (fault.kind) {
-    case 'status':
-    case 'meal':
-      return t(`csvImport.fault.${fault.kind}`, { value: fault.value.slice(0, LIMITS.nameLength) });
-    case 'longName':
-      return t('common.limit.name', { limit: LIMITS.nameLength });
-    case 'longNote':
-      return t('common.limit.note', { limit: LIMITS.noteLength });
-    default:
-      return t(`csvImport.fault.${fault.kind}`);
-  }
-}
-
-export const explainFaults = (faults: readonly Fault[], t: Translate): string =>
-  faults.map((fault) => explainFault(fault, t)).join(' ');

@@ -2,8 +2,9 @@ import { LIMITS } from '@/constants/limits';
 
 import { Refusal } from '../event/refusal';
 import { cleanText } from '../guests/splitName';
-import { certainHeading, exactHeading, isListTitle, isNameHeading } from './headings';
+import { certainHeading, exactHeading, headingOf, isListTitle, isNameHeading } from './headings';
 import { type Delimiter, DELIMITERS, parseCsv, type Row } from './parse';
+import { isReplyWord, MEAL_WORDS, wordKey } from './vocabulary';
 
 export interface Sheet {
   rows: Row[];
@@ -28,6 +29,12 @@ const WORKBOOK_SIGNATURES = [
 const SEP_LINE = /^"?sep=([\t;,])"?[\t;, ]*(\r\n?|\n)/i;
 
 const DIVIDER = /^[-=_*`]{3,}$/;
+
+const TOTAL =
+  /^((grand |sub-?)?totals?|totaux|totales|合计|总计|小计)( (guests|invités|invitados|général))? ?[:：]?$/i;
+
+/** True for an e-mail address, a phone number or a row number. */
+export const cannotBeName = (cell: string): boolean => /^[\d\s+\-.,:()/#]+$|^[^\s@]+@\S+$/.test(cell);
 
 const filledCells = (row: Row): string[] => row.cells.filter(Boolean);
 
@@ -84,6 +91,19 @@ function findHeader(rows: readonly Row[]): { index: number; score: number; width
   return best;
 }
 
+const isPlainValue = (cell: string): boolean =>
+  cannotBeName(cell) || isReplyWord(cell) || MEAL_WORDS.has(wordKey(cell));
+
+/** A row of unknown headings gives itself away by other words above columns of replies, meals or numbers. */
+function standsOut([top, ...below]: readonly Row[]): boolean {
+  const odd = top.cells.filter((cell, column) => {
+    if (!cell || isPlainValue(cell)) return false;
+    const values = below.map(({ cells }) => cells[column]).filter(Boolean);
+    return values.length > 1 && values.every(isPlainValue);
+  });
+  return odd.length > 1 || odd.some(headingOf);
+}
+
 /** The delimiter that reveals a header or, failing that, splits most rows. A tab leaves a lone column whole. */
 function detectDelimiter(text: string): Delimiter {
   const readings = DELIMITERS.map((delimiter) => {
@@ -119,25 +139,28 @@ export function openSheet(bytes: Uint8Array): Sheet {
 
   const { index, score } = findHeader(rows);
   const firstWideRow = rows.slice(0, TOP_ROWS).findIndex((row) => filledCells(row).length > 1);
+  const headerIndex = score > 0 ? index : Math.max(firstWideRow, 0);
   return {
     rows,
     columns: [...columns].sort((a, b) => a - b),
-    headerIndex: score > 0 ? index : Math.max(firstWideRow, 0),
-    hasHeader: score > 0,
+    headerIndex,
+    hasHeader: score > 0 || standsOut(rows.slice(headerIndex, headerIndex + TOP_ROWS)),
   };
 }
 
 export const headerOf = (sheet: Sheet): Row | null =>
   sheet.hasHeader ? sheet.rows[sheet.headerIndex] : null;
 
-/** The rows below any title and header, without ruled lines or, where lists were joined end to end, the header's repeats. */
+/** The rows below any title and header, without ruled lines, totals or, where lists were joined end to end, the header's repeats. */
 export function bodyOf(sheet: Sheet): Row[] {
   const heading = headerOf(sheet)?.cells.join('');
   const top = sheet.rows.slice(0, 1).flatMap(filledCells);
   const titleRows = top.length === 1 && isListTitle(top[0]) ? 1 : 0;
   return sheet.rows.slice(sheet.hasHeader ? sheet.headerIndex + 1 : titleRows).filter(({ cells }) => {
     const text = cells.join('');
-    return text !== heading && !DIVIDER.test(text);
+    const isTotal =
+      TOTAL.test(cells.find(Boolean) ?? '') && cells.filter((cell) => cell && !cannotBeName(cell)).length < 3;
+    return text !== heading && !DIVIDER.test(text) && !isTotal;
   });
 }
 

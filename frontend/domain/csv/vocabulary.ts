@@ -1,11 +1,12 @@
 import type { Meal, Status } from '../event/schema';
-import { foldText } from '../guests/names';
+import { foldText, remembered } from '../guests/names';
 
 /** What is left of a word once case, accents, spaces, punctuation and "(e)" or "/a" endings are set aside. */
-export const wordKey = (text: string): string =>
+export const wordKey = remembered((text) =>
   foldText(text)
-    .replace(/\((e|a|s)\)|\/a$/g, '')
-    .replace(/[\s\-–—_.,:;!¡*'()/。\ufe0f]/g, '');
+    .replace(/\((e|a|s)\)|(?<=..)\/a$/g, '')
+    .replace(/[\s\-–—_.,:;!¡¿*'()/。\ufe0f]|(?<=.)\?/g, ''),
+);
 
 /** A lookup from word to meaning. Each meaning lists its words a language a line, between commas. */
 export function dictionary<Meaning extends string>(words: Record<Meaning, string[]>): Map<string, Meaning> {
@@ -16,36 +17,105 @@ export function dictionary<Meaning extends string>(words: Record<Meaning, string
   );
 }
 
-export const STATUS_WORDS = dictionary<Status>({
+/** "Maybe" is an answer, "pending" is the lack of one, and "silent" says as little as a blank. */
+export type Reply = Status | 'maybe';
+
+const REPLY_WORDS = dictionary<Reply | 'silent'>({
   confirmed: [
     'confirmed, confirm, yes, y, attending, attend, will attend, accepted, accept, accepts, coming, going',
-    'joyfully accepts, accepts with pleasure, true, 1, ok, ✓, ✔, ✅',
-    'confirmé, confirmée, confirmés, oui, présent, présente, présents, accepté, acceptée, vient, participe, vrai',
-    'confirmado, confirmada, confirmados, sí, asiste, asistirá, asistiré, aceptado, aceptada, viene, verdadero',
-    '已确认, 确认, 是, 参加, 出席, 确认出席, 确认参加, 已接受, 接受, 来',
+    'joyfully accepts, accepts with pleasure, registered, approved, checked in, true, 1, ok, ✓, ✔, ✅',
+    'confirmé, confirmée, confirmés, oui, présent, présente, présents, accepté, acceptée, vient, participe, inscrit, inscrite, vrai',
+    'confirmado, confirmada, confirmados, sí, asiste, asistirá, asistiré, aceptado, aceptada, viene, inscrito, inscrita, verdadero',
+    '已确认, 确认, 是, 参加, 出席, 确认出席, 确认参加, 已接受, 接受, 来, 已报名, 已签到',
   ],
-  pending: [
-    'pending, maybe, no response, no reply, no answer, not responded, not replied, awaiting, awaiting response',
-    'awaiting reply, waiting, invited, unconfirmed, not confirmed, tentative, undecided, unknown, not sure, tbc, tbd, ?',
-    'en attente, attente, peut-être, sans réponse, pas de réponse, à confirmer, non confirmé, invité, invitée, incertain',
-    'pendiente, quizás, quizá, tal vez, sin respuesta, sin confirmar, por confirmar, en espera, invitado, invitada',
-    '待定, 待确认, 未确认, 未回复, 待回复, 可能, 也许, 不确定, 已邀请',
+  maybe: [
+    'maybe, tentative, undecided, not sure, unsure',
+    'peut-être, incertain, incertaine',
+    'quizás, quizá, tal vez',
+    '可能, 也许, 不确定',
+  ],
+  pending: ['pending', 'en attente', 'pendiente', '待定'],
+  silent: [
+    'no response, no reply, no answer, not responded, not replied, not yet, awaiting, awaiting response, awaiting reply',
+    'waiting, waitlist, waitlisted, pending approval, invited, unconfirmed, not confirmed, unknown, tbc, tbd, ?',
+    'attente, sans réponse, pas de réponse, pas encore, à confirmer, non confirmé, invité, invitée',
+    'sin respuesta, sin responder, sin confirmar, por confirmar, en espera, invitado, invitada',
+    '待确认, 未确认, 未回复, 待回复, 已邀请',
   ],
   absent: [
     'absent, no, n, regret, regrets, declined, decline, declines, not attending, will not attend, not coming, not going',
-    "regretfully declines, declines with regret, can't attend, cannot attend, can't come, cancelled, canceled, false, 0, ✗, ❌",
+    "regretfully declines, declines with regret, can't attend, cannot attend, can't come, can't make it, can't go",
+    'unable to attend, cancelled, canceled, refunded, false, 0, ✗, ❌',
     'absente, absents, non, décliné, déclinée, refusé, refusée, excusé, excusée, ne vient pas, annulé, faux',
-    'ausente, ausentes, no asiste, no asistirá, no asistiré, no viene, rechazado, rechazada, cancelado, cancelada, falso',
+    'ausente, ausentes, no asiste, no asistirá, no asistiré, no viene, no puedo, rechazado, rechazada, cancelado, cancelada, falso',
     '缺席, 否, 不参加, 不出席, 不来, 无法出席, 无法参加, 已拒绝, 拒绝, 婉拒, 已取消',
   ],
 });
 
+/** What a reply means, also as a form words it: "Yes, I'll be there", "Sorry, can't make it". */
+export function replyIn(cell: string): Reply | 'silent' | undefined {
+  const whole = REPLY_WORDS.get(wordKey(cell));
+  if (whole || !/[,，!(]| [-–]/.test(cell)) return whole;
+  const clauses = cell.split(/[,，!()]| [-–]/).flatMap((clause) => REPLY_WORDS.get(wordKey(clause)) ?? []);
+  return new Set(clauses).size === 1 ? clauses[0] : undefined;
+}
+
+export const isReplyWord = (cell: string): boolean => REPLY_WORDS.has(wordKey(cell));
+
+/** What a tick-box column says, or undefined for any other word. */
+export function yesOrNo(cell: string): boolean | undefined {
+  const key = wordKey(cell);
+  if (/^(yes|y|x|true|1|oui|vrai|si|verdadero|是|有|[✓✔✅√])$/.test(key)) return true;
+  return /^(no|n|false|0|non|faux|falso|否|[✗❌])$/.test(key) ? false : undefined;
+}
+
+const NOTHING_WORDS = dictionary({
+  nothing: [
+    ', n/a, none, nil, nothing, nope, no restrictions, no restriction, no preference, no allergies, no allergy, none known',
+    'no known allergies, no dietary restrictions, no dietary requirements, not applicable, unassigned, unseated',
+    'aucun, aucune, rien, néant, ras, aucune allergie, aucune restriction, pas d’allergie, pas d’allergies',
+    'ninguno, ninguna, nada, sin restricciones, sin alergias, no tengo, sin asignar',
+    '无, 没有, 无要求, 无忌口, 不忌口, 无过敏, 暂无, 未分配',
+  ],
+});
+
+/** True for a blank, a dash, "n/a" and "None". */
+export const saysNothing = (cell: string): boolean => NOTHING_WORDS.has(wordKey(cell));
+
+const AGE_WORDS = dictionary({
+  child: [
+    'child, children, kid, kids, baby, infant, toddler, minor',
+    'enfant, enfants, bébé',
+    'niño, niña, niños, menor, infantil',
+    '儿童, 小孩, 孩子, 婴儿, 幼儿, 小朋友',
+  ],
+  adult: [
+    'adult, adults, teen, teenager, senior',
+    'adulte, adultes, ado, adolescent',
+    'adulto, adulta, adultos, adolescente',
+    '成人, 大人, 成年人, 老人, 青少年',
+  ],
+});
+
+/** The age class of "Child", "Child (3-12)" or "Adult ticket". */
+export const ageClassIn = (cell: string): 'child' | 'adult' | undefined =>
+  AGE_WORDS.get(wordKey(cell.replace(/[(（\d].*|ticket|billet|entrada|票/gi, '')));
+
+/** The number in "3", "+2", "3.0" or "3 people". */
+export function countIn(cell: string): number | undefined {
+  const found =
+    /^\+? ?(\d+)(?:[.,]0+)? ?(?:人|位|people|persons?|guests?|pax|pers\.?|personnes?|personas?)?$/i.exec(
+      cell,
+    );
+  return found ? Number(found[1]) : undefined;
+}
+
 export const MEAL_WORDS = dictionary<Meal>({
   standard: [
-    'standard, standard meal, regular, normal, adult, none, no restrictions, no preference, omnivore',
-    'classique, adulte, menu adulte, menu standard, aucun, aucune',
-    'estándar, menú estándar, adulto, menú adulto, ninguno, ninguna, sin restricciones',
-    '标准餐, 标准, 普通, 普通餐, 常规, 无, 无要求, 无忌口',
+    'standard, standard meal, regular, normal, adult, omnivore',
+    'classique, adulte, menu adulte, menu standard',
+    'estándar, menú estándar, adulto, menú adulto',
+    '标准餐, 标准, 普通, 普通餐, 常规',
   ],
   vegetarian: [
     'vegetarian, vegetarian meal, veggie',
@@ -74,3 +144,5 @@ export const MEAL_WORDS = dictionary<Meal>({
     '儿童餐, 儿童, 小孩',
   ],
 });
+
+export const statusOf = (reply: Reply): Status => (reply === 'maybe' ? 'pending' : reply);

@@ -4,10 +4,20 @@ import { byId, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, Guest, Status } from '../event/schema';
 import { withoutDanglingWishes } from '../wishes/edits';
+import { foldText, fullName } from './names';
+import { MOST_OTHER_NAMES } from './schema';
 
 /** What the planner may say about a guest. Seats are given by the seating edits. */
-export type GuestChanges = Partial<Omit<Guest, 'id' | 'eventId' | 'tableId' | 'seatIndex'>>;
+export type GuestChanges = Partial<Omit<Guest, 'id' | 'eventId' | 'tableId' | 'seatIndex' | 'otherNames'>>;
 export type NewGuest = GuestChanges & Pick<Guest, 'firstName'> & { id?: string };
+
+/** The guest, to be known by that full name too. The first is kept longest, being most likely the spreadsheet's. */
+export function alsoKnownAs(guest: Guest, name: string): Guest {
+  const { otherNames = [] } = guest;
+  if (!name || [fullName(guest), ...otherNames].some((known) => foldText(known) === foldText(name)))
+    return guest;
+  return { ...guest, otherNames: [...otherNames.slice(0, MOST_OTHER_NAMES - 1), name] };
+}
 
 /** The guest with the changes made and tidied. Becoming absent frees the seat, and only a seat can be locked. */
 function revised(doc: EventDocument, guest: Guest, changes: GuestChanges): Guest {
@@ -31,7 +41,8 @@ function revised(doc: EventDocument, guest: Guest, changes: GuestChanges): Guest
     notes: optionalNote(wanted.notes),
     circleIds,
   };
-  return status === 'absent' || guest.tableId === null ? withoutSeat(next) : next;
+  const known = fullName(next) === fullName(guest) ? next : alsoKnownAs(next, fullName(guest));
+  return status === 'absent' || guest.tableId === null ? withoutSeat(known) : known;
 }
 
 /** Adds unseated guests: pending, with the standard meal, unless they say otherwise. */

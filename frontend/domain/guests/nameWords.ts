@@ -1,19 +1,11 @@
 // What the words of a name are, in English, French and Spanish. The lists are model-written, and only tip a guess.
-import { foldText } from './names';
+import { foldText, remembered } from './names';
+
+const plain = remembered((word) => foldText(word).replace(/\./g, ''));
 
 function listed(...lines: string[]): (word: string) => boolean {
   const words = new Set(lines.join(' ').split(' '));
   return (word) => words.has(plain(word));
-}
-
-const plainWords = new Map<string, string>();
-const MOST_REMEMBERED = 20_000;
-
-/** Folding is slow on a phone, and each word is looked up in several lists. */
-function plain(word: string): string {
-  if (plainWords.size > MOST_REMEMBERED) plainWords.clear();
-  if (!plainWords.has(word)) plainWords.set(word, foldText(word).replace(/\./g, ''));
-  return plainWords.get(word) as string;
 }
 
 export const isSpanishTitle = listed('sr sra srta sres dra dona dna lic ing senor senora senorita');
@@ -68,7 +60,7 @@ const isListedGivenName = listed(
 );
 const isAlsoFamilyName = listed(
   'adam albert alexander andre bernard charles david denis frank george gerard henry james joseph joyce kelly kim',
-  'laurent martin mathieu may michel nicolas olivier paul richard robert roger ryan simon thomas vincent',
+  'laurent martin mathieu may michel nicolas olivier paul richard robert roger rose ryan simon thomas vincent',
 );
 
 /** A first name, as is one that starts with one: "Jean-Luc". */

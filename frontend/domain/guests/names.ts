@@ -39,6 +39,18 @@ export function foldText(text: string): string {
     .trim();
 }
 
+const MOST_REMEMBERED = 20_000;
+
+/** Folding is slow on a phone, and the words of a guest list come again and again. */
+export function remembered<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    if (results.size > MOST_REMEMBERED) results.clear();
+    if (!results.has(text)) results.set(text, compute(text));
+    return results.get(text) as Result;
+  };
+}
+
 export const foldedName = cachedBy((named: Guest | { name: string }): string =>
   foldText('name' in named ? named.name : fullName(named)),
 );

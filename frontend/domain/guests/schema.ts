@@ -7,10 +7,14 @@ import { flagField, idField, listOf, nameField, noteField, ownedFields, withDefa
 export const STATUSES = ['confirmed', 'pending', 'absent'] as const;
 export const MEALS = ['standard', 'vegetarian', 'vegan', 'glutenFree', 'halal', 'kosher', 'kids'] as const;
 
+export const MOST_OTHER_NAMES = 4;
+
 export const guestSchema = z.object({
   ...ownedFields,
   firstName: nameField,
   lastName: withDefault(z.string().max(LIMITS.nameLength), null),
+  /** Full names that the guest had before, or has in a spreadsheet, by which an import knows them. */
+  otherNames: z.array(noteField).max(MOST_OTHER_NAMES).optional(),
   groupId: withDefault(idField, null),
   circleIds: listOf(idField, LIMITS.circlesOfGuest).transform((ids) => [...new Set(ids)]),
   status: z.enum(STATUSES),

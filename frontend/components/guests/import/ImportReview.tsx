@@ -1,20 +1,23 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { AlertCard, Button, IconButton, Screen, Stack, Text, Toggle } from '@/components/ui';
-import { importGuests, losingSeats, type MergePlan, planMerge } from '@/domain/csv/merge';
-import { validGuests } from '@/domain/csv/readRows';
+import { Button, IconButton, Screen, Stack, Text, Toggle } from '@/components/ui';
+import { applyImport } from '@/domain/csv/apply';
+import { type ImportPlan, planImport } from '@/domain/csv/plan';
+import type { ReadRow } from '@/domain/csv/readRows';
 import type { Sheet } from '@/domain/csv/sheet';
 import { Refusal } from '@/domain/event/refusal';
-import { countNamesakes } from '@/domain/guests/duplicates';
-import { guestNames } from '@/domain/seating/preview/causeWording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useT } from '@/hooks/useT';
 
 import { attempt } from '../attempt';
 import { LIST_LAYOUT } from '../listLayout';
 import { mayMarkAbsent } from '../questions';
 import { useFinish } from '../useFinish';
-import { columnItems, rowItems, wordItems } from './reviewItems';
+import { ImportNotices } from './ImportNotices';
+import { columnItems, wordItems } from './mappingItems';
+import { missingItems, offerItems, rowItems } from './previewItems';
+import { questionItems, unsureTexts } from './questionItems';
 import { useImportDraft } from './useImportDraft';
 
 interface ImportReviewProps {
@@ -23,30 +26,50 @@ interface ImportReviewProps {
   onChooseAnother: () => void;
 }
 
+const updatedCount = ({ counts, markedAbsent }: ImportPlan): number => counts.updated + markedAbsent.length;
+
 /** The mapping, the preview and the count of what would change. Nothing does until Import is pressed. */
 export function ImportReview({ fileName, opened, onChooseAnother }: ImportReviewProps): ReactElement {
   const t = useT();
   const draft = useImportDraft(opened);
+  const [showsAll, setShowsAll] = useState(false);
   const { doc, finish } = useFinish(draft.isAdjusted);
-  const { sheet, reading } = draft;
+  const { sheet, reading, decisions } = draft;
 
-  const review = useMemo(() => {
-    if (reading instanceof Refusal) return reading;
-    const guests = validGuests(reading.rows);
-    return attempt(() => ({ ...reading, guests, plan: planMerge(doc, guests) }));
-  }, [doc, reading]);
-  const isRefused = review instanceof Refusal;
-  const changes = isRefused ? 0 : review.plan.added.length + review.plan.updated.length;
-  const namesakes = isRefused ? 0 : countNamesakes(doc.guests, review.plan.added);
-  const unseated = isRefused ? [] : losingSeats(review.plan);
-  const headerRow = sheet.rows[sheet.headerIndex].number;
+  const outcome = useMemo(
+    () =>
+      reading instanceof Refusal
+        ? reading
+        : attempt(() => ({ ...reading, plan: planImport(doc, reading.rows, decisions, t) })),
+    [doc, reading, decisions, t],
+  );
+  const refusal = outcome instanceof Refusal ? outcome.explain(t) : null;
+  const review = outcome instanceof Refusal ? null : outcome;
+  useAnnouncement(refusal);
+  const texts = review ? unsureTexts(review.rows, draft) : [];
+  const questions = texts.length + (review?.plan.counts.unsure ?? 0);
+  const changes = review ? review.plan.counts.added + updatedCount(review.plan) : 0;
 
   async function confirm(): Promise<void> {
-    if (isRefused || !(await mayMarkAbsent(doc, unseated, t))) return;
-    const added = t('csvImport.count.added', { count: review.plan.added.length });
-    const updated = t('csvImport.count.updated', { count: review.plan.updated.length });
-    finish(t('csvImport.done', { added, updated }), (now) => importGuests(now, review.guests));
+    if (!review || !(await mayMarkAbsent(doc, review.plan.losingSeats, t))) return;
+    const added = t('csvImport.count.added', { count: review.plan.counts.added });
+    const updated = t('csvImport.count.updated', { count: updatedCount(review.plan) });
+    finish(t('csvImport.done', { added, updated }), (now) =>
+      applyImport(now, now === doc ? review.plan : planImport(now, review.rows, decisions, t), t),
+    );
   }
+
+  const items = review
+    ? [
+        ...questionItems(doc, texts, review.plan, draft, t),
+        ...wordItems(draft, review.unknownWords, t),
+        ...columnItems(draft, t),
+        ...offerItems(review.plan, draft, t),
+        ...rowItems(review.rows, review.plan, draft, showsAll ? null : () => setShowsAll(true), t),
+        ...missingItems(doc, review.plan, draft, t),
+      ]
+    : columnItems(draft, t);
+  const ready = changes > 0 ? t('csvImport.confirm', { count: changes }) : t('csvImport.nothing');
 
   return (
     <Screen
@@ -62,17 +85,17 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
       }
       footer={
         <>
-          {isRefused ? (
-            <Text variant="small" tone="danger" role="alert">
-              {review.explain(t)}
-            </Text>
+          {review ? (
+            <Counts plan={review.plan} rows={review.rows} />
           ) : (
-            <Counts plan={review.plan} errors={review.rows.length - review.guests.length} />
+            <Text variant="small" tone="danger" role="alert">
+              {refusal}
+            </Text>
           )}
           <Button
             variant="primary"
-            label={changes > 0 ? t('csvImport.confirm', { count: changes }) : t('csvImport.nothing')}
-            disabled={changes === 0}
+            label={questions > 0 ? t('csvImport.ask.first', { count: questions }) : ready}
+            disabled={changes === 0 || questions > 0}
             onPress={confirm}
           />
         </>
@@ -80,12 +103,7 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
     >
       <FlatList
         {...LIST_LAYOUT}
-        data={[
-          ...columnItems(draft, t),
-          ...(isRefused
-            ? []
-            : [...wordItems(draft, review.unknownWords, t), ...rowItems(review.rows, review.plan, t)]),
-        ]}
+        data={items}
         renderItem={({ item }) => item.draw()}
         ListHeaderComponent={
           <Stack gap="sm">
@@ -93,26 +111,13 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
               label={t('csvImport.hasHeader')}
               hint={
                 sheet.hasHeader && sheet.headerIndex > 0
-                  ? t('csvImport.headerRow', { row: `${headerRow}` })
+                  ? t('csvImport.headerRow', { row: `${sheet.rows[sheet.headerIndex].number}` })
                   : undefined
               }
               value={sheet.hasHeader}
               onChange={draft.setHasHeader}
             />
-            {namesakes > 0 && (
-              <AlertCard
-                tone="warning"
-                title={t('guests.namesakes.title', { count: namesakes })}
-                message={t('guests.namesakes.message')}
-              />
-            )}
-            {unseated.length > 0 && (
-              <AlertCard
-                tone="warning"
-                title={t('csvImport.nowAbsent', { names: guestNames(unseated, t) })}
-                message={t('guests.absentHint')}
-              />
-            )}
+            {review && <ImportNotices doc={doc} plan={review.plan} />}
           </Stack>
         }
       />
@@ -120,16 +125,23 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
   );
 }
 
-function Counts({ plan, errors }: { plan: MergePlan; errors: number }): ReactElement {
+function Counts({ plan, rows }: { plan: ImportPlan; rows: readonly ReadRow[] }): ReactElement {
   const t = useT();
+  const counts = { ...plan.counts, updated: updatedCount(plan) };
   const outcomes = (['added', 'updated', 'unchanged'] as const).map((outcome) =>
-    t(`csvImport.count.${outcome}`, { count: plan[outcome].length }),
+    t(`csvImport.count.${outcome}`, { count: counts[outcome] }),
   );
+  const errors = rows.filter(({ faults: [fault] }) => fault && fault.kind !== 'unsure').length;
   return (
     <Stack gap="none" role="status">
       <Text variant="small" centered>
         {outcomes.join(' · ')}
       </Text>
+      {plan.missing.length > 0 && (
+        <Text variant="small" tone="quiet" centered>
+          {t('csvImport.missing.count', { count: plan.missing.length })}
+        </Text>
+      )}
       {errors > 0 && (
         <Text variant="small" tone="danger" centered>
           {t('csvImport.count.errors', { count: errors })}

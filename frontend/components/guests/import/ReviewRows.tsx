@@ -1,20 +1,57 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Dropdown, ListRow, type Option, Pill, Row, Stack, Text } from '@/components/ui';
-import type { Outcome } from '@/domain/csv/merge';
-import { explainFaults, type ReadRow } from '@/domain/csv/readRows';
-import { fullName } from '@/domain/guests/names';
-import { useT } from '@/hooks/useT';
-import { space, type Tone } from '@/theme';
+import {
+  Button,
+  type ButtonProps,
+  Dropdown,
+  Icon,
+  type Option,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { size, space } from '@/theme';
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
+/** A line of the review. A wrong mapping can give thousands, so each is drawn only when it scrolls into view. */
+export interface ReviewItem {
+  key: string;
+  draw: () => ReactElement;
+}
+
+/** The items under a title, or nothing when there are none. */
+export const section = (title: string, items: ReviewItem[], hint?: string): ReviewItem[] =>
+  items.length === 0
+    ? []
+    : [{ key: title, draw: () => <SectionTitle title={title} hint={hint} /> }, ...items];
+
+export function SectionTitle({ title, hint }: { title: string; hint?: string }): ReactElement {
   return (
-    <Text role="heading" variant="label" tone="quiet" style={styles.title}>
-      {children}
-    </Text>
+    <Stack gap="xs" style={styles.title}>
+      <Text role="heading" variant="label" tone="quiet">
+        {title}
+      </Text>
+      {Boolean(hint) && (
+        <Text variant="meta" tone="quiet">
+          {hint}
+        </Text>
+      )}
+    </Stack>
   );
 }
+
+/** Buttons that settle many lines at once. */
+export const buttonsItem = (buttons: readonly ButtonProps[]): ReviewItem => ({
+  key: buttons[0].label,
+  draw: () => (
+    <Row wrap style={styles.choice}>
+      {buttons.map((button) => (
+        <Button key={button.label} {...button} compact />
+      ))}
+    </Row>
+  ),
+});
 
 interface ChoiceRowProps<Value> {
   label: string;
@@ -46,49 +83,36 @@ export function ChoiceRow<Value extends string | null>({
   );
 }
 
-const OUTCOME_TONES: Record<Outcome, Tone> = { added: 'success', updated: 'action', unchanged: 'quiet' };
+interface TickRowProps {
+  label: string;
+  spokenLabel: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
 
-/** A row as it would be imported, or with the reason why it would not. */
-export function PreviewRow({ row, outcome }: { row: ReadRow; outcome: Outcome }): ReactElement {
-  const t = useT();
-  const { guest, faults, cells } = row;
-  const number = t('csvImport.row', { row: `${row.number}` });
-  if (faults.length > 0) {
-    return (
-      <Stack gap="none" style={styles.faulty}>
-        <Row>
-          <Stack grow>
-            <Text bold numberOfLines={1}>
-              {fullName(guest).trim() || cells.filter(Boolean).join(', ')}
-            </Text>
-          </Stack>
-          <Pill tone="danger" icon="alert-circle" label={t('csvImport.outcome.error')} />
-        </Row>
-        <Text variant="meta" tone="danger">{`${number} · ${explainFaults(faults, t)}`}</Text>
-      </Stack>
-    );
-  }
-  // A known guest keeps whatever the row leaves blank.
-  const status = guest.status ?? (outcome === 'added' ? 'pending' : null);
-  const details = [
-    number,
-    guest.group,
-    status && t(`common.status.${status}`),
-    guest.meal && t(`common.meal.${guest.meal}`),
-    guest.notes,
-  ];
+export function TickRow({ label, spokenLabel, value, onChange, disabled }: TickRowProps): ReactElement {
   return (
-    <ListRow
-      lines={2}
-      title={fullName(guest)}
-      meta={details.filter(Boolean).join(' · ')}
-      trailing={<Pill tone={OUTCOME_TONES[outcome]} label={t(`csvImport.outcome.${outcome}`)} />}
-    />
+    <Touchable
+      role="checkbox"
+      label={spokenLabel}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.tick}
+    >
+      <Icon
+        name={disabled ? 'lock-closed' : value ? 'checkbox' : 'square-outline'}
+        size={22}
+        tone={value ? 'action' : 'quiet'}
+      />
+      <Text variant="small">{label}</Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   title: { paddingTop: space.lg, paddingBottom: space.xs },
   choice: { paddingVertical: space.xs },
-  faulty: { paddingVertical: space.sm },
+  tick: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
 });

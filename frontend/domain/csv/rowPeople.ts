@@ -1,0 +1,112 @@
+// Who comes on one row: those in its name cells, their companions and children, and the rest of a head count.
+import type { Language } from '@/constants/languages';
+
+import { nameKey } from '../guests/duplicates';
+import { headCountOf, namesInColumns, namesInText, type People } from '../guests/namesInText';
+import type { NameChoices } from '../guests/party';
+import { type Name, splitName } from '../guests/splitName';
+import type { RowCells } from './rowCells';
+import { cannotBeName } from './sheet';
+import { countIn, isReplyWord, replyIn, saysNothing, yesOrNo } from './vocabulary';
+
+export interface RowPeople extends People {
+  /** How many of the named stand in the name cells. What the row says of food is about them. */
+  hostCount: number;
+  namedChildren: readonly Name[];
+  /** Those whose first and last names the file gives apart. */
+  presplit: readonly Name[];
+  /** The text that the planner may read the other way, as one guest or several. */
+  question: string | null;
+  badCount: string | null;
+}
+
+const NOBODY: People = { named: [], adults: 0, children: 0, isUnsure: false };
+const LEADING_YES = /^(yes|oui|s[ií]|是)\s*[-–:,，(（]\s*([^)）]+)[)）]?$/i;
+
+/** A companions cell holds names, a count, or yes and no. */
+function companionsIn(cell: string, language: Language, choices: NameChoices): People {
+  const reply = replyIn(cell);
+  const isYes =
+    yesOrNo(cell) ??
+    (isReplyWord(cell) ? reply !== 'absent' && !/^(no|not|sans|pas|sin) /i.test(cell) : undefined);
+  const count = countIn(cell) ?? (isYes === undefined ? undefined : Number(isYes));
+  if (count !== undefined) return { ...NOBODY, adults: count };
+  if (saysNothing(cell) || cannotBeName(cell) || reply === 'absent') return NOBODY;
+  const text = LEADING_YES.exec(cell)?.[2] ?? cell;
+  // "Yes, please" names nobody.
+  if (text !== cell && !/^\P{Ll}/u.test(text)) return { ...NOBODY, adults: 1 };
+  return namesInText(text, language, { plurality: choices.pluralities.get(cell), isAboutCompanions: true });
+}
+
+export function peopleOn(cells: RowCells, language: Language, choices: NameChoices): RowPeople {
+  const [whole, first, last] = [
+    cells.lines('fullName'),
+    cells.one('firstName'),
+    cells.all('lastName').join(' '),
+  ];
+  const text = first ? [first, last].filter(Boolean).join(' ') : whole;
+  const plurality = cells.isExport ? 'one' : choices.pluralities.get(text);
+  const hosts = first
+    ? namesInColumns(first, last || (whole && splitName(whole, language).lastName) || '', plurality)
+    : last && whole
+      ? namesInColumns(splitName(whole, language).firstName, last, 'one')
+      : namesInText(whole, language, { plurality });
+
+  const lastNames = cells.each('companionLastName');
+  const partners = cells.each('companionFirstName').map((firstName, index) => {
+    if (!firstName || saysNothing(firstName)) return NOBODY;
+    const people = companionsIn(firstName, language, choices);
+    return people.named.length > 0 && lastNames[index] ? namesInColumns(firstName, lastNames[index]) : people;
+  });
+  const read = (cell: string): People & { cell: string } => ({
+    ...companionsIn(cell, language, choices),
+    cell,
+  });
+  const companions = cells.all('companions').map(read);
+  const children = cells.all('children').map(read);
+
+  // A list of the party's names often begins with the guest's own.
+  const known = new Set(hosts.named.map(nameKey));
+  const isNew = (name: Name): boolean => !known.has(nameKey(name)) && Boolean(known.add(nameKey(name)));
+  const namedIn = (lists: readonly People[]): Name[] => lists.flatMap(({ named }) => named).filter(isNew);
+  const [namedPartners, namedAdults, namedChildren] = [partners, companions, children].map(namedIn);
+
+  // "Plus one: yes" beside "Plus one's name: Max" is one person.
+  const others = [...partners, ...companions];
+  const listed = others.filter(({ named }) => named.length > 0);
+  const namedCount = namedPartners.length + namedAdults.length;
+  const isImplied = replyIn(cells.one('companionStatus')) === 'confirmed';
+  const adults = Math.max(
+    hosts.adults - namedCount,
+    listed.reduce((sum, people) => sum + people.adults, 0),
+    ...others.map((people) => people.adults - namedCount),
+    Number(isImplied) - namedCount,
+    (countIn(cells.one('adults')) ?? 0) - hosts.named.length - namedCount,
+  );
+  const unnamedChildren = Math.max(
+    0,
+    ...[hosts, ...others].map((people) => people.children - namedChildren.length),
+    ...children.map((people) => headCountOf(people) - namedChildren.length),
+  );
+
+  const named = [...hosts.named, ...namedPartners, ...namedAdults, ...namedChildren];
+  // Of "Invited" and "Attending", the smaller is the later word.
+  const counts = cells.all('headCount').flatMap((cell) => countIn(cell) || []);
+  const rest = counts.length > 0 ? Math.min(...counts) - named.length - unnamedChildren : 0;
+  const unsure = [...companions, ...children].find(({ isUnsure }) => isUnsure);
+  const isOpen = hosts.isUnsure || (!cells.isExport && (plurality !== undefined || headCountOf(hosts) > 1));
+  return {
+    named,
+    adults: Math.max(adults, rest),
+    children: unnamedChildren,
+    isUnsure: hosts.isUnsure || unsure !== undefined,
+    hostCount: hosts.named.length,
+    namedChildren,
+    presplit: [...(first || last ? hosts.named : []), ...(lastNames.some(Boolean) ? namedPartners : [])],
+    question: unsure && !hosts.isUnsure ? unsure.cell : isOpen ? text : null,
+    badCount:
+      [...cells.all('headCount'), ...cells.all('adults')].find(
+        (cell) => countIn(cell) === undefined && !saysNothing(cell) && !isReplyWord(cell),
+      ) ?? null,
+  };
+}

@@ -1,0 +1,193 @@
+// Sheets of each kind, in each language, read with no mapping by hand.
+import { imported, read } from './testing/importText';
+
+describe('several people a row', () => {
+  test.each([
+    ['First,Last,Spouse First Name,Spouse Last Name,RSVP', 'yes'],
+    ['Prénom,Nom,Prénom du conjoint,Nom du conjoint,Réponse', 'oui'],
+    ['Nombre,Apellidos,Nombre de la pareja,Apellidos de la pareja,Asistencia', 'sí'],
+    ['firstName,lastName,guestFirstName,guestLastName,attending', 'TRUE'],
+  ])('partner columns: %s', (header, yes) => {
+    expect(imported(header, `Ola,Berg,Una,Falk,${yes}`, 'Per,Dahl,,,')).toEqual([
+      'Ola Berg | in Ola Berg & Una Falk | confirmed',
+      'Una Falk | in Ola Berg & Una Falk | confirmed',
+      'Per Dahl',
+    ]);
+  });
+
+  const PAIR = ['Ola Berg | in Ola Berg +1', 'Guest of Ola Berg | in Ola Berg +1', 'Per Dahl'];
+
+  test.each([
+    ['Name,+1', 'Y', 'N'],
+    ['Name,Bringing a guest?', 'Yes', 'No'],
+    ['Name,Guest', 'yes', 'no'],
+    ['Name,Plus one name', 'TBD', 'n/a'],
+    ['Name,Additional guests', '1', '0'],
+    ['Name,Number of guests (not including you)', '1', '0'],
+    ['Nom,Accompagné(e)', 'Oui', 'Non'],
+    ["Nom,Nombre d'accompagnants", '1', ''],
+    ['Nombre,Nº de acompañantes', '1', '0'],
+    ['Nombre,¿Viene con pareja?', 'Sí', 'No'],
+    ['姓名,随行人数', '1', '0'],
+    ['姓名,是否携伴', '是', '否'],
+    ['Name,Guests', '2', '1'],
+    ['Name,# of guests', '2', '1'],
+    ['Name,Party Size', '2.0', ''],
+    ['Name,"How many are coming, including your partner?"', '2', '1'],
+    ['Name,Attending', '2', '1'],
+    ['Nom,Nombre de personnes', '2', '1'],
+    ['Nom,Nombre', '2', '1'],
+    ['Nombre,Nº invitados', '2', '1'],
+    ['Invitado,Personas', '2', '1'],
+    ['姓名,出席人数', '2人', '1人'],
+  ])('one companion: %s', (header, two, one) => {
+    expect(imported(header, `Ola Berg,${two}`, `Per Dahl,${one}`)).toEqual(PAIR);
+  });
+
+  test('a yes, a name and a head count that agree are one person', () => {
+    expect(imported('Name,Plus one,Plus one name,Party size', 'Ola Berg,Yes,Una Falk,2')).toHaveLength(2);
+  });
+
+  test('adults and children are counted apart', () => {
+    expect(imported('Name,Adults,Children', 'Ola Berg,2,1', 'Per Dahl,1,0')).toEqual([
+      'Ola Berg | in Ola Berg +2',
+      'Guest of Ola Berg | in Ola Berg +2',
+      'Guest 2 of Ola Berg | in Ola Berg +2 | with Children',
+      'Per Dahl',
+    ]);
+  });
+
+  test('a family label is the group of the names beside it', () => {
+    expect(imported('Name,Guests', 'The Bergs,"Ola Berg\nUna Berg"')).toEqual([
+      'Ola Berg | in The Bergs',
+      'Una Berg | in The Bergs',
+    ]);
+  });
+
+  test('those who have a row of their own are not added again', () => {
+    expect(imported('Name,Household,Party size', 'Ola,Berg,2', 'Una,Berg,2')).toEqual([
+      'Ola | in Berg',
+      'Una | in Berg',
+    ]);
+    const [ola, una, ...rest] = imported('Name,Partner', 'Ola Berg,Una Falk', 'Una Falk,Ola Berg');
+    expect([ola.split(' | ')[1], rest]).toEqual([una.split(' | ')[1], []]);
+  });
+
+  test("a companion has the row's reply and their own food", () => {
+    const header = 'Name,RSVP,Entrée,Allergies,Plus one,Plus one meal,Plus one allergies';
+    expect(imported(header, 'Ola,Yes,Beef,Nuts,Una,Vegan,Soy')).toEqual([
+      'Ola | in Ola & Una | confirmed | eats Beef | avoids Nuts',
+      'Una | in Ola & Una | confirmed | vegan | avoids Soy',
+    ]);
+    expect(imported('Name,Dish', 'Ola & Una,"Beef, Fish"')).toEqual([
+      'Ola | in Ola & Una | eats Beef',
+      'Una | in Ola & Una | eats Fish',
+    ]);
+  });
+
+  test('what is unsure or absurd is left for the planner', () => {
+    const rows = ['"Kofi Mensah, Ama Owusu",1', 'Ola,500', 'Per,lots', '42,1', 'Una,1', 'Eli,1'];
+    expect(imported('Name,Party size', ...rows)).toEqual([
+      'Una',
+      'Eli',
+      'row 2: unsure',
+      'row 3: largeParty',
+      'row 4: count',
+      'row 5: notAName',
+    ]);
+    expect(() => read(`Name\n${'Ola +29\n'.repeat(2000)}`)).toThrow('common.limit.guests');
+  });
+});
+
+describe('circles', () => {
+  test.each([
+    ['Name,Household,Side,Category,Age group', 'Child', 'Adult'],
+    ['Name,Party,Group,Department,Is child?', 'Yes', 'No'],
+    ['Name,Family,Tags,Team,Age', '7', '41'],
+    ['Name,Household,Side,Circle,Ticket type', 'Child (3-12)', 'Adult'],
+    ['Nom,Foyer,Côté,Catégorie,Enfant', 'oui', 'non'],
+    ['Nombre,Familia,De parte de,Círculo,Adulto/Niño', 'Niña', 'Adulto'],
+    ['姓名,家庭,男方/女方,部门,是否儿童', '是', '否'],
+  ])('%s', (header, child, adult) => {
+    expect(imported(header, `Ola,Berg,East,"Choir, Work",${adult}`, `Una,Berg,East,,${child}`)).toEqual([
+      'Ola | in Berg | with East+Choir+Work',
+      'Una | in Berg | with East+Children',
+    ]);
+  });
+
+  test('a tick stands for its heading', () => {
+    expect(imported('Name,VIP', 'Ola,x', 'Per,no')).toEqual(['Ola | with VIP', 'Per']);
+  });
+});
+
+describe('dishes and allergies', () => {
+  test.each([
+    ['Name,Main course,Any dietary requirements?', 'None'],
+    ['Nom,Choix du plat,Allergies / régime', 'Aucune'],
+    ['Nombre,Plato principal,Alergias o intolerancias', 'Ninguna'],
+    ['姓名,主菜,饮食禁忌', '无'],
+  ])('%s', (header, none) => {
+    expect(imported(header, `Ola,Risotto,${none}`, 'Per,Vegan,Kiwi')).toEqual([
+      'Ola | eats Risotto',
+      'Per | vegan | avoids Kiwi',
+    ]);
+  });
+
+  test.each([
+    ['', 'Coeliac', 'glutenFree | avoids Coeliac'],
+    ['', 'Cœliaque (stricte)', 'glutenFree | avoids Cœliaque (stricte)'],
+    ['Celíaca', '', 'glutenFree | avoids Celíaca'],
+    ['Vegan', 'Coeliac', 'vegan | avoids Coeliac'],
+    ['', 'Vegetarian, nuts and seeds', 'vegetarian | avoids nuts and seeds'],
+    ['', 'Vegan / gluten free', 'vegan | avoids gluten free'],
+    ['Kids', 'Halal', 'kids | avoids Halal'],
+    ['Standard', 'Vegan', 'vegan'],
+    ['', 'No pork (ham, bacon)', 'avoids No pork (ham, bacon)'],
+  ])('meal %j and diet %j', (meal, diet, food) => {
+    expect(imported('Name,Meal,Diet', `Ola,${meal},"${diet}"`)).toEqual([`Ola | ${food}`]);
+  });
+
+  test('under a plain Meal heading, a dish is an error until it is kept', () => {
+    expect(imported('Name,Meal', 'Ola,Beef')).toEqual(['row 2: meal']);
+    const meanings = { status: new Map(), meal: new Map([['beef', 'dish']]) };
+    expect(read('Name,Meal\nOla,Beef', { meanings }).rows).toMatchObject([
+      { faults: [], people: [{ dish: 'Beef' }] },
+    ]);
+  });
+});
+
+test.each(['Name,Table #', 'Nom,N° de table', 'Nombre,Mesa asignada', '姓名,桌号'])(
+  'tables: %s',
+  (header) => {
+    expect(imported(header, 'Ola,2', 'Per,Table 2', 'Una,Oak', 'Eli,TBD')).toEqual([
+      'Ola | at Table 2',
+      'Per | at Table 2',
+      'Una | at Oak',
+      'Eli',
+    ]);
+  },
+);
+
+describe('headings that vary', () => {
+  test.each([
+    [
+      'Order #,First Name,Last Name,Order Status,Attendee Status',
+      '9,Ola,Berg,Completed,Attending',
+      '8,Per,Dahl,Completed,Not Attending',
+    ],
+    [
+      'api_id,name,email,approval_status',
+      'a1,Ola Berg,o@example.com,approved',
+      'a2,Per Dahl,p@example.com,declined',
+    ],
+    ['Name,Invitation sent,So far', 'Ola Berg,No,Yes', 'Per Dahl,Yes,No'],
+    ['Your name,Can you make it?', 'Ola Berg,"Yes, I\'ll be there"', 'Per Dahl,"Sorry, can\'t make it"'],
+    [
+      'Horodateur,Votre nom,Serez-vous des nôtres ?',
+      '1/2/2027,Ola Berg,"Oui, avec plaisir"',
+      '2/2/2027,Per Dahl,Non',
+    ],
+    ['Celebrant,Verdict,Ref', 'Ola Berg,Yes,17', 'Per Dahl,No,18'],
+    ['Guest,Name,RSVP', '101,Ola Berg,Yes', '102,Per Dahl,No'],
+  ])('%s', (...lines) => expect(imported(...lines)).toEqual(['Ola Berg | confirmed', 'Per Dahl | absent']));
+});
