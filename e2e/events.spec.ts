@@ -66,6 +66,58 @@ test('the hub counts replies, seats, meals and issues, leaving absent guests out
   await expect(button(page, 'Add tables')).toBeVisible();
 });
 
+test('the hub gives a guest with no chair no seat, and counts the free seats at other tables', async ({
+  page,
+}) => {
+  const guests = times(5, (seatIndex) => ({ tableId: 't1', seatIndex }));
+  await openEvent(page, buildEvent({ guests, tables: [{ seats: 3 }, { seats: 4 }] }));
+  await expect(button(page, 'Seated, 3, 4 free seats')).toBeVisible();
+  await button(page, 'Unseated, 2, 2 with no chair').click();
+  await expect(page.getByRole('button', { name: /, No chair/ })).toHaveCount(2);
+});
+
+test('an unseated event has one thing to do, on the short path and on its card', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await button(page, 'Try a sample wedding').click();
+  for (const name of ['Guests', 'Room plan', 'Seat', 'Print', 'Seat everyone'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Seat')).toHaveAttribute('aria-current', 'step');
+  await expect(button(page, 'To do, 1, Seat everyone')).toBeVisible();
+  await expect(page.getByText('Open issues')).toHaveCount(0);
+
+  await button(page, 'Back').click();
+  await button(page, 'Seat everyone: Sample wedding').click();
+  await expect(page).toHaveURL(/auto-seat/);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+});
+
+for (const locale of ['fr-FR', 'es-ES']) {
+  test.describe(`on a small phone in ${locale}`, () => {
+    test.use({ locale, viewport: { width: 320, height: 568 } });
+
+    test('the hub breaks no word across lines', async ({ page }) => {
+      await openEvent(page, buildEvent({ guests: times(1200), tables: times(150) }));
+      await expect(page.getByRole('listitem')).toHaveCount(4);
+      const broken = await page.evaluate(() => {
+        const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+        const words: string[] = [];
+        for (let node; (node = texts.nextNode());) {
+          for (const { 0: word, index } of node.textContent.matchAll(/\p{L}+/gu)) {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) words.push(word);
+          }
+        }
+        return words;
+      });
+      expect(broken).toEqual([]);
+    });
+  });
+}
+
 test('an unknown event or address gets a plain message and a way back', async ({ page }) => {
   await page.goto('/event/nothing/plan');
   await expect(page.getByText('This event is not on this device')).toBeVisible();

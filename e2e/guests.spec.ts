@@ -83,6 +83,8 @@ test('a new guest, their group and their separations are one undo step', async (
   await field(page, 'Group name').fill('Cousins');
   await choose(page, 'Status', 'Confirmed');
   await choose(page, 'Meal', 'Halal');
+  await field(page, 'Dish').fill('Lamb');
+  await field(page, 'Allergies').fill('Sesame');
   await field(page, 'Notes').fill('Needs a ramp');
   await button(page, 'Choose guests').click();
   await tick(dialog(page), 'Émile');
@@ -94,15 +96,95 @@ test('a new guest, their group and their separations are one undo step', async (
   expect(guests[4]).toMatchObject({
     status: 'confirmed',
     meal: 'halal',
+    dish: 'Lamb',
+    allergies: 'Sesame',
     notes: 'Needs a ramp',
     groupId: groups[1].id,
   });
   expect(separations).toMatchObject([{ guestAId: guests[4].id, guestBId: 'g2' }]);
+  await page.getByRole('searchbox').fill('sesame');
+  await expect(rows(page)).toHaveText([/Ana.*Allergy: Sesame/]);
   await button(toast(page), 'Undo').click();
   await expect
     .poll(() => storedEvent(page))
     .toMatchObject({ guests: party().guests, groups: party().groups, separations: [] });
 });
+
+test('a guest added under a filter is shown', async ({ page }) => {
+  await openEvent(page, party(), 'guests', { status: 'absent' });
+  await button(page, 'Add a guest').click();
+  await field(page, 'First name').fill('Ana');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Ana')).toBeVisible();
+});
+
+test('an unnamed companion is renamed by typing', async ({ page }) => {
+  await openEvent(page, buildEvent({ guests: [{ firstName: 'Guest of Kim Park' }] }), 'guests');
+  await row(page, 'Guest of Kim Park').click();
+  await expect(field(page, 'First name')).toBeFocused();
+  await expect.poll(() => page.evaluate(() => `${getSelection()}`)).toBe('Guest of Kim Park');
+  await page.keyboard.type('Jo');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await storedEvent(page)).guests).toMatchObject([{ firstName: 'Jo' }]);
+});
+
+test('multi-select Seat names the absent, and asks before it joins a separated pair', async ({ page }) => {
+  const guests = [{ firstName: 'Tom' }, { firstName: 'Peter' }, { firstName: 'Fay', status: 'absent' }];
+  await openEvent(page, buildEvent({ guests, tables: [{}], separations: [['g1', 'g2']] }), 'guests');
+  await button(page, 'Select guests').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Seat').click();
+  await expect(dialog(page)).toContainText('Fay is absent');
+  await dialog(page)
+    .getByRole('button', { name: /^Table 1/ })
+    .click();
+  await expect(button(dialog(page), 'Seat anyway')).toBeVisible();
+  await expect(dialog(page)).toContainText('Tom and Peter');
+  expect((await storedEvent(page)).guests.filter(({ tableId }) => tableId)).toEqual([]);
+});
+
+const FORMS = [
+  {
+    screen: 'guests',
+    row: /^Ana,/,
+    name: 'First name',
+    change: (page) => field(page, 'Allergies').fill('Nuts'),
+    saved: { guests: [{ firstName: 'Renamed', allergies: 'Nuts' }] },
+  },
+  {
+    screen: 'guests/groups',
+    row: /^Group 1,/,
+    name: 'Group name',
+    change: (page) => page.getByRole('switch', { name: 'Keep together' }).click(),
+    saved: { groups: [{ name: 'Renamed', keepTogether: false }] },
+  },
+  {
+    screen: 'guests/circles',
+    row: /^Circle 1,/,
+    name: 'Circle name',
+    change: (page) => radio(page, 'Mix').click(),
+    saved: { circles: [{ name: 'Renamed', mix: true }] },
+  },
+] as const;
+
+for (const { screen, row: opener, name, change, saved } of FORMS) {
+  test(`the form in ${screen} keeps what another tab changed meanwhile`, async ({ page, context }) => {
+    await openEvent(
+      page,
+      buildEvent({ guests: [{ firstName: 'Ana' }], groups: [{}], circles: [{}] }),
+      screen,
+    );
+    const other = await context.newPage();
+    await other.goto(page.url());
+    for (const tab of [page, other]) await tab.getByRole('button', { name: opener }).click();
+    await change(page);
+    await field(other, name).fill('Renamed');
+    await button(other, 'Save').click();
+    await expect(field(page, name)).toHaveValue('Renamed');
+    await button(page, 'Save').click();
+    await expect.poll(() => storedEvent(page)).toMatchObject(saved);
+  });
+}
 
 test('typing is not lost, nor a locked seat freed, without a question', async ({ page }) => {
   await openEvent(page, party(), 'guests');
@@ -173,6 +255,7 @@ test('groups are created, renamed, let sit apart and deleted', async ({ page }) 
   await button(page, 'Save').click();
 
   await button(page, 'Work, 1 guest · Kept together').click();
+  await expect(dialog(page)).toContainText(/Zoé Roux.*Table 2/);
   await field(page, 'Group name').fill('Office');
   await page.getByRole('switch', { name: 'Keep together' }).click();
   await button(page, 'Save').click();

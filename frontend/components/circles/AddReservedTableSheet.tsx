@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { GuestsPicker, type Ticks } from '@/components/guests/GuestPicker';
+import { mayOverrideLocks } from '@/components/seating/editByHand';
 import { Button, Chip, FieldFrame, Sheet, Stepper, Text } from '@/components/ui';
 import { mayAsk } from '@/components/wishes/mayAsk';
 import { LIMITS } from '@/constants/limits';
@@ -71,7 +72,7 @@ export function AddReservedTableSheet({
     const spot = near?.();
     const edit: Edit = (now) => addOwnTable(now, order, t, spot);
     const said = t(guests.length > hostIds.length ? 'circles.own.addedToSeat' : 'circles.own.added');
-    if (!(await mayAsk(doc, edit, t))) return;
+    if (!(await mayAsk(doc, edit, t)) || !(await mayOverrideLocks(doc, edit))) return;
     onClose();
     if (store(label, edit, said) !== 'changed') return;
     const added = getEvent(doc.event.id)?.tables.at(-count);

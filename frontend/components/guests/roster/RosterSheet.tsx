@@ -71,6 +71,7 @@ export function RosterSheet({
     return named instanceof Refusal ? stored : named;
   }, [roster, stored, draftName]);
   const draft = useDraft(base);
+  const isChanged = text !== (storedName ?? '') || draft.isChanged;
   const members = guestsOf(draft.doc, roster.subject);
   const changeMembers = (ticks: Ticks): Promise<void> =>
     draft.propose((now) => roster.changeMembers(now, ticks));
@@ -94,7 +95,7 @@ export function RosterSheet({
   }
 
   async function close(): Promise<void> {
-    if ((text === (storedName ?? '') && !draft.isChanged) || (await confirmDiscard())) onClose();
+    if (!isChanged || (await confirmDiscard())) onClose();
   }
 
   const form = (
