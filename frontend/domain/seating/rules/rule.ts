@@ -15,6 +15,8 @@ export interface Setting {
   near?: Seating;
   /** Plans already seen, to differ from. */
   unlike?: readonly Seating[];
+  /** Known once the tables are settled: each guest's chair before, and the tables that nobody joins or leaves. */
+  settled?: { before: Seating; isUntouched: readonly boolean[] };
 }
 
 /**

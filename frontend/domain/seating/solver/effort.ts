@@ -1,3 +1,5 @@
+import type { Sliced } from './types';
+
 /** A step is about one turn of a simple loop; this many take a few milliseconds on an interpreter. */
 const STEPS_PER_SLICE = 60_000;
 
@@ -14,6 +16,16 @@ export class Effort {
 
   get sliceIsOver(): boolean {
     return this.spent >= this.sliceEnd;
+  }
+
+  /** Runs work that yields the steps of each of its pieces. */
+  *counting<Result>(work: Generator<number, Result, void>, stepsEach = 1): Sliced<Result> {
+    for (;;) {
+      const piece = work.next();
+      if (piece.done) return piece.value;
+      this.spent += stepsEach * piece.value;
+      if (this.sliceIsOver) yield this.pause();
+    }
   }
 
   /** Starts a new slice, and returns the progress to yield. */

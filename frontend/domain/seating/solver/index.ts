@@ -1,5 +1,6 @@
-export { headTablesAmong } from './model';
-export { compareScores } from './score';
-export { applySeats, arrangeChairs, scoreSeats } from './seats';
-export { solve, solveInSlices } from './solve';
-export type { Proposal, Score, Seat, SeatingMode, SeatingRequest } from './types';
+export { compareScores, type Score, scoreSeats, type Seat, type Seats } from '../rules';
+export { type Mend, mendInSlices, type MendOptions } from './mend';
+export { isProven } from './proof';
+export { applySeats, arrangeChairs, newCompanions } from './seats';
+export { finish, solve, solveInSlices } from './solve';
+export type { Proposal, SeatingMode, SeatingRequest, Sliced } from './types';

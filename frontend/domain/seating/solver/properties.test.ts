@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { findBrokenInvariant } from '../../event/invariants';
 import { applySeats, scoreSeats, solve } from '.';
-import { solveByFiveStepsAlone } from './solve';
 import { arbitraryRuns } from './testing/arbitraryRuns';
 import {
   brokenChairRule,
@@ -42,7 +41,7 @@ it('keeps every hard rule, reports its true score, and is never worse than the f
     const tally = tallyOf(situation, tablesOf(doc, seats));
     expect(tally).toMatchObject(score);
     if (request.mode !== 'startOver') expect(scoreSeats(doc, seats)).toEqual(score);
-    const firstPlan = tallyOf(situation, tablesOf(doc, solveByFiveStepsAlone(doc, request).seats));
+    const firstPlan = tallyOf(situation, tablesOf(doc, solve(doc, { ...request, effort: 0 }).seats));
     expect(compareTallies(tally, firstPlan)).toBeLessThanOrEqual(0);
   });
 });

@@ -1,16 +1,16 @@
-import { withoutSeat } from '../../event/lookup';
+import { groupBy, withoutSeat } from '../../event/lookup';
 import type { EventDocument } from '../../event/schema';
+import { type Seats, seatsFrom } from '../rules/facts';
 import { budgetFor } from './budget';
-import { orderChairs } from './chairs';
+import { seatOnChairs } from './chairs';
 import { Effort } from './effort';
-import { buildModel, type Model } from './model';
-import { Plan } from './plan';
-import { scoreOf } from './score';
+import { Random } from './random';
+import { readSituation } from './situation';
 import { finish } from './solve';
-import type { Score, Seat, SeatingRequest } from './types';
+import type { SeatingRequest } from './types';
 
 /** The edit that applies a proposal. Anyone who is not in `seats` ends with no seat. */
-export function applySeats(doc: EventDocument, seats: ReadonlyMap<string, Seat>): EventDocument {
+export function applySeats(doc: EventDocument, seats: Seats): EventDocument {
   const guests = doc.guests.map((guest) => {
     const seat = seats.get(guest.id);
     if (!seat) return guest.tableId === null ? guest : withoutSeat(guest);
@@ -22,27 +22,32 @@ export function applySeats(doc: EventDocument, seats: ReadonlyMap<string, Seat>)
   return guests.every((guest, index) => guest === doc.guests[index]) ? doc : { ...doc, guests };
 }
 
-function tableIndexes(model: Model, tableIdOf: (guestId: string) => string | undefined): number[] {
-  const indexes = new Map<string | undefined, number>(model.tables.map((table, index) => [table.id, index]));
-  return model.guests.map((guest) => indexes.get(tableIdOf(guest.id)) ?? model.nowhere);
-}
-
-/** The score of any seating, against the event as it stands. */
-export function scoreSeats(doc: EventDocument, seats: ReadonlyMap<string, Seat>): Score {
-  const effort = new Effort();
-  const model = finish(buildModel(doc, { mode: 'fewestChanges', seed: 0 }, effort));
-  const heldAt = tableIndexes(model, (guestId) => seats.get(guestId)?.tableId);
-  return scoreOf(finish(Plan.ofHeldGuests({ ...model, heldAt }, effort)));
-}
-
 /** The solver's chair order alone, for guests whose tables are already settled. */
 export function arrangeChairs(
   doc: EventDocument,
   request: SeatingRequest,
   tableOf: ReadonlyMap<string, string>,
-): ReadonlyMap<string, Seat> {
+): Seats {
   const effort = new Effort();
-  const model = finish(buildModel(doc, request, effort));
-  const tables = tableIndexes(model, (guestId) => tableOf.get(guestId));
-  return finish(orderChairs(model, tables, request, effort, budgetFor(model).chairs));
+  const situation = finish(readSituation(doc, request, effort));
+  const { facts, heldAt, home } = situation;
+  const tables = facts.guests.map(({ id }) => facts.tableIndex.get(tableOf.get(id) ?? null) ?? facts.nowhere);
+  const { chairs } = budgetFor(situation, 0.1);
+  // Everyone is held at their table, but only those who were held at home before are held to their chair.
+  const isHome = (guest: number): boolean => heldAt[guest] === home[guest];
+  const settled = {
+    ...situation,
+    heldAt: tables.map((_, guest) => (isHome(guest) ? heldAt[guest] : facts.nowhere + 1)),
+  };
+  return seatsFrom(facts, finish(seatOnChairs(settled, tables, chairs, new Random(request.seed), effort)));
+}
+
+/** How many guests have somebody at their table in `b` whom they had not in `a`. Renumbered tables give 0. */
+export function newCompanions(a: Seats, b: Seats): number {
+  let count = 0;
+  for (const ids of groupBy(b.keys(), (id) => b.get(id)?.tableId ?? null).values()) {
+    const earlier = new Set(ids.map((id) => a.get(id)?.tableId ?? id));
+    if (earlier.size > 1) count += ids.length;
+  }
+  return count;
 }

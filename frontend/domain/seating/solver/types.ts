@@ -1,3 +1,5 @@
+import type { Figure, Score, Seats } from '../rules';
+
 export type SeatingMode = 'fewestChanges' | 'fillEmpty' | 'startOver';
 
 export interface SeatingRequest {
@@ -12,33 +14,23 @@ export interface SeatingRequest {
   choices?: ReadonlyMap<string, string | null>;
   /** When given, only these unseated guests may be newly seated. */
   joining?: ReadonlySet<string>;
-  /** Seats already proposed. Someone ends at another table, wherever that can be had at the same score. */
-  unlike?: ReadonlyMap<string, Seat>;
+  /** The plan on screen. The search starts from it, and each guest whom it reseats costs a little comfort. */
+  near?: Seats;
+  /** Plans already seen. The result has other companions, where they are about as good. */
+  unlike?: readonly Seats[];
+  /** The groups whose old split is to be mended, however many moves that takes. */
+  mend?: ReadonlySet<string>;
   /** The share of the usual search to allow, for a caller that makes several runs; 1 when left out. */
   effort?: number;
 }
 
-export interface Seat {
-  tableId: string;
-  seatIndex: number;
-}
-
-/** Lower is better, compared in this order. docs/seating.md defines each figure. */
-export interface Score {
-  evicted: number;
-  confirmedOut: number;
-  unseated: number;
-  harm: number;
-  moves: number;
-}
-
 export interface Proposal {
   /** Every seated guest, locked ones included. */
-  seats: ReadonlyMap<string, Seat>;
+  seats: Seats;
   /** Start over is scored as if the unlocked seats had been empty, but for those at head tables. */
   score: Score;
-  /** A lower bound proves that no better plan exists for this request. */
-  proven: boolean;
+  /** The last figure up to which no plan for this request is better; `all` when that includes comfort. */
+  proven: Exclude<Figure, 'comfort'> | 'all' | null;
 }
 
 /** Work that pauses every few milliseconds, yielding its progress from 0 to 1. */

@@ -13,6 +13,7 @@ import { neighbourhood } from './neighbourhood';
 import { novelty } from './novelty';
 import { outsider } from './outsider';
 import { overfull } from './overfull';
+import { ownChair } from './ownChair';
 import { reservation } from './reservation';
 import { separation } from './separation';
 import { split } from './split';
@@ -49,4 +50,5 @@ export const RULES: readonly Rule[] = [
   distance,
   namesakes,
   evenness,
+  ownChair,
 ];

@@ -1,2 +1,0 @@
-export { countFloor, type Floor } from './countFloor';
-export { raiseFloor } from './sizeFloor';

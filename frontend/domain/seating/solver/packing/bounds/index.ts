@@ -1,0 +1,2 @@
+export { boundByCount, type LowerBound } from './byCount';
+export { boundBySize } from './bySize';

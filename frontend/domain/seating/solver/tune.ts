@@ -1,0 +1,17 @@
+export const P: Record<string, number> = {
+  block: 6,
+  shun: 12,
+  backBlock: 5,
+  swap: 8,
+  any: 10,
+  disp: 6,
+  hot: 90,
+  cold: 10,
+  steps: 1,
+  rhot: 450,
+  rcold: 60,
+  rlam: 1500,
+  rounds: 6,
+  chot: 40,
+  ccold: 8,
+};
