@@ -1,26 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { AlertCard } from '@/components/ui';
-import type { Group } from '@/domain/event/schema';
-import type { Remedy } from '@/domain/seating/preview/remedies';
-import { describeRemedy } from '@/domain/seating/preview/remedyWording';
+import type { Remedy } from '@/domain/seating/remedies';
 import { useT } from '@/hooks/useT';
 
 interface AcceptAllCardProps {
-  groups: Group[];
-  onRemedy: (remedy: Remedy) => void;
+  remedy: Remedy;
+  onTake: (remedy: Remedy) => void;
 }
 
 /** One answer for all the splits that no seating avoids. */
-export function AcceptAllCard({ groups, onRemedy }: AcceptAllCardProps): ReactElement {
+export function AcceptAllCard({ remedy, onTake }: AcceptAllCardProps): ReactElement {
   const t = useT();
-  const remedy: Remedy = { kind: 'acceptSplit', groups };
   return (
     <AlertCard
       icon="git-branch"
-      title={t('autoSeat.flaws.unavoidable', { count: groups.length })}
-      message={t('autoSeat.flaws.unavoidableWhy')}
-      actions={[{ label: describeRemedy(remedy, t), onPress: () => onRemedy(remedy) }]}
+      title={t('autoSeat.concerns.unavoidable', { count: remedy.findings.length })}
+      message={t('autoSeat.concerns.unavoidableWhy')}
+      actions={[{ label: remedy.label, onPress: () => onTake(remedy) }]}
     />
   );
 }

@@ -3,15 +3,14 @@ import { useStore } from 'zustand';
 
 import { byId } from '@/domain/event/lookup';
 import type { EventDocument } from '@/domain/event/schema';
-import { type RunOptions, startDraft } from '@/domain/seating/preview/draft';
-import { firstReview } from '@/domain/seating/preview/runs';
+import type { RunOptions } from '@/domain/seating/preview/request';
+import { firstPreview } from '@/domain/seating/preview/runs';
 import { useEvent } from '@/hooks/useEvent';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useT } from '@/hooks/useT';
 import { createAutoSeatRun } from '@/stores/autoSeatRun';
 
 import { NothingToSeat, whatIsMissing } from './NothingToSeat';
-import { Preview } from './Preview';
+import { PreviewScreen } from './preview/PreviewScreen';
 import { Running } from './Running';
 import { Setup } from './Setup';
 
@@ -29,11 +28,10 @@ function isRunnable(doc: EventDocument, { tableIds, regroupId }: RunOptions): bo
 }
 
 export function AutoSeatScreen({ tableIds, regroupId, runsAtOnce }: AutoSeatScreenProps): ReactElement {
-  const t = useT();
   const doc = useEvent();
   const goBack = useGoBack();
   const [run] = useState(createAutoSeatRun);
-  const review = useStore(run, (state) => state.review);
+  const preview = useStore(run, (state) => state.shown);
   const isSlow = useStore(run, (state) => state.progress !== null);
   const [options, setOptions] = useState<RunOptions>(() => ({
     mode: 'fewestChanges',
@@ -42,16 +40,16 @@ export function AutoSeatScreen({ tableIds, regroupId, runsAtOnce }: AutoSeatScre
   }));
   const [linked, setLinked] = useState(() => {
     const asked = { ...options, regroupId };
-    return runsAtOnce && isRunnable(doc, asked) ? startDraft(doc, asked) : null;
+    return runsAtOnce && isRunnable(doc, asked) ? { doc, asked } : null;
   });
 
   useEffect(() => {
-    if (linked) void run.getState().start(firstReview(linked, t.language));
+    if (linked) void run.getState().start(firstPreview(linked.doc, linked.asked), 'first');
     return run.getState().cancel;
-  }, [run, linked, t]);
+  }, [run, linked]);
 
   function start(asked: RunOptions): void {
-    void run.getState().start(firstReview(startDraft(doc, asked), t.language));
+    void run.getState().start(firstPreview(doc, asked), 'first');
   }
 
   function showOptions(): void {
@@ -62,13 +60,13 @@ export function AutoSeatScreen({ tableIds, regroupId, runsAtOnce }: AutoSeatScre
   const cancel = linked ? goBack : showOptions;
   const missing = whatIsMissing(doc);
   if (missing) return <NothingToSeat missing={missing} />;
-  if (review) {
-    const rerun = (): void =>
-      isRunnable(doc, review.draft.options) ? start(review.draft.options) : showOptions();
+  if (preview) {
+    const asked = linked?.asked ?? options;
+    const rerun = (): void => (isRunnable(doc, asked) ? start(asked) : showOptions());
     return (
-      <Preview
+      <PreviewScreen
         run={run}
-        review={review}
+        preview={preview}
         isErrand={linked !== null}
         onCancel={cancel}
         onOptions={showOptions}

@@ -19,7 +19,7 @@ import { byId, seatCount, seatedAt } from '@/domain/event/lookup';
 import type { EventDocument, Table } from '@/domain/event/schema';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { countGuests } from '@/domain/guests/counts';
-import type { RunOptions } from '@/domain/seating/preview/draft';
+import type { RunOptions } from '@/domain/seating/preview/request';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { space } from '@/theme';

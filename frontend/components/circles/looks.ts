@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui';
 import { reservedTables } from '@/domain/circles/reservations';
 import { guestsByCircle } from '@/domain/event/lookup';
 import type { Circle, EventDocument } from '@/domain/event/schema';
-import { tableNames } from '@/domain/seating/preview/causeWording';
+import { tableNames } from '@/domain/event/naming';
 import type { Translate } from '@/locales';
 
 export const CIRCLE_ICON = 'color-filter-outline';

@@ -3,12 +3,22 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AcceptAllCard } from '@/components/autoSeat/AcceptAllCard';
-import { Button, EmptyState, HistoryButtons, ProgressBar, Row, Screen, Stack, Text } from '@/components/ui';
+import {
+  AlertCard,
+  Button,
+  EmptyState,
+  HistoryButtons,
+  ProgressBar,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
-import { findIssues, type Issue, type UnseatedIssue } from '@/domain/checks';
-import type { EventDocument, Group } from '@/domain/event/schema';
+import { adviceCards, type CheckCard, issueCards } from '@/domain/checks/cards';
 import { countGuests } from '@/domain/guests/counts';
-import { splitsToAcceptAtOnce } from '@/domain/seating/preview/explain';
+import { tableNames } from '@/domain/event/naming';
+import { findIssues } from '@/domain/seating/rules';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { space } from '@/theme';
@@ -16,27 +26,7 @@ import { space } from '@/theme';
 import { IssueCard, UnseatedCard } from './IssueCard';
 import { useFixer } from './useFixer';
 
-const MOST_UNSEATED_CARDS = 3;
-
-type Card =
-  | Issue
-  | { kind: 'allUnseated'; key: string; issues: UnseatedIssue[] }
-  | { kind: 'acceptAll'; key: string; groups: Group[] };
-
-function cardsFor(doc: EventDocument, isExpanded: boolean): Card[] {
-  const issues = findIssues(doc);
-  const splits = issues.filter((issue) => issue.kind === 'split');
-  const groups = splitsToAcceptAtOnce(doc, splits);
-  const unseated = issues.filter((issue) => issue.kind === 'unseated');
-  const all: Card = { kind: 'allUnseated', key: 'allUnseated', issues: unseated };
-  return issues.flatMap((issue): Card[] => {
-    if (issue === splits[0] && groups.length > 0)
-      return [{ kind: 'acceptAll', key: 'acceptAll', groups }, issue];
-    if (issue.kind !== 'unseated' || unseated.length <= MOST_UNSEATED_CARDS) return [issue];
-    const own = isExpanded ? [issue] : [];
-    return issue === unseated[0] ? [all, ...own] : own;
-  });
-}
+const ADVICE_HEADING = { kind: 'adviceHeading', key: 'adviceHeading' } as const;
 
 export function FinalCheckScreen(): ReactElement {
   const t = useT();
@@ -45,33 +35,65 @@ export function FinalCheckScreen(): ReactElement {
   const { fixes, progress, cancel } = useFixer();
   const [isExpanded, setExpanded] = useState(false);
 
-  // The list stands still while a fix reports its progress.
-  const list = useMemo(
-    () => (
-      <FlatList
-        data={cardsFor(doc, isExpanded)}
-        renderItem={({ item }) =>
-          item.kind === 'allUnseated' ? (
+  // The list stands still while Seat all reports its progress.
+  const list = useMemo(() => {
+    function cardOf(card: CheckCard | typeof ADVICE_HEADING): ReactElement {
+      switch (card.kind) {
+        case 'finding':
+          return <IssueCard finding={card.finding} fixes={fixes} />;
+        case 'allUnseated':
+          return (
             <UnseatedCard
-              issues={item.issues}
+              findings={card.findings}
               fixes={fixes}
               isExpanded={isExpanded}
               onToggle={() => setExpanded(!isExpanded)}
             />
-          ) : item.kind === 'acceptAll' ? (
-            <AcceptAllCard groups={item.groups} onRemedy={fixes.take} />
-          ) : (
-            <IssueCard issue={item} fixes={fixes} />
-          )
-        }
+          );
+        case 'acceptAll':
+          return <AcceptAllCard remedy={card.remedy} onTake={fixes.take} />;
+        case 'misplaced':
+          return (
+            <AlertCard
+              icon="map-outline"
+              title={t(`finalCheck.${card.misplacement}`, {
+                tables: tableNames(card.tables, t),
+                count: card.tables.length,
+              })}
+              actions={[
+                {
+                  label: t('common.screen.roomPlan'),
+                  onPress: () => router.push(eventRoute(doc.event.id, 'plan')),
+                },
+              ]}
+            />
+          );
+        case 'adviceHeading':
+          return (
+            <Stack gap="none" style={styles.heading}>
+              <Text role="heading" variant="heading">
+                {t('finalCheck.advice.title')}
+              </Text>
+              <Text variant="meta" tone="quiet">
+                {t('finalCheck.advice.hint')}
+              </Text>
+            </Stack>
+          );
+      }
+    }
+    const [cards, advice] = [issueCards(doc, isExpanded, t), adviceCards(doc)];
+    return (
+      <FlatList
+        data={advice.length > 0 ? [...cards, ADVICE_HEADING, ...advice] : cards}
+        renderItem={({ item }) => cardOf(item)}
+        ListHeaderComponent={cards.length === 0 && advice.length > 0 ? AllClear : undefined}
         ListEmptyComponent={AllClear}
         initialNumToRender={6}
         windowSize={5}
         contentContainerStyle={styles.content}
       />
-    ),
-    [doc, isExpanded, fixes],
-  );
+    );
+  }, [doc, isExpanded, fixes, t]);
 
   const working = progress !== null && (
     <Row gap="md">
@@ -114,6 +136,7 @@ function AllClear(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingTop: space.sm },
   // The foot leaves room to scroll the last card's actions clear of a toast.
   content: { flexGrow: 1, gap: 12, padding: space.md, paddingTop: space.sm, paddingBottom: 5 * space.xl },
 });

@@ -1,120 +1,157 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 
+import { useBackgroundWork } from '@/components/autoSeat/useBackgroundWork';
 import { AlertCard, type ButtonProps, type IconName, Text } from '@/components/ui';
-import type { Issue, UnseatedIssue } from '@/domain/checks';
-import { alternativesTo, helpFor, obstacleTo } from '@/domain/checks/obstacles';
-import { explainIssue, issueTitle } from '@/domain/checks/wording';
+import { type Fix, fixInSlices } from '@/domain/checks/fixes';
+import { describeFix, explainIssue } from '@/domain/checks/wording';
+import type { EventDocument } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
-import { type Cause, seatShortage } from '@/domain/seating/preview/causes';
-import { describeCause, describeFlaw, guestNames } from '@/domain/seating/preview/causeWording';
-import { type Remedy, remediesFor } from '@/domain/seating/preview/remedies';
-import { describeRemedy } from '@/domain/seating/preview/remedyWording';
+import { guestNames } from '@/domain/event/naming';
+import {
+  causeOf,
+  describeCause,
+  remediesInEvent,
+  type Remedy,
+  seatShortage,
+} from '@/domain/seating/remedies';
+import { describeFinding, type Finding } from '@/domain/seating/rules';
+import type { Sliced } from '@/domain/seating/solver';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import type { Tone } from '@/theme';
 
 import type { Fixes } from './useFixer';
 
-const LOOKS: Record<Issue['kind'], { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<Finding['kind'], { icon: IconName; tone: Tone }> = {
   overfull: { icon: 'alert-circle', tone: 'danger' },
   separation: { icon: 'flash', tone: 'danger' },
+  outsider: { icon: 'ribbon', tone: 'danger' },
   unseated: { icon: 'person', tone: 'warning' },
   split: { icon: 'git-branch', tone: 'warning' },
+  wish: { icon: 'heart-dislike', tone: 'warning' },
+  reservation: { icon: 'ribbon', tone: 'warning' },
+  child: { icon: 'balloon-outline', tone: 'action' },
+  stranded: { icon: 'person-outline', tone: 'action' },
+  thin: { icon: 'ellipse-outline', tone: 'action' },
 };
 
-type Action = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+type Action = Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'busy'>;
 
 interface CardProps {
-  kind: Issue['kind'];
+  kind: Finding['kind'];
   title: string;
   message: string;
-  /** What stands in the way of a fix. */
-  cause: Cause | null;
-  fix: Action | null;
-  remedies: readonly Remedy[];
-  fixes: Fixes;
-  more?: Action;
+  /** What the fix will do, or what stands in its way. */
+  detail: string;
+  isGrave?: boolean;
+  actions: readonly Action[];
 }
 
-function CheckCard({ kind, title, message, cause, fix, remedies, fixes, more }: CardProps): ReactElement {
+function CheckCard({ kind, title, message, detail, isGrave, actions }: CardProps): ReactElement {
   const t = useT();
-  const offers = remedies.map((remedy) => ({
-    label: describeRemedy(remedy, t),
-    onPress: () => fixes.take(remedy),
-  }));
-  const actions = [fix ?? [], offers, more ?? []].flat().map((action) => ({
+  const spoken = actions.map((action) => ({
     ...action,
     spokenLabel: t('seating.about', { action: action.label, subject: title }),
   }));
   return (
-    <AlertCard {...LOOKS[kind]} title={title} message={message} actions={actions}>
-      {cause && (
-        <Text variant="small" tone="quiet">
-          {describeCause(cause, t)}
+    <AlertCard {...LOOKS[kind]} title={title} message={message} actions={spoken}>
+      {detail !== '' && (
+        <Text variant="small" tone={isGrave ? 'danger' : 'quiet'}>
+          {detail}
         </Text>
       )}
     </AlertCard>
   );
 }
 
-/** One issue with its fix, or where there is none, with the reason and what would help. */
+const actionsFor = (remedies: readonly Remedy[], fixes: Fixes): Action[] =>
+  remedies.map((remedy) => ({ label: remedy.label, onPress: () => fixes.take(remedy) }));
+
+/** Wrapped, so that "no fix" differs from "not known yet". */
+function* lookForFix(doc: EventDocument, finding: Finding): Sliced<{ fix: Fix | null }> {
+  return { fix: finding.isAdvice ? null : yield* fixInSlices(doc, finding) };
+}
+
+/** A finding with what its fix will do, or where there is none, with the reason and what would help. */
 export const IssueCard = memo(function IssueCard({
-  issue,
+  finding,
   fixes,
 }: {
-  issue: Issue;
+  finding: Finding;
   fixes: Fixes;
 }): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const cause = obstacleTo(doc, issue);
+  const title = describeFinding(finding, doc, t);
+  const search = useBackgroundWork(useCallback(() => lookForFix(doc, finding), [doc, finding]));
+  const remedies = useBackgroundWork(
+    useCallback(
+      // Every card's fix comes before any card's remedies.
+      function* (): Sliced<Remedy[]> {
+        return search ? yield* remediesInEvent(doc, finding, t) : [];
+      },
+      [doc, finding, search, t],
+    ),
+  );
+  const fix = search?.fix;
+  const cause = search && !fix ? causeOf(doc, finding) : null;
+  const fixAction: Action = {
+    label: t(fix ? 'finalCheck.fix' : 'finalCheck.working'),
+    icon: 'build-outline',
+    busy: !fix,
+    onPress: () => fix && fixes.fix(fix, title),
+  };
+  const others = (remedies ?? []).filter(({ kind }) => !fix || kind !== 'move');
   return (
     <CheckCard
-      kind={issue.kind}
-      title={issueTitle(doc, issue, t)}
-      message={explainIssue(doc, issue, t)}
-      cause={cause}
-      fix={
-        cause ? null : { label: t('finalCheck.fix'), icon: 'build-outline', onPress: () => fixes.fix(issue) }
-      }
-      remedies={cause ? helpFor(doc, issue, cause) : alternativesTo(doc, issue)}
-      fixes={fixes}
+      kind={finding.kind}
+      title={title}
+      message={explainIssue(doc, finding, t)}
+      detail={fix ? describeFix(doc, fix, t) : cause ? describeCause(cause, doc, t) : ''}
+      isGrave={Boolean(fix?.losing.length)}
+      actions={[...(fix || (!search && !finding.isAdvice) ? [fixAction] : []), ...actionsFor(others, fixes)]}
     />
   );
 });
 
 interface UnseatedCardProps {
-  issues: readonly UnseatedIssue[];
+  findings: readonly Finding[];
   fixes: Fixes;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
 /** Many unseated guests as one card. */
-export function UnseatedCard({ issues, fixes, isExpanded, onToggle }: UnseatedCardProps): ReactElement {
+export function UnseatedCard({ findings, fixes, isExpanded, onToggle }: UnseatedCardProps): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const flaw = { kind: 'unseated', guests: issues.map((issue) => issue.guest) } as const;
-  const cause = seatShortage(doc, countGuests(doc).unseated);
-  const isAnySeatFree = seatShortage(doc, 1) === null;
+  const shortage = seatShortage(doc);
+  const remedies = useBackgroundWork(
+    useCallback(
+      function* (): Sliced<Remedy[]> {
+        return seatShortage(doc) ? yield* remediesInEvent(doc, findings, t) : [];
+      },
+      [doc, findings, t],
+    ),
+  );
+  const isAnySeatFree = (shortage?.missing ?? 0) < countGuests(doc).unseated;
+  const seatAll: Action = { label: t('finalCheck.seatAll'), icon: 'build-outline', onPress: fixes.seatAll };
+  const toggle: Action = {
+    label: t(isExpanded ? 'finalCheck.hideEach' : 'finalCheck.showEach'),
+    icon: isExpanded ? 'chevron-up' : 'chevron-down',
+    onPress: onToggle,
+  };
+  const others = (remedies ?? []).filter(({ kind }) => kind !== 'move');
   return (
     <CheckCard
       kind="unseated"
-      title={describeFlaw(flaw, t)}
-      message={guestNames(flaw.guests, t)}
-      cause={cause}
-      fix={
-        isAnySeatFree
-          ? { label: t('finalCheck.seatAll'), icon: 'build-outline', onPress: fixes.seatAll }
-          : null
-      }
-      remedies={cause ? remediesFor(doc, { flaw, cause }) : []}
-      fixes={fixes}
-      more={{
-        label: t(isExpanded ? 'finalCheck.hideEach' : 'finalCheck.showEach'),
-        icon: isExpanded ? 'chevron-up' : 'chevron-down',
-        onPress: onToggle,
-      }}
+      title={t('finalCheck.unseated', { count: findings.length })}
+      message={guestNames(
+        findings.flatMap(({ guests }) => guests),
+        t,
+      )}
+      detail={shortage ? describeCause(shortage, doc, t) : ''}
+      actions={[...(isAnySeatFree ? [seatAll] : []), toggle, ...actionsFor(others, fixes)]}
     />
   );
 }

@@ -3,15 +3,11 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { editAndTell } from '@/components/seating/editByHand';
 import { eventRoute } from '@/constants/routes';
-import type { Issue } from '@/domain/checks';
-import { fixInSlices, remedyInSlices, seatInSlices } from '@/domain/checks/fixes';
-import { describeMoves, describeRemedyTaken, describeSeatAll, issueTitle } from '@/domain/checks/wording';
-import { needsSeat } from '@/domain/event/lookup';
-import { Refusal } from '@/domain/event/refusal';
+import { type Fix, seatAllInSlices } from '@/domain/checks/fixes';
+import { describeMoves, describeRemedyTaken, describeSeatAll } from '@/domain/checks/wording';
+import { isSamePlan, planOf } from '@/domain/event/history';
 import type { EventDocument } from '@/domain/event/schema';
-import { describeCause } from '@/domain/seating/preview/causeWording';
-import type { Remedy } from '@/domain/seating/preview/remedies';
-import { describeRemedy } from '@/domain/seating/preview/remedyWording';
+import type { Remedy } from '@/domain/seating/remedies';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { runInSlices } from '@/services/runInSlices';
@@ -19,21 +15,19 @@ import { getEvent } from '@/stores/library';
 import { showToast } from '@/stores/toast';
 
 export interface Fixes {
-  fix: (issue: Issue) => void;
+  fix: (fix: Fix, title: string) => void;
   seatAll: () => void;
   take: (remedy: Remedy) => void;
 }
 
 interface Fixer {
   fixes: Fixes;
-  /** From 0 to 1 once a fix has outlasted a frame; otherwise null. */
+  /** From 0 to 1 once Seat all has outlasted a frame; otherwise null. */
   progress: number | null;
   cancel: () => void;
 }
 
-const SEATING_PARTS = ['guests', 'tables', 'groups', 'separations'] as const;
-
-/** Runs the Final check's fixes, one at a time, each as one undo step. */
+/** Carries out the Final check's fixes and remedies, each as one undo step. */
 export function useFixer(): Fixer {
   const t = useT();
   const doc = useEvent();
@@ -44,58 +38,44 @@ export function useFixer(): Fixer {
   const fixes = useMemo<Fixes>(() => {
     const eventId = doc.event.id;
 
-    async function run<Result>(
-      work: Generator<number, Result>,
-      finish: (result: Result) => void,
-    ): Promise<void> {
-      if (running.current) return;
-      running.current = new AbortController();
-      try {
-        const result = await runInSlices(work, running.current.signal, setProgress);
-        if (result === null) return;
-        if (SEATING_PARTS.every((part) => getEvent(eventId)?.[part] === doc[part])) finish(result);
-        else showToast(t('finalCheck.stale'), { tone: 'warning' });
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        showToast(error.explain(t), { tone: 'danger' });
-      } finally {
-        running.current = null;
-        setProgress(null);
-      }
-    }
-
-    const apply = (label: string, { guests, tables, groups }: EventDocument, told: string): void => {
-      const isChange = guests !== doc.guests || tables !== doc.tables || groups !== doc.groups;
-      if (isChange)
+    function apply(label: string, after: EventDocument, told: string): void {
+      const latest = getEvent(eventId);
+      if (!latest || !isSamePlan(latest, doc)) showToast(t('finalCheck.stale'), { tone: 'warning' });
+      else if (isSamePlan(after, doc)) showToast(told, { tone: 'warning' });
+      else
         editAndTell(
           eventId,
           label,
-          (now) => ({ ...now, guests, tables, groups }),
+          (now) => ({ ...now, ...planOf(after) }),
           () => told,
         );
-      else showToast(told, { tone: 'warning' });
-    };
+    }
 
     return {
-      fix: (issue) =>
-        run(fixInSlices(doc, issue), (outcome) => {
-          const label = t('seating.about', {
-            action: t('finalCheck.fix'),
-            subject: issueTitle(doc, issue, t),
-          });
-          if (outcome.kind === 'fixed') apply(label, outcome.doc, describeMoves(doc, outcome.doc, t));
-          else if (outcome.kind === 'blocked')
-            showToast(describeCause(outcome.cause, t), { tone: 'warning' });
-          else router.push(eventRoute(eventId, 'auto-seat', { regroup: outcome.groupId }));
-        }),
-      seatAll: () =>
-        run(seatInSlices(doc, doc.guests.filter(needsSeat)), (after) =>
-          apply(t('finalCheck.seatAll'), after, describeSeatAll(doc, after, t)),
+      fix: ({ after }, title) =>
+        apply(
+          t('seating.about', { action: t('finalCheck.fix'), subject: title }),
+          after,
+          describeMoves(doc, after, t),
         ),
-      take: (remedy) =>
-        run(remedyInSlices(doc, remedy, t), (after) =>
-          apply(describeRemedy(remedy, t), after, describeRemedyTaken(remedy, doc, after, t)),
-        ),
+      async seatAll() {
+        if (running.current) return;
+        running.current = new AbortController();
+        try {
+          const after = await runInSlices(seatAllInSlices(doc), running.current.signal, setProgress);
+          if (after) apply(t('finalCheck.seatAll'), after, describeSeatAll(doc, after, t));
+        } finally {
+          running.current = null;
+          setProgress(null);
+        }
+      },
+      take(remedy) {
+        const [finding] = remedy.findings;
+        // It takes more moves than a fix may, so the planner sees them first.
+        if (remedy.kind === 'move' && finding.kind === 'split')
+          router.push(eventRoute(eventId, 'auto-seat', { regroup: finding.group.id }));
+        else apply(remedy.title ?? remedy.action, remedy.after, describeRemedyTaken(doc, remedy, t));
+      },
     };
   }, [doc, t]);
 

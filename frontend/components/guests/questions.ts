@@ -1,6 +1,6 @@
 import { byId } from '@/domain/event/lookup';
 import type { EventDocument, Guest } from '@/domain/event/schema';
-import { guestNames, sentences } from '@/domain/seating/preview/causeWording';
+import { guestNames, sentences } from '@/domain/event/naming';
 import type { Translate } from '@/locales';
 import { confirm } from '@/stores/dialog';
 

@@ -36,7 +36,7 @@ export function FewerSeatsSheet({ table, wanted, onClose }: FewerSeatsSheetProps
   const { losing, shifted, crossing } = change;
   const namesOf = (guests: readonly Guest[]): string => t.list(guests.map(fullName));
   const locked = [...losing, ...shifted].filter((guest) => guest.locked);
-  const losses = t('room.fewerSeats.losing', { count: losing.length, names: namesOf(losing) });
+  const losses = t('seating.will.unseated', { count: losing.length, names: namesOf(losing) });
   const warnings = [
     ...partedBy(doc, change).map(({ leaving, staying }) =>
       t('room.fewerSeats.parts', { leaving: namesOf(leaving), staying: namesOf(staying) }),

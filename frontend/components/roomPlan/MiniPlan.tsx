@@ -2,9 +2,11 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { EventDocument } from '@/domain/event/schema';
+import type { EventDocument, Table } from '@/domain/event/schema';
 import { fitCamera } from '@/domain/floorPlan/camera';
+import type { Colouring } from '@/domain/floorPlan/colouring';
 import { drawPlan } from '@/domain/floorPlan/drawing/drawPlan';
+import { drawSelection } from '@/domain/floorPlan/drawing/drawSelection';
 import { hitTest } from '@/domain/floorPlan/hitTest';
 import { planBounds } from '@/domain/floorPlan/items';
 import { useT } from '@/hooks/useT';
@@ -22,11 +24,14 @@ interface MiniPlanProps {
   label: string;
   /** These light up and the rest dims. */
   markedTableIds?: Iterable<string>;
+  colouring?: Colouring;
+  outlined?: Table;
   onPressTable?: (tableId: string) => void;
 }
 
 /** The whole plan at a glance, as wide as its parent. */
-export function MiniPlan({ doc, height, label, markedTableIds, onPressTable }: MiniPlanProps): ReactElement {
+export function MiniPlan(props: MiniPlanProps): ReactElement {
+  const { doc, height, label, markedTableIds, colouring, outlined, onPressTable } = props;
   const styles = useStyles();
   const t = useT();
   const colours = usePlanColours();
@@ -37,8 +42,12 @@ export function MiniPlan({ doc, height, label, markedTableIds, onPressTable }: M
     const camera = fitCamera(planBounds(doc), frame, space.sm, CLOSEST_SCALE);
     const marked = new Set(markedTableIds);
     const litTableIds = marked.size > 0 ? marked : undefined;
-    return { camera, ...drawPlan(doc, { camera, frame, medium: 'screen', colours, t, litTableIds }) };
-  }, [doc, width, height, markedTableIds, colours, t]);
+    return {
+      camera,
+      ...drawPlan(doc, { camera, frame, medium: 'screen', colours, t, litTableIds, colouring }),
+    };
+  }, [doc, width, height, markedTableIds, colouring, colours, t]);
+  const outline = scene && outlined ? drawSelection(outlined, scene.camera, colours) : [];
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -57,7 +66,7 @@ export function MiniPlan({ doc, height, label, markedTableIds, onPressTable }: M
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[styles.frame, { height }]}
       >
-        {scene && <Drawing width={width} height={height} primitives={scene.primitives} />}
+        {scene && <Drawing width={width} height={height} primitives={[...scene.primitives, ...outline]} />}
       </View>
     </GestureDetector>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, HistoryButtons, IconButton, Screen } from '@/components/ui';
-import { tablesWithIssues } from '@/domain/checks';
+import { tablesWithIssues } from '@/domain/seating/rules';
 import { byId, seatCount } from '@/domain/event/lookup';
 import { middleOf, toRoom } from '@/domain/floorPlan/camera';
 import type { Size } from '@/domain/floorPlan/geometry';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Sheet } from '@/components/ui';
 import { byId } from '@/domain/event/lookup';
 import { fullName } from '@/domain/guests/names';
-import { tableOf } from '@/domain/seating/preview/constraints';
+import { tableOf } from '@/domain/seating/constraints';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

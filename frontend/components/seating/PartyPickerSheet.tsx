@@ -14,7 +14,7 @@ import {
   swapPartners,
 } from '@/domain/seating/byHand';
 import { guestSearch } from '@/domain/seating/byHand/parties';
-import { tableNames } from '@/domain/seating/preview/causeWording';
+import { tableNames } from '@/domain/event/naming';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

@@ -4,7 +4,7 @@ import { Button, ListRow, Pill } from '@/components/ui';
 import { seatedAt } from '@/domain/event/lookup';
 import type { EventDocument } from '@/domain/event/schema';
 import { describeFit, partyOf, type TableChoice, tableChoices, whoSits } from '@/domain/seating/byHand';
-import { guestNames } from '@/domain/seating/preview/causeWording';
+import { guestNames } from '@/domain/event/naming';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

@@ -17,7 +17,7 @@ import {
   seatsMissing,
 } from '@/domain/seating/byHand';
 import { withGuests } from '@/domain/seating/byHand/edits';
-import { guestNames, sentences } from '@/domain/seating/preview/causeWording';
+import { guestNames, sentences } from '@/domain/event/naming';
 import type { Translate } from '@/locales';
 import { ask, confirm } from '@/stores/dialog';
 import { currentT } from '@/stores/preferences';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { eventRoute } from '@/constants/routes';
 import type { EventDocument, Guest, Table } from '@/domain/event/schema';
 import { setGuestsLocked, setTableLocked } from '@/domain/seating/byHand';
-import { guestNames } from '@/domain/seating/preview/causeWording';
+import { guestNames } from '@/domain/event/naming';
 import { useEventId } from '@/hooks/useEvent';
 import { editEvent } from '@/stores/editing';
 import { getEvent } from '@/stores/library';

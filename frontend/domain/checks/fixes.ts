@@ -1,120 +1,118 @@
-import type { Translate } from '@/locales';
-
-import { seatedAt } from '../event/lookup';
+import { needsSeat, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
-import { isHeadTable } from '../floorPlan/tableOrder';
+import { headTables } from '../floorPlan/tableOrder';
+import { closeUpTables, groupOf, hasNoChair, keepsChair, seatParty, unseatGuests } from '../seating/byHand';
+import { locksOverridden } from '../seating/byHand/overrides';
+import { idsOf } from '../seating/constraints';
+import { membersOf, partiesIn } from '../seating/remedies/parties';
 import {
-  closeUpTables,
-  keepsChair,
-  seatParty,
-  swapGuests,
-  unseatGuests,
-  hasNoChair,
-} from '../seating/byHand';
-import type { Cause } from '../seating/preview/causes';
-import { amend, briefOf, startDraft } from '../seating/preview/draft';
-import type { Remedy } from '../seating/preview/remedies';
-import { rankTables } from '../seating/rules';
-import { applySeats, compareScores, type Proposal, solveInSlices } from '../seating/solver';
-import type { Sliced } from '../seating/solver/types';
-import { exchangeFor } from './exchange';
-import type { Issue, OverfullIssue, SeparationIssue, SplitIssue } from './issues';
-import { obstacleTo } from './obstacles';
+  compareAbove,
+  compareScores,
+  type Finding,
+  type FindingOf,
+  findIssues,
+  issuesCaused,
+  rankTables,
+  scoreEvent,
+} from '../seating/rules';
+import { applySeats, mendInSlices, type Sliced, solveInSlices } from '../seating/solver';
 
-export type FixOutcome =
-  | { kind: 'fixed'; doc: EventDocument }
-  /** Other guests must make way, which the planner sees in the preview first. */
-  | { kind: 'preview'; groupId: string }
-  | { kind: 'blocked'; cause: Cause };
+/** What one tap would do about an issue. */
+export interface Fix {
+  after: EventDocument;
+  /** Those who lose their seat, which happens only at an overfull table with nowhere to send them. */
+  losing: readonly Guest[];
+}
 
-const idsOf = (guests: readonly Guest[]): string[] => guests.map((guest) => guest.id);
-
-function proposeSeats(doc: EventDocument, guests: readonly Guest[]): Sliced<Proposal> {
+/** Seats as many of the unseated guests as the free chairs and the rules allow. Nobody else moves. */
+export function* seatAllInSlices(doc: EventDocument): Sliced<EventDocument> {
   // Full tables could take nobody, and leaving them out of scope spares the solver most of a large room.
   const tableIds = doc.tables.flatMap(({ id, seats }) => (seatedAt(doc, id).length < seats ? id : []));
-  return solveInSlices(doc, { mode: 'fillEmpty', seed: 1, tableIds, joining: new Set(idsOf(guests)) });
+  return applySeats(doc, (yield* solveInSlices(doc, { mode: 'fillEmpty', seed: 1, tableIds })).seats);
 }
 
-/** Seats as many of these unseated guests as the free chairs and separations allow. Nobody else moves. */
-export function* seatInSlices(doc: EventDocument, guests: readonly Guest[]): Sliced<EventDocument> {
-  if (guests.length === 0) return doc;
-  return applySeats(doc, (yield* proposeSeats(doc, guests)).seats);
+const isBetter = (doc: EventDocument, after: EventDocument): boolean =>
+  compareAbove('moves', scoreEvent(doc, after), scoreEvent(doc)) < 0;
+
+/**
+ * The group at the table with the most free seats, counting its own, of those where that breaks no rule.
+ * Between equals it goes where more of it sits. A head table is the last resort.
+ */
+function regrouped(doc: EventDocument, split: FindingOf<'split'>): EventDocument | null {
+  const members = membersOf(split);
+  const [roomiest] = rankTables(doc, idsOf(members))
+    .filter(({ table, missing, breaks }) => !table.locked && missing === 0 && breaks.length === 0)
+    .filter(({ table }) =>
+      split.parts.every(
+        (part) => part.table === table || !part.guests.some((guest) => keepsChair(guest, part.table)),
+      ),
+    )
+    .map(({ table }) => {
+      const present = members.filter(({ tableId }) => tableId === table.id).length;
+      const free = table.seats - seatedAt(doc, table.id).length + present;
+      return { tableId: table.id, isHead: headTables(doc.tables).has(table), free, present };
+    })
+    .sort((a, b) => +a.isHead - +b.isHead || b.free - a.free || b.present - a.present);
+  const after = roomiest && seatParty(doc, idsOf(members), roomiest);
+  const isSound =
+    after &&
+    isBetter(doc, after) &&
+    issuesCaused(doc, after).length + locksOverridden(doc, after).length === 0;
+  return isSound ? after : null;
 }
 
-/** Extra guests take any free chair at their own table, then elsewhere, and otherwise lose their seat. */
-function* relieve(doc: EventDocument, { table }: OverfullIssue): Sliced<EventDocument> {
+/** Enough for the guests concerned to move, and for two households to change tables on the way. */
+function smallNumberOfMoves(doc: EventDocument, issue: Finding): number {
+  const concerned = issue.kind === 'overfull' ? seatedAt(doc, issue.table.id) : issue.guests;
+  const largestParty = Math.max(...partiesIn(doc, concerned).map((party) => party.length));
+  return issue.guests.length + 2 * largestParty + 2;
+}
+
+/** An unseated guest is seated with the rest of their household, or the fix would split it. */
+function withHousehold(doc: EventDocument, issue: Finding): Finding[] {
+  if (issue.kind !== 'unseated' || !groupOf(doc, issue.guest)?.keepTogether) return [issue];
+  const { groupId } = issue.guest;
+  return findIssues(doc).filter((other) => other.kind === 'unseated' && other.guest.groupId === groupId);
+}
+
+/** Unseats those with no chair, or single guests in their stead where that keeps a household whole. */
+function cleared(doc: EventDocument, { table }: FindingOf<'overfull'>): EventDocument | null {
   const settled = closeUpTables(doc, new Set([table.id]));
-  const extras = seatedAt(settled, table.id).filter((guest) => hasNoChair(guest, table));
-  return yield* seatInSlices(unseatGuests(settled, idsOf(extras)), extras);
-}
-
-/** Moves whichever of the pair leaves the better plan. */
-function* part(doc: EventDocument, issue: SeparationIssue): Sliced<EventDocument> {
-  let best: { lifted: EventDocument; proposal: Proposal } | null = null;
-  for (const guest of issue.pair.filter((one) => !keepsChair(one, issue.table))) {
-    const lifted = unseatGuests(doc, [guest.id]);
-    const proposal = yield* proposeSeats(lifted, [guest]);
-    if (!proposal.seats.has(guest.id)) continue;
-    if (!best || compareScores(proposal.score, best.proposal.score) < 0) best = { lifted, proposal };
-  }
-  if (best) return applySeats(best.lifted, best.proposal.seats);
-  const exchange = exchangeFor(doc, issue);
-  return exchange ? swapGuests(doc, exchange[0].id, exchange[1].id) : doc;
+  const seated = seatedAt(settled, table.id);
+  const standing = seated.filter((guest) => hasNoChair(guest, table));
+  if (standing.some((guest) => keepsChair(guest, table))) return null;
+  const singles = partiesIn(settled, seated).flatMap((party) =>
+    party.length === 1 && !party[0].locked ? party : [],
+  );
+  const [plain, sparing] = [standing, singles.slice(-standing.length)].map((guests) =>
+    unseatGuests(settled, guests.length === standing.length ? idsOf(guests) : idsOf(standing)),
+  );
+  const [plainScore, sparingScore] = [plain, sparing].map((after) => scoreEvent(settled, after));
+  return sparingScore.harm < plainScore.harm && compareScores(sparingScore, plainScore) < 0 ? sparing : plain;
 }
 
 /**
- * At the table with the most free seats, counting the group's own; between equals, the one where more of it
- * sits. A head table is the last resort.
+ * The one-tap fix: a few moves that end the issue and leave the whole score better, or null where there
+ * are none. It moves no locked guest, and breaks no separation or capacity.
  */
-function regroup(doc: EventDocument, { group, parts, waiting }: SplitIssue): FixOutcome {
-  const members = idsOf([...parts.flatMap(({ guests }) => guests), ...waiting]);
-  const anchor = parts.find(({ table, guests }) => guests.some((guest) => keepsChair(guest, table)));
-  const [roomiest] = (anchor ? [anchor.table] : doc.tables)
-    .filter((table) => !table.locked)
-    .flatMap((table) => rankTables(doc, members).find((fit) => fit.table === table) ?? [])
-    .filter(({ missing, breaks }) => missing === 0 && !breaks.some(({ kind }) => kind === 'separation'))
-    .map(({ table }) => ({
-      table,
-      others: seatedAt(doc, table.id).filter(({ id }) => !members.includes(id)),
-    }))
-    .map(({ table, others }) => ({
-      tableId: table.id,
-      isHead: isHeadTable(table),
-      free: table.seats - others.length,
-      present: seatedAt(doc, table.id).length - others.length,
-    }))
-    .sort((a, b) => +a.isHead - +b.isHead || b.free - a.free || b.present - a.present);
-  if (!roomiest) return { kind: 'preview', groupId: group.id };
-  return { kind: 'fixed', doc: seatParty(doc, members, { tableId: roomiest.tableId }) };
-}
+export function* fixInSlices(doc: EventDocument, issue: Finding): Sliced<Fix | null> {
+  const whole = issue.kind === 'split' ? regrouped(doc, issue) : null;
+  if (whole) return { after: whole, losing: [] };
 
-/** The one-tap fix. It moves no locked guest, and breaks no separation or capacity. */
-export function* fixInSlices(doc: EventDocument, issue: Issue): Sliced<FixOutcome> {
-  const cause = obstacleTo(doc, issue);
-  if (cause) return { kind: 'blocked', cause };
-  switch (issue.kind) {
-    case 'unseated':
-      return { kind: 'fixed', doc: yield* seatInSlices(doc, [issue.guest]) };
-    case 'overfull':
-      return { kind: 'fixed', doc: yield* relieve(doc, issue) };
-    case 'separation':
-      return { kind: 'fixed', doc: yield* part(doc, issue) };
-    case 'split':
-      return regroup(doc, issue);
-  }
-}
-
-/** Takes a remedy as the preview would, except that nobody moves but those whom it names. */
-export function* remedyInSlices(doc: EventDocument, remedy: Remedy, t: Translate): Sliced<EventDocument> {
-  const draft = startDraft(doc, { mode: 'fillEmpty', tableIds: null, regroupId: null });
-  const { doc: amended, mode, constraints } = briefOf(amend(draft, remedy, t));
-  const { choices } = constraints;
-  if (choices.size === 0) return amended;
-  const { seats } = yield* solveInSlices(amended, {
-    mode,
-    seed: draft.seed,
-    choices,
-    joining: new Set(choices.keys()),
+  const mend = yield* mendInSlices(doc, withHousehold(doc, issue), {
+    mostMoves: smallNumberOfMoves(doc, issue),
   });
-  return applySeats(amended, seats);
+  if (mend && !findIssues(mend.doc).some(({ key }) => key === issue.key))
+    return { after: mend.doc, losing: [] };
+  if (issue.kind !== 'overfull') return null;
+
+  // Any number of moves is better than a lost seat.
+  const eased = (yield* mendInSlices(doc, issue))?.doc ?? doc;
+  const after = cleared(eased, issue);
+  return (
+    after && {
+      after,
+      losing: after.guests.filter((guest, index) => needsSeat(guest) && !needsSeat(doc.guests[index])),
+    }
+  );
 }

@@ -4,23 +4,18 @@ import { byId, groupBy, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { countGuests } from '../guests/counts';
 import { fullName } from '../guests/names';
-import { describeFlaw, guestNames, sentences, tableNames } from '../seating/preview/causeWording';
+import { guestNames, sentences, tableNames } from '../event/naming';
 import { chairAfterwards } from '../seating/preview/diff';
-import type { Remedy } from '../seating/preview/remedies';
-import { describeAcceptance } from '../seating/preview/remedyWording';
-import { flawOf, type Issue, issuesCaused } from './issues';
+import type { Remedy } from '../seating/remedies';
+import { describeFinding, type Finding, issuesCaused } from '../seating/rules';
+import { describeWish } from '../wishes/wording';
+import type { Fix } from './fixes';
 
 const MOST_PARTS_NAMED = 4;
+const MOST_MOVES_TOLD = 3;
 
-export function issueTitle(doc: EventDocument, issue: Issue, t: Translate): string {
-  if (issue.kind === 'overfull' && seatedAt(doc, issue.table.id).length <= issue.table.seats) {
-    return t('finalCheck.title.noChair', { table: issue.table.name, count: issue.extras.length });
-  }
-  return describeFlaw(flawOf(issue), t);
-}
-
-/** What is wrong, by name. */
-export function explainIssue(doc: EventDocument, issue: Issue, t: Translate): string {
+/** What a finding's title leaves unsaid, by name; nothing where it says all. */
+export function explainIssue(doc: EventDocument, issue: Finding, t: Translate): string {
   switch (issue.kind) {
     case 'unseated': {
       const { guest } = issue;
@@ -31,8 +26,8 @@ export function explainIssue(doc: EventDocument, issue: Issue, t: Translate): st
       return t('finalCheck.explain.overfull', {
         guests: t('common.guests', { count: seatedAt(doc, issue.table.id).length }),
         seats: t('common.seats', { count: issue.table.seats }),
-        names: guestNames(issue.extras, t),
-        count: issue.extras.length,
+        names: guestNames(issue.guests, t),
+        count: issue.guests.length,
       });
     case 'separation':
       return t('finalCheck.explain.separation');
@@ -46,11 +41,20 @@ export function explainIssue(doc: EventDocument, issue: Issue, t: Translate): st
       if (issue.waiting.length > 0) parts.push(t('finalCheck.explain.waiting', who(issue.waiting)));
       return sentences(parts, t);
     }
+    case 'wish':
+      return t('finalCheck.explain.wish', { wish: describeWish(doc, issue.wish, t) });
+    default:
+      return '';
   }
 }
 
-/** Who sits elsewhere after an edit. Changes of chair are told only when nobody changed table. */
-export function describeMoves(before: EventDocument, after: EventDocument, t: Translate): string {
+/** Who sits elsewhere after an edit, or who will. Changes of chair are told only when nobody changed table. */
+export function describeMoves(
+  before: EventDocument,
+  after: EventDocument,
+  t: Translate,
+  tense: 'did' | 'will' = 'did',
+): string {
   const earlier = byId(before.guests);
   const changes = groupBy(after.guests, (guest) => {
     const was = earlier.get(guest.id) ?? guest;
@@ -61,10 +65,15 @@ export function describeMoves(before: EventDocument, after: EventDocument, t: Tr
     return tableId === null ? 'seated' : 'moved';
   });
   if (changes.size > 1) changes.delete('newChair');
-  const told = [...changes].map(([change, guests]) => {
-    const tables = guests.flatMap((guest): Table | [] => byId(after.tables).get(guest.tableId ?? '') ?? []);
-    const values = { names: guestNames(guests, t), tables: tableNames(tables, t), count: guests.length };
-    return t(`seating.did.${change}`, values);
+  const told = [...changes].flatMap(([change, guests]) => {
+    const byTable = [...groupBy(guests, (guest) => guest.tableId).values()];
+    // A swap reads better table by table, and a long list as a whole.
+    const parts = byTable.length > 0 && byTable.length <= MOST_MOVES_TOLD ? byTable : [guests];
+    return parts.map((part) => {
+      const tables = part.flatMap((guest): Table | [] => byId(after.tables).get(guest.tableId ?? '') ?? []);
+      const values = { names: guestNames(part, t), tables: tableNames(tables, t), count: part.length };
+      return t(`seating.${tense}.${change}`, values);
+    });
   });
   return sentences(told, t);
 }
@@ -75,7 +84,7 @@ export function describeHarm(before: EventDocument, after: EventDocument, t: Tra
   if (caused.length === 0) return null;
   const told = caused
     .slice(0, 2)
-    .map((issue) => t('seating.harm.issue', { title: issueTitle(after, issue, t) }));
+    .map((issue) => t('seating.harm.issue', { title: describeFinding(issue, after, t) }));
   if (caused.length > 2) told.push(t('seating.harm.more', { count: caused.length - 2 }));
   return sentences(told, t);
 }
@@ -86,29 +95,16 @@ export function describeSeatAll(before: EventDocument, after: EventDocument, t: 
   return sentences([describeMoves(before, after, t), left].filter(Boolean), t);
 }
 
-export function describeRemedyTaken(
-  remedy: Remedy,
-  before: EventDocument,
-  after: EventDocument,
-  t: Translate,
-): string {
-  const change = (): string => {
-    switch (remedy.kind) {
-      case 'addTables':
-        return t('finalCheck.did.tables', {
-          tables: tableNames(after.tables.slice(before.tables.length), t),
-        });
-      case 'addChairs':
-        return t('finalCheck.did.chairs', { count: remedy.count, table: remedy.table.name });
-      case 'unlock': {
-        const names = remedy.tables.length > 0 ? tableNames(remedy.tables, t) : guestNames(remedy.guests, t);
-        return t('finalCheck.did.unlocked', { names });
-      }
-      case 'acceptSplit':
-        return describeAcceptance(remedy.groups, t);
-      default:
-        return '';
-    }
-  };
-  return sentences([change(), describeMoves(before, after, t)].filter(Boolean), t);
+/** What a fix will do, and what it will cost, before it is taken. */
+export function describeFix(doc: EventDocument, { after }: Fix, t: Translate): string {
+  const costs = issuesCaused(doc, after).map((issue) => describeFinding(issue, after, t));
+  const cost = costs.length > 0 ? t('finalCheck.cost', { issues: t.list(costs, 1) }) : '';
+  return sentences([describeMoves(doc, after, t, 'will'), cost].filter(Boolean), t);
+}
+
+export function describeRemedyTaken(doc: EventDocument, remedy: Remedy, t: Translate): string {
+  const { kind, title, action, note, after } = remedy;
+  const taken =
+    kind === 'move' || kind === 'acceptSplit' ? '' : t('finalCheck.taken', { action: title ?? action });
+  return sentences([taken, note ?? '', describeMoves(doc, after, t)].filter(Boolean), t);
 }

@@ -48,6 +48,9 @@ export function isSameData(a: unknown, b: unknown): boolean {
   );
 }
 
+export const planOf = (doc: EventDocument, parts: readonly (keyof Patch)[] = PLAN_PARTS): Patch =>
+  Object.fromEntries(parts.map((key) => [key, doc[key]]));
+
 export const isSamePlan = (a: EventDocument, b: EventDocument): boolean =>
   PLAN_PARTS.every((key) => isSameData(a[key], b[key]));
 
@@ -55,9 +58,7 @@ export const isSamePlan = (a: EventDocument, b: EventDocument): boolean =>
 export function advance({ doc, history }: Timeline, next: EventDocument, label: string): Timeline {
   const changed = PLAN_PARTS.filter((key) => !isSameData(doc[key], next[key]));
   if (changed.length === 0) return { doc: next, history };
-  const patchTo = (state: EventDocument): Patch =>
-    Object.fromEntries(changed.map((key) => [key, state[key]]));
-  const past = [...history.past, { label, undo: patchTo(doc), redo: patchTo(next) }];
+  const past = [...history.past, { label, undo: planOf(doc, changed), redo: planOf(next, changed) }];
   return { doc: next, history: { past: past.slice(-LIMITS.undoSteps), future: [] } };
 }
 

@@ -3,7 +3,7 @@ import type { EventDocument, Guest, Table } from '../event/schema';
 import { chairNeighbours } from '../floorPlan/neighbours';
 import { fullName } from '../guests/names';
 import { separatedPair } from '../guests/separations';
-import { sentences } from '../seating/preview/causeWording';
+import { sentences } from '../event/naming';
 import { tablesMeeting, wishStatus } from '../seating/rules';
 import { type Bond, type Explain, joined, lockedAt, mostSeats, startingBonds, type Tie } from './bonds';
 import { isPairWish, type PairWish, type PlaceWish, type Wish } from './schema';

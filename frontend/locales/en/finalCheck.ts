@@ -2,18 +2,13 @@ export const finalCheck = {
   count: { one: '%{count} issue to look at', other: '%{count} issues to look at' },
   clean: {
     title: 'No problems found',
-    message: 'Everyone has a chair, separations hold and groups sit together.',
+    message: 'Everyone has a chair, and nothing that you asked for is broken.',
     noGuests: 'There is nobody to seat yet.',
     addGuests: 'Add guests',
     export: 'Print or export',
   },
-  title: {
-    noChair: {
-      one: '%{count} guest at %{table} has no chair',
-      other: '%{count} guests at %{table} have no chair',
-    },
-  },
   explain: {
+    wish: 'You asked for: %{wish}.',
     confirmed: '%{name} is coming and needs a table.',
     pending: '%{name} has not replied yet and may need a table.',
     overfull: {
@@ -32,9 +27,10 @@ export const finalCheck = {
   working: 'Finding seats…',
   stillWaiting: { one: '%{count} guest could not be seated.', other: '%{count} guests could not be seated.' },
   stale: 'The event changed meanwhile, so nothing was moved. Try again.',
-  did: {
-    tables: 'Added %{tables}.',
-    chairs: { one: 'Added %{count} chair to %{table}.', other: 'Added %{count} chairs to %{table}.' },
-    unlocked: 'Unlocked %{names}.',
-  },
+  unseated: { one: '%{count} guest has no seat', other: '%{count} guests have no seat' },
+  cost: 'The price: %{issues}.',
+  taken: 'Done: %{action}.',
+  advice: { title: 'Advice', hint: 'Worth a look, but not counted as issues.' },
+  overlap: { one: '%{tables} overlaps something', other: '%{tables} overlap something' },
+  outside: { one: '%{tables} stands outside the room', other: '%{tables} stand outside the room' },
 } as const;

@@ -33,7 +33,6 @@ export const room = {
   fewerSeats: {
     title: 'Change %{name} to %{seats}?',
     choose: 'Choose who leaves this table.',
-    losing: { one: '%{names} will lose their seat.', other: '%{names} will lose their seats.' },
     parts: 'This parts %{leaving} from %{staying}.',
     crossing: {
       one: '%{names} will move to another side of the table.',

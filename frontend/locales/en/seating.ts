@@ -27,6 +27,15 @@ export const seating = {
     unlockedSeats: { one: '%{count} seat unlocked.', other: '%{count} seats unlocked.' },
     nothing: 'They already sit there.',
   },
+  will: {
+    seated: { one: '%{names} will sit at %{tables}.', other: '%{names} will sit at %{tables}.' },
+    moved: { one: '%{names} will move to %{tables}.', other: '%{names} will move to %{tables}.' },
+    newChair: {
+      one: '%{names} will change chairs at %{tables}.',
+      other: '%{names} will change chairs at %{tables}.',
+    },
+    unseated: { one: '%{names} will lose their seat.', other: '%{names} will lose their seats.' },
+  },
   harm: {
     issue: '%{title}.',
     more: { one: 'Final check lists %{count} more.', other: 'Final check lists %{count} more.' },

@@ -4,18 +4,13 @@ export const finalCheck: Messages<'finalCheck'> = {
   count: { one: '%{count} incidencia por revisar', other: '%{count} incidencias por revisar' },
   clean: {
     title: 'No se han encontrado problemas',
-    message: 'Todos tienen silla, se respetan las separaciones y los grupos están juntos.',
+    message: 'Todos tienen silla y se cumple todo lo que has pedido.',
     noGuests: 'Aún no hay nadie a quien sentar.',
     addGuests: 'Añadir invitados',
     export: 'Imprimir o exportar',
   },
-  title: {
-    noChair: {
-      one: '%{table}: %{count} invitado sin silla',
-      other: '%{table}: %{count} invitados sin silla',
-    },
-  },
   explain: {
+    wish: 'Has pedido: %{wish}.',
     confirmed: '%{name} viene y necesita una mesa.',
     pending: '%{name} aún no ha respondido y puede necesitar una mesa.',
     overfull: {
@@ -40,12 +35,10 @@ export const finalCheck: Messages<'finalCheck'> = {
     other: '%{count} invitados siguen sin asiento.',
   },
   stale: 'El evento ha cambiado mientras tanto y no se ha movido a nadie. Inténtalo de nuevo.',
-  did: {
-    tables: 'Se ha añadido: %{tables}.',
-    chairs: {
-      one: 'Se ha añadido %{count} silla a %{table}.',
-      other: 'Se han añadido %{count} sillas a %{table}.',
-    },
-    unlocked: 'Bloqueo quitado: %{names}.',
-  },
+  unseated: { one: '%{count} invitado no tiene asiento', other: '%{count} invitados no tienen asiento' },
+  cost: 'A cambio: %{issues}.',
+  taken: 'Hecho: %{action}.',
+  advice: { title: 'Consejos', hint: 'Conviene mirarlos, pero no cuentan como problemas.' },
+  overlap: { one: '%{tables} se solapa con algo', other: '%{tables} se solapan con algo' },
+  outside: { one: '%{tables} está fuera de la sala', other: '%{tables} están fuera de la sala' },
 };

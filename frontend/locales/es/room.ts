@@ -35,7 +35,6 @@ export const room: Messages<'room'> = {
   fewerSeats: {
     title: '¿Dejar %{name} en %{seats}?',
     choose: 'Elige quién deja esta mesa.',
-    losing: { one: '%{names} perderá su asiento.', other: '%{names} perderán su asiento.' },
     parts: 'Esto separa a %{leaving} de %{staying}.',
     crossing: {
       one: '%{names} pasará a otro lado de la mesa.',

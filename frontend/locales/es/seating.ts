@@ -32,6 +32,15 @@ export const seating: Messages<'seating'> = {
     unlockedSeats: { one: '%{count} asiento desbloqueado.', other: '%{count} asientos desbloqueados.' },
     nothing: 'Ya están en esa mesa.',
   },
+  will: {
+    seated: { one: '%{names} se sentará en %{tables}.', other: '%{names} se sentarán en %{tables}.' },
+    moved: { one: '%{names} pasará a %{tables}.', other: '%{names} pasarán a %{tables}.' },
+    newChair: {
+      one: '%{names} cambiará de silla en %{tables}.',
+      other: '%{names} cambiarán de silla en %{tables}.',
+    },
+    unseated: { one: '%{names} perderá su asiento.', other: '%{names} perderán su asiento.' },
+  },
   harm: {
     issue: '%{title}.',
     more: { one: 'La revisión final señala %{count} más.', other: 'La revisión final señala %{count} más.' },

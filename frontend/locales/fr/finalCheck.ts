@@ -4,18 +4,13 @@ export const finalCheck: Messages<'finalCheck'> = {
   count: { one: '%{count} problème à examiner', other: '%{count} problèmes à examiner' },
   clean: {
     title: 'Aucun problème détecté',
-    message: 'Chacun a sa chaise, les séparations sont respectées et les groupes sont réunis.',
+    message: 'Tout le monde a une chaise, et toutes vos demandes sont respectées.',
     noGuests: 'Il n’y a encore personne à placer.',
     addGuests: 'Ajouter des invités',
     export: 'Imprimer ou exporter',
   },
-  title: {
-    noChair: {
-      one: '%{table} : %{count} invité sans chaise',
-      other: '%{table} : %{count} invités sans chaise',
-    },
-  },
   explain: {
+    wish: 'Vous avez demandé : %{wish}.',
     confirmed: '%{name} vient et a besoin d’une table.',
     pending: '%{name} n’a pas encore répondu et pourrait avoir besoin d’une table.',
     overfull: {
@@ -37,9 +32,10 @@ export const finalCheck: Messages<'finalCheck'> = {
   working: 'Recherche de places…',
   stillWaiting: { one: '%{count} invité reste sans place.', other: '%{count} invités restent sans place.' },
   stale: 'L’événement a changé entre-temps ; rien n’a été déplacé. Réessayez.',
-  did: {
-    tables: 'Ajout : %{tables}.',
-    chairs: { one: '%{count} chaise ajoutée (%{table}).', other: '%{count} chaises ajoutées (%{table}).' },
-    unlocked: 'Verrou retiré : %{names}.',
-  },
+  unseated: { one: '%{count} invité n’a pas de place', other: '%{count} invités n’ont pas de place' },
+  cost: 'En contrepartie : %{issues}.',
+  taken: 'C’est fait : %{action}.',
+  advice: { title: 'Conseils', hint: 'À regarder, mais ce ne sont pas des problèmes.' },
+  overlap: { one: '%{tables} chevauche un autre élément', other: '%{tables} chevauchent un autre élément' },
+  outside: { one: '%{tables} est hors de la salle', other: '%{tables} sont hors de la salle' },
 };

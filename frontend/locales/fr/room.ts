@@ -35,7 +35,6 @@ export const room: Messages<'room'> = {
   fewerSeats: {
     title: 'Passer %{name} à %{seats} ?',
     choose: 'Choisissez qui quitte cette table.',
-    losing: { one: '%{names} perdra sa place.', other: '%{names} perdront leur place.' },
     parts: 'Cela sépare %{leaving} de %{staying}.',
     crossing: {
       one: '%{names} changera de côté de la table.',

@@ -32,6 +32,18 @@ export const seating: Messages<'seating'> = {
     unlockedSeats: { one: '%{count} place déverrouillée.', other: '%{count} places déverrouillées.' },
     nothing: 'Rien à changer : c’est déjà leur table.',
   },
+  will: {
+    seated: { one: '%{names} prendra place : %{tables}.', other: '%{names} prendront place : %{tables}.' },
+    moved: {
+      one: '%{names} changera de table : %{tables}.',
+      other: '%{names} changeront de table : %{tables}.',
+    },
+    newChair: {
+      one: '%{names} changera de chaise (%{tables}).',
+      other: '%{names} changeront de chaise (%{tables}).',
+    },
+    unseated: { one: '%{names} perdra sa place.', other: '%{names} perdront leur place.' },
+  },
   harm: {
     issue: '%{title}.',
     more: {

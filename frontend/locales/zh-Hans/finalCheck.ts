@@ -4,13 +4,13 @@ export const finalCheck: Messages<'finalCheck'> = {
   count: { other: '%{count} 个问题待处理' },
   clean: {
     title: '未发现问题',
-    message: '人人有座，分桌规则均已满足，各组都坐在一起。',
+    message: '每位宾客都有座位，你的各项要求均已满足。',
     noGuests: '还没有需要安排的宾客。',
     addGuests: '添加宾客',
     export: '打印或导出',
   },
-  title: { noChair: { other: '%{table}有 %{count} 位宾客没有椅子' } },
   explain: {
+    wish: '你的要求：%{wish}。',
     confirmed: '%{name}已确认出席，需要安排座位。',
     pending: '%{name}尚未回复，可能需要座位。',
     overfull: { other: '这桌有 %{guests}、%{seats}。%{names}没有椅子。' },
@@ -26,9 +26,10 @@ export const finalCheck: Messages<'finalCheck'> = {
   working: '正在寻找座位…',
   stillWaiting: { other: '仍有 %{count} 位宾客无法安排。' },
   stale: '活动内容已有变化，未作任何调整。请重试。',
-  did: {
-    tables: '已添加%{tables}。',
-    chairs: { other: '已为%{table}加 %{count} 把椅子。' },
-    unlocked: '已解锁%{names}。',
-  },
+  unseated: { other: '%{count} 位宾客没有座位' },
+  cost: '代价：%{issues}。',
+  taken: '已完成：%{action}。',
+  advice: { title: '建议', hint: '值得留意，但不计为问题。' },
+  overlap: { other: '%{tables}与其他物件重叠' },
+  outside: { other: '%{tables}在场地之外' },
 };

@@ -29,7 +29,6 @@ export const room: Messages<'room'> = {
   fewerSeats: {
     title: '将%{name}改为 %{seats}？',
     choose: '请选择离开这一桌的宾客。',
-    losing: { other: '%{names}将失去座位。' },
     parts: '这会把%{leaving}与%{staying}分开。',
     crossing: { other: '%{names}将换到桌子的另一侧。' },
     confirm: '更改座位数',

@@ -23,6 +23,12 @@ export const seating: Messages<'seating'> = {
     unlockedSeats: { other: '已解锁 %{count} 个座位。' },
     nothing: '已经在这桌了。',
   },
+  will: {
+    seated: { other: '%{names}将坐在%{tables}。' },
+    moved: { other: '%{names}将换到%{tables}。' },
+    newChair: { other: '%{names}将在%{tables}换座位。' },
+    unseated: { other: '%{names}将失去座位。' },
+  },
   harm: { issue: '%{title}。', more: { other: '最终检查中还有 %{count} 个问题。' } },
   step: {
     seat: '安排%{names}',

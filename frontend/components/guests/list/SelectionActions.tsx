@@ -10,7 +10,7 @@ import { offersCircles } from '@/domain/circles/relevance';
 import { type Circle, type Edit, type Guest, type Status, STATUSES } from '@/domain/event/schema';
 import { deleteGuests, setGroup, setStatus } from '@/domain/guests/edits';
 import { type GroupChoice, inGroup, lacksGroupName } from '@/domain/guests/groups';
-import { guestNames } from '@/domain/seating/preview/causeWording';
+import { guestNames } from '@/domain/event/naming';
 import { useDismissKey } from '@/hooks/useDismissKey';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';

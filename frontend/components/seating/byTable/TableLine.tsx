@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button, Row } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
-import { tablesWithIssues } from '@/domain/checks';
+import { tablesWithIssues } from '@/domain/seating/rules';
 import type { Table } from '@/domain/event/schema';
 import { groupOf, whoSits } from '@/domain/seating/byHand';
 import type { TableRow } from '@/domain/seating/byHand/tableRows';

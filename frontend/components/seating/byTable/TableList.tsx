@@ -4,7 +4,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Chip, EmptyState, SearchField } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
-import { findIssues, tablesWithIssues } from '@/domain/checks';
+import { findIssues, tablesWithIssues } from '@/domain/seating/rules';
 import { seatedAt } from '@/domain/event/lookup';
 import type { EventDocument, Table } from '@/domain/event/schema';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';

@@ -3,7 +3,7 @@ import type { Translate } from '@/locales';
 import { byId } from '../../event/lookup';
 import type { EventDocument } from '../../event/schema';
 import { describeWish } from '../../wishes/wording';
-import { guestNames } from '../preview/causeWording';
+import { guestNames } from '../../event/naming';
 import type { Effect, TableFit } from '../rules';
 
 /** Short phrases on what would be wrong at a table, and on what speaks for it. */

@@ -1,6 +1,6 @@
 import { byId } from '../../event/lookup';
 import type { EventDocument } from '../../event/schema';
-import { type Hold, holdsOn, tableOf } from '../preview/constraints';
+import { type Hold, holdsOn, tableOf } from '../constraints';
 
 /** The locks that a hand edit overrides: of guests whom it moves, and of tables that they leave or join. */
 export function locksOverridden(before: EventDocument, after: EventDocument): Hold[] {

@@ -1,73 +1,60 @@
 import type { Language } from '@/constants/languages';
 
-import { cachedBy, groupBy } from '../../event/lookup';
-import type { Table } from '../../event/schema';
+import { byId, needsSeat, seatedAt } from '../../event/lookup';
+import type { EventDocument, Guest, Table } from '../../event/schema';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
-import { foldText, fullName, searchFor } from '../../guests/names';
-import { isChange, type Outcome, type PartyRow } from './diff';
+import { foldedName, searchFor } from '../../guests/names';
+import { groupOf } from '../byHand';
+import { tableOf } from '../constraints';
+import { type PartyRow, partyRows } from './diff';
+import { householdsAt } from '../households';
+import type { Preview } from './preview';
+import { prospectOfSwap } from './prospects';
 
-/** A table's heading, or with no table the heading of those who have no seat. */
-export interface Heading {
-  key: string;
-  table: Table | null;
-}
+/** A table's rows in chair order, or with no table the rows of those who have no seat. */
+export const rowsAt = (preview: Preview, tableId: string | null): PartyRow[] =>
+  partyRows(
+    preview,
+    tableId ? householdsAt(preview.after, tableId).flat() : preview.after.guests.filter(needsSeat),
+  );
 
-export type Section = [Heading, PartyRow[]];
-
-export type Line = Heading | PartyRow;
-
-export const isHeading = (line: Line): line is Heading => 'table' in line;
-
-/** Which rows to list: what changes, everyone, those with no seat, or all who sit at or leave one table. */
-export type RowFilter = 'changes' | 'everyone' | 'unseated' | 'table';
-
-export interface ListView {
-  filter: RowFilter;
-  tableId: string | null;
-  query: string;
-}
-
-const ORDER: Outcome[] = ['lostSeat', 'moved', 'seated', 'newChair', 'stays', 'stillUnseated'];
-
-/** The rows under their tables, in the language's order. Those with no seat come first. */
-export function sectionsOf(rows: readonly PartyRow[], language: Language): Section[] {
-  const byTable = groupBy(rows, (row) => row.to ?? 'none');
-  const tables = tablesInOrder({ tables: [...byTable.keys()].filter((table) => table !== 'none') }, language);
-  return ['none' as const, ...tables].map((table) => [
-    table === 'none' ? { key: 'no seat', table: null } : { key: `table ${table.id}`, table },
-    (byTable.get(table) ?? []).sort((a, b) => ORDER.indexOf(a.outcome) - ORDER.indexOf(b.outcome)),
-  ]);
-}
-
-const searchText = cachedBy(({ guests, group, from, to }: PartyRow) =>
-  foldText([...guests.map(fullName), group?.name, from?.name, to?.name].join(' ')),
-);
-
-function rowTest({ filter, tableId, query }: ListView): (row: PartyRow) => boolean {
-  // A search is for a person, who must be found whether they move or not.
-  if (query.trim()) {
-    const matches = searchFor(query);
-    return (row) => matches(searchText(row));
-  }
-  if (filter === 'everyone') return () => true;
-  if (filter === 'unseated') return (row) => row.to === null;
-  // A row that the planner has pinned stays in sight, so that the choice can be taken back.
-  if (filter === 'changes') return (row) => isChange(row) || row.hold === 'choice';
-  return (row) => row.to?.id === tableId || row.from?.id === tableId;
-}
-
-export function linesOf(sections: Section[], view: ListView): Line[] {
-  const isListed = rowTest(view);
-  return sections.flatMap(([heading, rows]) => {
-    const listed = rows.filter(isListed);
-    return listed.length > 0 ? [heading, ...listed] : [];
-  });
-}
-
-/** A large party's row names only its first few guests, so the one who was searched for goes first. */
-export function withMatchesFirst(row: PartyRow, query: string): PartyRow {
-  if (!query.trim()) return row;
+/** A test for guests: true when their name, group, circles and table hold every word of the query. */
+function guestSearch(doc: EventDocument, query: string): (guest: Guest) => boolean {
+  if (query.trim() === '') return () => true;
   const matches = searchFor(query);
-  const found = row.guests.filter((guest) => matches(foldText(fullName(guest))));
-  return { ...row, guests: [...new Set([...found, ...row.guests])] };
+  return (guest) => {
+    const circles = guest.circleIds.map((id) => byId(doc.circles).get(id));
+    const named = [guest, groupOf(doc, guest), tableOf(doc, guest), ...circles];
+    return matches(named.map((one) => (one ? foldedName(one) : '')).join(' '));
+  };
+}
+
+export const rowsMatching = (preview: Preview, query: string): PartyRow[] =>
+  partyRows(preview, preview.after.guests.filter(guestSearch(preview.after, query)));
+
+/** A test for tables: true when a table's name, or that of someone at it, holds every word of the query. */
+export function tableSearch(doc: EventDocument, query: string): (table: Table) => boolean {
+  if (query.trim() === '') return () => true;
+  const matches = searchFor(query);
+  return (table) => [table, ...seatedAt(doc, table.id)].some((named) => matches(foldedName(named)));
+}
+
+/** Whom a party could change places with, table by table and their own last. Those who cannot come at the end. */
+export function swapPartners(
+  preview: Preview,
+  party: readonly Guest[],
+  query: string,
+  language: Language,
+  only?: Table,
+): PartyRow[] {
+  const { after } = preview;
+  const home = party[0].tableId;
+  const others = tablesInOrder(after, language).flatMap(({ id }) => (id === home ? [] : id));
+  const tableIds = only ? [only.id] : home ? [...others, null, home] : others;
+  const isFound = guestSearch(after, query);
+  const rows = tableIds
+    .flatMap((tableId) => rowsAt(preview, tableId))
+    .filter(({ guests }) => guests.some(isFound) && !guests.some((guest) => party.includes(guest)));
+  const possible = new Set(rows.filter((row) => prospectOfSwap(preview, party, row.guests).bar === null));
+  return [...possible, ...rows.filter((row) => !possible.has(row))];
 }

@@ -1,8 +1,12 @@
-import { byId, groupBy, guestsByGroup, seatedAt } from '../../event/lookup';
+import { byId, cachedBy, groupBy, guestsByGroup, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { chairsWrap } from '../../floorPlan/tableLayout';
-import { foesAmong, seatsLacking } from './constraints';
-import { chairAfterwards, type Comparison, type PartyRow } from './diff';
+import { chairNeighbours } from '../../floorPlan/neighbours';
+import { type Finding, type FindingOf, findIssues } from '../rules';
+import { idsOf, seatsLacking, separatedAmong } from '../constraints';
+import { chairAfterwards, changesOf, type PartyRow } from './diff';
+import type { Preview } from './preview';
+
+type Mended = FindingOf<'wish' | 'reservation' | 'outsider'>;
 
 /** Why someone who had a seat gives it up. */
 export type Motive =
@@ -10,38 +14,58 @@ export type Motive =
   | { kind: 'apartFrom'; guests: Guest[] }
   /** These members of their group sat elsewhere or nowhere, and will share their new table. */
   | { kind: 'joins'; guests: Guest[] }
+  /** This wish or reservation did not hold for them, and will. */
+  | { kind: 'mends'; finding: Mended }
   | { kind: 'wasOverfull' }
   /** Their group had gaps between its chairs, and will have none. */
   | { kind: 'closesUp' }
   /** These parties arrive at their old table, which cannot hold both, or take their old chairs. */
   | { kind: 'makesRoom'; rows: PartyRow[] };
 
-/** The motive of each row that has one which the two plans bear out. */
-export function motivesOf(comparison: Comparison, rows: readonly PartyRow[]): Map<PartyRow, Motive> {
-  const changesAt = groupBy(rows, (row) => (row.outcome === 'stays' ? null : row.to));
-  const motives = new Map<PartyRow, Motive>();
-  for (const row of rows) {
-    if (!row.from || row.outcome === 'stays' || row.hold === 'choice') continue;
-    const others = (changesAt.get(row.from) ?? []).filter((other) => other !== row);
-    const motive =
-      row.outcome === 'newChair'
-        ? whyNewChair(comparison, row, others)
-        : whyLeaves(comparison, row, row.from, others);
-    if (motive) motives.set(row, motive);
-  }
-  return motives;
+const changesByTable = cachedBy((preview: Preview) => groupBy(changesOf(preview).rows, (row) => row.to));
+
+/** The motive that the two plans bear out, if any. Starting over moves people for no reason of their own. */
+export function motiveOf(preview: Preview, row: PartyRow): Motive | null {
+  const { from, outcome, hold } = row;
+  if (!from || outcome === 'stays' || outcome === 'newNumber' || hold === 'choice') return null;
+  if (preview.request.options.mode === 'startOver') return null;
+  const others = (changesByTable(preview).get(from) ?? []).filter((other) => other.key !== row.key);
+  return (
+    whatIsMended(preview, row) ??
+    (outcome === 'newChair' ? whyNewChair(preview, row, others) : whyLeaves(preview, row, from, others))
+  );
 }
 
-function sitsSideBySide(doc: EventDocument, table: Table, groupId: string): boolean {
+const isMendable = (finding: Finding): finding is Mended =>
+  finding.kind === 'wish' || finding.kind === 'reservation' || finding.kind === 'outsider';
+
+function whatIsMended({ request, after }: Preview, { guests, to }: PartyRow): Motive | null {
+  if (!to) return null;
+  const ids = idsOf(guests);
+  const about = (doc: EventDocument): Mended[] =>
+    findIssues(doc)
+      .filter(isMendable)
+      .filter((finding) => finding.guests.some(({ id }) => ids.includes(id)));
+  const left = about(after).map(({ key }) => key);
+  const finding = about(request.doc).find(({ key }) => !left.includes(key));
+  return finding ? { kind: 'mends', finding } : null;
+}
+
+function sitsTogether(doc: EventDocument, table: Table, groupId: string): boolean {
+  const { beside, facing } = chairNeighbours(table);
   const members = seatedAt(doc, table.id).filter((guest) => guest.groupId === groupId);
-  const chairs = new Set(members.map((guest) => guest.seatIndex ?? 0));
-  const next = (chair: number): number => (chairsWrap(table) ? (chair + 1) % table.seats : chair + 1);
-  return [...chairs].filter((chair) => !chairs.has(next(chair))).length <= 1;
+  const chairs = members.map((guest) => guest.seatIndex ?? 0);
+  const reached = new Set(chairs.slice(0, 1));
+  for (const chair of reached) {
+    for (const next of [...(beside[chair] ?? []), ...(facing[chair] ?? [])])
+      if (chairs.includes(next)) reached.add(next);
+  }
+  return reached.size === chairs.length;
 }
 
-function whyNewChair({ before, after }: Comparison, row: PartyRow, others: PartyRow[]): Motive | null {
+function whyNewChair({ before, after }: Preview, row: PartyRow, others: PartyRow[]): Motive | null {
   const { group, from, to } = row;
-  if (group && from && to && !sitsSideBySide(before, from, group.id) && sitsSideBySide(after, to, group.id))
+  if (group && from && to && !sitsTogether(before, from, group.id) && sitsTogether(after, to, group.id))
     return { kind: 'closesUp' };
   const chairs = new Set(
     row.guests.map(({ id }) => chairAfterwards({ before, after }, byId(before.guests).get(id) as Guest)),
@@ -51,14 +75,14 @@ function whyNewChair({ before, after }: Comparison, row: PartyRow, others: Party
 }
 
 function whyLeaves(
-  { before, after }: Comparison,
+  { before, after }: Preview,
   row: PartyRow,
   from: Table,
   others: PartyRow[],
 ): Motive | null {
   const earlier = byId(before.guests);
-  const oldFoes = foesAmong(before, row.guests, seatedAt(before, from.id));
-  const leftBehind = oldFoes.filter(({ id }) => byId(after.guests).get(id)?.tableId !== row.to?.id);
+  const shared = separatedAmong(after, row.guests, seatedAt(before, from.id));
+  const leftBehind = shared.filter(({ id }) => byId(after.guests).get(id)?.tableId !== row.to?.id);
   if (row.to && leftBehind.length > 0) return { kind: 'apartFrom', guests: leftBehind };
 
   const members = row.group?.keepTogether ? (guestsByGroup(after.guests).get(row.group.id) ?? []) : [];
@@ -68,12 +92,12 @@ function whyLeaves(
   if (joined.length > 0) return { kind: 'joins', guests: joined };
 
   const arrivals = others.filter((other) => other.from !== from);
-  const newFoes = foesAmong(
+  const coming = separatedAmong(
     after,
     row.guests,
     arrivals.flatMap((other) => other.guests),
   );
-  if (newFoes.length > 0) return { kind: 'apartFrom', guests: newFoes };
+  if (coming.length > 0) return { kind: 'apartFrom', guests: coming };
 
   // A party leaves whole when only one of them is in the way, so room is judged for all of it.
   if (seatsLacking(after, from, row.guests) <= 0) return null;

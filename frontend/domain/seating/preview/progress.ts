@@ -1,8 +1,7 @@
-/** Work that pauses now and then, yielding its progress from 0 to 1. */
-export type Work<Result> = Generator<number, Result, void>;
+import type { Sliced } from '../solver';
 
 /** Runs `work` as the stretch from `start` to `end` of a longer job. */
-export function* stretch<Result>(work: Work<Result>, start: number, end: number): Work<Result> {
+export function* stretch<Result>(work: Sliced<Result>, start: number, end: number): Sliced<Result> {
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;

@@ -1,9 +1,11 @@
 import type { Translate } from '@/locales';
 
-import { guestNames, MOST_NAMED } from './causeWording';
+import type { EventDocument } from '../../event/schema';
+import { describeReservation, describeWish } from '../../wishes/wording';
+import { guestNames, MOST_NAMED } from '../../event/naming';
 import type { PartyRow } from './diff';
+import { shortNames } from '../households';
 import type { Motive } from './motives';
-import type { Prospect } from './tableOptions';
 
 /** Several guests go by their group's name, with how many they are when others of it are elsewhere. */
 export function rowTitle({ guests, group, groupSize }: PartyRow, t: Translate): string {
@@ -12,27 +14,33 @@ export function rowTitle({ guests, group, groupSize }: PartyRow, t: Translate): 
   return t('autoSeat.list.part', { group: group.name, size: guests.length, total: groupSize });
 }
 
-/** What the title leaves out: one guest's group, or who several are. Namesakes go by their first names. */
-export function rowMembers({ guests, group }: PartyRow, t: Translate): string | undefined {
-  if (guests.length === 1) return group?.name;
-  if (guests.some((guest) => guest.lastName !== guests[0].lastName)) return guestNames(guests, t);
-  return t.list(
-    guests.map((guest) => guest.firstName),
-    2 * MOST_NAMED,
-  );
-}
+/** What the title leaves out: one guest's group, or who several are. */
+export const rowMembers = ({ guests, group }: PartyRow, t: Translate): string | undefined =>
+  guests.length === 1 ? group?.name : t.list(shortNames(guests));
 
 export function describeOutcome({ outcome, from, to, guests }: PartyRow, t: Translate): string {
   const values = { count: guests.length, from: from?.name ?? '', to: to?.name ?? '' };
-  return t(`autoSeat.outcome.${outcome}`, values);
+  if (outcome !== 'newNumber') return t(`autoSeat.outcome.${outcome}`, values);
+  const chairs = t.list(guests.map((guest) => t.number((guest.seatIndex ?? 0) + 1)));
+  return t('autoSeat.outcome.newNumber', { ...values, chairs });
 }
 
-export function describeMotive(motive: Motive, row: PartyRow, t: Translate): string {
+export function describeMotive(motive: Motive, row: PartyRow, doc: EventDocument, t: Translate): string {
   const count = row.guests.length;
   switch (motive.kind) {
     case 'apartFrom':
     case 'joins':
       return t(`autoSeat.motive.${motive.kind}`, { count, names: guestNames(motive.guests, t) });
+    case 'mends': {
+      const { finding } = motive;
+      if (finding.kind === 'wish')
+        return t('autoSeat.motive.wish', { wish: describeWish(doc, finding.wish, t) });
+      return describeReservation(
+        doc,
+        finding.kind === 'outsider' ? finding.table : (row.to ?? finding.tables[0]),
+        t,
+      );
+    }
     case 'wasOverfull':
       return t('autoSeat.motive.wasOverfull', { table: row.from?.name ?? '' });
     case 'closesUp':
@@ -41,19 +49,5 @@ export function describeMotive(motive: Motive, row: PartyRow, t: Translate): str
       const titles = motive.rows.map((other) => rowTitle(other, t));
       return t('autoSeat.motive.makesRoom', { count, names: t.list(titles, MOST_NAMED) });
     }
-  }
-}
-
-export function describeProspect(prospect: Prospect, t: Translate): string {
-  switch (prospect.kind) {
-    case 'foesStay':
-    case 'foesLeave':
-      return t(`autoSeat.choose.${prospect.kind}`, { names: guestNames(prospect.foes, t) });
-    case 'free':
-      return t('autoSeat.choose.free', { count: prospect.count });
-    case 'tableLock':
-      return t('common.locked');
-    default:
-      return t(`autoSeat.choose.${prospect.kind}`);
   }
 }

@@ -1,0 +1,129 @@
+import type { Translate } from '@/locales';
+
+import { byId, groupBy, guestsByGroup, guestsByTable } from '../../event/lookup';
+import type { EventDocument } from '../../event/schema';
+import { countUnseated } from '../remedies/outcome';
+import { findAdvice, findIssues, knownAtTable, wishStatus } from '../rules';
+import { isProven } from '../solver';
+import { sentences, tableNames } from '../../event/naming';
+import { closureOf } from '../constraints';
+import { changesOf } from './diff';
+import { changesEvent, type Preview } from './preview';
+
+export interface Verdict {
+  headline: string;
+  /** The plan in a host's words. */
+  summary: string;
+  /** What is proved of whatever falls short, or else of the whole plan. */
+  proof: string | null;
+}
+
+const splitGroupIds = (doc: EventDocument): string[] =>
+  findIssues(doc).flatMap((issue) => (issue.kind === 'split' ? issue.group.id : []));
+
+function headline(preview: Preview, t: Translate): string {
+  const { after, request } = preview;
+  const group = byId(after.groups).get(request.options.regroupId ?? '');
+  if (group?.keepTogether) {
+    const isSplit = splitGroupIds(after).includes(group.id);
+    return t(`autoSeat.verdict.${isSplit ? 'apart' : 'together'}`, { group: group.name });
+  }
+  if (!changesEvent(preview)) return t('autoSeat.verdict.unchanged');
+  const unseated = countUnseated(after);
+  if (unseated === 0) return t('autoSeat.setup.allSeated');
+  const seated = after.guests.filter((guest) => guest.tableId !== null).length;
+  return t('autoSeat.verdict.partly', { seated, total: seated + unseated });
+}
+
+/** Said only of an event with circles: without them, nothing is known of who knows whom. */
+function company(doc: EventDocument, t: Translate): string | null {
+  const hasCircles =
+    doc.circles.some(({ mix }) => !mix) || doc.groups.some(({ keepTogether }) => !keepTogether);
+  if (!hasCircles || countUnseated(doc) > 0) return null;
+  const count = findAdvice(doc).filter(({ kind }) => kind === 'stranded').length;
+  if (count > 0) return t('autoSeat.verdict.stranded', { count });
+  const knowsAll = doc.guests.every(({ id, tableId }) => !tableId || knownAtTable(doc, id).length > 0);
+  return t(knowsAll ? 'autoSeat.verdict.known' : 'autoSeat.verdict.knownIfAny');
+}
+
+function groups(doc: EventDocument, t: Translate): string | null {
+  const count = splitGroupIds(doc).length;
+  if (count > 0) return t('autoSeat.verdict.split', { count });
+  const members = guestsByGroup(doc.guests);
+  const hasHouseholds = doc.groups.some(
+    ({ id, keepTogether }) => keepTogether && (members.get(id)?.length ?? 0) > 1,
+  );
+  return hasHouseholds && doc.circles.length === 0 ? t('autoSeat.verdict.whole') : null;
+}
+
+function mixing(doc: EventDocument, t: Translate): string | null {
+  const mixed = new Set(doc.circles.flatMap(({ id, mix }) => (mix ? id : [])));
+  if (mixed.size === 0) return null;
+  const most = Math.max(
+    0,
+    ...[...guestsByTable(doc.guests).values()].map((seated) => {
+      const circleIds = seated.flatMap((guest) => guest.circleIds.filter((id) => mixed.has(id)));
+      return Math.max(0, ...[...groupBy(circleIds, (id) => id).values()].map((ids) => ids.length));
+    }),
+  );
+  return most > 0 ? t('autoSeat.verdict.mixed', { count: most }) : null;
+}
+
+function wishes(doc: EventDocument, t: Translate): string | null {
+  const total = doc.wishes.length;
+  if (total === 0) return null;
+  const met = doc.wishes.filter(({ id }) => wishStatus(doc).get(id) === 'met').length;
+  return met === total
+    ? t('autoSeat.verdict.allWishes', { count: total })
+    : t('autoSeat.verdict.wishes', { met, count: total });
+}
+
+function spareTables({ after, request }: Preview, t: Translate): string | null {
+  const occupied = guestsByTable(after.guests);
+  const spare = after.tables.filter(
+    (table) => !occupied.has(table.id) && !closureOf(table, request.constraints),
+  );
+  if (spare.length === 0 || countUnseated(after) > 0) return null;
+  return t('autoSeat.verdict.spare', { count: spare.length, tables: tableNames(spare, t) });
+}
+
+/**
+ * A bound holds for its request only, so nothing is claimed of a run that a scope, a mode or an old split has
+ * narrowed. Each claim is of the gravest shortfall, since a later figure can be bought with an earlier one.
+ */
+function proof(preview: Preview, t: Translate): string | null {
+  const { proposal, before, after, request } = preview;
+  const { tableIds, staying } = request.constraints;
+  if (!proposal || tableIds || staying) return null;
+  const issues = findIssues(after);
+  const has = (...kinds: string[]): boolean => issues.some(({ kind }) => kinds.includes(kind));
+  if (has('overfull', 'separation', 'outsider')) return null;
+  if (countUnseated(after) > 0) return isProven(proposal, 'unseated') ? t('autoSeat.proof.unseated') : null;
+  const startsOver = request.options.mode === 'startOver';
+  if (has('split')) {
+    const mayBeOld = !startsOver && splitGroupIds(before).length > 0;
+    return !mayBeOld && isProven(proposal, 'harm') ? t('autoSeat.proof.harm') : null;
+  }
+  if (has('wish', 'reservation')) return isProven(proposal, 'unmet') ? t('autoSeat.proof.unmet') : null;
+  if (!startsOver && changesOf(preview).moved > 0)
+    return isProven(proposal, 'moves') ? t('autoSeat.proof.moves') : null;
+  // With seats to keep, starting over might still give better company.
+  const keepsSeats = !startsOver && before.guests.some((guest) => guest.tableId !== null && !guest.locked);
+  return proposal.proven === 'all' && !keepsSeats ? t('autoSeat.proof.all') : null;
+}
+
+export function verdictOf(preview: Preview, t: Translate): Verdict {
+  const { after, request } = preview;
+  const parts =
+    request.options.regroupId === null
+      ? [company(after, t), groups(after, t), mixing(after, t), wishes(after, t), spareTables(preview, t)]
+      : [];
+  return {
+    headline: headline(preview, t),
+    summary: sentences(
+      parts.filter((part) => part !== null),
+      t,
+    ),
+    proof: proof(preview, t),
+  };
+}
