@@ -142,3 +142,13 @@ describe('the camera', () => {
     expect(reveal(shown, box, part)).toEqual(shown);
   });
 });
+
+test('a pillar may stand on the dance floor or in a wall, but not in a table', () => {
+  const pillar = (x, y) => ({ kind: 'pillar', x, y, width: 50, height: 50 });
+  const doc = buildEvent({
+    room: { width: 2000, depth: 2000 },
+    tables: [{ x: 1500, y: 300 }],
+    roomElements: [{ x: 400, y: 900 }, pillar(400, 900), pillar(0, 300), pillar(1500, 300)],
+  });
+  expect([...findMisplaced(doc).keys()].map(({ id }) => id)).toEqual(['e4', 't1']);
+});

@@ -1,3 +1,4 @@
+import type { ElementKind, Room } from '../event/schema';
 import { BoxIndex } from './boxIndex';
 import { boxesMeet, boxHolds, boxOf, gapBetween, grow, type Shape } from './geometry';
 import {
@@ -10,7 +11,6 @@ import {
   type PlanItem,
   roomBounds,
 } from './items';
-import type { Room } from '../event/schema';
 
 export type Misplacement = 'overlap' | 'outside';
 
@@ -19,16 +19,25 @@ const TOUCHING = 1;
 
 const collide = (a: Shape, b: Shape): boolean => gapBetween(a, b) < -TOUCHING;
 
+const isOneOf = (item: PlanItem, kinds: readonly ElementKind[]): boolean =>
+  !isTable(item) && kinds.includes(item.kind);
+
+const FIXTURES = ['pillar', 'roundItem', 'rectItem'] as const;
+
+/** A pillar on the dance floor or a DJ on the stage is where it should be. */
+const standsOn = (item: PlanItem, ground: PlanItem): boolean =>
+  isOneOf(item, FIXTURES) && isOneOf(ground, ['danceFloor', 'kidsArea', 'stage']);
+
 function overlap(a: PlanItem, b: PlanItem): boolean {
-  if (a === b || !collide(footprintOf(a), footprintOf(b))) return false;
+  if (a === b || standsOn(a, b) || standsOn(b, a) || !collide(footprintOf(a), footprintOf(b))) return false;
   const others = partsOf(b);
   return partsOf(a).some((part) => others.some((other) => collide(part, other)));
 }
 
 function isOutside(item: PlanItem, room: Room): boolean {
   const walls = grow(roomBounds(room), TOUCHING);
-  // An entrance belongs in a wall, so it only has to reach the room.
-  if (!isTable(item) && item.kind === 'entrance') return !boxesMeet(walls, itemBounds(item));
+  // An entrance, a pillar or a fire exit can be in a wall, so it only has to reach the room.
+  if (isOneOf(item, ['entrance', ...FIXTURES])) return !boxesMeet(walls, itemBounds(item));
   return !boxHolds(walls, itemBounds(item)) && partsOf(item).some((part) => !boxHolds(walls, boxOf(part)));
 }
 

@@ -64,6 +64,7 @@ export function PositionButtons({ item, camera }: { item: PlanItem; camera: Plan
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', maxWidth: 400 },
+  // Seven targets of 44 points are wider than a sheet's body on the narrowest phone.
+  row: { justifyContent: 'space-between', maxWidth: 400, marginHorizontal: -10 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });
