@@ -35,9 +35,8 @@ test.each([
 });
 
 test.each(['127.0.0.1', 'localhost', '::1'])('with HOST=%s nothing is looked up', async (host) => {
-  const { args, env } = await planDevServer(host);
-  expect(args).toContain('--localhost');
-  expect(env.EXPO_OFFLINE).toBe('1');
+  const { args } = await planDevServer(host);
+  expect(args).toEqual([expect.stringMatching(/expo-on-loopback/), 'start', '--localhost']);
   expect(lanNetwork).not.toHaveBeenCalled();
   expect(spawnSync).not.toHaveBeenCalled();
 });

@@ -13,19 +13,14 @@ export interface DevServer {
   address: string;
   /** Node's arguments. */
   args: string[];
-  env: Record<string, string>;
+  env?: Record<string, string>;
   advice?: string;
 }
 
 export async function planDevServer(host = ''): Promise<DevServer> {
   const named = host.includes(':') ? `[${host}]` : host;
   if (LOOPBACK.test(host))
-    return {
-      address: named,
-      args: ['--require', join(__dirname, 'no-route-lookup.js'), EXPO, 'start', '--localhost'],
-      // Headless, it neither announces itself on the network nor downloads the debugger.
-      env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-    };
+    return { address: named, args: [join(__dirname, 'expo-on-loopback.js'), 'start', '--localhost'] };
 
   const address = EVERY_INTERFACE.test(host) ? (await lanNetwork({ noDhcp: true })).address : named;
   const server = { address, args: [EXPO, 'start'] };

@@ -16,11 +16,15 @@ beforeAll(async () => {
     cpSync(join(__dirname, '..', name), join(project, name), { recursive: true });
   const expo = dirname(require.resolve('expo/package.json'));
   symlinkSync(dirname(expo), join(project, 'node_modules'), 'junction');
-  execFileSync(process.execPath, [join(expo, 'bin/cli'), 'prebuild', '--no-install'], {
-    cwd: project,
-    env: { ...process.env, EXPO_OFFLINE: '1', CI: '1' },
-    stdio: 'pipe',
-  });
+  execFileSync(
+    process.execPath,
+    [join(__dirname, '../../scripts/expo-on-loopback.js'), 'prebuild', '--no-install'],
+    {
+      cwd: project,
+      env: { ...process.env, CI: '1' },
+      stdio: 'pipe',
+    },
+  );
   infoPlist = read('ios/SeatingPlanner/Info.plist');
   const path = join(project, 'android/app/src/main/AndroidManifest.xml');
   ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(path));
