@@ -20,8 +20,9 @@ interface KeyboardRoom {
 export function useKeyboardRoom(): KeyboardRoom {
   const isFocused = useScreenFocus();
   const keyboard = useKeyboard((state) => (isFocused ? state.height : 0));
+  const isOpen = useKeyboard((state) => isFocused && state.isOpen);
   const { top, bottom } = useSafeAreaInsets();
   const foot = Math.max(keyboard, bottom);
   const room = useWindowDimensions().height - top - foot;
-  return { foot, room, isCramped: keyboard > 0 && room < ENOUGH_ROOM };
+  return { foot, room, isCramped: isOpen && room < ENOUGH_ROOM };
 }

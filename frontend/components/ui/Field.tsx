@@ -33,6 +33,8 @@ export function Field(props: FieldProps): ReactElement {
         placeholderTextColor={colors.quiet}
         keyboardAppearance={colors.mode}
         maxFontSizeMultiplier={2}
+        // On its side, Android would cover the field's error and a search's matches with an editor of its own.
+        disableFullscreenUI
         {...input}
         value={justTyped ?? value}
         onChangeText={(text) => {
