@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { button, choose, dialog, expect, field, openEvent, storedEvent, test, toast } from './support';
@@ -141,6 +143,16 @@ test('multi-select Seat names the absent, and asks before it joins a separated p
   await expect(button(dialog(page), 'Seat anyway')).toBeVisible();
   await expect(dialog(page)).toContainText('Tom and Peter');
   expect((await storedEvent(page)).guests.filter(({ tableId }) => tableId)).toEqual([]);
+});
+
+test('the list’s menu exports the guests', async ({ page }) => {
+  await openEvent(page, party(), 'guests');
+  await button(page, 'Groups and more').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: /^Export guests as CSV/ }).click(),
+  ]);
+  expect(readFileSync(await download.path(), 'utf8')).toContain('Zoé');
 });
 
 const FORMS = [

@@ -50,3 +50,10 @@ test('a place takes the article of its language', () => {
     'Ana靠近吧台',
   ]);
 });
+
+test('French elides before a vowel', () => {
+  const sentences = listWishes(doc).map(({ describe }) => describe(translator('fr')));
+  expect(sentences).toEqual(
+    expect.arrayContaining(['Ana à côté de Luis', 'Tom pas à côté d’Ana', 'Ana pas à la même table qu’Ida']),
+  );
+});

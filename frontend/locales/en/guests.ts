@@ -10,7 +10,6 @@ export const guests = {
     title: 'Add many',
     label: 'Names, one on each line',
     example: 'Ana Ruiz',
-    hint: 'Type or paste them. Each becomes a pending guest.',
     add: { one: 'Add %{count} guest', other: 'Add %{count} guests' },
   },
   field: {

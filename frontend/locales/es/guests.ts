@@ -13,7 +13,6 @@ export const guests: Messages<'guests'> = {
     title: 'Añadir varios',
     label: 'Nombres, uno por línea',
     example: 'Ana Ruiz',
-    hint: 'Escríbelos o pégalos. Cada uno será un invitado pendiente.',
     add: { one: 'Añadir %{count} invitado', other: 'Añadir %{count} invitados' },
   },
   field: {

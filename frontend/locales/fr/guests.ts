@@ -13,7 +13,6 @@ export const guests: Messages<'guests'> = {
     title: 'Ajouter plusieurs invités',
     label: 'Noms, un par ligne',
     example: 'Camille Roux',
-    hint: 'Saisissez-les ou collez-les. Chacun devient un invité en attente.',
     add: { one: 'Ajouter %{count} invité', other: 'Ajouter %{count} invités' },
   },
   field: {

@@ -12,7 +12,6 @@ export const guests: Messages<'guests'> = {
     title: '批量添加',
     label: '姓名（每行一个）',
     example: '王芳',
-    hint: '可输入或粘贴，每个名字都会成为一位待定宾客。',
     add: { other: '添加 %{count} 位宾客' },
   },
   field: {

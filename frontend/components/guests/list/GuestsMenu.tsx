@@ -7,6 +7,8 @@ import { eventRoute } from '@/constants/routes';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
+import { exportGuests } from '../import/exportGuests';
+
 /** The ways to arrange guests, and the way out to a spreadsheet. */
 export function GuestsMenu({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
@@ -40,6 +42,16 @@ export function GuestsMenu({ onClose }: { onClose: () => void }): ReactElement {
             }}
           />
         ))}
+        <ListRow
+          icon="download-outline"
+          title={t('csvImport.export.action')}
+          meta={t('csvImport.export.hint')}
+          disabled={doc.guests.length === 0}
+          onPress={() => {
+            onClose();
+            void exportGuests(doc, t);
+          }}
+        />
       </Stack>
     </Sheet>
   );

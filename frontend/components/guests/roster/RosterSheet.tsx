@@ -111,7 +111,7 @@ export function RosterSheet({
         error={hasTried && name instanceof Refusal ? name.explain(t) : null}
       />
       {children(draft, saveAnd)}
-      {offersCircles(draft.doc) && <WishesField about={roster.subject} draft={draft} />}
+      {offersCircles(draft.doc) && members.length > 0 && <WishesField about={roster.subject} draft={draft} />}
       <Row wrap style={styles.spread}>
         <FieldLabel>{t('common.guests', { count: members.length })}</FieldLabel>
         <Button
