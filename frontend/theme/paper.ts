@@ -5,23 +5,24 @@ export const PAPER = {
   white: '#FFFFFF',
   ink: '#1C1B1F',
   quiet: '#5E5C63',
+  edge: '#77747B',
   rule: '#C9C6C0',
   wash: '#F3F1EC',
 } as const;
 
-const CHAIR = '#4A4950';
+const CHAIR = '#E3E1DD';
 const FIXTURE = '#4B5A66';
 
 /** On the screen a colour is a status or a mark. Paper shows neither, so the plan is in greys. */
 export const PAPER_PLAN: PlanColours = {
   ground: PAPER.white,
   grid: PAPER.wash,
-  floor: 'none',
+  floor: PAPER.white,
   wall: PAPER.ink,
   text: PAPER.ink,
   quietText: PAPER.quiet,
   tableTop: PAPER.wash,
-  tableEdge: '#8C887F',
+  tableEdge: PAPER.edge,
   emptyChair: '#85838A',
   confirmed: CHAIR,
   pending: CHAIR,
@@ -47,8 +48,7 @@ export const PAPER_PLAN: PlanColours = {
 export const PAPER_PLAN_FADED: PlanColours = {
   ...PAPER_PLAN,
   tableTop: 'none',
-  tableEdge: '#DEDCD7',
-  emptyChair: '#E8E6E2',
+  tableEdge: '#D5D3CE',
 };
 
 export interface PaperPalette {

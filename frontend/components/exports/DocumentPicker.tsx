@@ -48,9 +48,6 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
           );
         })}
       </Row>
-      <Text variant="small" tone="quiet" aria-live="polite">
-        {t(`documents.about.${value}`)}
-      </Text>
     </Stack>
   );
 }

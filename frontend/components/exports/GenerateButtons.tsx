@@ -1,44 +1,42 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AlertCard, Button, Row } from '@/components/ui';
+import { AlertCard, Button, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { firstUnmetNeed } from '@/domain/documents';
 import type { ExportSettings } from '@/domain/documents/settings';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
-import { DELIVERIES, type Delivery, exportDocument } from '@/services/printing';
+import { type Delivery, waysOut } from '@/services/printing';
 
-interface Attempt {
-  delivery: Delivery;
-  failed: boolean;
+import type { ChosenTables } from './useChosenTables';
+import { useGeneration } from './useGeneration';
+
+interface GenerateButtonsProps {
+  settings: ExportSettings;
+  tableIds: ChosenTables;
 }
 
-/** Laying out a large event holds the thread, so the spinner gets a moment to appear first. */
-const afterPaint = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 32));
-
-export function GenerateButtons({ settings }: { settings: ExportSettings }): ReactElement {
+export function GenerateButtons({ settings, tableIds }: GenerateButtonsProps): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const { attempt, progress, start, cancel } = useGeneration(settings, tableIds);
   const canPrint = firstUnmetNeed(doc, settings.document) === null;
   const working = attempt && !attempt.failed ? attempt.delivery : null;
-  const [main, second] = DELIVERIES;
+  const { deliveries, blankBacks, needsPaperChosen } = waysOut(settings);
+  const [main, second] = deliveries;
 
-  async function generate(delivery: Delivery): Promise<void> {
-    setAttempt({ delivery, failed: false });
-    try {
-      await afterPaint();
-      await exportDocument(doc, settings, delivery);
-      setAttempt(null);
-    } catch {
-      setAttempt({ delivery, failed: true });
-    }
-  }
   const control = (delivery: Delivery) => ({
-    onPress: () => generate(delivery),
+    // A browser has only the print dialog, which also saves the PDF.
+    ...(delivery === 'print' && second
+      ? ({ label: t('documents.print'), icon: 'print-outline' } as const)
+      : { label: t('documents.generate') }),
+    onPress: () => start(delivery),
     busy: working === delivery,
     disabled: !canPrint || working !== null,
   });
+  const hint = needsPaperChosen
+    ? t('documents.printHint.choosePaper', { paper: t(`documents.paperName.${settings.paper}`) })
+    : blankBacks && t('documents.printHint.blankBacks');
 
   return (
     <>
@@ -48,13 +46,27 @@ export function GenerateButtons({ settings }: { settings: ExportSettings }): Rea
             tone="danger"
             title={t('documents.failed.title')}
             message={t('documents.failed.message')}
-            actions={[{ label: t('common.retry'), onPress: () => generate(attempt.delivery) }]}
+            actions={[{ label: t('common.retry'), onPress: () => start(attempt.delivery) }]}
           />
         </View>
       )}
+      {progress !== null && (
+        <Row gap="md">
+          <Stack gap="xs" grow>
+            <Text variant="small">{t('documents.making')}</Text>
+            <ProgressBar label={t('documents.making')} fraction={progress} />
+          </Stack>
+          <Button label={t('common.cancel')} compact onPress={cancel} />
+        </Row>
+      )}
+      {hint && canPrint && (
+        <Text variant="meta" tone="quiet">
+          {hint}
+        </Text>
+      )}
       <Row wrap>
-        {second && <Button label={t('documents.print')} icon="print-outline" {...control(second)} />}
-        <Button label={t('documents.generate')} variant="primary" grow {...control(main)} />
+        {second && <Button {...control(second)} />}
+        <Button variant="primary" grow {...control(main)} />
       </Row>
     </>
   );

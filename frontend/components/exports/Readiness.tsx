@@ -4,7 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { AlertCard } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { firstUnmetNeed, guestsLeftOff, type Need } from '@/domain/documents';
-import type { DocumentKind } from '@/domain/documents/settings';
+import type { ExportSettings } from '@/domain/documents/settings';
 import { findMisplaced } from '@/domain/floorPlan/misplaced';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -16,9 +16,10 @@ const NEXT_STEPS: Record<Need, (eventId: string) => string> = {
 };
 
 /** Says why a document cannot be printed yet, or whom it would leave off, with the step that mends it. */
-export function Readiness({ kind }: { kind: DocumentKind }): ReactElement | null {
+export function Readiness({ settings }: { settings: ExportSettings }): ReactElement | null {
   const t = useT();
   const doc = useEvent();
+  const kind = settings.document;
   const step = (need: Need) => [
     { label: t(`documents.next.${need}`), onPress: () => router.push(NEXT_STEPS[need](doc.event.id)) },
   ];
@@ -33,7 +34,7 @@ export function Readiness({ kind }: { kind: DocumentKind }): ReactElement | null
       />
     );
 
-  const count = guestsLeftOff(doc, kind);
+  const count = guestsLeftOff(doc, settings);
   return (
     <>
       {count > 0 && (

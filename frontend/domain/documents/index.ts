@@ -1,21 +1,24 @@
-import { translator } from '@/locales';
-
 import { attendingGuests, guestsByTable, needsSeat } from '../event/lookup';
-import type { EventDocument } from '../event/schema';
-import { type PrintJob, printJob } from './job';
+import type { EventDocument, Table } from '../event/schema';
+import { stretch } from '../seating/preview/progress';
+import { finish, type Sliced } from '../seating/solver';
+import { type PrintJob, printJob, type PrintOrder, titleOf } from './job';
 import { alphabeticalPages } from './lists/alphabetical';
 import { byTablePages } from './lists/byTable';
 import { mealsPages } from './lists/meals';
-import { pagesToHtml, type PaperFonts } from './page/html';
+import { pagesToHtml, pageSvg, type PaperFonts } from './page/html';
+import type { Page } from './page/paper';
 import { floorPlanPages } from './plan/floorPlan';
 import type { DocumentKind, ExportSettings } from './settings';
 import { chartPages } from './stationery/chart';
 import { placeCardPages } from './stationery/placeCards';
 import { tentPages } from './stationery/tents';
 
+export type { PrintOrder };
 export type Need = 'guests' | 'tables' | 'seats';
 
-const PAGES: Record<DocumentKind, (job: PrintJob) => string[]> = {
+/** Cards and tents need no laying out: all their work is in drawing each page. */
+const PAGES: Record<DocumentKind, (job: PrintJob) => Sliced<Page[]> | Page[]> = {
   floorPlan: floorPlanPages,
   byTable: byTablePages,
   alphabetical: alphabeticalPages,
@@ -46,19 +49,67 @@ export function firstUnmetNeed(doc: EventDocument, kind: DocumentKind): Need | n
 }
 
 /** The plan and the chart show tables, so guests who have none are not on them. */
-export const guestsLeftOff = (doc: EventDocument, kind: DocumentKind): number =>
-  kind === 'floorPlan' || kind === 'chart' ? doc.guests.filter(needsSeat).length : 0;
+export const guestsLeftOff = (doc: EventDocument, { document, planLayout }: ExportSettings): number =>
+  document === 'chart' || (document === 'floorPlan' && planLayout !== 'setUp')
+    ? doc.guests.filter(needsSeat).length
+    : 0;
 
-/** What guests see takes a theme; the working documents do not. */
-export const isThemed = (kind: DocumentKind): boolean =>
+/** What guests see takes a theme, and is printed on one side; the working documents are neither. */
+export const isStationery = (kind: DocumentKind): boolean =>
   kind === 'chart' || kind === 'placeCards' || kind === 'tents';
+
+/** The tables that a document can be limited to: any for tents, and those with guests for cards. */
+export const tablesToChoose = (doc: EventDocument, kind: DocumentKind): Table[] =>
+  doc.tables.filter(
+    ({ id }) => kind === 'tents' || (kind === 'placeCards' && guestsByTable(doc.guests).has(id)),
+  );
 
 /** In the document's language. It also names the file. */
 export const documentTitle = (doc: EventDocument, settings: ExportSettings): string =>
-  `${translator(settings.language)(`documents.kind.${settings.document}`)} - ${doc.event.name}`;
+  `${titleOf(settings)} - ${doc.event.name}`;
 
-/** The chosen document, for an event that meets its needs, as HTML that loads nothing from outside. */
-export function documentHtml(doc: EventDocument, settings: ExportSettings, fonts: PaperFonts): string {
-  const pages = PAGES[settings.document](printJob(doc, settings));
-  return pagesToHtml(pages, documentTitle(doc, settings), settings, fonts);
+function* layOut(doc: EventDocument, settings: ExportSettings, order: PrintOrder): Sliced<Page[]> {
+  const pages = PAGES[settings.document](printJob(doc, settings, order));
+  return Array.isArray(pages) ? pages : yield* pages;
 }
+
+export interface Proof {
+  pageCount: number;
+  /** An SVG, whose texts name their face as their class. */
+  firstPage: string;
+}
+
+/** What a document will be, for the price of drawing one page. */
+export function* proofOf(
+  doc: EventDocument,
+  settings: ExportSettings,
+  order: PrintOrder = {},
+): Sliced<Proof> {
+  const pages = yield* layOut(doc, settings, order);
+  yield 1;
+  return { pageCount: pages.length, firstPage: pageSvg(pages[0]?.() ?? '', settings) };
+}
+
+/**
+ * The chosen document, for an event that meets its needs, as HTML that loads nothing from outside.
+ * With `blankBacks` a blank page follows each but the last, for a printer that uses both sides.
+ */
+export function* writeDocument(
+  doc: EventDocument,
+  settings: ExportSettings,
+  fonts: PaperFonts,
+  { blankBacks, ...order }: PrintOrder & { blankBacks?: boolean } = {},
+): Sliced<string> {
+  const pages = yield* stretch(layOut(doc, settings, order), 0, 0.4);
+  const drawn: string[] = [];
+  for (const [index, page] of pages.entries()) {
+    yield 0.4 + (0.6 * index) / pages.length;
+    if (blankBacks && index > 0) drawn.push('');
+    drawn.push(page());
+  }
+  return pagesToHtml(drawn, documentTitle(doc, settings), settings, fonts);
+}
+
+/** The same in one go, where no screen waits. */
+export const documentHtml = (...given: Parameters<typeof writeDocument>): string =>
+  finish(writeDocument(...given));

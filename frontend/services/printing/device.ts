@@ -2,12 +2,18 @@ import type { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { pageSize } from '@/domain/documents/page/paper';
 
-import type { Delivery, Printout } from './printout';
+import type { Delivery, PrintDialog, Printout } from './printout';
 
-export const DELIVERIES: readonly Delivery[] = ['share', 'print'];
+/** expo-print starts the dialog two-sided on iOS, and on the printer's own paper on Android. No option changes either. */
+export const printDialog = (): PrintDialog => ({
+  savesFiles: false,
+  startsTwoSided: Platform.OS === 'ios',
+  takesPaperSize: Platform.OS !== 'android',
+});
 
 export async function readFont(asset: Asset): Promise<string> {
   const { localUri } = await asset.downloadAsync();
@@ -34,8 +40,9 @@ async function writePdf({ html, fileName, settings }: Printout): Promise<string>
   return named.uri;
 }
 
-export async function deliver(printout: Printout, delivery: Delivery): Promise<void> {
+export async function deliver(printout: Printout, delivery: Delivery, signal: AbortSignal): Promise<void> {
   const uri = await writePdf(printout);
+  if (signal.aborted) return;
   if (delivery === 'share') return shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   try {
     await printAsync({ uri, orientation: printout.settings.orientation });

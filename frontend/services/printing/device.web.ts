@@ -1,9 +1,12 @@
 import type { Asset } from 'expo-asset';
 
-import type { Delivery, Printout } from './printout';
+import type { Delivery, PrintDialog, Printout } from './printout';
 
-/** A browser's print dialog also saves PDFs. */
-export const DELIVERIES: readonly Delivery[] = ['print'];
+export const printDialog = (): PrintDialog => ({
+  savesFiles: true,
+  startsTwoSided: false,
+  takesPaperSize: true,
+});
 
 export async function readFont({ uri }: Asset): Promise<string> {
   const response = await fetch(uri);
@@ -17,21 +20,25 @@ export async function readFont({ uri }: Asset): Promise<string> {
   });
 }
 
+/** The frame shares the app's thread, so its pages are laid out only for printing. */
+const ONLY_IN_PRINT = '@media screen and (max-width:1px){section{display:none}}';
+
 let lastFrame: HTMLIFrameElement | undefined;
 
 /** On the web expo-print ignores its HTML and prints the app, so the document gets a frame of its own. */
-export async function deliver({ html, fileName }: Printout): Promise<void> {
+export async function deliver({ html, fileName }: Printout, _: Delivery, signal: AbortSignal): Promise<void> {
   // Phone browsers go on reading the frame after print() returns, so it stays until the next one.
   lastFrame?.remove();
   const frame = (lastFrame = document.createElement('iframe'));
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  frame.srcdoc = html;
+  frame.srcdoc = html.replace('</style>', `${ONLY_IN_PRINT}</style>`);
   await new Promise((resolve) => {
     frame.onload = resolve;
     document.body.append(frame);
   });
   const page = frame.contentWindow as Window;
   await Promise.all([...page.document.fonts].map((font) => font.load()));
+  if (signal.aborted) return frame.remove();
 
   // Browsers name the saved file after the title of the frame or of the tab.
   const tabTitle = document.title;

@@ -1,7 +1,7 @@
-import { CrimsonPro_400Regular } from '@expo-google-fonts/crimson-pro/400Regular';
-import { CrimsonPro_400Regular_Italic } from '@expo-google-fonts/crimson-pro/400Regular_Italic';
-import { Jost_400Regular } from '@expo-google-fonts/jost/400Regular';
-import { Jost_600SemiBold } from '@expo-google-fonts/jost/600SemiBold';
+import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular';
+import { EBGaramond_400Regular_Italic } from '@expo-google-fonts/eb-garamond/400Regular_Italic';
+import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
+import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
 import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
 
@@ -11,10 +11,10 @@ import { type Face, FACES } from '@/domain/documents/type/measure';
 import { readFont } from './device';
 
 const FILES: Record<Face, number> = {
-  serif: CrimsonPro_400Regular,
-  italic: CrimsonPro_400Regular_Italic,
-  sans: Jost_400Regular,
-  bold: Jost_600SemiBold,
+  serif: EBGaramond_400Regular,
+  italic: EBGaramond_400Regular_Italic,
+  sans: SourceSans3_400Regular,
+  bold: SourceSans3_600SemiBold,
 };
 
 async function loadFace(face: Face): Promise<[Face, string]> {
@@ -25,9 +25,15 @@ async function loadFace(face: Face): Promise<[Face, string]> {
   return [face, source];
 }
 
-let fonts: PaperFonts | undefined;
+let loading: Promise<PaperFonts> | undefined;
 
-/** Reads the print fonts for inlining in documents, and registers them for the theme swatches. */
-export async function loadPaperFonts(): Promise<PaperFonts> {
-  return (fonts ??= Object.fromEntries(await Promise.all(FACES.map(loadFace))) as PaperFonts);
+/** Reads the print fonts for inlining in documents, and registers them for the preview. A failure is tried again. */
+export function loadPaperFonts(): Promise<PaperFonts> {
+  return (loading ??= Promise.all(FACES.map(loadFace)).then(
+    (faces) => Object.fromEntries(faces) as PaperFonts,
+    (error) => {
+      loading = undefined;
+      throw error;
+    },
+  ));
 }

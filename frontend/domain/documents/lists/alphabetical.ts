@@ -1,10 +1,12 @@
 import { attendingGuests, byId } from '../../event/lookup';
 import { byInitial, filedName } from '../../guests/filing';
+import type { Sliced } from '../../seating/solver';
 import { headCount, type PrintJob } from '../job';
 import { frame } from '../page/frame';
+import type { Page } from '../page/paper';
 import { listPages } from './list';
 
-export function alphabeticalPages(job: PrintJob): string[] {
+export function* alphabeticalPages(job: PrintJob): Sliced<Page[]> {
   const { doc, t } = job;
   const noTable = t('documents.paper.noTable');
   const sections = byInitial(attendingGuests(doc), t.language).map(({ letter, guests }) => ({
@@ -15,5 +17,6 @@ export function alphabeticalPages(job: PrintJob): string[] {
     })),
   }));
   const { body, around } = frame(job, headCount(job));
-  return around(listPages(job, body, sections, { columnEms: 16, keepSectionsWhole: false }));
+  const { pages } = yield* listPages(job, body, sections, { columnEms: 16, keepSectionsWhole: false });
+  return around(pages);
 }

@@ -8,7 +8,17 @@ export interface Run<Item extends { height: number }> {
   keepWhole: boolean;
 }
 
+/** `top` is measured from the top of the page's body. */
 export type Column<Item> = { item: Item; top: number }[];
+
+export interface PageColumns {
+  perPage: number;
+  height: number;
+  /** For each column of the first page, how much of it is taken by something above. */
+  taken: readonly number[];
+  /** Between runs. */
+  gap: number;
+}
 
 /** A split leaves at least this many rows on each side. */
 const FEWEST_ROWS = 2;
@@ -19,83 +29,67 @@ const total = (items: readonly { height: number }[]): number =>
   items.reduce((sum, item) => sum + item.height, 0);
 
 /**
- * Pours runs down columns, `gap` apart. A heading always has a row under it.
- * `heightOf` gives each column's height, and `tallest` the height of a full one.
+ * Pours runs down columns, each of which ends at `bottomOf` it. A heading always has a row under it, and
+ * a column too short for one stays empty. `splits` counts the runs that were split against their wish.
  */
-function pour<Item extends { height: number }>(
+export function pour<Item extends { height: number }>(
   runs: readonly Run<Item>[],
-  gap: number,
-  tallest: number,
-  heightOf: (column: number) => number,
-): Column<Item>[] {
+  { height, taken, gap }: PageColumns,
+  bottomOf: (column: number) => number = () => height,
+): { columns: Column<Item>[]; splits: number } {
   const columns: Column<Item>[] = [[]];
-  let top = 0;
-  const fits = (height: number): boolean => top + height <= heightOf(columns.length - 1);
+  let top = taken[0] ?? 0;
+  let splits = 0;
+  const fits = (needed: number): boolean => top + needed <= bottomOf(columns.length - 1);
   const put = (item: Item): void => {
     columns[columns.length - 1].push({ item, top });
     top += item.height;
   };
   const nextColumn = (): void => {
+    top = taken[columns.length] ?? 0;
     columns.push([]);
-    top = 0;
+  };
+  const start = (heading: Item, firstRows: number): void => {
+    while (top > 0 && !fits(heading.height + firstRows)) nextColumn();
+    put(heading);
   };
 
   for (const { heading, continued, rows, keepWhole } of runs) {
     const whole = heading.height + total(rows);
-    const unsplit = rows.length < 2 * FEWEST_ROWS || (keepWhole && whole <= tallest * KEPT_WHOLE_UP_TO);
-    if (top > 0) {
-      top += gap;
-      if (!fits(unsplit ? whole : heading.height + total(rows.slice(0, FEWEST_ROWS)))) nextColumn();
-    }
-    put(heading);
+    const unsplit = rows.length < 2 * FEWEST_ROWS || (keepWhole && whole <= height * KEPT_WHOLE_UP_TO);
+    if (columns[columns.length - 1].length > 0) top += gap;
+    start(heading, total(unsplit ? rows : rows.slice(0, FEWEST_ROWS)));
     rows.forEach((row, index) => {
       const needed = index === rows.length - FEWEST_ROWS && !unsplit ? total(rows.slice(index)) : row.height;
       if (index > 0 && !fits(needed)) {
         nextColumn();
-        put(continued);
+        start(continued, needed);
+        if (unsplit) splits += 1;
       }
       put(row);
     });
   }
-  return columns;
-}
-
-interface PageColumns {
-  perPage: number;
-  height: number;
-  /** How much of the first page is taken by something above the columns. */
-  firstPageTaken: number;
-  gap: number;
+  return { columns, splits };
 }
 
 /** The columns of each page. Those of the last page end at about the same height. */
 export function flowIntoPages<Item extends { height: number }>(
   runs: readonly Run<Item>[],
-  { perPage, height, firstPageTaken, gap }: PageColumns,
+  layout: PageColumns,
 ): Column<Item>[][] {
+  const { perPage, height } = layout;
   const pageOf = (column: number): number => Math.floor(column / perPage);
-  const fullHeight = (column: number): number => height - (pageOf(column) === 0 ? firstPageTaken : 0);
-  let columns = pour(runs, gap, height, fullHeight);
-  const lastPage = pageOf(columns.length - 1);
+  let best = pour(runs, layout);
+  const lastPage = pageOf(best.columns.length - 1);
 
-  // Shorter columns than this would split runs that are kept whole.
-  let short = Math.max(
-    height * 0.3,
-    ...runs
-      .filter((run) => run.keepWhole)
-      .map((run) => run.heading.height + total(run.rows))
-      .filter((whole) => whole <= height * KEPT_WHOLE_UP_TO),
-  );
-  let tall = fullHeight(columns.length - 1);
-  while (tall - short > 4) {
+  for (let [short, tall] = [0, height]; tall - short > 4;) {
     const middle = (short + tall) / 2;
-    const trial = pour(runs, gap, height, (column) =>
-      pageOf(column) < lastPage ? fullHeight(column) : middle,
-    );
-    if (pageOf(trial.length - 1) > lastPage) short = middle;
-    else [tall, columns] = [middle, trial];
+    const trial = pour(runs, layout, (column) => (pageOf(column) === lastPage ? middle : height));
+    const isWorse = pageOf(trial.columns.length - 1) > lastPage || trial.splits > best.splits;
+    if (isWorse || middle < height * 0.2) short = middle;
+    else [tall, best] = [middle, trial];
   }
   return Array.from({ length: lastPage + 1 }, (_, page) =>
-    columns.slice(page * perPage, (page + 1) * perPage),
+    best.columns.slice(page * perPage, (page + 1) * perPage),
   );
 }

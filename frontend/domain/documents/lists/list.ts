@@ -1,123 +1,90 @@
-import { PAPER } from '@/theme/paper';
-
+import type { Sliced } from '../../seating/solver';
 import type { PrintJob } from '../job';
-import type { Box } from '../page/paper';
-import { baseline, line, placed, stroke, text, textBlock } from '../page/svg';
-import { heightOf, LEADING, widest, wrap } from '../type/lines';
-import { textWidth } from '../type/measure';
-import { flowIntoPages } from './flow';
+import { type Box, isLargePaper, type Page } from '../page/paper';
+import { type Column, flowIntoPages, type PageColumns, type Run } from './flow';
+import { type Block, type ListLook, type ListSection, setSection } from './rows';
 
-export interface ListRow {
-  /** A chair number, in the margin. */
-  lead?: string;
-  name: string;
-  /** Set against the right edge, with dots leading to it. */
-  trail?: string;
-  /** A quiet line under the name, or the name's stand-in when it is empty. */
-  note?: string;
+/** Equal columns across a page's body. */
+export interface Grid {
+  body: Box;
+  perPage: number;
+  width: number;
+  gutter: number;
 }
 
-export interface ListSection {
-  title: string;
-  /** A count, at the right of the title. */
-  aside?: string;
-  rows: ListRow[];
+/** Pages that are filled from the top, and how much of the last one is taken. */
+export interface Filled {
+  pages: Page[];
+  taken: number;
+}
+
+export const NOTHING: Filled = { pages: [(): string => ''], taken: 0 };
+
+export const listLook = ({ settings }: PrintJob): ListLook => ({
+  size: isLargePaper(settings.paper) ? 14 : 12,
+  face: 'serif',
+  air: 0.2,
+});
+
+export function gridOf(body: Box, perPage: number, gutter: number): Grid {
+  return { body, perPage, gutter, width: (body.width + gutter) / perPage - gutter };
+}
+
+/** As many columns as are at least `narrowest` wide. */
+export const columnsIn = (body: Box, narrowest: number, gutter: number): number =>
+  Math.max(1, Math.floor((body.width + gutter) / (narrowest + gutter)));
+
+const bottomOf = (columns: readonly Column<Block>[]): number =>
+  Math.max(0, ...columns.flat().map(({ item, top }) => top + item.height));
+
+/** Sets runs in columns that read downwards, starting on the last page of `before`. */
+export function fillColumns(
+  before: readonly Page[],
+  runs: readonly Run<Block>[],
+  { body, width, gutter }: Grid,
+  layout: PageColumns,
+): Filled {
+  const flowed = flowIntoPages(runs, layout);
+  const [first, ...rest] = flowed.map(
+    (columns) => () =>
+      columns
+        .flatMap((column, index) =>
+          column.map(({ item, top }) => item.draw(body.x + index * (width + gutter), body.y + top)),
+        )
+        .join(''),
+  );
+  const shared = before[before.length - 1];
+  return {
+    pages: [...before.slice(0, -1), () => shared() + first(), ...rest],
+    taken: bottomOf(flowed[flowed.length - 1]),
+  };
 }
 
 interface ListOptions {
   /** The narrowest column, as a multiple of the type size. */
   columnEms: number;
   keepSectionsWhole: boolean;
-  /** The height of what stands above the list on the first page. */
-  firstPageTaken?: number;
+  /** What the list follows. */
+  after?: Filled;
 }
 
-interface Drawn {
-  height: number;
-  markup: string;
-}
-
-const INK = { face: 'serif', color: PAPER.ink } as const;
-const QUIET = { face: 'sans', color: PAPER.quiet } as const;
-
-export const listTypeSize = ({ settings }: PrintJob): number => (settings.paper === 'A3' ? 14 : 12);
-
-function drawHeading(title: string, aside: string, width: number, size: number): Drawn {
-  const small = size * 0.72;
-  const room = width - textWidth(aside, 'sans', small) - size * 0.6;
-  const block = { lines: wrap(title, 'bold', size, room), size };
-  const ruleY = heightOf(block) + size * 0.2;
-  return {
-    height: ruleY + size * 0.4,
-    markup:
-      textBlock(block, 0, 0, { ...INK, face: 'bold' }) +
-      (aside &&
-        text(aside, width, baseline(heightOf(block) - size * LEADING, size), small, {
-          ...QUIET,
-          anchor: 'end',
-        })) +
-      line(0, ruleY, width, ruleY, stroke(PAPER.rule, 0.6)),
-  };
-}
-
-function drawRow({ lead, name, trail, note }: ListRow, width: number, size: number): Drawn {
-  const small = size * 0.78;
-  const indent = lead ? size * 1.6 : 0;
-  const trailLines = trail ? wrap(trail, 'sans', small, width * 0.45) : [];
-  const trailWidth = trail ? widest(trailLines, 'sans', small) + size * 0.4 : 0;
-  const nameLines = name ? wrap(name, 'serif', size, width - indent - trailWidth - size * 0.4) : [];
-  const step = size * 1.05;
-  const rowY = (index: number): number => baseline(index * step, size);
-  // The trail starts on the name's last line, so that the dots join the two.
-  const last = Math.max(0, nameLines.length - 1);
-  const noteLines = note ? wrap(note, 'italic', size * 0.88, width - indent) : [];
-  const noteAt = Math.max(nameLines.length, trail ? last + trailLines.length : 0);
-
-  const parts = [
-    lead ? text(lead, size, rowY(0), size * 0.72, { ...QUIET, anchor: 'end' }) : '',
-    ...nameLines.map((part, index) => text(part, indent, rowY(index), size, INK)),
-    ...trailLines.map((part, index) =>
-      text(part, width, rowY(last + index), small, { ...INK, face: 'sans', anchor: 'end' }),
-    ),
-    ...noteLines.map((part, index) =>
-      text(part, indent, rowY(noteAt + index), size * 0.88, { ...QUIET, face: 'italic' }),
-    ),
-  ];
-  if (trail) {
-    const from = width - textWidth(trailLines[0], 'sans', small) - size * 0.35;
-    const to = indent + textWidth(nameLines[last], 'serif', size) + size * 0.3;
-    const dots = { ...stroke(PAPER.quiet, 0.6), 'stroke-dasharray': '0.6 2.4' };
-    if (from - to > size * 0.5) parts.push(line(from, rowY(last), to, rowY(last), dots));
-  }
-  return { height: (noteAt + noteLines.length) * step + size * 0.33, markup: parts.join('') };
-}
-
-/** Sets sections in columns that read downwards, and returns the body of each page. */
-export function listPages(
+export function* listPages(
   job: PrintJob,
   body: Box,
   sections: readonly ListSection[],
-  { columnEms, keepSectionsWhole, firstPageTaken = 0 }: ListOptions,
-): string[] {
-  const size = listTypeSize(job);
-  const gutter = size * 2;
-  const perPage = Math.floor((body.width + gutter) / (columnEms * size + gutter));
-  const width = (body.width + gutter) / perPage - gutter;
-  const runs = sections.map(({ title, aside = '', rows }) => ({
-    heading: drawHeading(title, aside, width, size),
-    continued: drawHeading(title, job.t('documents.paper.continued'), width, size),
-    rows: rows.map((row) => drawRow(row, width, size)),
-    keepWhole: keepSectionsWhole,
-  }));
-
-  return flowIntoPages(runs, { perPage, height: body.height, firstPageTaken, gap: size * 1.2 }).map(
-    (columns, page) => {
-      const y = body.y + (page === 0 ? firstPageTaken : 0);
-      return columns
-        .flatMap((column, index) =>
-          column.map(({ item, top }) => placed(item.markup, body.x + index * (width + gutter), y + top)),
-        )
-        .join('');
-    },
-  );
+  { columnEms, keepSectionsWhole, after = NOTHING }: ListOptions,
+): Sliced<Filled> {
+  if (sections.length === 0) return after;
+  const look = listLook(job);
+  const gutter = look.size * 2;
+  const grid = gridOf(body, columnsIn(body, columnEms * look.size, gutter), gutter);
+  const continued = job.t('documents.paper.continued');
+  const runs: Run<Block>[] = [];
+  for (const section of sections) {
+    runs.push({ ...setSection(section, grid.width, look, continued), keepWhole: keepSectionsWhole });
+    yield runs.length / sections.length;
+  }
+  const taken = new Array<number>(grid.perPage).fill(after.taken && after.taken + gutter);
+  const layout = { perPage: grid.perPage, height: body.height, taken, gap: look.size * 1.2 };
+  return fillColumns(after.pages, runs, grid, layout);
 }

@@ -1,100 +1,83 @@
-import { PAPER } from '@/theme/paper';
-
 import { attendingGuests } from '../../event/lookup';
 import { type Guest, MEALS } from '../../event/schema';
 import { fullName } from '../../guests/names';
+import type { Sliced } from '../../seating/solver';
+import { dishesOf, mealOf } from '../dishes';
 import { chairNumber, headCount, type PrintJob, tablesWithGuests, unseatedInOrder } from '../job';
 import { frame } from '../page/frame';
-import type { Box } from '../page/paper';
-import { line, rect, stroke, text } from '../page/svg';
-import { listPages, type ListSection, listTypeSize } from './list';
+import type { Page } from '../page/paper';
+import { allergiesRun } from './allergies';
+import { fillColumns, gridOf, listLook, listPages, NOTHING } from './list';
+import type { ListSection } from './rows';
+import { type Tally, totalsRun } from './totals';
 
-const isSpecial = (guest: Guest): boolean => guest.meal !== 'standard';
+const mealsOf = ({ t }: PrintJob, guests: readonly Guest[]): Tally[] =>
+  MEALS.map((meal) => ({
+    name: t(`common.meal.${meal}`),
+    guests: guests.filter((guest) => guest.meal === meal),
+  }));
 
-/** One row a meal, with confirmed and pending guests counted apart. */
-function totalsTable(job: PrintJob, body: Box): { markup: string; height: number } {
-  const { doc, t } = job;
-  const size = listTypeSize(job);
-  const step = size * 1.6;
-  const attending = attendingGuests(doc);
-  const counts = (guests: Guest[]): string[] => {
-    const confirmed = guests.filter((guest) => guest.status === 'confirmed').length;
-    return [confirmed, guests.length - confirmed, guests.length].map(t.number);
+/** With those who chose none, so that the dishes add up to the guests. Empty where nobody chose one. */
+function dishTallies({ t }: PrintJob, guests: readonly Guest[]): Tally[] {
+  const dishes = dishesOf(guests);
+  const without = guests.filter(({ dish }) => !dish);
+  if (dishes.length === 0 || without.length === 0) return dishes;
+  return [...dishes, { name: t('documents.paper.noDish'), guests: without }];
+}
+
+/** A table's count of each meal and dish, then the guests who are not served the plain meal. */
+function tableSection(job: PrintJob, { name, guests }: Tally): ListSection {
+  const { t } = job;
+  const counts = [mealsOf(job, guests), dishTallies(job, guests)].map((tallies) =>
+    tallies
+      .filter((tally) => tally.guests.length > 0)
+      .map((tally) => `${t.number(tally.guests.length)} ${tally.name}`),
+  );
+  const special = guests.filter(({ meal, dish, allergies }) => meal !== 'standard' || dish || allergies);
+  return {
+    title: name,
+    aside: t('common.guests', { count: guests.length }),
+    rows: [
+      ...counts.filter((items) => items.length > 0).map((items) => ({ items })),
+      ...special.map((guest) => ({
+        lead: chairNumber(guest),
+        name: fullName(guest),
+        trail: mealOf(guest, t),
+        alert: guest.allergies,
+        note: guest.status === 'pending' ? t('documents.paper.pending') : null,
+      })),
+    ],
   };
-  const total = t('documents.paper.total');
-  const rows = [
-    [t('documents.paper.meal'), t('common.status.confirmed'), t('common.status.pending'), total],
-    ...MEALS.map((meal) => [
-      t(`common.meal.${meal}`),
-      ...counts(attending.filter((guest) => guest.meal === meal)),
-    ]),
-    [total, ...counts(attending)],
+}
+
+/** For the kitchen, the allergies and the totals. For the waiters, each table. */
+export function* mealsPages(job: PrintJob): Sliced<Page[]> {
+  const { doc, t } = job;
+  const attending = attendingGuests(doc);
+  const tables = [
+    ...tablesWithGuests(job).map(({ table, guests }) => ({ name: table.name, guests })),
+    { name: t('documents.paper.noTable'), guests: unseatedInOrder(job) },
+  ].filter(({ guests }) => guests.length > 0);
+  const allergic = tables.flatMap(({ name, guests }) =>
+    guests.filter(({ allergies }) => allergies).map((guest) => ({ guest, tableName: name })),
+  );
+  const summary = [headCount(job), t('documents.paper.allergyCount', { count: allergic.length })];
+  const { body, around } = frame(job, [...summary, t('documents.paper.chairKey')].join(' · '));
+  yield 0;
+
+  const dishes = dishTallies(job, attending);
+  const opening = [
+    totalsRun(job, t('documents.paper.meal'), mealsOf(job, attending), body.width),
+    ...(dishes.length > 0 ? [totalsRun(job, t('documents.paper.dish'), dishes, body.width)] : []),
+    ...(allergic.length > 0 ? [allergiesRun(job, allergic, body.width)] : []),
   ];
-
-  const right = body.x + body.width;
-  const markup = rows.map(([label, ...figures], index) => {
-    const top = body.y + index * step;
-    const y = top + step * 0.68;
-    const edge = index === 0 || index === rows.length - 1;
-    const style = { face: edge ? 'bold' : 'sans', color: PAPER.ink } as const;
-    return (
-      (edge
-        ? rect({ ...body, y: top, height: step }, { fill: PAPER.wash })
-        : line(body.x, top + step, right, top + step, stroke(PAPER.rule, 0.4))) +
-      text(
-        label,
-        body.x + size / 2,
-        y,
-        edge ? size * 0.85 : size,
-        edge ? style : { ...style, face: 'serif' },
-      ) +
-      figures
-        .map((figure, column) =>
-          text(figure, right - size / 2 - (2 - column) * body.width * 0.2, y, size * 0.85, {
-            ...style,
-            anchor: 'end',
-          }),
-        )
-        .join('')
-    );
-  });
-  return { markup: markup.join(''), height: rows.length * step };
-}
-
-function specialMeals(job: PrintJob): ListSection[] {
-  const { t } = job;
-  const section = (title: string, guests: readonly Guest[]): ListSection => ({
-    title,
-    rows: guests.filter(isSpecial).map((guest) => ({
-      lead: chairNumber(guest),
-      name: fullName(guest),
-      trail: t(`common.meal.${guest.meal}`),
-      note: guest.status === 'pending' ? t('documents.paper.pending') : undefined,
-    })),
-  });
-  return [
-    ...tablesWithGuests(job).map(({ table, guests }) => section(table.name, guests)),
-    section(t('documents.paper.noTable'), unseatedInOrder(job)),
-  ].filter(({ rows }) => rows.length > 0);
-}
-
-export function mealsPages(job: PrintJob): string[] {
-  const { t } = job;
-  const size = listTypeSize(job);
-  const sections = specialMeals(job);
-  const { body, around } = frame(job, `${headCount(job)} · ${t('documents.paper.chairKey')}`);
-  const totals = totalsTable(job, body);
-  const title = t(sections.length > 0 ? 'documents.paper.specialMeals' : 'documents.paper.noSpecialMeals');
-  const opening =
-    totals.markup +
-    text(title, body.x, body.y + totals.height + size * 2.8, size * 1.4, {
-      face: 'italic',
-      color: PAPER.ink,
-    });
-  const [first, ...rest] = listPages(job, body, sections, {
-    columnEms: 16,
-    keepSectionsWhole: true,
-    firstPageTaken: totals.height + size * 3.9,
-  });
-  return around([opening + first, ...rest]);
+  const column = { perPage: 1, height: body.height, taken: [], gap: listLook(job).size * 1.3 };
+  const after = fillColumns(NOTHING.pages, opening, gridOf(body, 1, 0), column);
+  const sections: ListSection[] = [];
+  for (const table of tables) {
+    yield 0;
+    sections.push(tableSection(job, table));
+  }
+  const { pages } = yield* listPages(job, body, sections, { columnEms: 16, keepSectionsWhole: true, after });
+  return around(pages);
 }

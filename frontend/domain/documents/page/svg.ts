@@ -14,6 +14,9 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 
 export const escapeText = (text: string): string => text.replace(/[&<>"]/g, (mark) => ENTITIES[mark]);
 
+export const unescapeText = (markup: string): string =>
+  Object.entries(ENTITIES).reduceRight((text, [mark, entity]) => text.replaceAll(entity, mark), markup);
+
 const rounded = (value: number): number => Math.round(value * 100) / 100;
 
 /** `content` is markup. Users' text goes through `text`, which escapes it. */
@@ -44,9 +47,13 @@ export const text = (content: string, x: number, y: number, size: number, style:
 /** The baseline of a line whose box starts at `top`. */
 export const baseline = (top: number, size: number): number => top + size * 0.86;
 
-export const textBlock = ({ lines, size }: FittedText, x: number, top: number, style: TextStyle): string =>
-  lines
-    .map((line, index) => text(line, x, baseline(top + index * size * LEADING, size), size, style))
+export const textBlock = (block: FittedText, x: number, top: number, style: TextStyle): string =>
+  block.lines
+    .map((content, index) => {
+      const { size, indent = 0 } = block;
+      const y = baseline(top + index * size * LEADING, size);
+      return text(content, index > 0 ? x + indent : x, y, size, style);
+    })
     .join('');
 
 export const stroke = (color: string, width: number): Attributes => ({
@@ -60,6 +67,13 @@ export const line = (x1: number, y1: number, x2: number, y2: number, look: Attri
 
 export const rect = ({ x, y, width, height }: Box, look: Attributes): string =>
   element('rect', { x, y, width, height, ...look });
+
+/** Many straight lines as one node, which keeps a long document light. */
+export const lines = (segments: readonly number[][], look: Attributes): string =>
+  element('path', {
+    d: segments.map((ends) => `M${ends.map(rounded).join(' ')}`).join(''),
+    ...look,
+  });
 
 /** Content drawn about its own origin, then scaled, turned clockwise and moved to (x, y). */
 export const placed = (content: string, x: number, y: number, degrees = 0, scale = 1): string =>

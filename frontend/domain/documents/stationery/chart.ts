@@ -1,7 +1,8 @@
 import { fullName } from '../../guests/names';
+import type { Sliced } from '../../seating/solver';
 import { eventDay, type PrintJob, tablesWithGuests } from '../job';
 import { pageNumber } from '../page/frame';
-import { type Box, inset, mm } from '../page/paper';
+import { type Box, inset, mm, type Page } from '../page/paper';
 import { element, placed, rect, text, textBlock } from '../page/svg';
 import { anchorIn, borderAround, themeOf } from '../themes';
 import { BORDER, type PaperTheme } from '../themes/theme';
@@ -84,7 +85,7 @@ function drawRows(theme: PaperTheme, layout: ChartLayout, rows: ChartBlock[][], 
     .join('');
 }
 
-export function chartPages(job: PrintJob): string[] {
+export function* chartPages(job: PrintJob): Sliced<Page[]> {
   const { doc, t, page } = job;
   const theme = themeOf(job.settings);
   const scale = Math.min(page.width, page.height) / mm(210);
@@ -105,7 +106,7 @@ export function chartPages(job: PrintJob): string[] {
     .filter(({ guests }) => guests.length > 0)
     .map(({ table, guests }) => ({ name: table.name, guests: guests.map(fullName) }));
   const continued = (name: string): string => `${name} (${t('documents.paper.continued')})`;
-  const layout = layOutChart({ tables, faces: theme.faces, area, continued }, 19 * scale);
+  const layout = yield* layOutChart({ tables, theme, area, continued }, 19 * scale);
 
   const surround =
     borderAround(theme, edge, scale) + drawStack(theme, heading, { ...inner, height: headingHeight });
@@ -122,7 +123,7 @@ export function chartPages(job: PrintJob): string[] {
       },
     );
   return layout.pages.map(
-    (rows, index) =>
+    (rows, index) => () =>
       ground(theme, edge, `ground-${index}`) +
       surround +
       drawRows(theme, layout, rows, area) +

@@ -1,7 +1,8 @@
-import { clamp, type Size } from '../../floorPlan/geometry';
+import type { Size } from '../../floorPlan/geometry';
+import type { Sliced } from '../../seating/solver';
 import { baseline } from '../page/svg';
 import type { PaperTheme } from '../themes/theme';
-import { type FittedText, LEADING, wrapEvenly } from '../type/lines';
+import { type FittedText, LEADING, setName } from '../type/lines';
 import { type Face, textWidth } from '../type/measure';
 
 export const SMALLEST_CHART_TYPE = 10;
@@ -44,7 +45,7 @@ const percentile = (values: number[], share: number): number =>
 
 interface Chart {
   tables: readonly ChartTable[];
-  faces: PaperTheme['faces'];
+  theme: PaperTheme;
   area: Size;
   /** The most names in one column of a block. */
   depth: number;
@@ -52,25 +53,29 @@ interface Chart {
 }
 
 /** A name on two lines can be read as two guests, so a long one first shrinks a little and leans into the gutter. */
-function setName(name: string, face: Face, usual: number, width: number): ChartName {
-  const room = width + usual * 0.5;
-  const size = clamp(room / textWidth(name, face), Math.max(SMALLEST_CHART_TYPE, usual * 0.8), usual);
-  const lines = wrapEvenly(name, face, size, room);
+function chartName(name: string, face: Face, usual: number, width: number, centred: boolean): ChartName {
+  const least = Math.max(SMALLEST_CHART_TYPE, usual * 0.8);
+  const block = setName(name, face, { usual, least, width: width + usual * 0.5, centred });
+  const { lines, size } = block;
   const height = usual * (LEADING + SPACING.betweenNames) + (lines.length - 1) * size * LEADING;
-  return { lines, size, drop: baseline(0, usual) - baseline(0, size), height };
+  return { ...block, drop: baseline(0, usual) - baseline(0, size), height };
 }
 
 /** One block, or several when the table is too long for a page. */
 function blocksOf(table: ChartTable, chart: Chart, size: number, across: number): ChartBlock[] {
-  const { faces, area, depth } = chart;
+  const { area, depth } = chart;
+  const { faces, anchor } = chart.theme;
+  const centred = anchor === 'middle';
   const columnWidth = area.width / across;
   const gutter = size * SPACING.gutter;
-  const waiting = table.guests.map((name) => setName(name, faces.body, size, columnWidth - gutter));
+  const waiting = table.guests.map((name) =>
+    chartName(name, faces.body, size, columnWidth - gutter, centred),
+  );
   const blocks: ChartBlock[] = [];
   while (waiting.length > 0) {
     const span = Math.min(across, Math.ceil(waiting.length / depth));
     const name = blocks.length === 0 ? table.name : chart.continued(table.name);
-    const title = setName(name, faces.title, size * TITLE_SCALE, span * columnWidth - gutter);
+    const title = chartName(name, faces.title, size * TITLE_SCALE, span * columnWidth - gutter, centred);
     const head = title.height + size * SPACING.underTitle;
     const each = Math.ceil(waiting.length / span);
     const columns: ChartName[][] = [];
@@ -84,16 +89,20 @@ function blocksOf(table: ChartTable, chart: Chart, size: number, across: number)
   return blocks;
 }
 
-function arrange(chart: Chart, size: number, across: number): ChartLayout {
+/** Yields no progress, since it is tried an unknown number of times. */
+function* arrange(chart: Chart, size: number, across: number): Sliced<ChartLayout> {
   const rows: ChartBlock[][] = [];
   let free = 0;
-  for (const block of chart.tables.flatMap((table) => blocksOf(table, chart, size, across))) {
-    if (block.columns.length > free) {
-      rows.push([]);
-      free = across;
+  for (const table of chart.tables) {
+    for (const block of blocksOf(table, chart, size, across)) {
+      if (block.columns.length > free) {
+        rows.push([]);
+        free = across;
+      }
+      rows[rows.length - 1].push(block);
+      free -= block.columns.length;
     }
-    rows[rows.length - 1].push(block);
-    free -= block.columns.length;
+    yield 0;
   }
 
   const pages: ChartBlock[][][] = [];
@@ -113,8 +122,9 @@ function arrange(chart: Chart, size: number, across: number): ChartLayout {
  * The fewest pages that hold every table at 10 pt or more, then the largest type that keeps to those
  * pages, then the fewest columns that do, which fills the sheet.
  */
-export function layOutChart(given: Omit<Chart, 'depth'>, largest: number): ChartLayout {
-  const { tables, faces, area } = given;
+export function* layOutChart(given: Omit<Chart, 'depth'>, largest: number): Sliced<ChartLayout> {
+  const { tables, area } = given;
+  const { faces } = given.theme;
   const usual = percentile(
     tables.map(({ guests }) => guests.length),
     0.75,
@@ -129,20 +139,20 @@ export function layOutChart(given: Omit<Chart, 'depth'>, largest: number): Chart
   const mostAcross = (size: number): number =>
     Math.max(1, Math.floor(area.width / ((ems + SPACING.gutter) * size)));
 
-  let best = arrange(chart, SMALLEST_CHART_TYPE, mostAcross(SMALLEST_CHART_TYPE));
+  let best = yield* arrange(chart, SMALLEST_CHART_TYPE, mostAcross(SMALLEST_CHART_TYPE));
   const fewestPages = best.pages.length;
   const keeps = (layout: ChartLayout): boolean =>
     layout.pages.length <= fewestPages && layout.pages.flat().every((row) => rowHeight(row) <= area.height);
 
   for (let tooLarge = largest; tooLarge - best.size > 0.3;) {
     const size = (best.size + tooLarge) / 2;
-    const trial = arrange(chart, size, mostAcross(size));
+    const trial = yield* arrange(chart, size, mostAcross(size));
     if (keeps(trial)) best = trial;
     else tooLarge = size;
   }
   const blockCount = (layout: ChartLayout): number => layout.pages.flat(2).length;
   for (let across = mostAcross(best.size) - 1; across >= 2; across -= 1) {
-    const trial = arrange(chart, best.size, across);
+    const trial = yield* arrange(chart, best.size, across);
     if (!keeps(trial) || blockCount(trial) > blockCount(best)) break;
     best = trial;
   }

@@ -1,7 +1,7 @@
 import { PAPER } from '@/theme/paper';
 
 import type { Size } from '../../floorPlan/geometry';
-import { line, placed, stroke } from '../page/svg';
+import { lines, placed, stroke } from '../page/svg';
 
 /**
  * A face, drawn from its own top left corner, under the fold and again upside down over it.
@@ -10,5 +10,5 @@ import { line, placed, stroke } from '../page/svg';
 export const bothSides = (face: string, { width, height }: Size, x: number, y: number): string =>
   placed(face, x, y + height) + placed(face, x + width, y + height, 180);
 
-export const foldMark = (from: number, to: number, y: number): string =>
-  line(from, y, to, y, { ...stroke(PAPER.quiet, 0.4), 'stroke-dasharray': '1.6 1.6' });
+export const foldMarks = (segments: readonly number[][]): string =>
+  lines(segments, { ...stroke(PAPER.quiet, 0.4), 'stroke-dasharray': '1.6 1.6' });

@@ -19,7 +19,7 @@ export function words(
 ): Storey {
   const face = theme.faces[role];
   // The sans runs larger than the serif at the same size.
-  const block = fitText(content, face, face === 'sans' || face === 'bold' ? largest * 0.86 : largest, room);
+  const block = fitText(content, face, face === 'sans' || face === 'bold' ? largest * 0.92 : largest, room);
   const color = role === 'title' ? theme.palette.ink : theme.palette.accent;
   return {
     height: content ? heightOf(block) : 0,

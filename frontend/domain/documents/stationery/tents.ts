@@ -1,13 +1,13 @@
-import { eventDay, type PrintJob, tablesWithGuests } from '../job';
-import { inset, mm } from '../page/paper';
+import { chosenTables, eventDay, type PrintJob } from '../job';
+import { inset, mm, type Page } from '../page/paper';
 import { sharedMarkup } from '../page/svg';
 import { borderAround, themeOf } from '../themes';
 import { BORDER } from '../themes/theme';
-import { bothSides, foldMark } from './fold';
+import { bothSides, foldMarks } from './fold';
 import { drawStack, flourish, space, words } from './stack';
 
 /** One sheet a table, folded across its middle, with nothing to cut. */
-export function tentPages(job: PrintJob): string[] {
+export function tentPages(job: PrintJob): Page[] {
   const theme = themeOf(job.settings);
   const side = { width: job.page.width, height: job.page.height / 2 };
   const scale = Math.sqrt(side.width * side.height) / 560;
@@ -23,10 +23,9 @@ export function tentPages(job: PrintJob): string[] {
     space(3 * scale),
     note(eventDay(job), 16),
   ];
-  const folds =
-    foldMark(mm(4), mm(14), side.height) + foldMark(side.width - mm(14), side.width - mm(4), side.height);
+  const folds = foldMarks([mm(4), side.width - mm(14)].map((x) => [x, side.height, x + mm(10), side.height]));
 
-  return tablesWithGuests(job).map(({ table }, index) => {
+  return chosenTables(job).map(({ table }, index) => () => {
     const name = words(theme, 'title', table.name, 124 * scale, {
       width: box.width,
       height: box.height * 0.56,

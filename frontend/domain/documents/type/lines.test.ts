@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { fitText, heightOf, widest, wrap, wrapEvenly } from './lines';
+import { fitText, heightOf, setName, widest, wrap, wrapEvenly } from './lines';
 import { FACES, textWidth } from './measure';
 
 const names = fc
@@ -51,4 +51,26 @@ test('an accent or an emoji is never split', () => {
 test('centred text leaves no word alone on its last line', () => {
   const width = textWidth('Ana Ana Ana Ana Ana', 'serif', 10);
   expect(wrapEvenly('Ana Ana Ana Ana Ana Ana', 'serif', 10, width)).toEqual(['Ana Ana Ana', 'Ana Ana Ana']);
+});
+
+describe('a name in a column', () => {
+  const inColumn = (name, width) => setName(name, 'serif', { usual: 12, least: 10.5, width });
+
+  test('is measured truly in Cyrillic and Greek', () => {
+    expect(inColumn('Ольга Колесникова', 110)).toEqual({ lines: ['Ольга Колесникова'], size: 12 });
+    expect(inColumn('Νίκος Παπαδόπουλος', 110).lines).toHaveLength(1);
+  });
+
+  test('breaks at a space, and its next line is indented', () => {
+    const { lines, size, indent } = inColumn('Ольга Колесникова', 80);
+    expect([lines, size]).toEqual([['Ольга', 'Колесникова'], 12]);
+    expect(indent).toBeGreaterThan(8);
+  });
+
+  test('shrinks as far as 7 pt before a word is broken', () => {
+    expect(inColumn('Ольга Колесникова', 50).lines).toEqual(['Ольга', 'Колесникова']);
+    const tight = inColumn('Ольга Колесникова', 30);
+    expect(tight.size).toBe(7);
+    expect(squeezed(tight.lines.join(''))).toBe('ОльгаКолесникова');
+  });
 });
