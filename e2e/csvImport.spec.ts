@@ -1,6 +1,17 @@
 import { buildEvent, times } from '@/testing/buildEvent';
 
-import { button, choose, dialog, expect, openEvent, pickFile, storedEvent, test } from './support';
+import {
+  button,
+  choose,
+  dialog,
+  expect,
+  field,
+  openEvent,
+  pickFile,
+  seriousFindings,
+  storedEvent,
+  test,
+} from './support';
 
 async function openFile(page, content, doc = buildEvent()) {
   await openEvent(page, doc, 'guests');
@@ -90,4 +101,64 @@ test('a changed reply far down an updated list is named before it is imported', 
     await page.mouse.wheel(0, 600);
     await expect(page.getByText('Guest27').filter({ visible: true })).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+test('a row of several shows whom it becomes, and its table is announced and made', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1600 });
+  await openFile(page, 'Guest,Email,Table,Meal\nOla and Una Berg +1,o@example.com,Oak,Lamb\nPer Dahl,,,');
+  await expect(page.getByText('Left out: Email')).toBeVisible();
+  await button(page, 'Keep as a dish').click();
+  await expect(page.getByText('1 table will be added')).toBeVisible();
+  await expect(page.getByText('Guest of Ola Berg', { exact: true })).toBeVisible();
+  await button(page, 'Skip row 3').click();
+  await button(page, 'Import 3 guests').click();
+
+  await expect(page.getByText('Imported: 3 new, 0 updated')).toBeVisible();
+  const { guests, groups, tables } = await storedEvent(page);
+  expect(tables).toMatchObject([{ name: 'Oak' }]);
+  const party = { groupId: groups[0].id, tableId: tables[0].id };
+  expect(guests).toMatchObject([
+    { firstName: 'Ola', dish: 'Lamb', ...party },
+    { firstName: 'Una', dish: 'Lamb', ...party },
+    { firstName: 'Guest of Ola Berg', ...party },
+  ]);
+});
+
+test('a second import asks who is who, offers a group, and marks the missing absent', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1600 });
+  const guests = [{ firstName: 'Tom', lastName: 'Baker' }, { firstName: 'Una' }];
+  await openFile(page, 'Name,Group,Allergies\nTom,Work,Nuts', buildEvent({ guests }));
+  await expect(button(page, 'Answer 1 question first')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Yes, Tom Baker' }).click();
+  await expect(page.getByRole('checkbox', { name: /Allergies: none → Nuts/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /Tom Baker → Tom/ })).not.toBeChecked();
+  await page.getByRole('switch', { name: 'Take the file’s groups' }).click();
+  await page.getByRole('checkbox', { name: 'Mark Una absent' }).click();
+  expect(await seriousFindings(page)).toEqual([]);
+  await button(page, 'Import 2 guests').click();
+
+  await expect(page.getByText('Imported: 0 new, 2 updated')).toBeVisible();
+  const stored = await storedEvent(page);
+  expect(stored.guests).toMatchObject([
+    { lastName: 'Baker', allergies: 'Nuts', groupId: stored.groups[0].id },
+    { status: 'absent' },
+  ]);
+});
+
+test('Add many reads couples, asks where it is unsure, and changes a split with a tap', async ({ page }) => {
+  await openEvent(page, buildEvent(), 'guests');
+  await button(page, 'Add many').click();
+  await field(page, 'Names, one on each line').fill(
+    'Helena Bonham Carter\nTom and Amy Reed\nKofi Mensah, Ama Owusu',
+  );
+  await page.getByRole('radio', { name: 'Two guests' }).click();
+  await button(page, 'Helena Bonham Carter, last name Carter. Change').click();
+  await button(page, 'Add 5 guests').click();
+  await expect
+    .poll(() => storedGuests(page))
+    .toEqual(
+      ['Helena|Bonham Carter', 'Tom|Reed', 'Amy|Reed', 'Kofi|Mensah', 'Ama|Owusu'].map(
+        (name) => `${name}|pending|standard`,
+      ),
+    );
 });

@@ -1,6 +1,6 @@
 // What one column holds, by its heading and the values under it.
 import { foldText } from '../guests/names';
-import { exactHeading, type Heading, headingOf, isNameHeading } from './headings';
+import { exactHeading, type Heading, headingOf, isNameHeading, OF_A_COMPANION } from './headings';
 import { bodyOf, cannotBeName, headerOf, type Sheet } from './sheet';
 import { ageClassIn, countIn, MEAL_WORDS, replyIn, saysNothing, wordKey, yesOrNo } from './vocabulary';
 
@@ -65,6 +65,8 @@ function checked(heading: Heading, column: Sampled, title: string): Heading {
       if (!mostly(column, isTick)) return heading;
       return /guest/i.test(title) ? 'companions' : 'ignore';
     case 'status':
+      // That a reply has come says nothing of what it is.
+      if (/received|reçue?|recibid/i.test(title) && mostly(column, isTick)) return 'ignore';
       return countsPastOne(column) && holdsHeadCounts(column) ? 'headCount' : heading;
     case 'household':
       return /^party$/i.test(title) && holdsHeadCounts(column) && comesAgain(column) ? 'headCount' : heading;
@@ -80,6 +82,10 @@ function checked(heading: Heading, column: Sampled, title: string): Heading {
       return countsPastOne(column) || !mostly(column, isTick) ? 'children' : heading;
     case 'companionStatus':
       return mostly(column, replyIn) && !countsPastOne(column) ? heading : 'companions';
+    case 'meal':
+      // Ticks under "Repas" say who stays for the meal, and under "Kids meal" who has it.
+      if (mostly(column, isTick)) return byValues(column, title) ?? 'ignore';
+      return mostly(column, isCount) ? 'ignore' : heading;
     case 'chair':
       return mostly(column, isCount) ? heading : 'ignore';
     default:
@@ -87,9 +93,23 @@ function checked(heading: Heading, column: Sampled, title: string): Heading {
   }
 }
 
+/** Beside "Meal", "Guest meal" is a companion's. */
+function withCompanionColumns(columns: readonly Column[]): Column[] {
+  const isOfGuest = ({ title }: Column): boolean => /^guest/i.test(title);
+  const own = new Set(
+    columns.filter((column) => !isOfGuest(column)).map(({ heading }) => heading && OF_A_COMPANION[heading]),
+  );
+  return columns.map((column) => {
+    const theirs = isOfGuest(column) && column.heading && OF_A_COMPANION[column.heading];
+    return theirs && theirs.startsWith('companion') && own.has(theirs)
+      ? { ...column, heading: theirs }
+      : column;
+  });
+}
+
 export function columnsOf(sheet: Sheet): Column[] {
   const body = bodyOf(sheet);
-  return sheet.columns.map((index) => {
+  const columns = sheet.columns.map((index): Column => {
     const sample: string[] = [];
     for (const { cells } of body) {
       if (cells[index] && !saysNothing(cells[index]) && sample.push(cells[index]) === SAMPLE_SIZE) break;
@@ -103,6 +123,9 @@ export function columnsOf(sheet: Sheet): Column[] {
       : isStray
         ? undefined
         : byValues({ sample }, title);
-    return { index, title, sample, heading, certainty: exactHeading(title) ? 2 : titled ? 1 : 0 };
+    const certainty =
+      heading === 'status' && titled !== heading ? 0 : exactHeading(title) ? 2 : titled ? 1 : 0;
+    return { index, title, sample, heading, certainty };
   });
+  return withCompanionColumns(columns);
 }

@@ -19,6 +19,7 @@ export const TARGETS = [
   'headCount',
   'adults',
   'children',
+  'childLastName',
   'companions',
   'companionFirstName',
   'companionLastName',
@@ -35,7 +36,7 @@ export type Target = (typeof TARGETS)[number];
  */
 export type Heading = Target | 'name' | 'guest' | 'household';
 
-const HEADINGS = dictionary<Exclude<Heading, `companion${Capitalize<string>}`>>({
+const HEADINGS = dictionary<Exclude<Heading, `companion${Capitalize<string>}` | 'childLastName'>>({
   firstName: [
     'first name, first names, first, given name, forename, fname',
     'prénom, prénoms',
@@ -105,10 +106,10 @@ const HEADINGS = dictionary<Exclude<Heading, `companion${Capitalize<string>}`>>(
     '备注, 说明',
   ],
   age: ['age, age group, child, kid, is child', 'enfant', 'edad, niño', '年龄, 是否儿童'],
-  table: ['table, table number, table no, table name', 'mesa', '桌, 桌号, 桌次, 桌位, 席位'],
+  table: ['table, table number, table no, table name, table id', 'mesa', '桌, 桌号, 桌次, 桌位, 席位'],
   chair: ['chair, seat, seat number, seat no', 'chaise, place, siège', 'silla, asiento', '座位, 座位号'],
   headCount: [
-    'party size, head count, count, total, qty, quantity, pax, seats, tickets, size',
+    'party size, head count, count, total, qty, quantity, pax, seats, tickets, size, invited',
     'nb, nbre, places, couverts, effectif, quantité',
     'cantidad, plazas, pases, cupos, boletos, lugares',
     '人数, 总人数',
@@ -137,19 +138,20 @@ const ELSEWHERE = words(
   'e-?mail|mail|phone|tel|telephone|telefono|mobile|address|adresse|direccion|correo|date|fecha|time|timestamp|id|' +
     'emergency|buyer|order|payment|paid|paye|pagado|price|amount|sent|envoyee?|enviad[oa]|thanks?|gift|cadeau|regalo|' +
     'hotel|room|accommodation|hebergement|alojamiento|shuttle|bus|autobus|navette|transport\\w*|parking|song|shoe|shirt|' +
-    'newsletter|consent|middle|nickname|user ?name|event name',
+    'newsletter|consent|responded|replied|repondu|respondi\\w+|middle|nickname|user ?name|event name|title|prefix|suffix|civilite|titre|titulo|gender|sexe|sexo',
   '日期|时间|电话|手机|邮箱|地址|礼金|住宿|接送|发送|已发|请柬|编号',
 );
 const COMPANION = words(
   'plus.?(?:ones?|1)|partners?|spouse|significant other|companions?|bring\\w*|accompan\\w+|' +
     '(?:additional|extra|other|second) (?:guests?|people|attendees?)|your guests?|(?:guest|name|invite|invitado) ?[2-9]|' +
-    'conjointe?|accompagn\\w+|partenaire|acompan\\w+|pareja|conyuge|supplementaires?|adicionales',
+    'with you|avec vous|contigo|con usted|conjointe?|accompagn\\w+|partenaire|acompan\\w+|pareja|conyuge|supplementaires?|adicionales',
   '\\+ ?1|伴侣|配偶|随行|同行|家属|携伴|同伴|陪同|携带',
 );
 const WITH_THE_GUEST = words(
   '(?<!not )includ\\w+|incl|total|compris|inclus\\w*|incluid\\w+|incluy\\w+',
   '(?<!不)含本人|总人数',
 );
+const LAST_NAME = words('last.?name|surname|family name|apellidos?|nom de famille');
 const WITHOUT_THE_GUEST = words('not including|excluding|besides', '不含本人');
 
 /** Longer headings, such as "Wedding Day - RSVP", by a telling word. The first that fits wins. */
@@ -172,7 +174,7 @@ const HINTS: [Heading, RegExp][] = [
   [
     'dish',
     words(
-      'dish|entree|main course|starter|dessert|plats?|platos?|postre|(?:meal|menu|food|dinner) (?:choice|selection|option|preference)s?|choix d[eu] (?:menu|repas)|(?:menu|repas) (?:choisi|elegido)|(?:eleccion|opcion) del? (?:menu|comida)',
+      'dish|entree|mains?(?! (?:guest|contact))|starter|dessert|plats?|platos?|postre|(?:meal|menu|food|dinner) (?:choice|selection|option|preference)s?|choix d[eu] (?:menu|repas)|(?:menu|repas) (?:choisi|elegido)|(?:eleccion|opcion) del? (?:menu|comida)',
       '菜品|主菜|选餐|餐食选择|菜单选择',
     ),
   ],
@@ -189,7 +191,7 @@ const HINTS: [Heading, RegExp][] = [
     ),
   ],
   ['firstName', words('first.?name|given.?name|prenom')],
-  ['lastName', words('last.?name|surname|family name|apellidos?|nom de famille')],
+  ['lastName', LAST_NAME],
   [
     'status',
     words(
@@ -197,6 +199,7 @@ const HINTS: [Heading, RegExp][] = [
       '出席|回复|参加|状态',
     ),
   ],
+  ['circles', words('(?:wedding|bridal) party|invited by|invite par|invitado por')],
   ['household', words('household|party|foyer|hogar', '家庭')],
   [
     'circles',
@@ -208,11 +211,11 @@ const HINTS: [Heading, RegExp][] = [
   ['group', words('group|groupe|grupo', '分组')],
   [
     'name',
-    /(^guest|^attendee|^participant|^contact|\b(your|votre|tu|su))('?s| ?1)? (full )?(name|nom|nombre)\b|^(full )?(names?|noms?|nombres?) ?(\(|1$|of |d[eu]s? |del |d')|^guest ?1$|姓名/,
+    /(^(guest|attendee|participant|invitee|employee|staff|member|student|delegate|(main|primary) guest)|\b(your|votre|tu|su))('?s| ?1)? (full )?(name|nom|nombre)\b|^(full )?(names?|noms?|nombres?) ?(\(|1$|of |d[eu]s? |del |d')|^guest ?1$|姓名/,
   ],
 ];
 
-const OF_A_COMPANION: Partial<Record<Heading, Heading>> = {
+export const OF_A_COMPANION: Partial<Record<Heading, Heading>> = {
   firstName: 'companionFirstName',
   lastName: 'companionLastName',
   status: 'companionStatus',
@@ -231,6 +234,7 @@ export const exactHeading = (cell: string): Heading | undefined => HEADINGS.get(
 function hintedHeading(cell: string): Heading | undefined {
   const text = foldText(cell.slice(0, 300).replace(/([a-z])([A-Z])/g, '$1 $2')).replace(/_/g, ' ');
   const hinted = HINTS.find(([, pattern]) => pattern.test(text))?.[0];
+  if (hinted === 'children' && LAST_NAME.test(text)) return 'childLastName';
   if (hinted === 'headCount' && WITH_THE_GUEST.test(text)) return hinted;
   if (!COMPANION.test(text) && !WITHOUT_THE_GUEST.test(text)) return hinted;
   // "Nom du conjoint" is a last name only beside "Prénom du conjoint", which the mapping sees to.

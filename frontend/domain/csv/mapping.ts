@@ -13,7 +13,8 @@ export type Mapping = Readonly<Record<number, Target>>;
 const FED_BY_ONE: readonly Target[] = ['fullName', 'firstName', 'group', 'status', 'meal', 'table', 'chair'];
 
 const FAMILY_LABEL = /^(the|les|los) |\b(family|famille|familia|household)\b|一家|家庭/;
-const AT_TABLE = /reception|dinner|wedding|banquet|repas|diner|cena|宴/;
+const MAIN_EVENT =
+  /^(?!.*(rehearsal|welcome|brunch)).*(reception|dinner|wedding|banquet|repas|diner|cena|宴)/;
 
 export const targetOf = (mapping: Mapping, column: number): Target => mapping[column] ?? 'ignore';
 
@@ -79,12 +80,11 @@ function guessNames(sheet: Sheet, columns: readonly Column[], guess: Guess): voi
     top.some(({ cells }) => cells[main?.index] && cells[index]?.includes(cells[main.index]));
   for (const column of [...firsts, ...lasts, ...wholes].filter((other) => !guess.has(other))) {
     const isOfGuest = /guest|invit/i.test(column.title);
-    if (column.heading === 'lastName' && /apellido/i.test(column.title) && !isOfGuest)
-      guess.set(column, 'lastName');
-    else if (!main || !isOfGuest) continue;
-    else if (column.heading === 'lastName') guess.set(column, 'companionLastName');
-    else if (column.heading === 'firstName') guess.set(column, 'companionFirstName');
-    else if (guess.get(main) === 'fullName' || !repeatsGuest(column)) guess.set(column, 'companions');
+    if (column.heading === 'lastName') {
+      if (/apellido/i.test(column.title) && !isOfGuest) guess.set(column, 'lastName');
+    } else if (main && isOfGuest && column.heading !== 'firstName') {
+      if (guess.get(main) === 'fullName' || !repeatsGuest(column)) guess.set(column, 'companions');
+    }
   }
 }
 
@@ -99,15 +99,13 @@ function pairCompanionNames(columns: readonly Column[], guess: Guess): void {
 /** A ticket site has several columns called Status. The reply is the one that reads most like one. */
 function replyColumn(columns: readonly Column[]): Column | undefined {
   const score = (column: Column): number =>
-    4 * Number(mostly(column, replyIn)) +
+    4 * Number(mostly(column, replyIn) || (/rsvp/i.test(column.title) && column.certainty === 2)) +
     column.certainty +
     shareOf(column, (cell) => replyIn(cell) && yesOrNo(cell) === undefined) / 2 +
-    Number(AT_TABLE.test(foldText(column.title))) * 0.75;
+    Number(MAIN_EVENT.test(foldText(column.title))) * 0.75;
   const candidates = headed(columns, 'status');
-  const hasTitled = candidates.some(({ certainty, title }) => certainty === 2 && /rsvp/i.test(title));
   return candidates
     .filter((column) => column.certainty === 2 || column.sample.length === 0 || column.sample.some(replyIn))
-    .filter((column) => column.certainty > 0 || !hasTitled)
     .sort((a, b) => score(b) - score(a))[0];
 }
 
@@ -151,7 +149,7 @@ export function guessMapping(sheet: Sheet): Mapping {
 
   for (const column of columns) {
     const { heading } = column;
-    if (heading && /^(circles|dish|allergies|notes|age|adults|children|companion.*)$/.test(heading))
+    if (heading && /^(circles|dish|allergies|notes|age|adults|child.*|companion.*)$/.test(heading))
       guess.set(column, heading as Target);
   }
   pairCompanionNames(columns, guess);

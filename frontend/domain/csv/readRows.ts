@@ -80,7 +80,8 @@ interface Context {
   choices: Choices;
   t: Translate;
   onUnknown: OnUnknown;
-  hasReplies: boolean;
+  /** With no column of replies, the head count that says how many are coming. */
+  comingColumn: number | undefined;
   asksIfChild: boolean;
 }
 
@@ -88,8 +89,9 @@ function listPeople(row: Row, cells: RowCells, people: RowPeople, context: Conte
   const { choices, t, onUnknown } = context;
   const members = membersOf(people, choices, t);
   const { hostCount, named } = people;
-  const isNobodyComing = !context.hasReplies && cells.all('headCount').some((cell) => countIn(cell) === 0);
-  const reply = isNobodyComing ? 'absent' : replyOf(cells.one('status'), choices.meanings, onUnknown);
+  const coming = countIn(row.cells[context.comingColumn ?? -1] ?? '');
+  const counted = coming === 0 ? 'absent' : 'confirmed';
+  const reply = coming === undefined ? replyOf(cells.one('status'), choices.meanings, onUnknown) : counted;
   const companionReply = replyOf(cells.one('companionStatus'), choices.meanings, onUnknown) ?? reply;
 
   // An age class among the circles is about the guest, not those who come with them.
@@ -203,7 +205,14 @@ export function readRows(
   const context: Context = {
     choices,
     t,
-    hasReplies: columnsFor(mapping, 'status').length > 0,
+    comingColumn:
+      columnsFor(mapping, 'status').length > 0
+        ? undefined
+        : columnsFor(mapping, 'headCount').find((column) =>
+            /attending|coming|confirm|présent|asist(en|ir)\b|出席|参加/i.test(
+              headerOf(sheet)?.cells[column] ?? '',
+            ),
+          ),
     asksIfChild: !/\b(age|edad)\b|âge|年龄/i.test(titlesOf('age')),
     onUnknown: (word, isExplained) => {
       const words = unknownWords[word.kind];

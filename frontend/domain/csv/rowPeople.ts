@@ -63,7 +63,12 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
     cell,
   });
   const companions = cells.all('companions').map(read);
-  const children = cells.all('children').map(read);
+  const childLastNames = cells.each('childLastName');
+  const children = cells.each('children').map((cell, index) => {
+    const people = read(cell.replace(/^([^\s,]+), ?([^\s,]+)$/, '$1 & $2'));
+    const lastName = childLastNames[index];
+    return lastName && people.named.length > 0 ? { ...namesInColumns(cell, lastName), cell } : people;
+  });
 
   // A list of the party's names often begins with the guest's own.
   const known = new Set(hosts.named.map(nameKey));

@@ -29,9 +29,9 @@ const REPLY_WORDS = dictionary<Reply | 'silent'>({
     '已确认, 确认, 是, 参加, 出席, 确认出席, 确认参加, 已接受, 接受, 来, 已报名, 已签到',
   ],
   maybe: [
-    'maybe, tentative, undecided, not sure, unsure',
-    'peut-être, incertain, incertaine',
-    'quizás, quizá, tal vez',
+    'maybe, tentative, undecided, not sure, unsure, not sure yet, don’t know, probably',
+    'peut-être, incertain, incertaine, ne sait pas, je ne sais pas',
+    'quizás, quizá, tal vez, no sabe, no lo sé, duda',
     '可能, 也许, 不确定',
   ],
   pending: ['pending', 'en attente', 'pendiente', '待定'],
@@ -52,13 +52,30 @@ const REPLY_WORDS = dictionary<Reply | 'silent'>({
   ],
 });
 
+/** The phrases of reply cards, refusals first. */
+const REPLY_PHRASES: [Reply, RegExp][] = [
+  [
+    'absent',
+    /^(\w+ly )?declines?\b|\b(can ?not|can't|won't|will not|unable to)( be able to)? (attend|come|make it|be there|join)|\bne (pourr|ser|viendr)\w+ (\w+ )?pas|\bno (podr|asistir)\w+|^(不能|无法|没法|不)(来|参加|出席|到场)/,
+  ],
+  [
+    'confirmed',
+    /^(\w+ly )?accepts?\b|^(i|we)('ll| will) (attend|come|be there)|^count (me|us) in|^avec plaisir|^(je|nous) (ser|vien|ven)\w+|^a(ll|h)i estar\w+|^(会|能|准时)?(来|参加|出席|到场)$/,
+  ],
+];
+
 /** What a reply means, also as a form words it: "Yes, I'll be there", "Sorry, can't make it". */
-export function replyIn(cell: string): Reply | 'silent' | undefined {
+export const replyIn = remembered((cell): Reply | 'silent' | undefined => {
   const whole = REPLY_WORDS.get(wordKey(cell));
-  if (whole || !/[,，!(]| [-–]/.test(cell)) return whole;
-  const clauses = cell.split(/[,，!()]| [-–]/).flatMap((clause) => REPLY_WORDS.get(wordKey(clause)) ?? []);
+  if (whole) return whole;
+  const clauses = cell.split(/[,，!()]| [-–]/).flatMap((clause) => {
+    const text = foldText(clause);
+    return (
+      REPLY_WORDS.get(wordKey(clause)) ?? REPLY_PHRASES.find(([, phrase]) => phrase.test(text))?.[0] ?? []
+    );
+  });
   return new Set(clauses).size === 1 ? clauses[0] : undefined;
-}
+});
 
 export const isReplyWord = (cell: string): boolean => REPLY_WORDS.has(wordKey(cell));
 
@@ -71,7 +88,7 @@ export function yesOrNo(cell: string): boolean | undefined {
 
 const NOTHING_WORDS = dictionary({
   nothing: [
-    ', n/a, none, nil, nothing, nope, no restrictions, no restriction, no preference, no allergies, no allergy, none known',
+    ', n/a, null, none, nil, nothing, nope, no restrictions, no restriction, no preference, no allergies, no allergy, none known',
     'no known allergies, no dietary restrictions, no dietary requirements, not applicable, unassigned, unseated',
     'aucun, aucune, rien, néant, ras, aucune allergie, aucune restriction, pas d’allergie, pas d’allergies',
     'ninguno, ninguna, nada, sin restricciones, sin alergias, no tengo, sin asignar',

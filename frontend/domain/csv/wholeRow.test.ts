@@ -33,15 +33,49 @@ describe('several people a row', () => {
     ['Name,Guests', '2', '1'],
     ['Name,# of guests', '2', '1'],
     ['Name,Party Size', '2.0', ''],
-    ['Name,"How many are coming, including your partner?"', '2', '1'],
-    ['Name,Attending', '2', '1'],
+    ['Name,"How many, including your partner?"', '2', '1'],
     ['Nom,Nombre de personnes', '2', '1'],
     ['Nom,Nombre', '2', '1'],
     ['Nombre,Nº invitados', '2', '1'],
     ['Invitado,Personas', '2', '1'],
-    ['姓名,出席人数', '2人', '1人'],
+    ['姓名,人数', '2人', '1人'],
   ])('one companion: %s', (header, two, one) => {
     expect(imported(header, `Ola Berg,${two}`, `Per Dahl,${one}`)).toEqual(PAIR);
+  });
+
+  test.each(['Attending', 'Number coming', 'Nombre de personnes présentes', '出席人数'])(
+    'a count under %s is the reply too',
+    (heading) => {
+      expect(imported(`Name,${heading}`, 'Ola,2', 'Per,0', 'Una,')).toEqual([
+        'Ola | in Ola +1 | confirmed',
+        'Guest of Ola | in Ola +1 | confirmed',
+        'Per | absent',
+        'Una',
+      ]);
+    },
+  );
+
+  test("a wedding site's sheet, with titles, a child and several events", () => {
+    expect(
+      imported(
+        'Title,First Name,Last Name,Partner Title,Partner First Name,Child 1 First Name,Child 1 Last Name,Rehearsal Dinner,Wedding',
+        'Mr.,Ola,Berg,Mrs.,Guest,Pia,Falk,Declined,Attending',
+      ).map((line) => line.replace(' | in Ola Berg +2', '')),
+    ).toEqual([
+      'Ola Berg | confirmed',
+      'Pia Falk | confirmed | with Children',
+      'Guest of Ola Berg | confirmed',
+    ]);
+  });
+
+  test("a company's sheet, where a guest is an employee's companion", () => {
+    const header =
+      'Employee Name,Manager Name,Attending,Guest Attending,Guest Name,Meal Choice,Guest Meal Choice,Vegan';
+    expect(imported(header, 'Ola,Eli,Y,N,Una,Beef,Fish,N', 'Per,Eli,Y,N,NULL,,,Y')).toEqual([
+      'Ola | in Ola & Una | confirmed | eats Beef',
+      'Una | in Ola & Una | absent | eats Fish',
+      'Per | confirmed | vegan',
+    ]);
   });
 
   test('a yes, a name and a head count that agree are one person', () => {
@@ -187,6 +221,9 @@ describe('headings that vary', () => {
       '1/2/2027,Ola Berg,"Oui, avec plaisir"',
       '2/2/2027,Per Dahl,Non',
     ],
+    ['Name,RSVP received,Verdict', 'Ola Berg,Yes,Joyfully accept', 'Per Dahl,Yes,Regretfully decline'],
+    ["Nom;Vin d'honneur;Repas", 'Ola Berg;non;oui', 'Per Dahl;oui;non'],
+    ['姓名,是否到场', 'Ola Berg,准时到场', 'Per Dahl,不能来'],
     ['Celebrant,Verdict,Ref', 'Ola Berg,Yes,17', 'Per Dahl,No,18'],
     ['Guest,Name,RSVP', '101,Ola Berg,Yes', '102,Per Dahl,No'],
   ])('%s', (...lines) => expect(imported(...lines)).toEqual(['Ola Berg | confirmed', 'Per Dahl | absent']));

@@ -57,6 +57,8 @@ test.each([
   ['Bonham Carter, Helena Ottilie', 'Helena Ottilie|Bonham Carter / ?'],
   ['Martin Dupont, Jean Claude', 'Jean Claude|Martin Dupont / ?'],
 
+  ['Ortega y Gasset, José', 'José|Ortega y Gasset'],
+  ['Tom, Amy', 'Amy|Tom / ?'],
   ['Anders Sandberg', 'Anders|Sandberg'],
   ['John Y Smith', 'John Y|Smith'],
   ['José Ortega y Gasset', 'José|Ortega y Gasset'],

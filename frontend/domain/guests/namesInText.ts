@@ -64,6 +64,7 @@ function pluralityOf(left: string, right: string): Plurality | 'unsure' {
   const [before, after] = [partsOf(left), partsOf(right)];
   if (before.titles.length > 0 && after.titles.length > 0) return 'several';
   const [first, last] = [before.names[0], lastWord(after.names[after.names.length - 1])];
+  if (!`${left}${right}`.includes(' ') && isOnlyGivenName(left) && isGivenName(right)) return 'unsure';
   if (before.names.length < 2 || after.names.length < 2 || isParticle(first)) return 'one';
   if (foldText(last) === foldText(lastWord(left))) return 'several';
 
@@ -76,6 +77,7 @@ function pluralityOf(left: string, right: string): Plurality | 'unsure' {
 /** "José Ortega y Gasset" is one man, and "José Ortega y Ana" a couple. */
 function pluralityOfY(text: string, pieces: readonly string[]): Plurality | 'unsure' {
   const [left, right] = pieces;
+  if (pieces.length === 2 && /^[^ ,]+ y [^ ,]+,/.test(text) && !isGivenName(left)) return 'one';
   if (pieces.length !== 2 || !/^[^,]+ \S+ y \S+$/.test(text)) return 'several';
   if (isGivenName(right) || standInsOf(right) || isGivenName(lastWord(left))) return 'several';
   return isSpanishSurname(right) ? 'one' : 'unsure';
@@ -150,8 +152,10 @@ export function namesInText(
       !standInsOf(next) &&
       (isOnlyGivenName(parts[0].split(' ')[0]) || (!lacksLastName(next) && !SEPARATOR.test(text)));
     const reading = opensList ? 'several' : pluralityOf(parts[0], parts[1]);
-    isUnsure ||= reading === 'unsure' && !plurality;
-    return reading === 'several' || (reading === 'unsure' && plurality) ? parts : [piece];
+    // Companions often go by their first names alone.
+    const isSeveral = plurality === 'several' || (isAboutCompanions && !parts[0].includes(' '));
+    isUnsure ||= reading === 'unsure' && !isSeveral;
+    return reading === 'several' || (reading === 'unsure' && isSeveral) ? parts : [piece];
   });
 
   const { texts, adults, children } = sorted(listed, isAboutCompanions ? 0 : 1);

@@ -83,6 +83,7 @@ export const csvImport: Messages<'csvImport'> = {
     headCount: '总人数',
     adults: '成人人数',
     children: '随行儿童',
+    childLastName: '儿童的姓',
     companions: '同伴',
     companionFirstName: '同伴的名',
     companionLastName: '同伴的姓',

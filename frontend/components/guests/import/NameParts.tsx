@@ -1,5 +1,5 @@
 // How names were read, and the controls that change it. Add many and the import both show them.
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ChipGroup, Row, Stack, Text, Touchable } from '@/components/ui';
@@ -38,18 +38,16 @@ interface SplitNameProps {
   name: Name;
   /** Left out where the split is not the app's guess. */
   onResplit?: (name: Name) => void;
-  children?: ReactNode;
 }
 
 /** A name with its last name underlined. A tap moves where that starts. */
-export function SplitName({ name, onResplit, children }: SplitNameProps): ReactElement {
+export function SplitName({ name, onResplit }: SplitNameProps): ReactElement {
   const t = useT();
   const { firstName, lastName } = name;
   if (!onResplit || !canResplit(name)) {
     return (
       <Stack gap="none" grow style={styles.name}>
         <Text bold>{fullName(name)}</Text>
-        {children}
       </Stack>
     );
   }
@@ -65,7 +63,6 @@ export function SplitName({ name, onResplit, children }: SplitNameProps): ReactE
             {lastName}
           </Text>
         </Text>
-        {children}
       </Touchable>
     </Stack>
   );
@@ -99,8 +96,9 @@ export function PluralityQuestion({ text, controls }: PluralityProps): ReactElem
 }
 
 /** Takes back the reading of a text as several guests ("Smith & Sons"), or as one. */
-export function PluralitySwitch({ text, controls }: PluralityProps): ReactElement {
+export function PluralitySwitch({ text, controls }: PluralityProps): ReactElement | null {
   const t = useT();
+  if (/\+ ?\d/.test(text)) return null;
   const isOne = controls.choices.pluralities.get(text) === 'one';
   const label = t(isOne ? 'csvImport.names.asSeveral' : 'csvImport.names.asOne');
   return (

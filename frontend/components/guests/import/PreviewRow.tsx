@@ -29,7 +29,8 @@ function detailsOf(
 ): (string | null | undefined)[] {
   const { meal, dish, allergies, notes } = listed;
   return [
-    group?.name,
+    // A party's own group would only repeat the names on the row.
+    group?.name === listed.party?.name ? null : group?.name,
     t(`common.status.${status}`),
     meal && t(`common.meal.${meal}`),
     dish,
@@ -67,23 +68,22 @@ function Person({ entry, draft, number, action }: PersonProps): ReactElement {
         <SplitName
           name={guest ?? listed}
           onResplit={!guest && listed.naming === 'split' ? draft.names.resplit : undefined}
-        >
-          {Boolean(meta) && (
-            <Text variant="meta" tone="quiet">
-              {meta}
-            </Text>
-          )}
-        </SplitName>
+        />
         <Pill tone={OUTCOME_TONES[outcome]} label={t(`csvImport.outcome.${outcome}`)} />
         {action}
       </Row>
+      {Boolean(meta) && (
+        <Text variant="meta" tone="quiet" style={styles.meta}>
+          {meta}
+        </Text>
+      )}
       {changes.map((change) => (
         <TickRow
           key={change.field}
           label={describeChange(change, t)}
           spokenLabel={`${fullName(guest ?? listed)}, ${describeChange(change, t)}`}
           value={change.isTicked}
-          disabled={change.isLocked}
+          isLocked={change.isLocked}
           onChange={(isTicked) => draft.setTicked([tickKey(listed, change.field)], isTicked)}
         />
       ))}
@@ -173,5 +173,6 @@ export function PreviewRow({ row, plan, draft }: PreviewRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs },
   leftOut: { minHeight: size.touch, paddingVertical: space.xs },
+  meta: { marginTop: -space.sm, paddingBottom: space.xs, pointerEvents: 'none' },
   gap: { width: size.touch },
 });

@@ -78,7 +78,9 @@ export function ChoiceRow<Value extends string | null>({
           </Text>
         )}
       </Stack>
-      <Dropdown {...choice} hideLabel grow />
+      <Stack style={styles.dropdown}>
+        <Dropdown {...choice} hideLabel />
+      </Stack>
     </Row>
   );
 }
@@ -88,24 +90,29 @@ interface TickRowProps {
   spokenLabel: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
+  isLocked?: boolean;
 }
 
-export function TickRow({ label, spokenLabel, value, onChange, disabled }: TickRowProps): ReactElement {
+export function TickRow({ label, spokenLabel, value, onChange, isLocked }: TickRowProps): ReactElement {
+  if (isLocked) {
+    return (
+      <Row style={styles.tick}>
+        <Icon name="lock-closed" size={22} tone="quiet" />
+        <Text variant="small" tone="quiet">
+          {label}
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Touchable
       role="checkbox"
       label={spokenLabel}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.tick}
     >
-      <Icon
-        name={disabled ? 'lock-closed' : value ? 'checkbox' : 'square-outline'}
-        size={22}
-        tone={value ? 'action' : 'quiet'}
-      />
+      <Icon name={value ? 'checkbox' : 'square-outline'} size={22} tone={value ? 'action' : 'quiet'} />
       <Text variant="small">{label}</Text>
     </Touchable>
   );
@@ -114,5 +121,6 @@ export function TickRow({ label, spokenLabel, value, onChange, disabled }: TickR
 const styles = StyleSheet.create({
   title: { paddingTop: space.lg, paddingBottom: space.xs },
   choice: { paddingVertical: space.xs },
+  dropdown: { flex: 1, minWidth: 170 },
   tick: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
 });
