@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { cachedBy } from '@/domain/event/lookup';
 import { foldText, searchFor } from '@/domain/guests/names';
-import { countWishes, listWishes, type WishEntry } from '@/domain/wishes/listing';
+import { listWishes, type WishEntry } from '@/domain/wishes/listing';
 import { useEdit } from '@/hooks/useEdit';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -42,7 +42,8 @@ export function WishesScreen(): ReactElement {
     return query === '' ? entries : entries.filter((entry) => matches(searchText(entry)));
   }, [entries, query, searchText]);
   const mendable = entries.filter(({ state, explain }) => state === 'unmet' && !explain).length;
-  const counts = countWishes(doc);
+  const states = new Set(entries.map(({ state }) => state));
+  const areAllMet = states.has('met') && !states.has('unmet') && !states.has('waiting');
   const add = { label: t('circles.wishes.add'), icon: 'add', onPress: () => setAdding(true) } as const;
 
   function drop({ describe, remove }: WishEntry): void {
@@ -54,7 +55,7 @@ export function WishesScreen(): ReactElement {
     <Screen
       layout="list"
       title={t('circles.wishes.title')}
-      subtitle={counts ? t('circles.wishes.metOf', counts) : undefined}
+      subtitle={areAllMet ? t('circles.wishes.allMet') : undefined}
       actions={<HistoryButtons />}
       footer={entries.length > 0 ? <Button {...add} variant="primary" /> : undefined}
     >

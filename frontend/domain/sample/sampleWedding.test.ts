@@ -4,7 +4,8 @@ import { translator } from '@/locales';
 import { readStoredEvent, writeStoredEvent } from '../event/backup';
 import { withGivenNames } from '../event/givenNames';
 import { nextStep } from '../event/nextStep';
-import { solve } from '../seating/solver';
+import { findAdvice, findIssues } from '../seating/rules';
+import { applySeats, solve } from '../seating/solver';
 import { findObstacles } from '../wishes/obstacles';
 import { sampleWedding } from './sampleWedding';
 
@@ -20,9 +21,10 @@ test.each(LANGUAGES)('the sample in %s is a valid event that is ready for Auto-s
   expect(nextStep(doc)).toBe('autoSeat');
 });
 
-test('everyone in the sample can be seated with no group split', () => {
-  const { score } = solve(sampleWedding(translator('en')), { mode: 'fewestChanges', seed: 1 });
-  expect(score).toMatchObject({ unseated: 0, harm: 0 });
+test('Auto-seat seats everyone in the sample, meets every wish, and leaves nothing to advise', () => {
+  const doc = sampleWedding(translator('en'));
+  const seated = applySeats(doc, solve(doc, { mode: 'fewestChanges', seed: 1 }).seats);
+  expect([...findIssues(seated), ...findAdvice(seated)]).toEqual([]);
 });
 
 test('its tables and circles follow the language', () => {

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/constants/languages';
 import { translator } from '@/locales';
 import { buildEvent } from '@/testing/buildEvent';
 
-import { countWishes, listWishes } from './listing';
+import { listWishes } from './listing';
 
 const doc = buildEvent({
   tables: [{}, {}, { reservedFor: 'c1' }],
@@ -33,7 +33,6 @@ test('one list has wishes, separations and reserved tables, the unmet first', ()
     'Tom not beside Ana: absent',
     'Ana not at the same table as Ida: met',
   ]);
-  expect(countWishes(doc)).toEqual({ met: 2, total: 5 });
 });
 
 test('each entry drops itself and no other', () => {

@@ -92,12 +92,3 @@ export const entriesAbout = (doc: EventDocument, subject: WishSubject): WishEntr
   ),
   ...wishesAbout(doc, subject).map((wish) => wishEntry(doc, wish)),
 ];
-
-/** How many of those that apply are met. Null until the seating has something to say. */
-export function countWishes(doc: EventDocument): { met: number; total: number } | null {
-  const states = listWishes(doc).flatMap(({ state }) => (state === 'absent' ? [] : state));
-  const met = states.filter((state) => state === 'met').length;
-  return met === 0 && (states.length === 0 || states.includes('waiting'))
-    ? null
-    : { met, total: states.length };
-}

@@ -130,7 +130,7 @@ export const circles = {
     known: 'Already on the list: %{wish}.',
     drop: 'Drop: %{wish}',
     dropped: 'Dropped: %{wish}.',
-    metOf: '%{met} of %{total} met',
+    allMet: 'All met',
     unmet: { one: '%{count} is not met', other: '%{count} are not met' },
     unmetHint: 'Auto-seat meets as many as it can, and shows who would move.',
     emptyTitle: 'No wishes yet',

@@ -132,7 +132,7 @@ export const circles: Messages<'circles'> = {
     known: 'Ya está en la lista: %{wish}.',
     drop: 'Quitar: %{wish}',
     dropped: 'Se quitó: %{wish}.',
-    metOf: '%{met} de %{total} cumplidos',
+    allMet: 'Todos cumplidos',
     unmet: { one: '%{count} no se cumple', other: '%{count} no se cumplen' },
     unmetHint: 'La asignación automática cumple todos los que puede y muestra quién se movería.',
     emptyTitle: 'Aún no hay deseos',

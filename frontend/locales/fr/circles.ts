@@ -133,7 +133,7 @@ export const circles: Messages<'circles'> = {
     known: 'Déjà sur la liste : %{wish}.',
     drop: 'Retirer : %{wish}',
     dropped: 'Retrait : %{wish}.',
-    metOf: 'Respectés : %{met} sur %{total}',
+    allMet: 'Tous respectés',
     unmet: { one: '%{count} n’est pas respecté', other: '%{count} ne sont pas respectés' },
     unmetHint: 'Le placement auto en respecte le plus possible, et montre qui changerait de place.',
     emptyTitle: 'Aucun souhait pour l’instant',

@@ -127,7 +127,7 @@ export const circles: Messages<'circles'> = {
     known: '已在列表中：%{wish}。',
     drop: '删除：%{wish}',
     dropped: '已删除：%{wish}。',
-    metOf: '已满足 %{met}/%{total}',
+    allMet: '全部满足',
     unmet: { other: '%{count} 项未满足' },
     unmetHint: '自动排座会尽量满足，并显示谁需要换座。',
     emptyTitle: '还没有座位意愿',
