@@ -32,6 +32,8 @@ const SCREENS = [
   [eventRoute(id, 'guests/bulk'), t('guests.bulk.title')],
   [eventRoute(id, 'guests/import'), t('csvImport.title')],
   [eventRoute(id, 'guests/groups'), t('guests.groups.title')],
+  [eventRoute(id, 'guests/circles'), t('circles.title')],
+  [eventRoute(id, 'wishes'), t('circles.wishes.title')],
   [eventRoute(id, 'plan'), t('common.screen.roomPlan')],
   [eventRoute(id, 'auto-seat'), t('common.screen.autoSeat')],
   [eventRoute(id, 'tables'), t('common.screen.byTable')],
