@@ -11,3 +11,6 @@ jest.mock('react-native-keyboard-controller', () => {
   mock.KeyboardAwareScrollView.prototype.assureFocusedInputVisible = jest.fn();
   return mock;
 });
+
+// React Native has this from its native side.
+globalThis.requestIdleCallback ??= (callback) => setTimeout(callback);

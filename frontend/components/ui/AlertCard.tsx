@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, space, type Tone, useTheme } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
@@ -24,14 +25,28 @@ interface AlertCardProps {
   tone?: Tone;
   icon?: IconName;
   actions?: readonly Omit<ButtonProps, 'variant' | 'compact'>[];
+  /** It tells what has just happened, so a screen reader says it at once. */
+  announced?: boolean;
   children?: ReactNode;
 }
 
 export function AlertCard(props: AlertCardProps): ReactElement {
-  const { title, message, tone = 'action', icon = TONE_ICONS[tone], actions = [], children } = props;
+  const {
+    title,
+    message,
+    tone = 'action',
+    icon = TONE_ICONS[tone],
+    actions = [],
+    announced,
+    children,
+  } = props;
   const edge = { borderLeftColor: useTheme()[tone] };
+  useAnnouncement(announced ? [title, message].filter(Boolean).join('. ') : null);
   return (
-    <Card style={[styles.card, edge, actions.length > 0 && styles.withActions]}>
+    <Card
+      role={announced ? 'alert' : undefined}
+      style={[styles.card, edge, actions.length > 0 && styles.withActions]}
+    >
       <Icon name={icon} tone={tone} />
       <Stack gap="xs" grow>
         <Text bold tone={tone}>

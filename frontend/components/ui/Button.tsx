@@ -46,7 +46,7 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={colors[ink]} />}
       {!busy && icon && <Icon name={icon} size={compact ? 16 : 18} tone={ink} />}
-      <Text variant={compact ? 'small' : 'body'} tone={ink} bold centered>
+      <Text variant={compact ? 'small' : 'body'} tone={ink} bold centered={variant !== 'link'}>
         {label}
       </Text>
     </Touchable>
