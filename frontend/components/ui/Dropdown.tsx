@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown as Picker, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ import { Touchable } from './Touchable';
 
 /** From this many options on, the list has a search box. */
 const LONG_LIST = 12;
+const LIST_WIDTH = 320;
 
 interface DropdownProps<Value> extends FieldFrameProps {
   options: readonly Option<Value>[];
@@ -40,6 +41,7 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
   // The library centres its list on the whole screen, and a keyboard would cover the last matches.
   const keyboard = useKeyboard((state) => (isOpen ? state.height : 0));
   const { top } = useSafeAreaInsets();
+  const width = Math.min(LIST_WIDTH, useWindowDimensions().width - 2 * space.md);
   // The library writes into its items and takes a null value for no choice, so it gets copies by position.
   const items = useMemo(
     () => options.map(({ label }, index) => ({ label, position: `${index}` })),
@@ -81,7 +83,7 @@ export function Dropdown<Value extends string | number | null>(props: DropdownPr
             flatListProps={{ accessibilityLabel: frame.label }}
             backgroundColor={colors.backdrop}
             activeColor={colors.tint.action}
-            containerStyle={[styles.list, { marginTop: top, marginBottom: keyboard + space.sm }]}
+            containerStyle={[styles.list, { width, marginTop: top, marginBottom: keyboard + space.sm }]}
             style={styles.picker}
             renderRightIcon={() => null}
             renderItem={({ label }, selected) => (
@@ -128,7 +130,6 @@ const useStyles = themedStyles((colors) => ({
   button: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
   list: {
-    width: 320,
     maxHeight: '80%',
     overflow: 'hidden',
     borderRadius: radius.lg,
