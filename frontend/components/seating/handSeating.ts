@@ -26,8 +26,6 @@ import { showToast } from '@/stores/toast';
 import { editAndTell, editByHand, mayOverrideLocks, refuse } from './editByHand';
 import { swapPartiesByHand } from './handSwaps';
 
-export { editAndTell };
-
 /** Where a party now sits, and who at that table shifted along to make room. */
 function describeSeating(
   before: EventDocument,

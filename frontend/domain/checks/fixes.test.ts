@@ -152,6 +152,12 @@ test('extra guests go to free seats, and lose theirs when there are none', () =>
   expect([...tablesOf(after)].sort().join('')).toBe('-112');
 });
 
+test('those with no chair are the ones who move, where that is as good', () => {
+  expect(tablesOf(fixFirst(buildEvent({ tables: times(2), guests: sitting(1, 10) })).after)).toBe(
+    '1111111122',
+  );
+});
+
 test('a locked extra guest stays, and the lock is named', () => {
   const doc = buildEvent({ tables: [{ seats: 2 }, {}], guests: [at(1, 0), at(1, 2, { locked: true })] });
   expect(fixFirst(doc)).toBeNull();

@@ -75,6 +75,30 @@ function withHousehold(doc: EventDocument, issue: Finding): Finding[] {
   return findIssues(doc).filter((other) => other.kind === 'unseated' && other.guest.groupId === groupId);
 }
 
+/** The event after a few moves that end the issue, while the `staying` keep their table; null if there are none. */
+function* smallMend(
+  doc: EventDocument,
+  issue: Finding,
+  staying: readonly Guest[] = [],
+): Sliced<EventDocument | null> {
+  const mend = yield* mendInSlices(doc, withHousehold(doc, issue), {
+    mostMoves: smallNumberOfMoves(doc, issue),
+    choices: new Map(staying.map(({ id, tableId }) => [id, tableId])),
+  });
+  return mend && !findIssues(mend.doc).some(({ key }) => key === issue.key) ? mend.doc : null;
+}
+
+/** The same end by moving only those with no chair, unless that is worse than `other` in more than comfort. */
+function* byMovingExtras(
+  doc: EventDocument,
+  issue: FindingOf<'overfull'>,
+  other: EventDocument,
+): Sliced<EventDocument | null> {
+  const chaired = seatedAt(doc, issue.table.id).filter((guest) => !hasNoChair(guest, issue.table));
+  const after = yield* smallMend(doc, issue, chaired);
+  return after && compareAbove('comfort', scoreEvent(doc, after), scoreEvent(doc, other)) <= 0 ? after : null;
+}
+
 /** Unseats those with no chair, or single guests in their stead where that keeps a household whole. */
 function cleared(doc: EventDocument, { table }: FindingOf<'overfull'>): EventDocument | null {
   const settled = closeUpTables(doc, new Set([table.id]));
@@ -99,11 +123,10 @@ export function* fixInSlices(doc: EventDocument, issue: Finding): Sliced<Fix | n
   const whole = issue.kind === 'split' ? regrouped(doc, issue) : null;
   if (whole) return { after: whole, losing: [] };
 
-  const mend = yield* mendInSlices(doc, withHousehold(doc, issue), {
-    mostMoves: smallNumberOfMoves(doc, issue),
-  });
-  if (mend && !findIssues(mend.doc).some(({ key }) => key === issue.key))
-    return { after: mend.doc, losing: [] };
+  const mended = yield* smallMend(doc, issue);
+  if (mended && issue.kind === 'overfull')
+    return { after: (yield* byMovingExtras(doc, issue, mended)) ?? mended, losing: [] };
+  if (mended) return { after: mended, losing: [] };
   if (issue.kind !== 'overfull') return null;
 
   // Any number of moves is better than a lost seat.

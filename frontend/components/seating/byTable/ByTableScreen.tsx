@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { ReserveTableSheet } from '@/components/circles';
 import { Button, EmptyState, HistoryButtons, IconButton, Row, Screen } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { byId } from '@/domain/event/lookup';
@@ -19,7 +20,9 @@ import { TableList } from './TableList';
 import { useFolding } from './useFolding';
 
 type OpenSheet =
-  { kind: 'menu' } | { kind: 'guest'; guestId: string } | { kind: 'seat' | 'swap'; tableId: string };
+  | { kind: 'menu' }
+  | { kind: 'guest'; guestId: string }
+  | { kind: 'seat' | 'swap' | 'reserve'; tableId: string };
 
 /** Who sits at each table, with every hand edit. */
 export function ByTableScreen(): ReactElement {
@@ -36,6 +39,7 @@ export function ByTableScreen(): ReactElement {
       openGuest: ({ id }) => setSheet({ kind: 'guest', guestId: id }),
       seatAt: (tableId) => setSheet({ kind: 'seat', tableId }),
       swapTable: (tableId) => setSheet({ kind: 'swap', tableId }),
+      reserve: (tableId) => setSheet({ kind: 'reserve', tableId }),
       toggleChosen: (tableId) =>
         setChosen((present) => {
           const next = new Set(present);
@@ -131,6 +135,7 @@ export function ByTableScreen(): ReactElement {
       )}
       {sheetTable && sheet.kind === 'seat' && <PartyPickerSheet table={sheetTable} onClose={close} />}
       {sheetTable && sheet.kind === 'swap' && <SwapTablesSheet table={sheetTable} onClose={close} />}
+      {sheetTable && sheet.kind === 'reserve' && <ReserveTableSheet table={sheetTable} onClose={close} />}
     </Screen>
   );
 }

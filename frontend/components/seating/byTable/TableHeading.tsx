@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReservedPill } from '@/components/circles';
 import { Icon, IconButton, Pill, Row, Stack, Text, Touchable } from '@/components/ui';
 import type { Guest, Table } from '@/domain/event/schema';
 import { useT } from '@/hooks/useT';
@@ -13,6 +14,7 @@ export interface LineHandlers {
   toggleChosen: (tableId: string) => void;
   openGuest: (guest: Guest) => void;
   seatAt: (tableId: string) => void;
+  reserve: (tableId: string) => void;
   swapTable: (tableId: string) => void;
 }
 
@@ -67,6 +69,11 @@ export const TableHeading = memo(function TableHeading(props: TableHeadingProps)
         {hasIssue && <Icon name="warning" size={18} tone="warning" />}
         <Pill tone={tone} label={table ? `${taken}/${table.seats}` : t.number(taken)} />
       </Row>
+      {table?.reservedFor && (
+        <Row>
+          <ReservedPill table={table} />
+        </Row>
+      )}
       {summary !== '' && (
         <Text variant="meta" tone="quiet" numberOfLines={2}>
           {summary}

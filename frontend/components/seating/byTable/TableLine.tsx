@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button, Row } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
 import { tablesWithIssues } from '@/domain/seating/rules';
+import { offersCircles } from '@/domain/circles/relevance';
 import type { Table } from '@/domain/event/schema';
 import { groupOf, whoSits } from '@/domain/seating/byHand';
 import type { TableRow } from '@/domain/seating/byHand/tableRows';
@@ -59,7 +60,11 @@ export function TableLine({ row, checked, canFold, handlers }: TableLineProps): 
     case 'foot':
       return (
         <Row wrap gap="none" style={[styles.slice, styles.padded, styles.bottom, styles.foot]}>
-          {table ? <TableLinks table={table} handlers={handlers} /> : <AutoSeatLink />}
+          {table ? (
+            <TableLinks table={table} canReserve={offersCircles(doc)} handlers={handlers} />
+          ) : (
+            <AutoSeatLink />
+          )}
         </Row>
       );
   }
@@ -67,9 +72,11 @@ export function TableLine({ row, checked, canFold, handlers }: TableLineProps): 
 
 const TableLinks = memo(function TableLinks({
   table,
+  canReserve,
   handlers,
 }: {
   table: Table;
+  canReserve: boolean;
   handlers: LineHandlers;
 }): ReactElement {
   const t = useT();
@@ -98,6 +105,13 @@ const TableLinks = memo(function TableLinks({
           {...link(t('seating.action.recalculate'))}
           icon="sparkles-outline"
           onPress={() => recalculate([table.id])}
+        />
+      )}
+      {canReserve && (
+        <Button
+          {...link(t('circles.reserve.action'))}
+          icon="ribbon-outline"
+          onPress={() => handlers.reserve(table.id)}
         />
       )}
     </>
