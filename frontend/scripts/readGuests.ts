@@ -29,7 +29,7 @@ function report(path: string): object {
       group: byId(doc.groups).get(guest.groupId ?? '')?.name ?? null,
       status: guest.status,
       meal: guest.meal,
-      circles: circleNamesOf(doc, guest),
+      circles: circleNamesOf(doc, guest).sort(),
       dish: guest.dish,
       allergies: guest.allergies,
       table: byId(doc.tables).get(guest.tableId ?? '')?.name ?? null,

@@ -1,4 +1,6 @@
 // What one column holds, by its heading and the values under it.
+import { LIMITS } from '@/constants/limits';
+
 import { foldText } from '../guests/names';
 import { exactHeading, type Heading, headingOf, isNameHeading, OF_A_COMPANION } from './headings';
 import { bodyOf, cannotBeName, headerOf, type Sheet } from './sheet';
@@ -112,7 +114,8 @@ export function columnsOf(sheet: Sheet): Column[] {
   const columns = sheet.columns.map((index): Column => {
     const sample: string[] = [];
     for (const { cells } of body) {
-      if (cells[index] && !saysNothing(cells[index]) && sample.push(cells[index]) === SAMPLE_SIZE) break;
+      const cell = cells[index]?.slice(0, LIMITS.nameLength);
+      if (cell && !saysNothing(cell) && sample.push(cell) === SAMPLE_SIZE) break;
     }
     const title = headerOf(sheet)?.cells[index] ?? '';
     const titled = title ? headingOf(title) : undefined;

@@ -1,6 +1,6 @@
 // Meal, dish and allergy cells. Their words are kept as written, and none is dropped.
 import type { Meal } from '../event/schema';
-import { foldText } from '../guests/names';
+import { foldText, remembered } from '../guests/names';
 import { MEAL_WORDS, saysNothing, wordKey, yesOrNo } from './vocabulary';
 
 export interface Food {
@@ -22,7 +22,7 @@ const COELIAC = /c(?:o?e)lia(?:c|que|quia)|乳糜泻/;
 /** Splits a list and keeps what stood between its items. */
 const BETWEEN_ITEMS = /(\s*[,;/，；、\n+&]\s*|\s+(?:and|et|y)\s+)(?![^(]*\))/;
 
-const isCoeliac = (text: string): boolean => COELIAC.test(foldText(text));
+const isCoeliac = remembered((text) => COELIAC.test(foldText(text)));
 const saysAnything = (text: string): boolean => !saysNothing(text) && yesOrNo(text) !== false;
 const joined = (texts: readonly string[]): string | null => [...new Set(texts)].join('; ') || null;
 

@@ -121,6 +121,10 @@ test('bad rows carry the number that a spreadsheet shows', () => {
   expect(faultsIn(text)).toEqual(['6 noFirstName', '7 longName', '8 extraCells']);
 });
 
+test('a cell far past any limit is flagged without being read', () => {
+  expect(faultsIn(`Name,Diet\nTom,"${'(a, '.repeat(200_000)}"`)).toEqual(['2 longNote']);
+});
+
 test('two cells under a lone heading are flagged, not turned round', () => {
   expect(faultsIn('Guests\nTom,Lee')).toEqual(['2 extraCells']);
 });

@@ -27,7 +27,7 @@ import {
 } from './rowDetails';
 import { peopleOn, type RowPeople } from './rowPeople';
 import { cannotBeName, guestRowsOf, headerOf, mayBeTitle, type Sheet } from './sheet';
-import { ageClassIn, countIn, type Reply, wordKey } from './vocabulary';
+import { countIn, type Reply, wordKey } from './vocabulary';
 
 /** Those who came together. They become one group if the file gives them none. */
 export interface Party {
@@ -89,22 +89,22 @@ function listPeople(row: Row, cells: RowCells, people: RowPeople, context: Conte
   const { choices, t, onUnknown } = context;
   const members = membersOf(people, choices, t);
   const { hostCount, named } = people;
-  const coming = countIn(row.cells[context.comingColumn ?? -1] ?? '');
+  const coming =
+    context.comingColumn === undefined ? undefined : countIn(row.cells[context.comingColumn] ?? '');
   const counted = coming === 0 ? 'absent' : 'confirmed';
   const reply = coming === undefined ? replyOf(cells.one('status'), choices.meanings, onUnknown) : counted;
   const companionReply = replyOf(cells.one('companionStatus'), choices.meanings, onUnknown) ?? reply;
 
-  // An age class among the circles is about the guest, not those who come with them.
-  const columns = circlesOf(cells);
-  const isAge = (name: string): boolean =>
-    !cells.isExport && /^(child|kid|enfant|ni|adult|儿|小|成|大)/i.test(name) && Boolean(ageClassIn(name));
-  const circles = columns.map((names) => names.filter((name) => !isAge(name)));
-  const age = cells.one('age') || columns.flat().find(isAge);
+  const { circles, age } = circlesOf(cells);
   const isChild = age ? isChildBy(age, context.asksIfChild) : null;
 
   const party =
     members.length > 1 ? { name: partyName(members.slice(0, named.length), members.length) } : null;
-  const [group, table, notes] = [cells.one('group') || null, tableOf(cells), cells.lines('notes') || null];
+  const [group, table, notes] = [
+    cells.one('group') || null,
+    tableOf(cells),
+    cells.all('notes', 'text').join('\n') || null,
+  ];
   const listed: ListedGuest[] = [];
   members.forEach(({ firstName, lastName }, index) => {
     const isAChild = index >= members.length - people.children || people.namedChildren.includes(named[index]);
@@ -132,23 +132,20 @@ function listPeople(row: Row, cells: RowCells, people: RowPeople, context: Conte
   return listed;
 }
 
-const isOver = (texts: readonly (string | null)[], limit: number): boolean =>
-  texts.some((text) => text !== null && text.length > limit);
+const isLongName = (text: string | null): boolean => text !== null && text.length > LIMITS.nameLength;
+const isLongNote = (text: string | null): boolean => text !== null && text.length > LIMITS.noteLength;
 
-function faultsOf(listed: readonly ListedGuest[]): Fault[] {
-  const faults: Fault[] = [];
+function limitFaults(listed: readonly ListedGuest[], cells: RowCells): Fault[] {
   const circles = listed[0]?.circles.flat() ?? [];
-  const names = listed.flatMap(({ firstName, lastName, group, table }) => [
-    firstName,
-    lastName,
-    group,
-    table,
-  ]);
-  const texts = listed.flatMap(({ notes, dish, allergies }) => [notes, dish, allergies]);
-  if (isOver([...names, ...circles], LIMITS.nameLength)) faults.push({ kind: 'longName' });
-  if (isOver(texts, LIMITS.noteLength)) faults.push({ kind: 'longNote' });
-  if (circles.length > LIMITS.circlesOfGuest) faults.push({ kind: 'manyCircles' });
-  return faults;
+  const hasLongName = ({ firstName, lastName, group, table }: ListedGuest): boolean =>
+    [firstName, lastName, group, table].some(isLongName);
+  if (listed.some(hasLongName) || circles.some(isLongName)) return [{ kind: 'longName' }];
+  if (
+    cells.isClipped() ||
+    listed.some(({ notes, dish, allergies }) => [notes, dish, allergies].some(isLongNote))
+  )
+    return [{ kind: 'longNote' }];
+  return circles.length > LIMITS.circlesOfGuest ? [{ kind: 'manyCircles' }] : [];
 }
 
 /** A plus-one who has a row of their own comes once, and the two rows make one party. */
@@ -238,7 +235,7 @@ export function readRows(
     checkCount('guests', (total += people.length));
     for (const person of people.slice(found.hostCount, found.named.length)) companions.add(person);
 
-    faults.push(...faultsOf(people));
+    faults.push(...limitFaults(people, cells));
     if (strayColumns.some((column) => row.cells[column])) faults.push({ kind: 'extraCells' });
     if (mayBeTitle(sheet, row)) faults.push({ kind: 'title' });
     if (found.isUnsure && faults.length === 0) faults.push({ kind: 'unsure', value: found.question ?? '' });

@@ -1,8 +1,10 @@
 // What a row says of its people besides their names.
 import type { Meal, Status } from '../event/schema';
 import { Refusal } from '../event/refusal';
+import { remembered } from '../guests/names';
 import type { Fault } from './faults';
 import { type Food, NO_FOOD, readFood, shareOfList } from './food';
+import type { Target } from './headings';
 import { parseCsv } from './parse';
 import type { RowCells } from './rowCells';
 import {
@@ -28,6 +30,7 @@ export const NO_MEANINGS: Meanings = { status: new Map(), meal: new Map() };
 export type OnUnknown = (word: Fault & { kind: keyof Meanings; value: string }, isExplained: boolean) => void;
 
 const OLDEST_CHILD = 12;
+const ABOUT_FOOD: readonly Target[] = ['meal', 'dish', 'allergies', 'companionDish', 'companionAllergies'];
 
 export function replyOf(cell: string, meanings: Meanings, onUnknown: OnUnknown): Reply | null {
   const known = saysNothing(cell) ? 'silent' : (replyIn(cell) ?? (yesOrNo(cell) ? 'confirmed' : undefined));
@@ -46,22 +49,27 @@ export interface Place {
 
 /** The food is that of those in the name cells, unless a cell lists a meal for each of the party. */
 export function foodOf(cells: RowCells, place: Place, meanings: Meanings, onUnknown: OnUnknown): Food {
+  if (!cells.isMapped(ABOUT_FOOD)) return NO_FOOD;
   const { index, hostCount, headCount } = place;
   const isHost = index < hostCount;
   const share = (cell: string): string => shareOfList(cell, index, headCount) ?? (isHost ? cell : '');
   const word = share(cells.one('meal'));
-  const dishes = cells.labels('dish').map(share);
-  const diets = isHost ? cells.labels('allergies') : [];
+  const dishes = cells.each('dish', 'label').map(share);
+  const diets = isHost ? cells.each('allergies', 'label') : [];
   const known = MEAL_WORDS.get(wordKey(word));
   const type = known ?? meanings.meal.get(wordKey(word));
   if (!known && !saysNothing(word)) onUnknown({ kind: 'meal', value: word }, type !== undefined);
 
   const meal = type && type !== 'dish' ? { type, word } : null;
   const own = index === hostCount;
-  const allDishes = [type === 'dish' ? word : '', ...dishes, ...(own ? cells.labels('companionDish') : [])];
+  const allDishes = [
+    type === 'dish' ? word : '',
+    ...dishes,
+    ...(own ? cells.each('companionDish', 'label') : []),
+  ];
   // With no companion on the row to have it, an allergy is safer on the guest than dropped.
   const hasTheirs = own || (index === hostCount - 1 && hostCount === headCount);
-  const allDiets = [...diets, ...(hasTheirs ? cells.labels('companionAllergies') : [])];
+  const allDiets = [...diets, ...(hasTheirs ? cells.each('companionAllergies', 'label') : [])];
   const food = { meal, dishes: allDishes.filter(Boolean), diets: allDiets.filter(Boolean) };
   if (cells.isExport)
     return {
@@ -72,6 +80,8 @@ export function foodOf(cells: RowCells, place: Place, meanings: Meanings, onUnkn
   return meal || food.dishes.length + food.diets.length > 0 ? readFood(food) : NO_FOOD;
 }
 
+const tidy = (name: string): string => name.trim().replace(/\s+/g, ' ');
+
 function exportedList(cell: string): string[] {
   try {
     return [...parseCsv(cell, ';')].flatMap((row) => row.cells);
@@ -81,18 +91,34 @@ function exportedList(cell: string): string[] {
   }
 }
 
-/** The circles in each circle column. */
-export const circlesOf = (cells: RowCells): string[][] =>
-  cells
-    .labels('circles')
-    .map((cell) =>
-      (cells.isExport
-        ? exportedList(cell)
-        : cell.split(/[,;|/，；、\n](?![^(]*\))/).filter(() => !saysNothing(cell))
-      )
-        .map((name) => name.trim().replace(/\s+/g, ' '))
-        .filter((name) => (cells.isExport ? name : !saysNothing(name))),
-    );
+/** The circles of a cell, and any age class among them, which is about the guest and not their companions. */
+const circlesIn = remembered((cell) => {
+  const names = saysNothing(cell)
+    ? []
+    : cell
+        .split(/[,;|/，；、\n](?![^(]*\))/)
+        .map(tidy)
+        .filter((name) => !saysNothing(name));
+  const age = names.find(
+    (name) => /^(child|kid|enfant|ni|adult|儿|小|成|大)/i.test(name) && ageClassIn(name),
+  );
+  return { names: names.filter((name) => name !== age), age };
+});
+
+/** The circles in each circle column, and the row's word on the guest's age. */
+export function circlesOf(cells: RowCells): { circles: string[][]; age: string | undefined } {
+  const labels = cells.each('circles', 'label');
+  if (cells.isExport)
+    return {
+      circles: labels.map((cell) => exportedList(cell).map(tidy).filter(Boolean)),
+      age: cells.one('age'),
+    };
+  const columns = labels.map(circlesIn);
+  return {
+    circles: columns.map(({ names }) => names),
+    age: cells.one('age') || columns.find(({ age }) => age)?.age,
+  };
+}
 
 /** By an age class, a yes or no, or an age. Null when the row does not say. */
 export function isChildBy(cell: string, isAskedYesOrNo: boolean): boolean | null {

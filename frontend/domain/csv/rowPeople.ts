@@ -5,6 +5,7 @@ import { nameKey } from '../guests/duplicates';
 import { headCountOf, namesInColumns, namesInText, type People } from '../guests/namesInText';
 import type { NameChoices } from '../guests/party';
 import { type Name, splitName } from '../guests/splitName';
+import type { Target } from './headings';
 import type { RowCells } from './rowCells';
 import { cannotBeName } from './sheet';
 import { countIn, isReplyWord, replyIn, saysNothing, yesOrNo } from './vocabulary';
@@ -20,6 +21,14 @@ export interface RowPeople extends People {
   badCount: string | null;
 }
 
+const ABOUT_OTHERS: readonly Target[] = [
+  'headCount',
+  'adults',
+  'children',
+  'companions',
+  'companionFirstName',
+  'companionStatus',
+];
 const NOBODY: People = { named: [], adults: 0, children: 0, isUnsure: false };
 const LEADING_YES = /^(yes|oui|s[ií]|是)\s*[-–:,，(（]\s*([^)）]+)[)）]?$/i;
 
@@ -38,19 +47,35 @@ function companionsIn(cell: string, language: Language, choices: NameChoices): P
   return namesInText(text, language, { plurality: choices.pluralities.get(cell), isAboutCompanions: true });
 }
 
-export function peopleOn(cells: RowCells, language: Language, choices: NameChoices): RowPeople {
-  const [whole, first, last] = [
-    cells.lines('fullName'),
-    cells.one('firstName'),
-    cells.all('lastName').join(' '),
-  ];
-  const text = first ? [first, last].filter(Boolean).join(' ') : whole;
+/** Those in the name cells. */
+function hostsOn(cells: RowCells, language: Language, choices: NameChoices): RowPeople {
+  const whole = cells.all('fullName', 'text').join('\n');
+  const [first, last] = [cells.one('firstName'), cells.all('lastName').join(' ')];
+  const text = first ? `${first} ${last}`.trim() : whole;
   const plurality = cells.isExport ? 'one' : choices.pluralities.get(text);
   const hosts = first
     ? namesInColumns(first, last || (whole && splitName(whole, language).lastName) || '', plurality)
     : last && whole
       ? namesInColumns(splitName(whole, language).firstName, last, 'one')
       : namesInText(whole, language, { plurality });
+  const { named, adults, children, isUnsure } = hosts;
+  const isOpen = isUnsure || (!cells.isExport && (plurality !== undefined || headCountOf(hosts) > 1));
+  return {
+    named,
+    adults,
+    children,
+    isUnsure,
+    hostCount: named.length,
+    namedChildren: [],
+    presplit: first || last ? named : [],
+    question: isOpen ? text : null,
+    badCount: null,
+  };
+}
+
+export function peopleOn(cells: RowCells, language: Language, choices: NameChoices): RowPeople {
+  const hosts = hostsOn(cells, language, choices);
+  if (!cells.isMapped(ABOUT_OTHERS)) return hosts;
 
   const lastNames = cells.each('companionLastName');
   const partners = cells.each('companionFirstName').map((firstName, index) => {
@@ -74,7 +99,10 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
   const known = new Set(hosts.named.map(nameKey));
   const isNew = (name: Name): boolean => !known.has(nameKey(name)) && Boolean(known.add(nameKey(name)));
   const namedIn = (lists: readonly People[]): Name[] => lists.flatMap(({ named }) => named).filter(isNew);
-  const [namedPartners, namedAdults, namedChildren] = [partners, companions, children].map(namedIn);
+  const [namedPartners, namedAdults] = [partners, companions].map(namedIn);
+  // A child may be named after a parent.
+  for (const host of hosts.named) known.delete(nameKey(host));
+  const namedChildren = namedIn(children);
 
   // "Plus one: yes" beside "Plus one's name: Max" is one person.
   const others = [...partners, ...companions];
@@ -99,7 +127,6 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
   const counts = cells.all('headCount').flatMap((cell) => countIn(cell) || []);
   const rest = counts.length > 0 ? Math.min(...counts) - named.length - unnamedChildren : 0;
   const unsure = [...companions, ...children].find(({ isUnsure }) => isUnsure);
-  const isOpen = hosts.isUnsure || (!cells.isExport && (plurality !== undefined || headCountOf(hosts) > 1));
   return {
     named,
     adults: Math.max(adults, rest),
@@ -107,8 +134,8 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
     isUnsure: hosts.isUnsure || unsure !== undefined,
     hostCount: hosts.named.length,
     namedChildren,
-    presplit: [...(first || last ? hosts.named : []), ...(lastNames.some(Boolean) ? namedPartners : [])],
-    question: unsure && !hosts.isUnsure ? unsure.cell : isOpen ? text : null,
+    presplit: [...hosts.presplit, ...(lastNames.some(Boolean) ? namedPartners : [])],
+    question: unsure && !hosts.isUnsure ? unsure.cell : hosts.question,
     badCount:
       [...cells.all('headCount'), ...cells.all('adults')].find(
         (cell) => countIn(cell) === undefined && !saysNothing(cell) && !isReplyWord(cell),

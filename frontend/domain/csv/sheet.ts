@@ -92,7 +92,8 @@ function findHeader(rows: readonly Row[]): { index: number; score: number; width
 }
 
 const isPlainValue = (cell: string): boolean =>
-  cannotBeName(cell) || isReplyWord(cell) || MEAL_WORDS.has(wordKey(cell));
+  cell.length <= LIMITS.nameLength &&
+  (cannotBeName(cell) || isReplyWord(cell) || MEAL_WORDS.has(wordKey(cell)));
 
 /** A row of unknown headings gives itself away by other words above columns of replies, meals or numbers. */
 function standsOut([top, ...below]: readonly Row[]): boolean {

@@ -80,11 +80,11 @@ export const replyIn = remembered((cell): Reply | 'silent' | undefined => {
 export const isReplyWord = (cell: string): boolean => REPLY_WORDS.has(wordKey(cell));
 
 /** What a tick-box column says, or undefined for any other word. */
-export function yesOrNo(cell: string): boolean | undefined {
+export const yesOrNo = remembered((cell): boolean | undefined => {
   const key = wordKey(cell);
   if (/^(yes|y|x|true|1|oui|vrai|si|verdadero|是|有|[✓✔✅√])$/.test(key)) return true;
   return /^(no|n|false|0|non|faux|falso|否|[✗❌])$/.test(key) ? false : undefined;
-}
+});
 
 const NOTHING_WORDS = dictionary({
   nothing: [

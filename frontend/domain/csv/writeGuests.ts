@@ -2,7 +2,6 @@ import type { Translate } from '@/locales';
 
 import { byId } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
-import { alphabetically } from '../guests/filing';
 import { EXPORTED, guardFormula } from './exportFormat';
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -28,9 +27,9 @@ function cellsOf(
   };
 }
 
-/** Every guest in alphabetical order, as Excel opens a file: with a byte-order mark and the region's separator. */
+/** Every guest, as Excel opens a file: with a byte-order mark and the region's separator. */
 export function writeGuests(doc: EventDocument, t: Translate, separator: ',' | ';'): string {
-  const rows = alphabetically(doc.guests, t.language).map((guest) => {
+  const rows = doc.guests.map((guest) => {
     const cells = cellsOf(doc, guest, t);
     return EXPORTED.map((field) => cells[field] ?? '');
   });

@@ -5,6 +5,7 @@ import type { Guest } from '../event/schema';
 import { pinyinInitial, pinyinOrder } from './pinyin';
 
 const CHINESE = /^[\p{Script=Han}·]+$/u;
+const ALREADY_PLAIN = /^[!-~]+(?: [!-~]+)*$/;
 const ACCENTS = /[\u0300-\u036f]/g;
 /** Letters that Unicode does not decompose, and the apostrophes that phones type. */
 const PLAIN_FORMS: Record<string, string> = {
@@ -30,6 +31,7 @@ export function fullName({ firstName, lastName }: Pick<Guest, 'firstName' | 'las
 
 /** Text with case, accents and stray spaces taken out, for searching and matching. */
 export function foldText(text: string): string {
+  if (ALREADY_PLAIN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(ACCENTS, '')

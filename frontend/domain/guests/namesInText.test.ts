@@ -9,6 +9,7 @@ function shown({ named, adults, children, isUnsure }) {
 
 test.each([
   ['Tom and Amy Reed', 'Tom|Reed / Amy|Reed'],
+  ['Tom\u00a0and  Amy\nBen', 'Tom / Amy / Ben'],
   ['Tom&Amy Reed', 'Tom|Reed / Amy|Reed'],
   ['Tom and Amy Rose', 'Tom|Rose / Amy|Rose'],
   ['Tom and Mary Ann', 'Tom / Mary|Ann'],
@@ -59,6 +60,7 @@ test.each([
 
   ['Ortega y Gasset, José', 'José|Ortega y Gasset'],
   ['Tom, Amy', 'Amy|Tom / ?'],
+  ['Ana\nRuiz', 'Ana|Ruiz'],
   ['Anders Sandberg', 'Anders|Sandberg'],
   ['John Y Smith', 'John Y|Smith'],
   ['José Ortega y Gasset', 'José|Ortega y Gasset'],

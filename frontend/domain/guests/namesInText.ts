@@ -28,6 +28,8 @@ const OUTSIDE_BRACKETS = '(?![^(]*\\))';
 const SEPARATORS = '[;；、\\n]| / ';
 const CONJUNCTIONS =
   '[+＋＆]|(?<![A-Z])&|& | (?:[Aa]nd|AND|[Ee]t|ET|[Pp]lus|with|avec|con|y|e(?= H?[Ii])) |(?<=[^a-z]{3}) Y (?=[^a-z]{3})';
+/** Most names have none of these, and need no closer look. */
+const MAY_JOIN = /[;；、\n/+＋＆&,，(（\d\u3400-\u9fff]|\s(and|et|plus|with|avec|con|y|e)\s/i;
 const JOINER = new RegExp(`(?:${SEPARATORS}|${CONJUNCTIONS})${OUTSIDE_BRACKETS}`);
 const SEPARATOR = new RegExp(SEPARATORS);
 const COMMA = new RegExp(`[,，]${OUTSIDE_BRACKETS}`);
@@ -133,10 +135,17 @@ const alone = (name: Name, isUnsure = false): People => ({ named: [name], adults
 
 /** Whom a text names. In one about companions, the first may be unnamed too ("wife and 2 kids"). */
 export function namesInText(
-  text: string,
+  written: string,
   language: Language,
   { plurality, isAboutCompanions }: { plurality?: Plurality; isAboutCompanions?: boolean } = {},
 ): People {
+  if (!isAboutCompanions && !MAY_JOIN.test(written)) return alone(splitName(written, language));
+  // A line break before a lone last name only wraps the cell.
+  const text = written
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/^([^\n]+)\n(\S+)$/, (whole, first: string, last: string) =>
+      isGivenName(last) || isChinese(last) ? whole : `${first} ${last}`,
+    );
   const pieces = piecesOf(text);
   const byY = plurality ?? pluralityOfY(text, pieces);
   if (byY !== 'several') return alone(splitName(text, language), byY === 'unsure');
@@ -169,7 +178,7 @@ export function namesInText(
 /** Whom a first-name and a last-name cell name together: "Tom & Amy" and "Reed", or "Kay & Bell". */
 export function namesInColumns(first: string, last: string, plurality?: Plurality): People {
   const whole = { firstName: first, lastName: last || null };
-  if (plurality === 'one') return alone(whole);
+  if (plurality === 'one' || !(MAY_JOIN.test(first) || MAY_JOIN.test(last))) return alone(whole);
   const firsts = sorted(piecesOf(first).flatMap(commaPartsOf), 1);
   const lasts = sorted(piecesOf(last), 1);
   const [adults, children] = [firsts.adults + lasts.adults, firsts.children + lasts.children];

@@ -34,6 +34,8 @@ const bare = (line: string): string =>
     .replace(/[;；、]$/, '')
     .replace(/^"([^"]*)"$/, '$1');
 
+const longLine = (line: string): Refusal =>
+  new Refusal('guests.bulk.longLine', { line, limit: LIMITS.nameLength });
 const tooMany = (): Refusal => new Refusal('guests.bulk.tooMany', { limit: LIMITS.importRows });
 
 /** Each line's name, whole or in two cells. Lines copied from a spreadsheet give their name columns, less the header. */
@@ -82,17 +84,18 @@ export function readPastedNames(
   let total = 0;
   return nameCellsIn(pasted).flatMap(({ number, first, last }) => {
     const text = last ? `${first} ${last}` : first;
+    const line = `${number}`;
+    if (text.length > LIMITS.noteLength) throw longLine(line);
     const plurality = choices.pluralities.get(text);
     const people =
       last === null ? namesInText(text, t.language, { plurality }) : namesInColumns(first, last, plurality);
     if (!people.named[0]?.firstName) return [];
-    const line = `${number}`;
     if (
       people.named.some(
         ({ firstName, lastName }) => Math.max(firstName.length, lastName?.length ?? 0) > LIMITS.nameLength,
       )
     )
-      throw new Refusal('guests.bulk.longLine', { line, limit: LIMITS.nameLength });
+      throw longLine(line);
     const headCount = headCountOf(people);
     if (headCount > LARGEST_PARTY)
       throw new Refusal('csvImport.names.largeParty', { line, limit: LARGEST_PARTY });

@@ -34,8 +34,9 @@ const initials = new Map<string, string>();
 
 /** The letter that a text in Chinese is filed under, or null for any other text. */
 export function pinyinInitial(text: string): string | null {
-  const first = text.charAt(0);
-  if (first < '\u3400' || first > '\u9fff') return null;
+  const code = text.charCodeAt(0);
+  if (!(code >= 0x3400 && code <= 0x9fff)) return null;
+  const first = text[0];
   if (!initials.has(first)) {
     const next = STARTS.findIndex(([, , start]) => pinyinOrder(start, first) > 0);
     initials.set(first, next === 0 ? 'A' : (STARTS[next - 1]?.[1] ?? 'Z'));
