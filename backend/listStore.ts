@@ -1,138 +1,146 @@
 import { timingSafeEqual } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
 
-import type { SharedGift, SharedList } from '@seating-planner/contract';
-import Database from 'better-sqlite3';
+import {
+  type ListState,
+  NO_LIST,
+  type PublishBody,
+  revise,
+  type UpdateBody,
+  versionOf,
+} from '@seating-planner/contract';
 
 import { ApiError } from './apiError';
+import { openDatabase } from './database';
+import { bytesOf, listRows } from './listRows';
 import { digest, type ListKeys } from './tokens';
+
+/** Told how many bytes a write would add. It throws to refuse them. */
+type Charge = (bytes: number) => void;
 
 /** Each method is one transaction, on disk before it returns. A refusal is thrown as an ApiError. */
 export interface ListStore {
-  publish(keys: ListKeys, list: SharedList): void;
-  read(id: string): SharedList;
-  update(keys: ListKeys, list: SharedList): SharedList;
+  publish(keys: ListKeys, body: PublishBody, charge: Charge): ListState;
+  read(id: string): ListState;
+  update(keys: ListKeys, body: UpdateBody, charge: Charge): ListState;
   /** Returns the list as it last stood, so that a reservation made a moment before is not lost. */
-  remove(keys: ListKeys): SharedList;
-  /** The receipt is a random number by which the guests' page can tell its own reservation. */
+  remove(keys: ListKeys, ifVersion?: string): ListState;
+  /** The receipt is a random number by which a guest can tell their own reservation, and take it back. */
   reserve(id: string, remoteId: string, receipt?: string): void;
-  isReservedWith(id: string, remoteId: string, receipt: string): boolean;
+  /** The secret is the list's or the receipt. With `timesFreed`, a later reservation is left alone. */
+  free(keys: ListKeys, remoteId: string, timesFreed?: number): ListState;
+  /** Those of the receipts that hold a reservation, by the gift's id. */
+  reservedWith(id: string, receipts: readonly string[]): Map<string, string>;
   close(): void;
 }
 
-const SCHEMA = `
-  CREATE TABLE IF NOT EXISTS lists (
-    id TEXT PRIMARY KEY,
-    secret_hash BLOB NOT NULL,
-    title TEXT NOT NULL
-  ) STRICT;
-  CREATE TABLE IF NOT EXISTS gifts (
-    list_id TEXT NOT NULL REFERENCES lists ON DELETE CASCADE,
-    remote_id TEXT NOT NULL,
-    position INTEGER NOT NULL,
-    title TEXT NOT NULL,
-    note TEXT,
-    price REAL,
-    url TEXT,
-    reserved INTEGER NOT NULL,
-    receipt_hash BLOB,
-    PRIMARY KEY (list_id, remote_id)
-  ) STRICT;
-`;
-
-type GiftRow = Omit<SharedGift, 'reserved'> & { reserved: number };
-
-function openDatabase(path: string): Database.Database {
-  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  const db = new Database(path);
-  db.pragma('journal_mode = WAL');
-  // WAL's default may drop the last commits in a power cut, and a guest has been told of those.
-  db.pragma('synchronous = FULL');
-  db.pragma('secure_delete = ON');
-  db.pragma('foreign_keys = ON');
-  return db.exec(SCHEMA);
-}
-
-export function openListStore(path: string): ListStore {
+export function openListStore(path: string, mostBytes: number): ListStore {
   const db = openDatabase(path);
-  const selectList = db.prepare<[string], { title: string; secretHash: Buffer }>(
-    'SELECT title, secret_hash AS secretHash FROM lists WHERE id = ?',
+  const rows = listRows(db);
+  const selectSecretHash = db.prepare<[string], Buffer>('SELECT secret_hash FROM lists WHERE id = ?').pluck();
+  const selectGift = db.prepare<
+    [string, string],
+    { reserved: number; timesFreed: number; receiptHash: Buffer | null }
+  >(
+    `SELECT reserved, times_freed AS timesFreed, receipt_hash AS receiptHash
+     FROM gifts WHERE list_id = ? AND remote_id = ? AND removed_at IS NULL`,
   );
-  const selectGifts = db.prepare<[string], GiftRow>(
-    `SELECT remote_id AS remoteId, title, note, price, url, reserved
-     FROM gifts WHERE list_id = ? ORDER BY position`,
+  const selectReceipts = db.prepare<[string], { remoteId: string; hash: string }>(
+    'SELECT remote_id AS remoteId, lower(hex(receipt_hash)) AS hash FROM gifts WHERE list_id = ? AND reserved',
   );
-  const selectGift = db.prepare<[string, string], { reserved: number; receiptHash: Buffer | null }>(
-    'SELECT reserved, receipt_hash AS receiptHash FROM gifts WHERE list_id = ? AND remote_id = ?',
-  );
-  const upsertList = db.prepare(
-    'INSERT INTO lists VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET title = excluded.title',
-  );
-  const upsertGift = db.prepare(
-    `INSERT INTO gifts VALUES (@id, @remoteId, @position, @title, @note, @price, @url, @reserved, NULL)
-     ON CONFLICT DO UPDATE SET position = @position, title = @title, note = @note, price = @price,
-       url = @url, reserved = reserved OR @reserved`,
-  );
-  const deleteOtherGifts = db.prepare(
-    'DELETE FROM gifts WHERE list_id = ? AND remote_id NOT IN (SELECT value FROM json_each(?))',
-  );
+  const selectUsedBytes = db
+    .prepare<[], number>(
+      'SELECT (page_count - freelist_count) * page_size FROM pragma_page_count, pragma_freelist_count, pragma_page_size',
+    )
+    .pluck();
+  const selectUnshared = db.prepare('SELECT 1 FROM unshared WHERE id_hash = ?');
+  const insertUnshared = db.prepare('INSERT OR IGNORE INTO unshared VALUES (?)');
   const deleteList = db.prepare('DELETE FROM lists WHERE id = ?');
-  const reserveFreeGift = db.prepare(
-    'UPDATE gifts SET reserved = 1, receipt_hash = ? WHERE list_id = ? AND remote_id = ? AND NOT reserved',
+  const reserveGift = db.prepare(
+    'UPDATE gifts SET reserved = 1, receipt_hash = ? WHERE list_id = ? AND remote_id = ?',
+  );
+  const freeGift = db.prepare(
+    'UPDATE gifts SET reserved = 0, times_freed = times_freed + 1 WHERE list_id = ? AND remote_id = ?',
   );
 
-  function findList(id: string): { title: string; secretHash: Buffer } {
-    const list = selectList.get(id);
-    if (!list) throw new ApiError('list_not_found');
+  function refuse(...reason: ConstructorParameters<typeof ApiError>): never {
+    throw new ApiError(...reason);
+  }
+
+  const read = (id: string): ListState => rows.read(id) ?? refuse('list_not_found');
+
+  const isOwner = ({ id, secret }: ListKeys): boolean =>
+    timingSafeEqual(selectSecretHash.get(id) ?? refuse('list_not_found'), digest(secret));
+
+  const findGift = (id: string, remoteId: string) =>
+    selectGift.get(id, remoteId) ?? refuse(selectSecretHash.get(id) ? 'gift_not_found' : 'list_not_found');
+
+  function readOwn(keys: ListKeys, ifVersion: string | undefined): ListState {
+    const list = isOwner(keys) ? read(keys.id) : refuse('wrong_secret');
+    return ifVersion === undefined || ifVersion === versionOf(list) ? list : refuse('list_changed');
+  }
+
+  /** Only growth is ever refused, so a list can always be shortened. */
+  function write(keys: ListKeys, before: ListState | undefined, body: UpdateBody, charge: Charge): ListState {
+    const list = revise(before ?? NO_LIST, body);
+    const growth = bytesOf(list) - (before ? bytesOf(before) : 0);
+    if (growth > 0) {
+      if ((selectUsedBytes.get() ?? 0) + growth > mostBytes) refuse('server_full');
+      charge(growth);
+    }
+    rows.write(keys, list);
     return list;
   }
 
-  function checkSecret({ id, secret }: ListKeys): void {
-    if (!timingSafeEqual(findList(id).secretHash, digest(secret))) throw new ApiError('wrong_secret');
-  }
-
-  const read = (id: string): SharedList => ({
-    title: findList(id).title,
-    gifts: selectGifts.all(id).map((gift) => ({ ...gift, reserved: gift.reserved === 1 })),
-  });
-
-  function write({ id, secret }: ListKeys, { title, gifts }: SharedList): void {
-    upsertList.run(id, digest(secret), title);
-    deleteOtherGifts.run(id, JSON.stringify(gifts.map((gift) => gift.remoteId)));
-    gifts.forEach((gift, position) =>
-      upsertGift.run({ ...gift, id, position, reserved: Number(gift.reserved) }),
-    );
-  }
-
-  const takeOut = db.transaction((keys: ListKeys) => {
-    checkSecret(keys);
-    const last = read(keys.id);
+  const takeOut = db.transaction((keys: ListKeys, ifVersion?: string) => {
+    const last = readOwn(keys, ifVersion);
     deleteList.run(keys.id);
+    insertUnshared.run(digest(keys.id));
     return last;
   }).immediate;
 
   return {
     read,
-    publish: db.transaction(write).immediate,
-    update: db.transaction((keys: ListKeys, list: SharedList) => {
-      checkSecret(keys);
-      write(keys, list);
-      return read(keys.id);
+    publish: db.transaction((keys: ListKeys, body: PublishBody, charge: Charge) => {
+      const before = rows.read(keys.id);
+      if (body.once && before) return before;
+      if (body.once && selectUnshared.get(digest(keys.id))) refuse('list_not_found');
+      return write(keys, before, body, charge);
     }).immediate,
-    remove(keys) {
-      const last = takeOut(keys);
+    update: db.transaction((keys: ListKeys, body: UpdateBody, charge: Charge) =>
+      write(keys, readOwn(keys, body.ifVersion), body, charge),
+    ).immediate,
+    remove(keys, ifVersion) {
+      const last = takeOut(keys, ifVersion);
       // The log still holds the list's old pages until it is emptied.
       db.pragma('wal_checkpoint(TRUNCATE)');
       return last;
     },
-    reserve(id, remoteId, receipt) {
-      if (reserveFreeGift.run(receipt ? digest(receipt) : null, id, remoteId).changes === 1) return;
-      findList(id);
-      throw new ApiError(selectGift.get(id, remoteId) ? 'already_reserved' : 'gift_not_found');
+    reserve: db.transaction((id: string, remoteId: string, receipt?: string) => {
+      const gift = findGift(id, remoteId);
+      const hash = receipt ? digest(receipt) : null;
+      const isRepeat = hash !== null && gift.receiptHash?.equals(hash);
+      if (isRepeat && !gift.reserved) refuse('already_reserved', 'That reservation was made and taken back.');
+      if (isRepeat) return;
+      if (gift.reserved) refuse('already_reserved');
+      reserveGift.run(hash, id, remoteId);
+    }).immediate,
+    free: db.transaction((keys: ListKeys, remoteId: string, timesFreed?: number) => {
+      const gift = findGift(keys.id, remoteId);
+      if (!isOwner(keys) && !gift.receiptHash?.equals(digest(keys.secret))) refuse('wrong_secret');
+      if (gift.reserved && gift.timesFreed === (timesFreed ?? gift.timesFreed))
+        freeGift.run(keys.id, remoteId);
+      return read(keys.id);
+    }).immediate,
+    reservedWith(id, receipts) {
+      if (receipts.length === 0) return new Map();
+      const byHash = new Map(receipts.map((receipt) => [digest(receipt).toString('hex'), receipt]));
+      return new Map(
+        selectReceipts.all(id).flatMap(({ remoteId, hash }) => {
+          const receipt = byHash.get(hash);
+          return receipt ? [[remoteId, receipt] as const] : [];
+        }),
+      );
     },
-    isReservedWith: (id, remoteId, receipt) =>
-      selectGift.get(id, remoteId)?.receiptHash?.equals(digest(receipt)) ?? false,
     close: () => void db.close(),
   };
 }

@@ -9,7 +9,7 @@ import { createApi } from './api';
 import { openListStore } from './listStore';
 import { createGuestPage } from './page/routes';
 import { ALLOWANCES, type Allowances, createLimiters } from './rateLimit';
-import type { Settings } from './settings';
+import { DEFAULT_DAILY_BYTES, DEFAULT_DATABASE_BYTES, type Settings } from './settings';
 import { createWebApp } from './webApp';
 
 export interface ServerOptions extends Settings {
@@ -25,11 +25,15 @@ export interface RunningServer {
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const webApp = options.webRoot ? createWebApp(options.webRoot) : undefined;
-  const store = openListStore(options.databasePath);
-  const limiters = createLimiters(options.allowances ?? ALLOWANCES, options.trustProxy ?? false);
+  const store = openListStore(options.databasePath, options.databaseBytes ?? DEFAULT_DATABASE_BYTES);
+  const limiters = createLimiters(
+    options.allowances ?? ALLOWANCES,
+    options.dailyBytes ?? DEFAULT_DAILY_BYTES,
+    options.trustProxy ?? false,
+  );
   const app = new Hono()
     .route('/', createApi(store, limiters, options.publicUrl))
-    .route('/', createGuestPage(store, limiters));
+    .route('/', createGuestPage(store, limiters, options.publicUrl));
   if (webApp) app.route('/', webApp);
 
   const server = createServer(getRequestListener(app.fetch));

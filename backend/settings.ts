@@ -11,12 +11,25 @@ export interface Settings {
   /** What links start with. When left out, the address at which the app reached the server. */
   publicUrl?: string;
   trustProxy?: boolean;
+  /** What one address may add in a day. */
+  dailyBytes?: number;
+  /** The size past which the database takes no new data. */
+  databaseBytes?: number;
 }
 
 export const DEFAULT_PORT = 8787;
+export const DEFAULT_DAILY_BYTES = 20e6;
+export const DEFAULT_DATABASE_BYTES = 1e9;
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 const URL_RULE = 'must be an address such as https://gifts.example.org';
+const SIZE_RULE = 'must be a number of megabytes above 0';
+
+const megabytes = z.coerce
+  .number(SIZE_RULE)
+  .positive(SIZE_RULE)
+  .transform((size) => size * 1e6)
+  .optional();
 
 const environmentSchema = z.object({
   PORT: z.coerce
@@ -32,6 +45,8 @@ const environmentSchema = z.object({
     .regex(/^[^?#]+$/, URL_RULE)
     .optional(),
   TRUST_PROXY: z.stringbool('must be true or false').default(false),
+  DAILY_MB: megabytes,
+  DATABASE_MB: megabytes,
 });
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -44,5 +59,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databasePath: data.DATABASE_PATH,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: data.TRUST_PROXY,
+    dailyBytes: data.DAILY_MB,
+    databaseBytes: data.DATABASE_MB,
   };
 }

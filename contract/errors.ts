@@ -7,9 +7,12 @@ export const ERROR_STATUS = {
   gift_not_found: 404,
   route_not_found: 404,
   already_reserved: 409,
+  list_changed: 409,
   body_too_large: 413,
   too_many_requests: 429,
+  daily_limit_reached: 429,
   server_fault: 500,
+  server_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

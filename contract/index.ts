@@ -1,4 +1,5 @@
 export * from './display';
 export * from './errors';
+export * from './revisions';
 export * from './routes';
 export * from './schemas';

@@ -1,4 +1,4 @@
-import { buildEvent } from '@/testing/buildEvent';
+import { buildEvent, times } from '@/testing/buildEvent';
 
 import { button, dialog, expect, field, openEvent, seriousFindings, storedEvent, test } from './support';
 import { PHONE } from './support/chromium';
@@ -76,7 +76,7 @@ for (const colorScheme of ['dark', 'light']) {
     await button(page, 'Reserve').click();
     await page.getByRole('link', { name: 'Cancel' }).click();
     await button(page, 'Reserve').click();
-    await expect(page.getByText('This cannot be undone.')).toBeVisible();
+    await expect(page.getByText('Reserve this gift?')).toBeVisible();
     expect(await seriousFindings(page)).toEqual([]);
     await request.post(`/v1/lists/${list.remoteListId}/gifts/a/reservation`);
     await button(page, 'Yes, reserve it').click();
@@ -170,7 +170,10 @@ test('a list that is gone, or no longer ours, can be shared again', async ({
   await request.delete(api, { headers });
   await button(page, 'Refresh').click();
   await expect(page.getByText('This list is no longer on the server')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
   await button(page, 'Share again').click();
+  await expect(dialog(page)).toContainText('forget its key');
+  await button(dialog(page), 'Share again').click();
   await expect(button(page, 'Refresh')).toBeEnabled();
   const doc = await storedEvent(page);
   expect(doc.giftShare.url).not.toBe(link);
@@ -180,20 +183,78 @@ test('a list that is gone, or no longer ours, can be shared again', async ({
   await expect(page.getByText('This list is no longer yours to edit')).toBeVisible();
 });
 
-test('after an old backup, gifts that only the server has are not removed unasked', async ({
+test('a conflict is asked about wherever the list is scrolled', async ({ page, request }) => {
+  await openEvent(page, wedding(times(30)), 'gifts');
+  const { api, headers } = await share(page);
+  await button(page, 'Gift 30, Free').click();
+  const { title, gifts } = await (await request.get(api)).json();
+  await request.put(api, {
+    headers,
+    data: { title, gifts: gifts.with(29, { ...gifts[29], title: 'Lamp' }) },
+  });
+  await field(page, 'Title').fill('Lantern');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Guests see “Lamp”. Here it is “Lantern”.')).toBeInViewport();
+  await button(page, 'Use mine').click();
+  await expect.poll(() => titlesOnServer(request, api)).toContain('Lantern');
+});
+
+test('a reservation is taken back by its guest or by the planner, and a double tap makes none', async ({
+  page,
+  browser,
+}) => {
+  await openEvent(page, wedding([{ title: 'Teapot' }]), 'gifts');
+  const { link } = await share(page);
+  const guest = await browser.newPage(PHONE);
+  await guest.goto(link);
+  await button(guest, 'Reserve').click();
+  // Held at the moment when the page has just opened, which is when a second tap comes.
+  await button(guest, 'Yes, reserve it').waitFor();
+  await guest.locator('.shield').evaluate((shield) => {
+    shield.style.animationName = 'none';
+    shield.getAnimations();
+    shield.style.animation = 'shield 0.7s paused';
+  });
+  const { x, y } = await button(guest, 'Yes, reserve it').boundingBox();
+  await guest.touchscreen.tap(x + 40, y + 20);
+  await guest.reload();
+  await button(guest, 'Yes, reserve it').click();
+  await expect(guest.getByRole('status')).toContainText('Thank you!');
+
+  await guest.goto(link);
+  await button(guest, 'Take back my reservation').click();
+  await button(guest, 'Yes, take it back').click();
+  await button(guest, 'Reserve').click();
+  await button(guest, 'Yes, reserve it').click();
+  await expect(guest.getByRole('status')).toContainText('Thank you!');
+  await button(page, 'Refresh').click();
+  await button(page, 'Teapot, Reserved').click();
+  await button(page, 'Free this gift').click();
+  await button(dialog(page), 'Free this gift').click();
+  await expect(async () => {
+    await guest.goto(link);
+    await expect(button(guest, 'Reserve')).toBeVisible({ timeout: 100 });
+  }).toPass();
+  await guest.close();
+});
+
+test('a failed Unshare stays pending through a restart, and is done when the server is back', async ({
   page,
   request,
+  expectConsoleError,
 }) => {
+  expectConsoleError(/ERR_FAILED/);
   await openEvent(page, wedding(), 'gifts');
   const { api } = await share(page);
-  const backup = await storedEvent(page);
-  await addGift(page, 'Lamp');
-  await expect.poll(() => titlesOnServer(request, api)).toContain('Lamp');
-
-  await openEvent(page, backup, 'gifts');
-  await expect(page.getByText('Guests still see “Lamp”.')).toBeVisible();
-  await button(page, 'Keep on the list').click();
-  await expect(button(page, 'Lamp, Free')).toBeVisible();
+  await page.route('**/v1/**', (route) => route.abort());
+  await button(page, 'Unshare').click();
+  await button(dialog(page), 'Unshare').click();
+  await expect.poll(async () => (await storedEvent(page)).giftShare.isUnsharing).toBe(true);
+  await page.reload();
+  await expect(page.getByText('Not unshared yet: the link still works')).toBeVisible();
+  await page.unroute('**/v1/**');
+  await expect(button(page, 'Share gift list')).toBeEnabled({ timeout: 30_000 });
+  expect((await request.get(api)).status()).toBe(404);
 });
 
 test('an event deleted offline is unshared once the server can be reached', async ({

@@ -30,6 +30,36 @@ test('the loser of a race is told so, and a winner who taps twice is not', async
   expect(await read(`${list.url}?gift=a`)).toContain('If that was not you');
 });
 
+test('a guest takes a reservation back from the same browser, and the address tells others nothing', async () => {
+  const list = await publish(server.url, [gift('a'), gift('b')]);
+  const send = (step, remoteId, receipt, Cookie = '') =>
+    fetch(list.url, {
+      method: 'POST',
+      headers: { Cookie },
+      body: new URLSearchParams({ step, gift: remoteId, receipt }),
+    });
+  const cookieOf = (response) => response.headers.get('Set-Cookie').split(';')[0];
+  const [first, second] = ['1'.repeat(32), '2'.repeat(32)];
+  const reserved = await send('reserve', 'b', second, cookieOf(await send('reserve', 'a', first)));
+  expect(reserved.url).toBe(list.url);
+  expect(reserved.headers.get('Set-Cookie')).toContain(`Path=/l/${list.remoteListId}; HttpOnly`);
+  const own = await read(list.url, { headers: { Cookie: cookieOf(reserved) } });
+  expect(own.match(/Take back my reservation/g)).toHaveLength(2);
+  expect(await read(`${list.url}?gift=a&receipt=${first}`)).not.toMatch(/for you to give|Take back/);
+
+  const reservations = async () => JSON.parse(await read(list.api)).gifts.map((each) => each.reserved);
+  await send('free', 'a', second);
+  expect(await (await send('askBack', 'a', first)).text()).toContain('Yes, take it back');
+  expect(await reservations()).toEqual([true, true]);
+  expect(await (await send('free', 'a', first)).text()).toContain('was taken back');
+  expect(await reservations()).toEqual([false, true]);
+});
+
+test('a link with a trailing slash opens the list', async () => {
+  const list = await publish(server.url, [gift('a')]);
+  expect(await read(`${list.url}/`)).toContain('Gift a');
+});
+
 test('a gift or a list that goes while the guest decides is explained', async () => {
   const list = await publish(server.url, [gift('a')]);
   const confirm = await choose(list, 'a');

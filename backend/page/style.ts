@@ -9,6 +9,7 @@ const variables = (colors: Colors): string => `
   --warning: ${colors.warning}; --warning-tint: ${colors.tint.warning};
 `;
 
+// The shield lies over a page that a tap has just opened, so that a double tap cannot also answer it.
 export const STYLE = `
 :root { ${variables(PALETTES.light)} }
 @media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
@@ -29,16 +30,18 @@ a { display: flex; align-items: center; align-self: start; min-height: 44px; col
 button, .second { flex: 1 1 auto; justify-content: center; min-height: 48px; padding: 0 20px; border-radius: 999px;
   font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
 button { border: 0; background: var(--action); color: var(--inverse); }
-.second { border: 1px solid var(--border); color: var(--text); }
+.second { border: 1px solid var(--border); background: none; color: var(--text); }
 button:active, a:active { opacity: 0.7; }
 .label { color: var(--quiet); font-size: 0.75rem; font-weight: 600; letter-spacing: 0.05em; text-transform: uppercase; }
+.shield { position: fixed; inset: 0; visibility: hidden; animation: shield 0.7s; }
+@keyframes shield { from, to { visibility: visible; } }
 .quiet { color: var(--quiet); }
 .note { white-space: pre-line; }
 .price { font-weight: 700; font-variant-numeric: tabular-nums; }
 .pill { align-self: start; padding: 4px 12px; border-radius: 999px; background: var(--success-tint);
   color: var(--success); font-size: 0.875rem; font-weight: 600; }
 .notice { width: 100%; font-weight: 600; }
-.won, .lost, .taken, .removed { padding: 12px; border-left: 3px solid var(--warning); border-radius: 12px;
+.won, .freed, .lost, .taken, .removed { padding: 12px; border-left: 3px solid var(--warning); border-radius: 12px;
   background: var(--warning-tint); }
-.won { border-color: var(--success); background: var(--success-tint); }
+.won, .freed { border-color: var(--success); background: var(--success-tint); }
 `;

@@ -10,7 +10,10 @@ type Html = ReturnType<typeof html>;
 /** The gift that the guest chose, and how far they have got with it. */
 export type Choice =
   | { remoteId: string; step: 'ask'; receipt: string }
-  | { remoteId: string; step: 'won' | 'lost' | 'taken' | 'removed' };
+  | { remoteId: string; step: 'askBack' | 'won' | 'freed' | 'lost' | 'taken' | 'removed' };
+
+/** The receipts of the gifts that this guest has reserved, by the gift's id. */
+export type Receipts = ReadonlyMap<string, string>;
 
 /** The chosen gift's anchor, so that a long list opens where the guest was. */
 export const CHOSEN = 'chosen';
@@ -41,28 +44,50 @@ function link(url: string): Html {
   return html`<a href="${url}" target="_blank" rel="noopener noreferrer nofollow">${host}</a>`;
 }
 
-function action(gift: SharedGift, headingId: string, choice: Choice | null, say: Messages): Html {
+function action(
+  gift: SharedGift,
+  headingId: string,
+  choice: Choice | null,
+  ownReceipt: string | undefined,
+  say: Messages,
+): Html {
   const giftField = html`<input type="hidden" name="gift" value="${gift.remoteId}" />`;
-  if (choice?.step === 'ask') {
-    return html`<form method="post" action="?#${CHOSEN}">
-      <p class="notice" id="question">${say.ask}</p>
+  // A receipt travels in a form's body and never in an address, which a guest may forward.
+  const post = (step: string, receipt: string, content: Html): Html =>
+    html`<form method="post" action="?#${CHOSEN}">
       ${giftField}
-      <input type="hidden" name="receipt" value="${choice.receipt}" />
-      <button aria-describedby="${headingId} question">${say.confirm}</button>
-      <a class="second" href="?#${headingId}">${say.cancel}</a>
+      <input type="hidden" name="receipt" value="${receipt}" />
+      <input type="hidden" name="step" value="${step}" />
+      ${content}
     </form>`;
+  const question = (text: string, answer: string): Html =>
+    html`<p class="notice" id="question">${text}</p>
+      <button aria-describedby="${headingId} question">${answer}</button>
+      <a class="second" href="?#${headingId}">${say.cancel}</a>`;
+
+  if (choice?.step === 'ask') return post('reserve', choice.receipt, question(say.ask, say.confirm));
+  if (choice?.step === 'askBack' && ownReceipt)
+    return post('free', ownReceipt, question(say.askBack, say.confirmBack));
+  const notice = choice && html`<p class="notice ${choice.step}" role="status">${say[choice.step]}</p>`;
+  if (!gift.reserved) {
+    return html`${notice}
+      <form action="#${CHOSEN}">
+        ${giftField}
+        <button aria-describedby="${headingId}">${say.reserve}</button>
+      </form>`;
   }
-  if (gift.reserved) {
-    return html`<p class="pill">${say.reserved}</p>
-      ${choice && html`<p class="notice ${choice.step}" role="status">${say[choice.step]}</p>`}`;
-  }
-  return html`<form action="#${CHOSEN}">
-    ${giftField}
-    <button aria-describedby="${headingId}">${say.reserve}</button>
-  </form>`;
+  const takeBack = html`<button class="second" aria-describedby="${headingId}">${say.takeBack}</button>`;
+  return html`<p class="pill">${say.reserved}</p>
+    ${notice ?? (ownReceipt && html`<p class="notice">${say.yours}</p>`)}
+    ${ownReceipt && post('askBack', ownReceipt, takeBack)}`;
 }
 
-export function listPage(language: Language, list: SharedList, choice: Choice | null): Html {
+export function listPage(
+  language: Language,
+  list: SharedList,
+  choice: Choice | null,
+  receipts: Receipts,
+): Html {
   const say = MESSAGES[language];
   const cards = list.gifts.map((gift, index) => {
     const own = choice?.remoteId === gift.remoteId ? choice : null;
@@ -73,7 +98,7 @@ export function listPage(language: Language, list: SharedList, choice: Choice | 
         ${gift.price !== null && html`<p class="price">${formatPrice(gift.price, language)}</p>`}
       </header>
       ${gift.note && html`<p class="quiet note" dir="auto">${gift.note}</p>`} ${gift.url && link(gift.url)}
-      ${action(gift, headingId, own, say)}
+      ${action(gift, headingId, own, receipts.get(gift.remoteId), say)}
     </li>`;
   });
   return layout(
@@ -85,7 +110,8 @@ export function listPage(language: Language, list: SharedList, choice: Choice | 
       ${choice?.step === 'removed' && html`<p class="notice removed" role="status">${say.removed}</p>`}
       <ul>
         ${cards}
-      </ul>`,
+      </ul>
+      ${choice && html`<div class="shield"></div>`}`,
   );
 }
 

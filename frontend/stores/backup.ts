@@ -1,17 +1,13 @@
-import { LIMITS } from '@/constants/limits';
-import { readBackup, writeBackup } from '@/domain/event/backup';
+import { writeBackupFiles } from '@/domain/event/backup';
 import { today } from '@/domain/event/calendar';
-import { copyName, duplicateEvent, withNewId } from '@/domain/event/create';
-import { Refusal } from '@/domain/event/refusal';
 import type { EventDocument } from '@/domain/event/schema';
-import { takeReservations, toSharedList } from '@/domain/gifts/sharing';
+import { endShare } from '@/domain/gifts/sharing';
 import { readEventText } from '@/services/eventStorage';
-import { pickFile, safeFileName, shareText } from '@/services/files';
+import { safeFileName, shareText } from '@/services/files';
 
-import { ask, inform } from './dialog';
-import { putEvent } from './editing';
-import { settleShareBeforeRemoval } from './giftRemoval';
-import { allEvents, getEvent, useLibrary } from './library';
+import { withProgress } from './backupProgress';
+import { ask, confirm } from './dialog';
+import { allEvents, useLibrary } from './library';
 import { currentT } from './preferences';
 import { showToast } from './toast';
 
@@ -19,61 +15,55 @@ import { showToast } from './toast';
 export async function exportBackup(): Promise<void> {
   const t = currentT();
   const events = allEvents();
-  if (events.length === 0) return showToast(t('backup.nothingToExport'));
-  await shareJson(t('backup.fileName', { day: today() }), async () => writeBackup(events));
+  const count = useLibrary.getState().unreadable.size;
+  const leftOut = { title: t('backup.leftOut.title', { count }), message: t('backup.leftOut.message') };
+  if (events.length === 0) return showToast(count > 0 ? leftOut.message : t('backup.nothingToExport'));
+  if (count > 0 && !(await confirm({ ...leftOut, label: t('backup.leftOut.exportOthers') }))) return;
+  await exportEvents(t('backup.fileName', { day: today() }), events);
+}
+
+/** Shares one event, to hand to someone. The key to its gift list goes along only when that is asked for. */
+export async function exportEvent(doc: EventDocument): Promise<void> {
+  const t = currentT();
+  const answer = !doc.giftShare
+    ? 'without'
+    : await ask({
+        title: t('backup.key.title'),
+        message: t('backup.key.message'),
+        answers: (['without', 'with'] as const).map((value) => ({ value, label: t(`backup.key.${value}`) })),
+      });
+  if (answer) await exportEvents(`${today()} ${doc.event.name}`, [answer === 'with' ? doc : endShare(doc)]);
 }
 
 /** Shares a stored document that this version cannot read, exactly as it is stored. */
-export function exportUnreadable(id: string): Promise<void> {
-  return shareJson(id, async () => (await readEventText(id)) ?? '');
+export async function exportUnreadable(id: string): Promise<void> {
+  await withRetry(async () => shareText(safeFileName(id, 'json'), (await readEventText(id)) ?? ''));
 }
 
-async function shareJson(name: string, getText: () => Promise<string>): Promise<void> {
+async function exportEvents(name: string, events: readonly EventDocument[]): Promise<void> {
+  const t = currentT();
+  const files = (await withProgress('export', writeBackupFiles(events))) ?? [];
+  await withRetry(async () => {
+    if (files.length === 1) return shareText(safeFileName(name, 'json'), files[0]);
+    for (const [index, text] of files.entries()) {
+      const part = { number: index + 1, total: files.length };
+      // A browser allows one download for each tap.
+      const question = {
+        title: t('backup.parts.title', { total: part.total }),
+        message: t('backup.parts.message'),
+      };
+      if (!(await confirm({ ...question, label: t('backup.parts.export', part) }))) return;
+      await shareText(safeFileName(`${name} (${part.number}-${part.total})`, 'json'), text);
+    }
+  });
+}
+
+async function withRetry(share: () => Promise<void>): Promise<void> {
   const t = currentT();
   try {
-    await shareText(safeFileName(name, 'json'), await getText());
+    await share();
   } catch {
-    const action = { label: t('common.retry'), onPress: () => shareJson(name, getText) };
+    const action = { label: t('common.retry'), onPress: () => withRetry(share) };
     showToast(t('backup.exportFailed'), { tone: 'danger', action });
   }
-}
-
-/** Picks a backup and imports it whole or not at all. */
-export async function importBackup(): Promise<void> {
-  const t = currentT();
-  try {
-    const file = await pickFile(LIMITS.backupBytes);
-    if (!file) return;
-    const chosen: EventDocument[] = [];
-    for (const doc of readBackup(file.bytes)) {
-      const version = await chooseVersion(doc);
-      if (!version) return;
-      chosen.push(version);
-    }
-    const count = chosen.filter(putEvent).length;
-    if (count === chosen.length) showToast(t('backup.imported', { count }), { tone: 'success' });
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    await inform(t('backup.refused.title'), error.explain(t));
-  }
-}
-
-/** The form in which an imported event is stored, or null when the planner cancels. */
-async function chooseVersion(doc: EventDocument): Promise<EventDocument | null> {
-  const t = currentT();
-  if (useLibrary.getState().unreadable.has(doc.event.id)) return withNewId(doc);
-  const existing = getEvent(doc.event.id);
-  if (!existing) return doc;
-  const answer = await ask({
-    title: t('backup.exists.title', { event: existing.event.name }),
-    message: t('backup.exists.message'),
-    answers: [
-      { value: 'both', label: t('backup.exists.keepBoth') },
-      { value: 'replace', label: t('backup.exists.replace'), destructive: true },
-    ],
-  });
-  if (answer === 'both') return duplicateEvent(doc, copyName(doc, allEvents(), t));
-  if (answer === null || !(await settleShareBeforeRemoval(existing, doc))) return null;
-  // An old backup must not free a gift that has been bought since.
-  return takeReservations(doc, toSharedList(existing));
 }

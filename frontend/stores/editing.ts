@@ -91,7 +91,10 @@ function change(eventId: string, step: (timeline: Timeline) => Timeline): EditOu
   return explainingRefusal(() => {
     const { doc, history } = step(timeline);
     if (isSameData(doc, timeline.doc)) return 'unchanged';
-    return commit({ doc: { ...doc, event: { ...doc.event, updatedAt: new Date().toISOString() } }, history });
+    // A refresh that brings nothing new is no change to the event.
+    const isRefresh = isSameData({ ...doc, giftShare: null }, { ...timeline.doc, giftShare: null });
+    const event = isRefresh ? doc.event : { ...doc.event, updatedAt: new Date().toISOString() };
+    return commit({ doc: { ...doc, event }, history });
   });
 }
 

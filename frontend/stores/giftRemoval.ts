@@ -17,13 +17,10 @@ import { currentT } from './preferences';
 import { showToast } from './toast';
 
 /**
- * To be called before any event is deleted, or replaced by `replacement`. For a shared one it offers to
- * unshare, and stores the secret apart from the event until the server confirms. False means: keep the event.
+ * To be called before any event is deleted. For a shared one it offers to unshare,
+ * and stores the secret apart from the event until the server confirms. False means: keep the event.
  */
-export async function settleShareBeforeRemoval(
-  doc: EventDocument,
-  replacement?: EventDocument,
-): Promise<boolean> {
+export async function settleShareBeforeRemoval(doc: EventDocument): Promise<boolean> {
   const t = currentT();
   const eventId = doc.event.id;
   // A publish that is under way is about to bring a secret.
@@ -32,7 +29,7 @@ export async function settleShareBeforeRemoval(
   try {
     if (!share) {
       await abandonPublish(eventId);
-    } else if (share.remoteListId !== replacement?.giftShare?.remoteListId) {
+    } else {
       const answer = await ask({
         title: t('gifts.removal.title', { event: doc.event.name }),
         message: t('gifts.removal.message'),

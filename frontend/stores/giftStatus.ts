@@ -1,20 +1,28 @@
-import type { SharedGift } from '@seating-planner/contract';
 import { create } from 'zustand';
 
+import type { Conflict } from '@/domain/gifts/conflicts';
 import type { FailureCode } from '@/services/giftShare';
 
-export type ShareProblem = 'unreachable' | 'timeout' | 'busy' | 'refused' | 'notSaved' | 'notYours' | 'gone';
+export type ShareProblem =
+  | 'unreachable'
+  | 'timeout'
+  | 'busy'
+  | 'refused'
+  | 'dailyLimit'
+  | 'serverFull'
+  | 'tooLarge'
+  | 'notSaved'
+  | 'notYours'
+  | 'gone';
 
 export interface ShareStatus {
-  /** The exchange with the server that is under way, or else the last one. */
-  task: 'share' | 'refresh' | 'unshare' | null;
   isWorking: boolean;
   problem: ShareProblem | null;
-  /** The server's gifts that the planner must keep or remove before anything more is sent. */
-  surprises: readonly SharedGift[];
+  /** What the planner must settle before her edits are sent. */
+  conflicts: readonly Conflict[];
 }
 
-export const AT_REST: ShareStatus = { task: null, isWorking: false, problem: null, surprises: [] };
+export const AT_REST: ShareStatus = { isWorking: false, problem: null, conflicts: [] };
 
 /** How each event's dealings with the gift server stand, by event id. It is not stored. */
 export const useGiftStatus = create<{ byEvent: ReadonlyMap<string, ShareStatus> }>(() => ({
@@ -32,12 +40,14 @@ const PROBLEMS: Partial<Record<FailureCode, ShareProblem>> = {
   unreachable: 'unreachable',
   timeout: 'timeout',
   too_many_requests: 'busy',
+  daily_limit_reached: 'dailyLimit',
+  server_full: 'serverFull',
   wrong_secret: 'notYours',
   list_not_found: 'gone',
 };
 
 export const problemOf = (code: FailureCode): ShareProblem => PROBLEMS[code] ?? 'refused';
 
-/** The link is of no more use to this device, so trying again cannot help. */
+/** The link seems of no more use to this device, so the app does not try again by itself. */
 export const isShareLost = (problem: ShareProblem | null): boolean =>
   problem === 'gone' || problem === 'notYours';

@@ -5,7 +5,6 @@ import { LIMITS } from '@/constants/limits';
 import { changedFields } from '@/domain/event/changedFields';
 import type { EventDetails } from '@/domain/event/schema';
 import { useT } from '@/hooks/useT';
-import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { DayInput } from '@/services/dayInput';
 import { confirmDiscard } from '@/stores/dialog';
 import { useTheme } from '@/theme';
@@ -38,7 +37,6 @@ export function EventFormSheet({ event, onSave, onClose }: EventFormSheetProps):
   };
   const changed = changedFields(initial, { name, date });
   const isTouched = isDateInvalid || Object.keys(changed).length > 0;
-  useUnloadWarning(isTouched);
 
   const clearDate = (): void => {
     setDate(null);

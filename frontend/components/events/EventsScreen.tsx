@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackupSheets } from '@/components/backup/BackupSheets';
+import { ReplacedEvents } from '@/components/backup/ReplacedEvents';
 import { Button, EmptyState, IconButton, Row, Screen, Text } from '@/components/ui';
 import { hubRoute } from '@/constants/routes';
 import { inCalendarOrder } from '@/domain/event/calendar';
@@ -11,7 +13,7 @@ import { sampleWedding } from '@/domain/sample/sampleWedding';
 import { useHeldWhileCovered } from '@/hooks/useHeldWhileCovered';
 import { useT } from '@/hooks/useT';
 import { useToday } from '@/hooks/useToday';
-import { importBackup } from '@/stores/backup';
+import { importBackup } from '@/stores/backupImport';
 import { putEvent } from '@/stores/editing';
 
 import { EventCard } from './EventCard';
@@ -47,6 +49,7 @@ export function EventsScreen(): ReactElement {
       }
     >
       <UnreadableEvents />
+      <ReplacedEvents />
       {events.length === 0 ? (
         <EmptyState
           icon="calendar-outline"
@@ -87,6 +90,7 @@ export function EventsScreen(): ReactElement {
           onClose={() => setCreating(false)}
         />
       )}
+      <BackupSheets />
     </Screen>
   );
 }

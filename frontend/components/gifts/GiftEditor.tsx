@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button, Field, IconButton, Sheet } from '@/components/ui';
+import { changedFields } from '@/domain/event/changedFields';
 import { isSameData } from '@/domain/event/history';
-import { addGift, deleteGift, updateGift } from '@/domain/gifts/edits';
+import { addGift, deleteGift, freeGift, updateGift } from '@/domain/gifts/edits';
 import { type GiftForm, type GiftFormErrors, readGiftForm, toGiftForm } from '@/domain/gifts/form';
 import type { Gift } from '@/domain/gifts/schema';
 import { useEventId } from '@/hooks/useEvent';
@@ -37,13 +38,16 @@ export function GiftEditor({ gift, onClose }: GiftEditorProps): ReactElement {
     const { details, errors: found } = readGiftForm(form);
     setErrors(found);
     if (!details) return;
+    // Another tab or phone may have changed the other fields while the form was open.
+    const touched = Object.keys(changedFields(initial, form)).map((name) => [name, details[name as never]]);
     const outcome = editGifts(eventId, (doc) =>
-      gift ? updateGift(doc, gift.id, details) : addGift(doc, details),
+      gift ? updateGift(doc, gift.id, Object.fromEntries(touched)) : addGift(doc, details),
     );
     if (outcome !== 'refused') onClose();
   }
 
-  async function remove({ id, title, reserved }: Gift): Promise<void> {
+  async function remove(seen: Gift): Promise<void> {
+    const { id, title, reserved } = seen;
     const agreed = await confirm({
       title: t('gifts.delete.title', { title }),
       message: t(reserved ? 'gifts.delete.reserved' : 'gifts.delete.message'),
@@ -52,7 +56,17 @@ export function GiftEditor({ gift, onClose }: GiftEditorProps): ReactElement {
     });
     if (!agreed) return;
     onClose();
-    editGifts(eventId, (doc) => deleteGift(doc, id, reserved));
+    editGifts(eventId, (doc) => deleteGift(doc, id, seen));
+  }
+
+  async function free(seen: Gift): Promise<void> {
+    const agreed = await confirm({
+      title: t('gifts.release.title', { title: seen.title }),
+      message: t('gifts.release.message'),
+      label: t('gifts.release.action'),
+      destructive: true,
+    });
+    if (agreed) editGifts(eventId, (doc) => freeGift(doc, seen.id, seen));
   }
 
   async function close(): Promise<void> {
@@ -86,6 +100,9 @@ export function GiftEditor({ gift, onClose }: GiftEditorProps): ReactElement {
         onSubmitEditing={save}
       />
       <Field {...field('note')} multiline />
+      {gift?.reserved && (
+        <Button icon="lock-open-outline" label={t('gifts.release.action')} onPress={() => free(gift)} />
+      )}
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { space } from '@/theme';
 
 import { GiftEditor } from './GiftEditor';
 import { GiftRow } from './GiftRow';
+import { ShareAlerts } from './ShareAlerts';
 import { SharePanel } from './SharePanel';
 
 export function GiftsScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function GiftsScreen(): ReactElement {
       layout="list"
       footer={hasGifts && <Button {...add} variant="primary" />}
     >
+      <ShareAlerts />
       <FlatList
         data={gifts}
         keyExtractor={(gift) => gift.id}

@@ -11,22 +11,18 @@ import { giftServer } from '@/services/giftShare';
 import { canSendLinks, copyLink, openLink, sendLink } from '@/services/giftShare/links';
 import { confirm } from '@/stores/dialog';
 import { refreshGifts, unshareGifts } from '@/stores/giftSharing';
-import type { ShareStatus } from '@/stores/giftStatus';
 import { showToast } from '@/stores/toast';
 import type { Tone } from '@/theme';
 
-interface LinkCardProps {
-  share: GiftShare;
-  status: ShareStatus;
-  isCutOff: boolean;
-}
+import { useShareState } from './useShareState';
 
-export function LinkCard({ share, status, isCutOff }: LinkCardProps): ReactElement {
+export function LinkCard({ share }: { share: GiftShare }): ReactElement {
   const t = useT();
   const doc = useEvent();
   const url =
     share.url ?? (giftServer.url && giftServer.url + fillPath(LIST_PAGE, { id: share.remoteListId }));
-  const isUnsharing = status.isWorking && status.task === 'unshare';
+  const { isWorking, isCutOff } = useShareState();
+  const { isUnsharing } = share;
   const time = new Date(share.lastSyncedAt).toLocaleString(t.language, {
     day: 'numeric',
     month: 'short',
@@ -50,8 +46,8 @@ export function LinkCard({ share, status, isCutOff }: LinkCardProps): ReactEleme
       {hasUnsentChanges(doc) ? (
         <Remark
           icon="cloud-upload-outline"
-          tone={status.isWorking ? 'quiet' : 'warning'}
-          text={t('gifts.state.unsent')}
+          tone={isWorking ? 'quiet' : 'warning'}
+          text={t(isUnsharing ? 'gifts.state.unsharing' : 'gifts.state.unsent')}
         />
       ) : (
         <Remark icon="cloud-done-outline" tone="quiet" text={t('gifts.state.checked', { time })} />
@@ -63,7 +59,7 @@ export function LinkCard({ share, status, isCutOff }: LinkCardProps): ReactEleme
           label={t('gifts.refresh')}
           icon="refresh"
           disabled={isCutOff || isUnsharing}
-          busy={status.isWorking && !isUnsharing}
+          busy={isWorking && !isUnsharing}
           onPress={() => refreshGifts(doc.event.id)}
         />
         <Button
@@ -71,7 +67,7 @@ export function LinkCard({ share, status, isCutOff }: LinkCardProps): ReactEleme
           grow
           label={t('gifts.unshare.action')}
           disabled={isCutOff}
-          busy={isUnsharing}
+          busy={isUnsharing && isWorking}
           onPress={unshare}
         />
       </Row>

@@ -2,32 +2,24 @@ import type { ReactElement } from 'react';
 
 import { Button, Card, Stack, Text } from '@/components/ui';
 import { useEvent } from '@/hooks/useEvent';
-import { useOnline } from '@/hooks/useOnline';
 import { useT } from '@/hooks/useT';
-import { giftServer } from '@/services/giftShare';
 import { shareGifts } from '@/stores/giftSharing';
-import { AT_REST, isShareLost, useGiftStatus } from '@/stores/giftStatus';
+import { isShareLost } from '@/stores/giftStatus';
 
 import { LinkCard } from './LinkCard';
-import { ShareNotice, SurpriseQuestion } from './ShareNotice';
+import { ShareNotice } from './ShareNotice';
+import { useShareState } from './useShareState';
 
-/** Everything about sharing, above the gifts. */
+/** The link, or the offer of one, above the gifts. */
 export function SharePanel(): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const online = useOnline();
-  const status = useGiftStatus(({ byEvent }) => byEvent.get(doc.event.id) ?? AT_REST);
-  const blocker = giftServer.lacking ?? (online ? null : 'offline');
-  const notice = blocker ?? status.problem;
-  const isCutOff = blocker !== null || status.problem === 'unreachable';
+  const { blocker, problem, isWorking, isCutOff } = useShareState();
 
   return (
     <Stack>
-      {notice && <ShareNotice notice={notice} isWorking={status.isWorking} />}
-      {status.surprises.length > 0 && <SurpriseQuestion gifts={status.surprises} />}
-      {doc.giftShare && !isShareLost(status.problem) && (
-        <LinkCard share={doc.giftShare} status={status} isCutOff={isCutOff} />
-      )}
+      {blocker && blocker !== 'offline' && <ShareNotice notice={blocker} isWorking={false} />}
+      {doc.giftShare && !isShareLost(problem) && <LinkCard share={doc.giftShare} />}
       {!doc.giftShare && (
         <Card>
           <Stack gap="xs">
@@ -43,7 +35,7 @@ export function SharePanel(): ReactElement {
             icon="link"
             variant={doc.gifts.length > 0 ? 'action' : 'outline'}
             disabled={isCutOff}
-            busy={status.isWorking}
+            busy={isWorking}
             onPress={() => shareGifts(doc.event.id)}
           />
         </Card>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { BackupSheets } from '@/components/backup/BackupSheets';
 import { Button, Card, ChipGroup, Screen, Text } from '@/components/ui';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
 import { useT } from '@/hooks/useT';
 import { APPEARANCES } from '@/services/preferenceStorage';
-import { exportBackup, importBackup } from '@/stores/backup';
+import { exportBackup } from '@/stores/backup';
+import { importBackup } from '@/stores/backupImport';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function SettingsScreen(): ReactElement {
@@ -42,6 +44,7 @@ export function SettingsScreen(): ReactElement {
       <Text variant="meta" tone="quiet" centered>
         {t('events.settings.privacy')}
       </Text>
+      <BackupSheets />
     </Screen>
   );
 }

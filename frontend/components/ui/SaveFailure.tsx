@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useT } from '@/hooks/useT';
 import { useLibrary } from '@/stores/library';
 import { saveNow } from '@/stores/persistence';
@@ -14,7 +15,9 @@ import { Text } from './Text';
 export function SaveFailure(): ReactElement | null {
   const styles = useStyles();
   const t = useT();
-  if (!useLibrary((state) => state.saveFailed)) return null;
+  const hasFailed = useLibrary((state) => state.saveFailed);
+  useAnnouncement(hasFailed ? t('events.saveFailed') : null);
+  if (!hasFailed) return null;
   return (
     <Row role="alert" style={styles.strip}>
       <Icon name="alert-circle" tone="danger" />

@@ -44,7 +44,7 @@ export function duplicateEvent(doc: EventDocument, name: string): EventDocument 
   return {
     ...copy,
     event: createEvent(name, doc.event.date, copy.event.id).event,
-    gifts: copy.gifts.map((gift) => ({ ...gift, remoteId: null, reserved: false })),
+    gifts: copy.gifts.map((gift) => ({ ...gift, remoteId: null, reserved: false, timesFreed: 0 })),
     giftShare: null,
   };
 }

@@ -1,53 +1,75 @@
-import type { SharedGift } from '@seating-planner/contract';
+import { GIFT_FIELDS, type Standing } from '@seating-planner/contract';
 
 import { newId } from '../event/ids';
 import { checkCount } from '../event/limits';
 import type { EventDocument } from '../event/schema';
 import type { GiftDetails } from './form';
-import type { Gift } from './schema';
-import { missingFrom, toSharedGift } from './sharing';
+import type { Gift, UnsentEdit } from './schema';
+import { isShared, remoteIdOf, withShare } from './sharing';
 
-/** Changes the gifts, and notes on a shared list what its server has yet to be told. */
-function withGifts(doc: EventDocument, gifts: Gift[], deleted: readonly SharedGift[] = []): EventDocument {
+const findGift = (doc: EventDocument, giftId: string): Gift | undefined =>
+  doc.gifts.find((gift) => gift.id === giftId);
+
+/** Puts a gift in the event, and notes on a shared list which of its fields the server has yet to be told. */
+function withGift(doc: EventDocument, gift: Gift, fields: readonly UnsentEdit['field'][]): EventDocument {
+  const gifts = findGift(doc, gift.id)
+    ? doc.gifts.map((other) => (other.id === gift.id ? gift : other))
+    : [...doc.gifts, gift];
   checkCount('gifts', gifts.length);
-  const giftShare = doc.giftShare && {
-    ...doc.giftShare,
-    hasUnsentGifts: true,
-    deletedGifts: [
-      ...doc.giftShare.deletedGifts,
-      ...deleted.map(({ remoteId, reserved }) => ({ remoteId, reserved })),
-    ],
-  };
-  return { ...doc, gifts, giftShare };
+  if (!isShared(doc)) return { ...doc, gifts };
+  const { edits, revision } = doc.giftShare;
+  const remoteId = remoteIdOf(gift);
+  const noted = fields
+    .filter((field) => !edits.some((edit) => edit.remoteId === remoteId && edit.field === field))
+    .map((field) => ({ remoteId, field, since: revision ?? 0 }));
+  return withShare({ ...doc, gifts }, { hasUnsentGifts: true, edits: [...edits, ...noted] });
 }
 
-export const addGift = (doc: EventDocument, details: GiftDetails): EventDocument =>
-  withGifts(doc, [
-    ...doc.gifts,
-    { id: newId(), eventId: doc.event.id, ...details, reserved: false, remoteId: null },
-  ]);
+export function addGift(doc: EventDocument, details: GiftDetails): EventDocument {
+  const gift = {
+    id: newId(),
+    eventId: doc.event.id,
+    ...details,
+    reserved: false,
+    timesFreed: 0,
+    remoteId: null,
+  };
+  return withGift(doc, gift, ['added', ...GIFT_FIELDS]);
+}
 
-export const updateGift = (doc: EventDocument, giftId: string, details: GiftDetails): EventDocument =>
-  withGifts(
-    doc,
-    doc.gifts.map((gift) => (gift.id === giftId ? { ...gift, ...details } : gift)),
+export function updateGift(doc: EventDocument, giftId: string, details: Partial<GiftDetails>): EventDocument {
+  const gift = findGift(doc, giftId);
+  if (!gift) return doc;
+  const next = { ...gift, ...details };
+  const fields = GIFT_FIELDS.filter((field) => next[field] !== gift[field]);
+  return fields.length === 0 ? doc : withGift(doc, next, fields);
+}
+
+/** Takes back the reservation that the planner saw. One that has replaced it meanwhile stays. */
+export function freeGift(doc: EventDocument, giftId: string, seen: Standing): EventDocument {
+  const gift = findGift(doc, giftId);
+  if (!gift?.reserved || gift.timesFreed !== seen.timesFreed) return doc;
+  return withGift(doc, { ...gift, reserved: false, timesFreed: gift.timesFreed + 1 }, ['freed']);
+}
+
+/** `seen` is what the planner saw when she decided, which a refresh may since have overtaken. */
+export function deleteGift(doc: EventDocument, giftId: string, seen: Standing): EventDocument {
+  const gift = findGift(doc, giftId);
+  const next = { ...doc, gifts: doc.gifts.filter((other) => other !== gift) };
+  if (!gift || !isShared(next)) return next;
+  const { edits, deletedGifts, revision } = next.giftShare;
+  const remoteId = remoteIdOf(gift);
+  // While a field of hers waits to be sent, she has not seen what others made of it.
+  const since = Math.min(
+    revision ?? 0,
+    ...edits.flatMap((edit) => (edit.remoteId === remoteId ? edit.since : [])),
   );
-
-/** `reserved` is what the planner saw when she decided, which a refresh may since have overtaken. */
-export const deleteGift = (doc: EventDocument, giftId: string, reserved: boolean): EventDocument =>
-  withGifts(
-    doc,
-    doc.gifts.filter((gift) => gift.id !== giftId),
-    doc.gifts.filter((gift) => gift.id === giftId).map((gift) => ({ ...toSharedGift(gift), reserved })),
-  );
-
-/** Takes in gifts that only the server had. */
-export const keepServerGifts = (doc: EventDocument, gifts: readonly SharedGift[]): EventDocument =>
-  withGifts(doc, [
-    ...doc.gifts,
-    ...missingFrom(doc, gifts).map((gift) => ({ id: newId(), eventId: doc.event.id, ...gift })),
-  ]);
-
-/** Lets the next update remove gifts that only the server had. */
-export const dropServerGifts = (doc: EventDocument, gifts: readonly SharedGift[]): EventDocument =>
-  withGifts(doc, doc.gifts, gifts);
+  return withShare(next, {
+    hasUnsentGifts: true,
+    edits: edits.filter((edit) => edit.remoteId !== remoteId),
+    deletedGifts: [
+      ...deletedGifts,
+      { remoteId, reserved: seen.reserved, timesFreed: seen.timesFreed, since },
+    ],
+  });
+}

@@ -1,15 +1,30 @@
-import type { Publication, SharedGift, SharedList } from '@seating-planner/contract';
+import { KEPT_UPDATE_IDS, type ListState, type SharedGift, type SharedList } from '@seating-planner/contract';
 
 import { isSameData } from '../event/history';
+import { newId } from '../event/ids';
 import type { EventDocument } from '../event/schema';
-import type { Gift } from './schema';
+import type { Gift, GiftShare } from './schema';
 
-const remoteIdOf = (gift: Gift): string => gift.remoteId ?? gift.id;
+export type SharedEvent = EventDocument & { giftShare: GiftShare };
 
-export function toSharedGift(gift: Gift): SharedGift {
-  const { title, note, price, url, reserved } = gift;
-  return { remoteId: remoteIdOf(gift), title, note, price, url, reserved };
+export const isShared = (doc: EventDocument | undefined): doc is SharedEvent => Boolean(doc?.giftShare);
+
+export const remoteIdOf = (gift: Gift): string => gift.remoteId ?? gift.id;
+
+export const byRemoteId = <Item extends { remoteId: string }>(items: readonly Item[]): Map<string, Item> =>
+  new Map(items.map((item) => [item.remoteId, item]));
+
+function plain({ remoteId, title, note, price, url, reserved, timesFreed }: SharedGift): SharedGift {
+  return { remoteId, title, note, price, url, reserved, timesFreed };
 }
+
+export const toSharedGift = (gift: Gift): SharedGift => plain({ ...gift, remoteId: remoteIdOf(gift) });
+
+export const fromSharedGift = (doc: EventDocument, gift: SharedGift): Gift => ({
+  id: newId(),
+  eventId: doc.event.id,
+  ...plain(gift),
+});
 
 /** All that ever leaves the device. */
 export const toSharedList = (doc: EventDocument): SharedList => ({
@@ -18,66 +33,37 @@ export const toSharedList = (doc: EventDocument): SharedList => ({
 });
 
 export const hasUnsentChanges = ({ event, giftShare }: EventDocument): boolean =>
-  giftShare !== null && (giftShare.hasUnsentGifts || giftShare.sentTitle !== event.name);
+  giftShare !== null &&
+  (giftShare.hasUnsentGifts || giftShare.isUnsharing || giftShare.sentTitle !== event.name);
 
-/** Nothing frees a gift, so a reservation known on either side stands, even if the server has lost it. */
-export function takeReservations(doc: EventDocument, list: SharedList): EventDocument {
-  const reserved = new Set(list.gifts.filter((gift) => gift.reserved).map((gift) => gift.remoteId));
-  const isNews = (gift: Gift): boolean => !gift.reserved && reserved.has(remoteIdOf(gift));
-  if (!doc.gifts.some(isNews)) return doc;
-  return { ...doc, gifts: doc.gifts.map((gift) => (isNews(gift) ? { ...gift, reserved: true } : gift)) };
-}
-
-export function missingFrom(doc: EventDocument, gifts: readonly SharedGift[]): SharedGift[] {
-  const here = new Set(doc.gifts.map(remoteIdOf));
-  return gifts.filter((gift) => !here.has(gift.remoteId));
-}
+export const withShare = (doc: SharedEvent, change: Partial<GiftShare>): SharedEvent => ({
+  ...doc,
+  giftShare: { ...doc.giftShare, ...change },
+});
 
 /**
- * The server's gifts that an update would remove without the planner having chosen so: those that this
- * device never had, and those that a guest reserved before the planner's deletion got through.
+ * The update for a list that has just been taken in: that list with the planner's own edits. Null if none is due.
+ * One is due after an unanswered request even if it changes nothing, so that the old request can no longer land.
  */
-export function findSurprises(doc: EventDocument, list: SharedList): SharedGift[] {
-  const deleted = new Map(doc.giftShare?.deletedGifts.map((gift) => [gift.remoteId, gift.reserved]));
-  return missingFrom(doc, list.gifts).filter(
-    ({ remoteId, reserved }) => !deleted.has(remoteId) || (reserved && !deleted.get(remoteId)),
-  );
+export function nextUpdate(doc: SharedEvent, list: ListState): SharedList | null {
+  const { edits, unanswered } = doc.giftShare;
+  const isRenamed = edits.some((edit) => edit.remoteId === null);
+  const update = { ...toSharedList(doc), title: isRenamed ? doc.event.name : list.title };
+  const isSame = isSameData(update, { title: list.title, gifts: list.gifts.map(plain) });
+  return isSame && unanswered.length === 0 ? null : update;
 }
 
-/** Records that the server now holds `sent`. Edits made while it was on its way remain unsent. */
-export function markSent(doc: EventDocument, sent: SharedList, now: string): EventDocument {
-  if (!doc.giftShare) return doc;
-  const onServer = new Set(sent.gifts.map((gift) => gift.remoteId));
-  return {
-    ...doc,
-    gifts: doc.gifts.map((gift) => (gift.remoteId ? gift : { ...gift, remoteId: gift.id })),
-    giftShare: {
-      ...doc.giftShare,
-      lastSyncedAt: now,
-      sentTitle: sent.title,
-      hasUnsentGifts: !isSameData(toSharedList(doc).gifts, sent.gifts),
-      deletedGifts: doc.giftShare.deletedGifts.filter((gift) => onServer.has(gift.remoteId)),
-    },
-  };
-}
+export const noteRequest = (doc: SharedEvent, id: string): SharedEvent =>
+  withShare(doc, {
+    hasUnsentGifts: true,
+    unanswered: [...doc.giftShare.unanswered, id].slice(-KEPT_UPDATE_IDS),
+  });
 
-export function startShare(
-  doc: EventDocument,
-  publication: Publication,
-  sent: SharedList,
-  now: string,
-): EventDocument {
-  const giftShare = {
-    eventId: doc.event.id,
-    ...publication,
-    publishedAt: now,
-    lastSyncedAt: now,
-    sentTitle: null,
-    hasUnsentGifts: false,
-    deletedGifts: missingFrom(doc, sent.gifts).map(({ remoteId, reserved }) => ({ remoteId, reserved })),
-  };
-  return markSent({ ...doc, giftShare }, sent, now);
-}
+export const startUnsharing = (doc: SharedEvent): SharedEvent => withShare(doc, { isUnsharing: true });
+
+/** A request to unshare may still be on its way. */
+export const stopUnsharing = (doc: SharedEvent): SharedEvent =>
+  noteRequest(withShare(doc, { isUnsharing: false }), newId());
 
 /** The gifts keep their reservations, which the next publish carries. */
 export const endShare = (doc: EventDocument): EventDocument => ({ ...doc, giftShare: null });

@@ -18,6 +18,12 @@ export const gifts = {
     urlLong: 'A link has %{limit} characters at most.',
   },
   reservedHint: 'A guest has reserved this gift. It stays reserved if you change it.',
+  release: {
+    action: 'Free this gift',
+    title: 'Free “%{title}”?',
+    message:
+      'Another guest can then reserve it. Whoever reserved it will not be told, so do this only if they are not bringing it.',
+  },
   delete: {
     action: 'Delete gift',
     title: 'Delete “%{title}”?',
@@ -31,6 +37,9 @@ export const gifts = {
     action: 'Share gift list',
     again: 'Share again',
     forget: 'Forget this link',
+    dropTitle: 'Give up the old link?',
+    dropMessage:
+      'This device will forget its key. If the list is still online, you can no longer change it, remove it or see its reservations.',
   },
   link: {
     title: 'Link for your guests',
@@ -43,11 +52,18 @@ export const gifts = {
     device: 'This link works on this device only, not on the rest of this network or the internet.',
   },
   refresh: 'Refresh',
-  state: { unsent: 'Some changes have not reached your guests yet.', checked: 'Last refreshed: %{time}' },
+  state: {
+    unsent: 'Some changes have not reached your guests yet.',
+    unsharing: 'The link still works until the list is unshared.',
+    checked: 'Last refreshed: %{time}',
+  },
   unshare: {
     action: 'Unshare',
     title: 'Unshare this list?',
     message: 'The link will stop working. Your gifts and their reservations stay on this device.',
+    pendingTitle: 'Not unshared yet: the link still works',
+    pendingMessage: '%{reason}. The app keeps trying while it is open.',
+    cancel: 'Keep sharing',
   },
   removal: {
     title: '“%{event}” has a shared gift list',
@@ -55,16 +71,24 @@ export const gifts = {
       'Unsharing removes it from the server, now or as soon as the server can be reached. If you leave it online, you will need a backup to change or remove it.',
     keep: 'Leave it online',
   },
-  surprise: {
-    title: {
-      one: 'The shared list has %{count} gift that is not here',
-      other: 'The shared list has %{count} gifts that are not here',
-    },
-    message: 'Guests still see %{gifts}. Your changes wait until you choose.',
-    freeGift: '“%{title}”',
-    reservedGift: '“%{title}” (reserved)',
+  conflict: {
+    renamed: 'The shared list has another title',
+    changed: '“%{title}” differs on the shared list',
+    versions: 'Guests see %{theirs}. Here it is %{ours}.',
+    quoted: '“%{text}”',
+    blank: 'nothing',
+    takeTheirs: 'Keep what guests see',
+    sendOurs: 'Use mine',
+    onlyHere: '“%{title}” is not on the shared list',
+    onlyHereMessage: 'It may have been deleted on another device, or since a backup.',
+    putBack: 'Put it on the list',
+    deleteHere: 'Delete it here',
+    onlyThere: 'Guests still see “%{title}”',
+    reservedThere: 'It is no longer here, but a guest has reserved it and may have bought it.',
+    changedThere: 'It is no longer here, but it may have been changed on another device.',
     keep: 'Keep on the list',
     remove: 'Remove from the list',
+    waiting: { one: 'Your changes wait for your answer.', other: 'Your changes wait for %{count} answers.' },
   },
   notice: {
     noServer: {
@@ -95,9 +119,21 @@ export const gifts = {
       title: 'The gift server did not take the list',
       message: 'Your gifts are unchanged. If it happens again, tell whoever runs the server.',
     },
+    dailyLimit: {
+      title: 'This network has added all it may today',
+      message: 'Your changes stay here until tomorrow, or another network. Guests can still reserve.',
+    },
+    serverFull: {
+      title: 'The gift server is full',
+      message: 'Your changes stay here, and guests can still reserve. Tell whoever runs the server.',
+    },
+    tooLarge: {
+      title: 'The shared list does not fit here',
+      message: 'With its gifts, this event would pass its limits. Delete some of the gifts that you added.',
+    },
     notSaved: {
-      title: 'The list was not shared',
-      message: 'This device could not store the list’s edit key. Free some space and try again.',
+      title: 'This device could not save',
+      message: 'The shared list is as it was. Free some space and try again.',
     },
     notYours: {
       title: 'This list is no longer yours to edit',

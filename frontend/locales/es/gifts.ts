@@ -23,6 +23,12 @@ export const gifts: Messages<'gifts'> = {
     urlLong: 'Un enlace tiene %{limit} caracteres como máximo.',
   },
   reservedHint: 'Un invitado ha reservado este regalo. Seguirá reservado aunque lo cambies.',
+  release: {
+    action: 'Liberar este regalo',
+    title: '¿Liberar «%{title}»?',
+    message:
+      'Otro invitado podrá reservarlo. No se avisará a quien lo reservó, así que hazlo solo si no lo va a llevar.',
+  },
   delete: {
     action: 'Eliminar regalo',
     title: '¿Eliminar «%{title}»?',
@@ -36,6 +42,9 @@ export const gifts: Messages<'gifts'> = {
     action: 'Compartir la lista',
     again: 'Compartir de nuevo',
     forget: 'Olvidar este enlace',
+    dropTitle: '¿Renunciar al enlace anterior?',
+    dropMessage:
+      'Este dispositivo olvidará su clave. Si la lista sigue en línea, ya no podrás cambiarla, borrarla ni ver sus reservas.',
   },
   link: {
     title: 'Enlace para tus invitados',
@@ -50,12 +59,16 @@ export const gifts: Messages<'gifts'> = {
   refresh: 'Actualizar',
   state: {
     unsent: 'Algunos cambios aún no han llegado a tus invitados.',
+    unsharing: 'El enlace funciona hasta que la lista deje de compartirse.',
     checked: 'Última actualización: %{time}',
   },
   unshare: {
     action: 'Dejar de compartir',
     title: '¿Dejar de compartir esta lista?',
     message: 'El enlace dejará de funcionar. Tus regalos y sus reservas se quedan en este dispositivo.',
+    pendingTitle: 'Aún se comparte: el enlace sigue funcionando',
+    pendingMessage: '%{reason}. La app seguirá intentándolo mientras esté abierta.',
+    cancel: 'Seguir compartiendo',
   },
   removal: {
     title: '«%{event}» tiene una lista de regalos compartida',
@@ -63,16 +76,24 @@ export const gifts: Messages<'gifts'> = {
       'Si dejas de compartirla, se borra del servidor ahora o en cuanto haya conexión. Si la dejas en línea, necesitarás una copia de seguridad para cambiarla o borrarla.',
     keep: 'Dejarla en línea',
   },
-  surprise: {
-    title: {
-      one: 'La lista compartida tiene %{count} regalo que no está aquí',
-      other: 'La lista compartida tiene %{count} regalos que no están aquí',
-    },
-    message: 'Los invitados aún ven %{gifts}. Tus cambios esperan a que elijas.',
-    freeGift: '«%{title}»',
-    reservedGift: '«%{title}» (reservado)',
+  conflict: {
+    renamed: 'La lista compartida tiene otro título',
+    changed: '«%{title}» es distinto en la lista compartida',
+    versions: 'Para los invitados: %{theirs}. Aquí: %{ours}.',
+    quoted: '«%{text}»',
+    blank: 'nada',
+    takeTheirs: 'Mantener lo que ven',
+    sendOurs: 'Usar lo mío',
+    onlyHere: '«%{title}» no está en la lista compartida',
+    onlyHereMessage: 'Puede que se eliminara en otro dispositivo o después de una copia de seguridad.',
+    putBack: 'Ponerlo en la lista',
+    deleteHere: 'Eliminarlo de aquí',
+    onlyThere: 'Los invitados aún ven «%{title}»',
+    reservedThere: 'Ya no está aquí, pero un invitado lo ha reservado y quizá ya lo compró.',
+    changedThere: 'Ya no está aquí, pero puede que se cambiara en otro dispositivo.',
     keep: 'Mantener en la lista',
     remove: 'Quitar de la lista',
+    waiting: { one: 'Tus cambios esperan tu respuesta.', other: 'Tus cambios esperan %{count} respuestas.' },
   },
   notice: {
     noServer: {
@@ -104,10 +125,24 @@ export const gifts: Messages<'gifts'> = {
       title: 'El servidor de regalos no ha aceptado la lista',
       message: 'Tus regalos no han cambiado. Si vuelve a pasar, avisa a quien gestione el servidor.',
     },
-    notSaved: {
-      title: 'La lista no se ha compartido',
+    dailyLimit: {
+      title: 'Esta red ha llegado a su límite de hoy',
       message:
-        'Este dispositivo no ha podido guardar la clave de la lista. Libera espacio e inténtalo de nuevo.',
+        'Tus cambios se quedan aquí hasta mañana o hasta que cambies de red. Los invitados pueden seguir reservando.',
+    },
+    serverFull: {
+      title: 'El servidor de regalos está lleno',
+      message:
+        'Tus cambios se quedan aquí y los invitados pueden seguir reservando. Avisa a quien gestione el servidor.',
+    },
+    tooLarge: {
+      title: 'La lista compartida no cabe aquí',
+      message:
+        'Con sus regalos, este evento superaría sus límites. Elimina algunos de los regalos que añadiste.',
+    },
+    notSaved: {
+      title: 'Este dispositivo no ha podido guardar',
+      message: 'La lista compartida no ha cambiado. Libera espacio e inténtalo de nuevo.',
     },
     notYours: {
       title: 'Ya no puedes editar esta lista',

@@ -23,6 +23,12 @@ export const gifts: Messages<'gifts'> = {
     urlLong: 'Un lien compte %{limit} caractères au plus.',
   },
   reservedHint: 'Un invité a réservé ce cadeau. Il reste réservé si vous le modifiez.',
+  release: {
+    action: 'Libérer ce cadeau',
+    title: 'Libérer « %{title} » ?',
+    message:
+      'Un autre invité pourra le réserver. La personne qui l’a réservé ne sera pas prévenue : ne le faites que si elle ne l’apporte pas.',
+  },
   delete: {
     action: 'Supprimer le cadeau',
     title: 'Supprimer « %{title} » ?',
@@ -36,6 +42,9 @@ export const gifts: Messages<'gifts'> = {
     action: 'Partager la liste',
     again: 'Partager à nouveau',
     forget: 'Oublier ce lien',
+    dropTitle: 'Abandonner l’ancien lien ?',
+    dropMessage:
+      'Cet appareil oubliera sa clé. Si la liste est encore en ligne, vous ne pourrez plus la modifier, la retirer ni voir ses réservations.',
   },
   link: {
     title: 'Lien pour vos invités',
@@ -50,12 +59,16 @@ export const gifts: Messages<'gifts'> = {
   refresh: 'Actualiser',
   state: {
     unsent: 'Certaines modifications ne sont pas encore en ligne.',
+    unsharing: 'Le lien fonctionne tant que le partage n’est pas arrêté.',
     checked: 'Dernière actualisation : %{time}',
   },
   unshare: {
     action: 'Arrêter le partage',
     title: 'Arrêter de partager cette liste ?',
     message: 'Le lien ne fonctionnera plus. Vos cadeaux et leurs réservations restent sur cet appareil.',
+    pendingTitle: 'Partage pas encore arrêté : le lien fonctionne toujours',
+    pendingMessage: '%{reason}. L’app réessaie tant qu’elle est ouverte.',
+    cancel: 'Continuer à partager',
   },
   removal: {
     title: '« %{event} » a une liste de cadeaux partagée',
@@ -63,16 +76,27 @@ export const gifts: Messages<'gifts'> = {
       'Arrêter le partage la retire du serveur, maintenant ou dès qu’il sera joignable. Si vous la laissez en ligne, il faudra une sauvegarde pour la modifier ou la retirer.',
     keep: 'La laisser en ligne',
   },
-  surprise: {
-    title: {
-      one: 'La liste partagée contient %{count} cadeau absent d’ici',
-      other: 'La liste partagée contient %{count} cadeaux absents d’ici',
-    },
-    message: 'Les invités voient encore %{gifts}. Vos modifications attendent votre choix.',
-    freeGift: '« %{title} »',
-    reservedGift: '« %{title} » (réservé)',
+  conflict: {
+    renamed: 'La liste partagée a un autre titre',
+    changed: '« %{title} » diffère dans la liste partagée',
+    versions: 'Chez les invités : %{theirs}. Ici : %{ours}.',
+    quoted: '« %{text} »',
+    blank: 'rien',
+    takeTheirs: 'Garder leur version',
+    sendOurs: 'Utiliser la mienne',
+    onlyHere: '« %{title} » n’est pas dans la liste partagée',
+    onlyHereMessage: 'Il a pu être supprimé sur un autre appareil, ou depuis une sauvegarde.',
+    putBack: 'Le mettre dans la liste',
+    deleteHere: 'Le supprimer ici',
+    onlyThere: 'Les invités voient encore « %{title} »',
+    reservedThere: 'Il n’est plus ici, mais un invité l’a réservé et l’a peut-être acheté.',
+    changedThere: 'Il n’est plus ici, mais il a pu être modifié sur un autre appareil.',
     keep: 'Garder dans la liste',
     remove: 'Retirer de la liste',
+    waiting: {
+      one: 'Vos modifications attendent votre réponse.',
+      other: 'Vos modifications attendent %{count} réponses.',
+    },
   },
   notice: {
     noServer: {
@@ -107,9 +131,24 @@ export const gifts: Messages<'gifts'> = {
       title: 'Le serveur de cadeaux n’a pas accepté la liste',
       message: 'Vos cadeaux sont inchangés. Si cela se reproduit, prévenez la personne qui gère le serveur.',
     },
+    dailyLimit: {
+      title: 'Ce réseau a atteint sa limite du jour',
+      message:
+        'Vos modifications restent ici jusqu’à demain, ou jusqu’à un autre réseau. Les invités peuvent toujours réserver.',
+    },
+    serverFull: {
+      title: 'Le serveur de cadeaux est plein',
+      message:
+        'Vos modifications restent ici et les invités peuvent toujours réserver. Prévenez la personne qui gère le serveur.',
+    },
+    tooLarge: {
+      title: 'La liste partagée ne tient pas ici',
+      message:
+        'Avec ses cadeaux, cet événement dépasserait ses limites. Supprimez quelques cadeaux que vous avez ajoutés.',
+    },
     notSaved: {
-      title: 'La liste n’a pas été partagée',
-      message: 'Cet appareil n’a pas pu enregistrer la clé de la liste. Libérez de l’espace et réessayez.',
+      title: 'Cet appareil n’a pas pu enregistrer',
+      message: 'La liste partagée est inchangée. Libérez de l’espace et réessayez.',
     },
     notYours: {
       title: 'Vous ne pouvez plus modifier cette liste',

@@ -17,6 +17,11 @@ export const gifts: Messages<'gifts'> = {
     urlLong: '链接最多 %{limit} 个字符。',
   },
   reservedHint: '已有宾客预订这件礼物，修改后仍保持已预订。',
+  release: {
+    action: '取消这件礼物的预订',
+    title: '取消“%{title}”的预订？',
+    message: '之后其他宾客可以预订。原预订人不会收到通知，请确认对方不再赠送后再操作。',
+  },
   delete: {
     action: '删除礼物',
     title: '删除“%{title}”？',
@@ -29,6 +34,8 @@ export const gifts: Messages<'gifts'> = {
     action: '分享礼物清单',
     again: '重新分享',
     forget: '移除此链接',
+    dropTitle: '放弃旧链接？',
+    dropMessage: '本设备将删除其密钥。若清单仍在线，你将无法再修改、删除或查看预订。',
   },
   link: {
     title: '给宾客的链接',
@@ -41,11 +48,18 @@ export const gifts: Messages<'gifts'> = {
     device: '此链接仅在本设备上有效，网络中的其他设备和互联网都无法打开。',
   },
   refresh: '刷新',
-  state: { unsent: '部分修改尚未同步给宾客。', checked: '上次刷新：%{time}' },
+  state: {
+    unsent: '部分修改尚未同步给宾客。',
+    unsharing: '取消分享完成前，链接仍然有效。',
+    checked: '上次刷新：%{time}',
+  },
   unshare: {
     action: '取消分享',
     title: '取消分享这份清单？',
     message: '链接将失效。礼物及其预订状态仍保留在本设备上。',
+    pendingTitle: '尚未取消分享：链接仍然有效',
+    pendingMessage: '%{reason}。应用打开期间会继续尝试。',
+    cancel: '继续分享',
   },
   removal: {
     title: '“%{event}”有一份已分享的礼物清单',
@@ -53,13 +67,24 @@ export const gifts: Messages<'gifts'> = {
       '取消分享会将它从服务器删除；若暂时无法连接，会在连接后删除。若保留在线，今后需要备份才能修改或删除。',
     keep: '保留在线',
   },
-  surprise: {
-    title: { other: '已分享的清单中有 %{count} 件礼物不在本设备上' },
-    message: '宾客仍能看到%{gifts}。你的修改会在选择之后同步。',
-    freeGift: '“%{title}”',
-    reservedGift: '“%{title}”（已预订）',
+  conflict: {
+    renamed: '已分享的清单标题不同',
+    changed: '“%{title}”在已分享的清单中不同',
+    versions: '宾客看到的是%{theirs}，这里是%{ours}。',
+    quoted: '“%{text}”',
+    blank: '空白',
+    takeTheirs: '保留宾客看到的',
+    sendOurs: '使用我的',
+    onlyHere: '“%{title}”不在已分享的清单中',
+    onlyHereMessage: '它可能已在另一台设备上删除，或在备份之后删除。',
+    putBack: '加入清单',
+    deleteHere: '从本设备删除',
+    onlyThere: '宾客仍能看到“%{title}”',
+    reservedThere: '本设备上已没有它，但已有宾客预订，可能已经购买。',
+    changedThere: '本设备上已没有它，但它可能在另一台设备上被修改过。',
     keep: '保留在清单中',
     remove: '从清单中移除',
+    waiting: { other: '还有 %{count} 项待选择，之后你的修改才会同步。' },
   },
   notice: {
     noServer: { title: '尚未设置分享', message: '此版本的应用未配置礼物服务器。你仍可在此管理清单。' },
@@ -72,7 +97,19 @@ export const gifts: Messages<'gifts'> = {
       title: '礼物服务器未接受这份清单',
       message: '你的礼物没有变化。如再次出现，请联系服务器管理员。',
     },
-    notSaved: { title: '清单未能分享', message: '本设备无法保存清单的编辑密钥。请清理存储空间后重试。' },
+    dailyLimit: {
+      title: '当前网络今天的上传量已达上限',
+      message: '你的修改会保留在本设备上，明天或换个网络后再同步。宾客仍可预订。',
+    },
+    serverFull: {
+      title: '礼物服务器已满',
+      message: '你的修改保留在本设备上，宾客仍可预订。请联系服务器管理员。',
+    },
+    tooLarge: {
+      title: '无法容纳已分享的清单',
+      message: '加上其中的礼物，此活动将超出上限。请删除一些你添加的礼物。',
+    },
+    notSaved: { title: '本设备无法保存', message: '已分享的清单没有变化。请清理存储空间后重试。' },
     notYours: {
       title: '你已无法编辑这份清单',
       message: '服务器拒绝了本设备的密钥。你可以用新链接重新分享。',

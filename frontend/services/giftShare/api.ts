@@ -1,4 +1,12 @@
-import type { ErrorCode, Publication, Reservation, SharedList } from '@seating-planner/contract';
+import type {
+  ErrorCode,
+  Health,
+  ListState,
+  Publication,
+  Reservation,
+  SharedList,
+  UpdateBody,
+} from '@seating-planner/contract';
 
 /** What the server refused with, or why there was no answer from it. */
 export type FailureCode = ErrorCode | 'unreachable' | 'timeout';
@@ -7,14 +15,22 @@ export type Outcome<Value> = { ok: true; value: Value } | { ok: false; code: Fai
 
 /** The shared gift list's server. No call throws. */
 export interface GiftShareApi {
-  /** Repeating a call with the same `publishKey` gives the same list, not a second one. */
+  /** Repeating a call with the same `publishKey` changes nothing, and gives the same list. */
   publish(list: SharedList, publishKey: string): Promise<Outcome<Publication>>;
-  fetch(remoteListId: string): Promise<Outcome<SharedList>>;
+  fetch(remoteListId: string): Promise<Outcome<ListState>>;
   /** Keeps the reservations of the gifts that remain, and answers with the list as it now stands. */
-  update(remoteListId: string, editSecret: string, list: SharedList): Promise<Outcome<SharedList>>;
+  update(remoteListId: string, editSecret: string, body: UpdateBody): Promise<Outcome<ListState>>;
   /** Answers with the list as it last stood. */
-  unshare(remoteListId: string, editSecret: string): Promise<Outcome<SharedList>>;
+  unshare(remoteListId: string, editSecret: string, ifVersion?: string): Promise<Outcome<ListState>>;
   reserve(remoteListId: string, remoteId: string): Promise<Outcome<Reservation>>;
+  /** Takes back the reservation that the gift has at `timesFreed`, and no later one. */
+  free(
+    remoteListId: string,
+    editSecret: string,
+    remoteId: string,
+    timesFreed: number,
+  ): Promise<Outcome<ListState>>;
+  health(): Promise<Outcome<Health>>;
 }
 
 export const success = <Value>(value: Value): Outcome<Value> => ({ ok: true, value });

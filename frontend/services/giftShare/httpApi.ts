@@ -1,11 +1,12 @@
 import {
   errorBodySchema,
   fillPath,
+  healthSchema,
+  KEY_HEADER,
+  listStateSchema,
   publicationSchema,
-  PUBLISH_KEY_HEADER,
   reservationSchema,
   ROUTES,
-  sharedListSchema,
 } from '@seating-planner/contract';
 import type { z } from 'zod';
 
@@ -15,6 +16,7 @@ const TIMEOUT_MS = 10_000;
 
 interface Request {
   params?: Record<string, string>;
+  query?: Record<string, string>;
   headers?: Record<string, string>;
   body?: unknown;
 }
@@ -29,7 +31,7 @@ export function createHttpApi(serverUrl: string, timeoutMs: number = TIMEOUT_MS)
   function call<Value>(
     route: keyof typeof ROUTES,
     schema: z.ZodType<Value>,
-    { params = {}, headers, body }: Request,
+    { params = {}, query, headers, body }: Request,
   ): Promise<Outcome<Value>> {
     const { method, path } = ROUTES[route];
     const controller = new AbortController();
@@ -38,7 +40,7 @@ export function createHttpApi(serverUrl: string, timeoutMs: number = TIMEOUT_MS)
         settle(failure('timeout'));
         controller.abort();
       }, timeoutMs);
-      fetch(serverUrl + fillPath(path, params), {
+      fetch(serverUrl + fillPath(path, params) + (query ? `?${new URLSearchParams(query)}` : ''), {
         method,
         headers: { ...headers, ...(body ? { 'Content-Type': 'application/json' } : {}) },
         body: body ? JSON.stringify(body) : undefined,
@@ -59,11 +61,22 @@ export function createHttpApi(serverUrl: string, timeoutMs: number = TIMEOUT_MS)
   });
 
   return {
-    publish: (body, key) =>
-      call('publish', publicationSchema, { headers: { [PUBLISH_KEY_HEADER]: key }, body }),
-    fetch: (id) => call('fetch', sharedListSchema, { params: { id } }),
-    update: (id, secret, body) => call('update', sharedListSchema, { ...asOwner(id, secret), body }),
-    unshare: (id, secret) => call('unshare', sharedListSchema, asOwner(id, secret)),
+    publish: (list, key) =>
+      call('publish', publicationSchema, { headers: { [KEY_HEADER]: key }, body: { ...list, once: true } }),
+    fetch: (id) => call('fetch', listStateSchema, { params: { id } }),
+    update: (id, secret, body) => call('update', listStateSchema, { ...asOwner(id, secret), body }),
+    unshare: (id, secret, ifVersion) =>
+      call('unshare', listStateSchema, {
+        ...asOwner(id, secret),
+        query: ifVersion ? { ifVersion } : undefined,
+      }),
     reserve: (id, remoteId) => call('reserve', reservationSchema, { params: { id, remoteId } }),
+    free: (id, secret, remoteId, timesFreed) =>
+      call('free', listStateSchema, {
+        ...asOwner(id, secret),
+        params: { id, remoteId },
+        query: { timesFreed: `${timesFreed}` },
+      }),
+    health: () => call('health', healthSchema, {}),
   };
 }

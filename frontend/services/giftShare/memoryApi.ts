@@ -1,10 +1,15 @@
 import {
   fillPath,
+  keySchema,
   LIST_PAGE,
+  type ListState,
+  NO_LIST,
   type Publication,
-  publishKeySchema,
-  type SharedList,
+  revise,
   sharedListSchema,
+  type Standing,
+  updateBodySchema,
+  versionOf,
 } from '@seating-planner/contract';
 
 import { newId } from '@/domain/event/ids';
@@ -13,65 +18,80 @@ import { failure, type GiftShareApi, type Outcome, success } from './api';
 
 /** The server's rules and errors with no server, for tests. */
 export function createMemoryApi(): GiftShareApi {
-  const publications = new Map<string, Publication>();
-  const lists = new Map<string, { secret: string; list: SharedList }>();
+  const published = new Map<string, Omit<Publication, 'list'>>();
+  const secrets = new Map<string, string>();
+  const lists = new Map<string, ListState>();
 
-  function write(id: string, secret: string, { title, gifts }: SharedList): SharedList {
-    const reserved = new Set(
-      lists.get(id)?.list.gifts.flatMap((gift) => (gift.reserved ? gift.remoteId : [])),
-    );
-    const list = {
-      title,
-      gifts: gifts.map((gift) => ({ ...gift, reserved: gift.reserved || reserved.has(gift.remoteId) })),
-    };
-    lists.set(id, { secret, list });
-    return list;
+  function find(id: string): Outcome<ListState> {
+    const list = lists.get(id);
+    return list ? success(list) : failure('list_not_found');
   }
 
-  function findOwn(id: string, secret: string): Outcome<SharedList> {
-    const entry = lists.get(id);
-    if (!entry) return failure('list_not_found');
-    return entry.secret === secret ? success(entry.list) : failure('wrong_secret');
+  function findOwn(id: string, secret: string, ifVersion?: string): Outcome<ListState> {
+    const found = find(id);
+    if (!found.ok) return found;
+    if (secrets.get(id) !== secret) return failure('wrong_secret');
+    return ifVersion === undefined || ifVersion === versionOf(found.value) ? found : failure('list_changed');
   }
 
-  function newPublication(): Publication {
-    const id = newId();
-    return { remoteListId: id, editSecret: newId(), url: `https://gifts.test${fillPath(LIST_PAGE, { id })}` };
+  function write(id: string, list: ListState): Outcome<ListState> {
+    lists.set(id, list);
+    return success(list);
   }
+
+  const withStanding = (list: ListState, remoteId: string, change: Partial<Standing>): ListState => ({
+    ...list,
+    gifts: list.gifts.map((gift) => (gift.remoteId === remoteId ? { ...gift, ...change } : gift)),
+  });
 
   return {
     async publish(body, publishKey) {
       const { data } = sharedListSchema.safeParse(body);
-      if (!data || !publishKeySchema.safeParse(publishKey).success) return failure('invalid_request');
-      const publication = publications.get(publishKey) ?? newPublication();
-      publications.set(publishKey, publication);
-      write(publication.remoteListId, publication.editSecret, data);
-      return success(publication);
+      if (!data || !keySchema.safeParse(publishKey).success) return failure('invalid_request');
+      let keys = published.get(publishKey);
+      if (!keys) {
+        const id = newId();
+        keys = {
+          remoteListId: id,
+          editSecret: newId(),
+          url: `https://gifts.test${fillPath(LIST_PAGE, { id })}`,
+        };
+        published.set(publishKey, keys);
+        secrets.set(id, keys.editSecret);
+        write(id, revise(NO_LIST, data));
+      }
+      const found = find(keys.remoteListId);
+      return found.ok ? success({ ...keys, list: found.value }) : found;
     },
-    async fetch(id) {
-      const entry = lists.get(id);
-      return entry ? success(entry.list) : failure('list_not_found');
-    },
+    fetch: async (id) => find(id),
     async update(id, secret, body) {
-      const { data } = sharedListSchema.safeParse(body);
+      const { data } = updateBodySchema.safeParse(body);
       if (!data) return failure('invalid_request');
-      const found = findOwn(id, secret);
-      return found.ok ? success(write(id, secret, data)) : found;
+      const found = findOwn(id, secret, data.ifVersion);
+      return found.ok ? write(id, revise(found.value, data)) : found;
     },
-    async unshare(id, secret) {
-      const found = findOwn(id, secret);
+    async unshare(id, secret, ifVersion) {
+      const found = findOwn(id, secret, ifVersion);
       if (found.ok) lists.delete(id);
       return found;
     },
     async reserve(id, remoteId) {
-      const entry = lists.get(id);
-      if (!entry) return failure('list_not_found');
-      const wanted = entry.list.gifts.find((gift) => gift.remoteId === remoteId);
+      const found = find(id);
+      if (!found.ok) return found;
+      const wanted = found.value.gifts.find((gift) => gift.remoteId === remoteId);
       if (!wanted) return failure('gift_not_found');
       if (wanted.reserved) return failure('already_reserved');
-      const gifts = entry.list.gifts.map((gift) => (gift === wanted ? { ...gift, reserved: true } : gift));
-      write(id, entry.secret, { ...entry.list, gifts });
+      write(id, withStanding(found.value, remoteId, { reserved: true }));
       return success({ reserved: true });
     },
+    async free(id, secret, remoteId, timesFreed) {
+      const found = findOwn(id, secret);
+      if (!found.ok) return found;
+      const gift = found.value.gifts.find((each) => each.remoteId === remoteId);
+      if (!gift) return failure('gift_not_found');
+      if (!gift.reserved || gift.timesFreed !== timesFreed) return found;
+      return write(id, withStanding(found.value, remoteId, { reserved: false, timesFreed: timesFreed + 1 }));
+    },
+    health: async () => success({ ok: true }),
   };
 }
