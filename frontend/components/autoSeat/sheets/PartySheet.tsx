@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import {
@@ -20,11 +20,11 @@ import { describeProspect } from '@/domain/seating/preview/choiceWording';
 import { idsOf } from '@/domain/seating/constraints';
 import type { PartyRow } from '@/domain/seating/preview/diff';
 import { partyNames } from '@/domain/seating/households';
-import { tableSearch } from '@/domain/seating/preview/listing';
+import { tableOptions } from '@/domain/seating/preview/listing';
 import { prospectAt } from '@/domain/seating/preview/prospects';
 import { canPlace, locksOn } from '@/domain/seating/preview/request';
 import { describeOutcome, rowTitle } from '@/domain/seating/preview/rowWording';
-import { knownAtTable, rankTables } from '@/domain/seating/rules';
+import { knownAtTable } from '@/domain/seating/rules';
 import { useT } from '@/hooks/useT';
 
 import { TableOption } from './TableOption';
@@ -71,19 +71,9 @@ export function PartySheet({ row, onClose, ...sheet }: SheetProps & { row: Party
   const [guestId, setGuestId] = useState<string | null>(null);
   const { after, request } = preview;
   const { guests, group, from, to } = row;
-  const party = useMemo(
-    () => guests.filter(({ id }) => guestId === null || id === guestId),
-    [guests, guestId],
-  );
+  const party = guests.filter(({ id }) => guestId === null || id === guestId);
   const locks = locksOn(request, party);
   const isLocked = locks.length > 0;
-  const fits = useMemo(() => {
-    if (isLocked) return [];
-    const ranked = rankTables(after, idsOf(party));
-    const open = new Set(ranked.filter(({ table }) => canPlace(request, party, table)));
-    return [...open, ...ranked.filter((fit) => !open.has(fit))];
-  }, [after, request, party, isLocked]);
-  const isFound = tableSearch(after, query);
   const place = (tableId: string | null) => () =>
     onChoose({ kind: 'place', guestIds: idsOf(party), tableId });
   const about = party.length > 1 && group ? { groupId: group.id } : { guestId: party[0].id };
@@ -137,7 +127,7 @@ export function PartySheet({ row, onClose, ...sheet }: SheetProps & { row: Party
         {!isLocked && to && <Button compact label={t('autoSeat.party.leaveOut')} onPress={place(null)} />}
       </Row>
       {!isLocked && <FieldLabel>{t('autoSeat.party.table')}</FieldLabel>}
-      {fits.length >= SEARCHABLE_FROM && (
+      {!isLocked && after.tables.length >= SEARCHABLE_FROM && (
         <SearchField label={t('autoSeat.party.search')} value={query} onChangeText={setQuery} />
       )}
     </Stack>
@@ -154,8 +144,7 @@ export function PartySheet({ row, onClose, ...sheet }: SheetProps & { row: Party
         header
       ) : (
         <FlatList
-          data={fits.filter(({ table }) => isFound(table))}
-          keyExtractor={({ table }) => table.id}
+          data={tableOptions(preview, party, query, t.language)}
           renderItem={({ item }) => <TableOption {...sheet} party={party} fit={item} />}
           initialNumToRender={6}
           maxToRenderPerBatch={4}

@@ -4,12 +4,12 @@ import { SearchSheet } from '@/components/seating/SearchSheet';
 import { ListRow, PersonRow, Text } from '@/components/ui';
 import { seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
-import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
+import { tablesMatching } from '@/domain/seating/byHand';
 import { describeWarning } from '@/domain/seating/preview/choiceWording';
 import { idsOf } from '@/domain/seating/constraints';
 import type { PartyRow } from '@/domain/seating/preview/diff';
 import { partyNames } from '@/domain/seating/households';
-import { swapPartners, tableSearch } from '@/domain/seating/preview/listing';
+import { swapPartners } from '@/domain/seating/preview/listing';
 import { type Prospect, prospectOfSwap, prospectOfTableSwap } from '@/domain/seating/preview/prospects';
 import { rowMembers, rowTitle } from '@/domain/seating/preview/rowWording';
 import { useT } from '@/hooks/useT';
@@ -80,9 +80,8 @@ export function SwapTableSheet({
   const { after } = preview;
   const find = useCallback(
     (query: string) =>
-      tablesInOrder(after, t.language)
+      tablesMatching(after, query, t.language)
         .filter((other) => other !== table)
-        .filter(tableSearch(after, query))
         .map((other) => ({ key: other.id, other, prospect: prospectOfTableSwap(preview, table, other) }))
         .sort((a, b) => Number(a.prospect.bar !== null) - Number(b.prospect.bar !== null)),
     [preview, after, table, t],

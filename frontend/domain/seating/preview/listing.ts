@@ -1,15 +1,16 @@
 import type { Language } from '@/constants/languages';
 
-import { byId, needsSeat, seatedAt } from '../../event/lookup';
+import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
 import { foldedName, searchFor } from '../../guests/names';
-import { groupOf } from '../byHand';
-import { tableOf } from '../constraints';
+import { groupOf, type TableChoice, tableChoices } from '../byHand';
+import { idsOf, tableOf } from '../constraints';
 import { type PartyRow, partyRows } from './diff';
 import { householdsAt } from '../households';
 import type { Preview } from './preview';
 import { prospectOfSwap } from './prospects';
+import { canPlace } from './request';
 
 /** A table's rows in chair order, or with no table the rows of those who have no seat. */
 export const rowsAt = (preview: Preview, tableId: string | null): PartyRow[] =>
@@ -32,11 +33,12 @@ function guestSearch(doc: EventDocument, query: string): (guest: Guest) => boole
 export const rowsMatching = (preview: Preview, query: string): PartyRow[] =>
   partyRows(preview, preview.after.guests.filter(guestSearch(preview.after, query)));
 
-/** A test for tables: true when a table's name, or that of someone at it, holds every word of the query. */
-export function tableSearch(doc: EventDocument, query: string): (table: Table) => boolean {
-  if (query.trim() === '') return () => true;
-  const matches = searchFor(query);
-  return (table) => [table, ...seatedAt(doc, table.id)].some((named) => matches(foldedName(named)));
+/** The tables that a search finds, those that suit a party best first and those that it cannot have last. */
+export function tableOptions(preview: Preview, party: readonly Guest[], query: string, language: Language): TableChoice[] {
+  const ranked = tableChoices(preview.after, idsOf(party), query, language);
+  const open = new Set(ranked.filter(({ table, isPresent }) => !isPresent && canPlace(preview.request, party, table)));
+  const present = ranked.filter((option) => option.isPresent);
+  return [...new Set([...open, ...present, ...ranked])];
 }
 
 /** Whom a party could change places with, table by table and their own last. Those who cannot come at the end. */
