@@ -1,7 +1,8 @@
+import { guestsByTable } from '@/domain/event/lookup';
 import { generateEvent } from '@/scripts/generateEvent';
 import { buildEvent, times } from '@/testing/buildEvent';
 
-import { button, dialog, expect, openEvent, storedEvent, test, toast } from './support';
+import { button, dialog, expect, openEvent, seriousFindings, storedEvent, test, toast } from './support';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const row = (page, text) => page.getByRole('button', { name: text });
@@ -24,13 +25,14 @@ async function apply(page) {
   return storedEvent(page);
 }
 
-/** The table under whose heading a guest's row stands. */
-async function tableInPreview(page, name) {
-  const { y } = await row(page, new RegExp(`^${name},`)).boundingBox();
-  const headings = await page.getByRole('heading', { name: /^Table \d+$/ }).all();
-  const above = await Promise.all(headings.map(async (found) => (await found.boundingBox()).y < y));
-  return headings[above.lastIndexOf(true)].textContent();
-}
+const card = (page, table) => row(page, new RegExp(`^${table}, \\d+ of \\d+ seats`));
+const cards = (page) => row(page, /^Table \d+, \d+ of \d+ seats/);
+const namesOn = async (page, table) => (await card(page, table).getAttribute('aria-label')).split(', ').slice(2);
+const allNames = (page) => cards(page).evaluateAll((nodes) => nodes.map((node) => node.getAttribute('aria-label')));
+
+/** The table on whose card a guest's name stands. */
+const tableInPreview = async (page, name) =>
+  (await cards(page).filter({ hasText: name }).getAttribute('aria-label')).split(',')[0];
 
 /** A couple arrives, and fits only if Zoe or Max gives up a seat at Table 1. */
 const lateCouple = () =>
@@ -106,42 +108,114 @@ test('Apply saves the seats and the remedies, and one Undo takes all of it back'
   await expect.poll(async () => ({ ...(await storedEvent(page)), event: doc.event })).toEqual(doc);
 });
 
-test('a kept row stays, the rest re-solves around it, and the choice can be taken back', async ({ page }) => {
+test('a kept row stays, the screen says who moves instead, and Take back restores the plan', async ({ page }) => {
   await openPreview(page, lateCouple());
+  const first = await allNames(page);
   const mover = row(page, 'Moves from Table 1 to Table 2, Makes room for Ruiz family');
   const [kept, other] = /Zoe/.test(await mover.textContent()) ? ['Zoe', 'Max'] : ['Max', 'Zoe'];
   await mover.click();
-  await row(dialog(page), 'Keep at Table 1').click();
-  await expect(row(page, `${kept}, Stays at Table 1 · Your choice`)).toBeVisible();
+  await row(dialog(page), `Keep at Table 1, ${other} makes room`).click();
+  await expect(button(page, '1 choice of yours')).toContainText(`${kept} at Table 1To Table 2: ${other}.`);
   await expect(mover).toContainText(other);
 
   await button(page, '1 choice of yours').click();
   await button(dialog(page), `Take back, ${kept} at Table 1`).click();
-  await expect(row(page, 'Your choice')).toBeHidden();
-  await expect(mover).toHaveCount(1);
+  await expect(button(page, '1 choice of yours')).toBeHidden();
+  expect(await allNames(page)).toEqual(first);
+});
+
+test('two tables swap in three taps, and two parties too, and both are there after a restart', async ({ page }) => {
+  await openPreview(page, buildEvent({ guests: times(24), tables: times(3) }));
+  const [one, two, three] = await Promise.all([1, 2, 3].map((number) => namesOn(page, `Table ${number}`)));
+  await card(page, 'Table 1').click();
+  await button(dialog(page), 'Swap with another table').click();
+  await row(dialog(page), /^Table 3,/).click();
+  await expect.poll(() => namesOn(page, 'Table 1')).toEqual(three);
+
+  await card(page, 'Table 2').click();
+  await button(dialog(page), `Swap ${two[0]} with…`).click();
+  await button(dialog(page), `${three[0]}, Table 1`).click();
+  await expect(button(page, '2 choices of yours')).toContainText(`Swap: ${two[0]} with ${three[0]}`);
+  await apply(page);
+
+  await page.reload();
+  await expect(heading(page, 'By table')).toBeVisible();
+  const seated = guestsByTable((await storedEvent(page)).guests);
+  expect(['t1', 't2', 't3'].map((id) => seated.get(id).map((guest) => guest.firstName))).toEqual([
+    [two[0], ...three.slice(1)],
+    [three[0], ...two.slice(1)],
+    one,
+  ]);
+});
+
+test('a guest’s row says whom they know, and takes a wish that only Apply saves', async ({ page }) => {
+  const guests = times(24, (index) => ({ circleIds: [`c${(index >> 3) + 1}`] }));
+  await openPreview(page, buildEvent({ guests, circles: times(3), tables: times(3, () => ({ seats: 9 })) }));
+  await expect(page.getByText('Everyone knows someone at their table.')).toBeVisible();
+  await page.getByRole('searchbox').fill('Guest 24');
+  await row(page, /^Guest 24,/).click();
+  await expect(dialog(page)).toContainText(/At this table, knows Guest \d+/);
+  await button(dialog(page), 'Add a wish').click();
+  await row(dialog(page), /^Beside…/).click();
+  await dialog(page).getByRole('searchbox').fill('Guest 10');
+  await row(dialog(page), /^Guest 10/).click();
+  await expect(button(page, '1 choice of yours')).toContainText('Guest 24 beside Guest 10');
+  await button(page, 'Clear search').click();
+  await expect(page.getByText(/Your wish is met/)).toBeVisible();
+  expect((await storedEvent(page)).wishes).toEqual([]);
+  const applied = await apply(page);
+  expect([applied.wishes.length, applied.guests[23].tableId]).toEqual([1, applied.guests[9].tableId]);
+});
+
+test('170 guests are read by name in four screens, and the room keeps a tapped table’s names in view', async ({
+  page,
+}) => {
+  const guests = times(170, (index) => ({ firstName: 'Gabriela', lastName: `Moreau ${index + 1}` }));
+  const tables = times(22, (index) => ({ x: 400 * (index % 5), y: 400 * Math.floor(index / 5) }));
+  await openPreview(page, buildEvent({ guests, tables }));
+  await expect(card(page, 'Table 1')).toBeInViewport({ ratio: 1 });
+  expect(await seriousFindings(page)).toEqual([]);
+  await page.getByRole('searchbox').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(card(page, 'Table 22')).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass();
+  const screens = await card(page, 'Table 22').evaluate((node) => {
+    let list = node;
+    while (list.scrollTop === 0) list = list.parentElement;
+    return list.scrollHeight / innerHeight;
+  });
+  expect(screens).toBeLessThanOrEqual(4);
+
+  await button(page, 'Room').click();
+  const room = page.getByRole('img', { name: '22 tables change' });
+  await room.tap();
+  await expect(card(page, 'Table 13')).toBeInViewport({ ratio: 1 });
+  await expect(room).toBeInViewport({ ratio: 1 });
 });
 
 test('choosing a table far down the list keeps the scroll position', async ({ page }) => {
-  await openPreview(page, buildEvent({ guests: times(36), tables: times(5) }));
+  await openPreview(page, buildEvent({ guests: times(100), tables: times(14) }));
   await page.getByRole('searchbox').hover();
-  await page.mouse.wheel(0, 1200);
-  const fourth = heading(page, 'Table 4');
-  await fourth.evaluate((node) => node.scrollIntoView());
-  const { y } = await fourth.boundingBox();
-  await fourth.locator('xpath=following::button[2]').click();
-  await row(dialog(page), /^Table 5/).click();
-  await expect(toast(page)).toContainText('Preview updated');
-  expect((await fourth.boundingBox()).y).toBeCloseTo(y, -1);
+  await page.mouse.wheel(0, 400);
+  await card(page, 'Table 8').click();
+  const { y } = await page.locator('[aria-label^="Table 8, "]').first().boundingBox();
+  await row(dialog(page), /^Guest/).first().click();
+  await dialog(page).getByRole('searchbox').fill('Table 10');
+  await row(dialog(page), /^Table 10,/).click();
+  await expect(button(page, '1 choice of yours')).toBeVisible();
+  expect((await card(page, 'Table 8').boundingBox()).y).toBeCloseTo(y, -2);
 });
 
-test('Try another gives a different plan that scores as well', async ({ page }) => {
+test('Try another gives other company that scores as well, and steps back to the first plan', async ({ page }) => {
   await openPreview(page, lateCouple());
-  const mover = row(page, 'Moves from Table 1 to Table 2');
-  const first = await mover.getAttribute('aria-label');
+  const first = await allNames(page);
   await button(page, 'Try another').click();
-  await expect(toast(page)).toContainText('Here is another plan, just as good.');
-  await expect(mover).not.toHaveAttribute('aria-label', first);
-  await expect(page.getByText('4 keep their table')).toBeVisible();
+  await expect(page.getByText('Plan 2 of 2')).toBeVisible();
+  expect(await allNames(page)).not.toEqual(first);
+  await expect(heading(page, '1 guest changes table')).toBeVisible();
+  await button(page, 'Previous plan').click();
+  await expect.poll(() => allNames(page)).toEqual(first);
 });
 
 test('a long run shows its progress and can be cancelled', async ({ page }) => {
@@ -202,7 +276,7 @@ test('a regrouping link runs at once', async ({ page }) => {
   Object.assign(doc.guests[6], { tableId: 't2', seatIndex: 3 });
   await openEvent(page, doc, 'auto-seat', { regroup: 'f1' });
   await expect(heading(page, '“Ruiz family” sits together')).toBeVisible();
-  await expect(page.getByText('5 keep their table')).toBeVisible();
+  await expect(heading(page, '2 guests change table')).toBeVisible();
 });
 
 test('no guests, no tables and nothing to change each offer the next step', async ({ page }) => {
@@ -228,8 +302,7 @@ test('Accept all settles every oversize group as one choice, and reseats nobody'
   await expect(toast(page)).toContainText(
     /now off for .* and 2 others\. Turn it on again in Guests › Groups/,
   );
-  expect(await toast(page).textContent()).not.toContain('changed table');
-  await expect(heading(page, 'Left to settle')).toBeHidden();
-  await expect(page.getByText('1 choice of yours')).toBeVisible();
+  await expect(button(page, '1 choice of yours')).toContainText('Nobody changed table.');
+  await expect(page.getByText(/is split$/)).toHaveCount(0);
   expect((await apply(page)).groups.some((group) => group.keepTogether)).toBe(false);
 });

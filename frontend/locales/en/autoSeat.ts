@@ -143,6 +143,7 @@ export const autoSeat = {
         other: '%{tables} have room, but are reserved.',
       },
     },
+    separatedAt: 'A separation stands in the way at %{tables}.',
     separatedGuest: '%{name} is separated from someone at every table with room.',
     separatedParty: 'Every table with room for all %{size} seats someone they are separated from.',
     noSeat: 'No other table has a free seat.',
@@ -248,7 +249,7 @@ export const autoSeat = {
   party: {
     keep: 'Keep at %{table}',
     table: 'Choose a table',
-    leaveOut: 'Leave without a seat',
+    leaveOut: 'Unseat',
     who: 'Who moves',
     all: { one: 'All %{count}', other: 'All %{count}' },
     knows: { one: 'At this table, knows %{names}.', other: 'At this table, they know %{names}.' },

@@ -151,6 +151,7 @@ export const autoSeat: Messages<'autoSeat'> = {
         other: '%{tables} tienen sitio, pero están reservadas.',
       },
     },
+    separatedAt: 'Una separación lo impide en %{tables}.',
     separatedGuest: '%{name} debe evitar a alguien en cada mesa con sitio.',
     separatedParty: 'En cada mesa con sitio para los %{size} hay alguien a quien deben evitar.',
     noSeat: 'Ninguna otra mesa tiene asientos libres.',
@@ -259,7 +260,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   party: {
     keep: 'Dejar en %{table}',
     table: 'Elegir una mesa',
-    leaveOut: 'Dejar sin asiento',
+    leaveOut: 'Sin asiento',
     who: 'A quién mover',
     all: { one: 'Los %{count}', other: 'Los %{count}' },
     knows: { one: 'En esta mesa conoce a %{names}.', other: 'En esta mesa conocen a %{names}.' },

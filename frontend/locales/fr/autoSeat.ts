@@ -154,6 +154,7 @@ export const autoSeat: Messages<'autoSeat'> = {
         other: '%{tables} ont de la place, mais sont réservées.',
       },
     },
+    separatedAt: 'Une séparation l’empêche : %{tables}.',
     separatedGuest: '%{name} doit éviter quelqu’un à chaque table où il reste de la place.',
     separatedParty: 'Chaque table pouvant accueillir ces %{size} invités compte quelqu’un à éviter.',
     noSeat: 'Aucune autre table n’a de place libre.',
@@ -259,7 +260,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   party: {
     keep: 'Garder à %{table}',
     table: 'Choisir une table',
-    leaveOut: 'Laisser sans place',
+    leaveOut: 'Sans place',
     who: 'Qui déplacer',
     all: { one: 'Les %{count}', other: 'Les %{count}' },
     knows: { one: 'À cette table, connaît %{names}.', other: 'À cette table, ils connaissent %{names}.' },

@@ -105,6 +105,7 @@ export const autoSeat: Messages<'autoSeat'> = {
       tableLock: { other: '%{tables}有空位，但已锁定。' },
       reserved: { other: '%{tables}有空位，但已预留。' },
     },
+    separatedAt: '%{tables}有需要与其分桌的人。',
     separatedGuest: '每张有空位的桌上都有需要与%{name}分桌的人。',
     separatedParty: '坐得下这 %{size} 人的桌上都有需要与他们分桌的人。',
     noSeat: '其他桌都没有空位。',

@@ -7,6 +7,7 @@ import type { Preview } from '@/domain/seating/preview/preview';
 import { isCostly } from '@/domain/seating/preview/shortcuts';
 import { acceptingAll, type Remedy } from '@/domain/seating/remedies';
 import { countUnseated } from '@/domain/seating/remedies/outcome';
+import { issuesCaused } from '@/domain/seating/rules';
 import type { Translate } from '@/locales';
 
 export type Section = 'concerns' | 'changes';
@@ -80,12 +81,14 @@ function changeItems(preview: Preview, isUnfolded: boolean, t: Translate): Item[
   ];
 }
 
-/** What stands above the search field. */
-export const leadingItems = (preview: Preview, unfolded: Unfolded, t: Translate): Item[] => [
-  single('verdict'),
-  ...concernItems(preview, unfolded.concerns, t),
-  ...changeItems(preview, unfolded.changes > 0, t),
-];
+/** What stands above the search field. The changes lead, unless they leave someone out or bring a new issue. */
+export function leadingItems(preview: Preview, unfolded: Unfolded, t: Translate): Item[] {
+  const { before, after } = preview;
+  const concerns = concernItems(preview, unfolded.concerns, t);
+  const changes = changeItems(preview, unfolded.changes > 0, t);
+  const isUrgent = countUnseated(after) > 0 || (changes.length > 0 && issuesCaused(before, after).length > 0);
+  return [single('verdict'), ...(isUrgent ? [...concerns, ...changes] : [...changes, ...concerns])];
+}
 
 /** The search field, and under it the tables or whom it finds. */
 export function seatingItems(preview: Preview, query: string, t: Translate): Item[] {

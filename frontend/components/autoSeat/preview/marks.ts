@@ -13,7 +13,7 @@ export const MARKS = {
   pending: STATUS_LOOKS.pending,
   plant: { icon: 'leaf', tone: 'success' },
   kids: { icon: 'happy-outline', tone: 'accent' },
-  diet: { icon: 'restaurant', tone: 'quiet' },
+  diet: { icon: 'nutrition', tone: 'danger' },
   locked: { icon: 'lock-closed', tone: 'quiet' },
   stranded: { icon: 'help-circle', tone: 'action' },
 } satisfies Record<string, Mark>;

@@ -41,12 +41,13 @@ function placing(shown: Preview, { guestIds, tableId }: ChoiceOf<'place'>): Outc
   const table = tableId === null ? null : byId(after.tables).get(tableId);
   if (table === undefined || !canPlace(request, party, table)) return null;
   const leaving = table ? prospectAt(shown, party, table).leaving : [];
-  // The solver takes nobody's seat to keep a separation, so those who leave for one give theirs up here.
-  const avoided = householdsAmong(after, leaving).filter(
-    (one) => separatedAmong(after, party, one).length > 0,
+  // The solver takes nobody's seat to mend a separation or an overfull table, so they give theirs up here.
+  const isOverfull = table && seatedAt(request.doc, table.id).length > table.seats;
+  const ousted = householdsAmong(after, leaving).filter(
+    (one) => isOverfull || separatedAmong(after, party, one).length > 0,
   );
   const constraints = holding(holding(request.constraints, leaving, undefined), party, tableId);
-  const savedHere = partyOf(request.doc, idsOf(avoided.flat())).filter((guest) => guest.tableId === tableId);
+  const savedHere = partyOf(request.doc, idsOf(ousted.flat())).filter((guest) => guest.tableId === tableId);
   return {
     request: {
       ...request,

@@ -41,27 +41,38 @@ function barAt({ request }: Preview, party: readonly Guest[], table: Table): Bar
 
 const namedInWishes = cachedBy((wishes: EventDocument['wishes']) => new Set(wishes.flatMap(idsIn)));
 
-/** How much a household has at its table: wishes first, then the people it knows there. */
-function tiesOf(doc: EventDocument, household: readonly Guest[]): number {
-  const wishes = namedInWishes(doc.wishes);
-  const wished = household.filter(({ id, groupId }) => wishes.has(id) || wishes.has(groupId ?? '')).length;
-  const known = new Set([...household, ...household.flatMap(({ id }) => knownAtTable(doc, id))]);
-  return 1000 * wished + known.size - household.length;
+/** Some households that might leave a table, and what they have at it. */
+interface Leavers {
+  guests: Guest[];
+  wishes: number;
+  acquaintances: number;
 }
 
-/** The fewest guests, in whole households, who free `count` chairs; between equals, those with the least to lose. */
+function withHousehold(doc: EventDocument, leavers: Leavers, household: readonly Guest[]): Leavers {
+  const named = namedInWishes(doc.wishes);
+  const known = new Set([...household, ...household.flatMap(({ id }) => knownAtTable(doc, id))]);
+  return {
+    guests: [...leavers.guests, ...household],
+    wishes: leavers.wishes + household.filter(({ id, groupId }) => named.has(id) || named.has(groupId ?? '')).length,
+    acquaintances: leavers.acquaintances + known.size - household.length,
+  };
+}
+
+const byLoss = (a: Leavers, b: Leavers): number =>
+  a.wishes - b.wishes || a.guests.length - b.guests.length || a.acquaintances - b.acquaintances;
+
+/** Whole households that free `count` chairs: those with no wish if possible, then the fewest, then the least at home. */
 function fewestToLeave(doc: EventDocument, households: readonly Guest[][], count: number): Guest[] {
-  const bySize = new Map([[0, { guests: [] as Guest[], ties: 0 }]]);
-  for (const household of households) {
-    const ties = tiesOf(doc, household);
-    for (const [size, set] of [...bySize].filter(([size]) => size < count)) {
-      const best = bySize.get(size + household.length);
-      if (!best || set.ties + ties < best.ties)
-        bySize.set(size + household.length, { guests: [...set.guests, ...household], ties: set.ties + ties });
+  const bySize = new Map<number, Leavers>([[0, { guests: [], wishes: 0, acquaintances: 0 }]]);
+  // Largest first, so that no household in a set could have stayed.
+  for (const household of [...households].sort((a, b) => b.length - a.length)) {
+    for (const leavers of [...bySize.values()].filter(({ guests }) => guests.length < count)) {
+      const more = withHousehold(doc, leavers, household);
+      const best = bySize.get(more.guests.length);
+      if (!best || byLoss(more, best) < 0) bySize.set(more.guests.length, more);
     }
   }
-  const size = Math.min(...[...bySize.keys()].filter((one) => one >= count));
-  return bySize.get(size)?.guests ?? [];
+  return [...bySize.values()].filter(({ guests }) => guests.length >= count).sort(byLoss)[0]?.guests ?? [];
 }
 
 /** What seating a party at a table would mean. The choice then does just that: nobody else leaves the table. */

@@ -47,7 +47,7 @@ function* byChairs(preview: Preview, unmoved: EventDocument, t: Translate): Slic
     plan = attempt.after;
   }
   const moves = countMoves(preview, plan);
-  if (edits.length === 0 || moves >= countMoves(preview, shown)) return null;
+  if (edits.length === 0 || 2 * moves > countMoves(preview, shown)) return null;
 
   const added = ({ id, seats }: EventDocument['tables'][number]): number =>
     seats - (byId(unmoved.tables).get(id)?.seats ?? seats);

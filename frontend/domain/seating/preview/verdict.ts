@@ -6,7 +6,7 @@ import { countUnseated } from '../remedies/outcome';
 import { findAdvice, findIssues, knownAtTable, wishStatus } from '../rules';
 import { isProven } from '../solver';
 import { sentences, tableNames } from '../../event/naming';
-import { closureOf } from '../constraints';
+import { closureOf, idsOf } from '../constraints';
 import { changesOf } from './diff';
 import { changesEvent, type Preview } from './preview';
 
@@ -56,17 +56,20 @@ function groups(doc: EventDocument, t: Translate): string | null {
   return hasHouseholds && doc.circles.length === 0 ? t('autoSeat.verdict.whole') : null;
 }
 
+/** Said where mixing is the point of the event, and not of a few guests to be spread. */
 function mixing(doc: EventDocument, t: Translate): string | null {
-  const mixed = new Set(doc.circles.flatMap(({ id, mix }) => (mix ? id : [])));
-  if (mixed.size === 0) return null;
+  const circles = doc.circles.filter(({ mix }) => mix);
+  const mixed = new Set(idsOf(circles));
+  const seated = doc.guests.filter((guest) => guest.tableId !== null);
+  if (2 * seated.filter((guest) => guest.circleIds.some((id) => mixed.has(id))).length <= seated.length) return null;
   const most = Math.max(
     0,
-    ...[...guestsByTable(doc.guests).values()].map((seated) => {
-      const circleIds = seated.flatMap((guest) => guest.circleIds.filter((id) => mixed.has(id)));
+    ...[...guestsByTable(doc.guests).values()].map((guests) => {
+      const circleIds = guests.flatMap((guest) => guest.circleIds.filter((id) => mixed.has(id)));
       return Math.max(0, ...[...groupBy(circleIds, (id) => id).values()].map((ids) => ids.length));
     }),
   );
-  return most > 0 ? t('autoSeat.verdict.mixed', { count: most }) : null;
+  return t('autoSeat.verdict.mixed', { count: most });
 }
 
 function wishes(doc: EventDocument, t: Translate): string | null {

@@ -29,8 +29,8 @@ export type Cause =
   | { kind: 'shortOfSeats'; missing: number; closed: ClosedTables | null }
   /** Only closed tables can take the party. */
   | ({ kind: 'roomClosed' } & ClosedTables)
-  /** Every table with room seats someone whom the party is separated from. */
-  | { kind: 'separated'; party: readonly Guest[] }
+  /** Every table with room, or these that would do, seats someone whom the party is separated from. */
+  | { kind: 'separated'; party: readonly Guest[]; tables: readonly Table[] | null }
   /** The best table with room would leave these wishes unmet. */
   | { kind: 'otherWishes'; wishes: Wish[] }
   /** None of the tables that would do has room; `tables` is null where any would. */
@@ -98,7 +98,7 @@ function whyNoTable(
   );
   if (withRoom.length === 0) return { kind: 'noRoom', size: party.length, tables };
   const friendly = withRoom.filter((fit) => !breaks(fit, 'separation'));
-  if (friendly.length === 0) return { kind: 'separated', party };
+  if (friendly.length === 0) return { kind: 'separated', party, tables: tables && withRoom.map((fit) => fit.table) };
   const open = friendly.filter((fit) => !closureOf(fit.table, constraints) && !breaks(fit, 'outsider'));
   if (open.length === 0) {
     const closed = friendly.map((fit) => fit.table);

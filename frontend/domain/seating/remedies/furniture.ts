@@ -10,7 +10,7 @@ import { closureOf, type Constraints, holdsOn, idsOf } from '../constraints';
 import type { Sliced } from '../solver';
 import { seatShortage, waitingGuests } from './causes';
 import { openTablesFor, seatedWell } from './moves';
-import { isAboutSeats, isMended, mended } from './outcome';
+import { isMended, mended } from './outcome';
 import { membersOf, partiesIn, partiesToMove } from './parties';
 import type { Attempt, Situation } from './types';
 
@@ -95,7 +95,7 @@ function usualTable(doc: EventDocument): Pick<Table, 'shape' | 'seats'> {
 function orderFor(situation: Situation): TableOrder {
   const { plan, findings, constraints } = situation;
   const usual = usualTable(plan);
-  if (isAboutSeats(situation))
+  if (findings.length > 1)
     return { ...usual, count: Math.ceil((seatShortage(plan, constraints)?.missing ?? 1) / usual.seats) };
   const size = findings[0].kind === 'split' ? membersOf(findings[0]).length : 0;
   return { ...usual, count: 1, seats: Math.max(usual.seats, size) };

@@ -1,7 +1,7 @@
 import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Guest } from '../../event/schema';
 import { type Constraints, holdingInPlace } from '../constraints';
-import { findAdvice, type Finding, findIssues, issuesCaused } from '../rules';
+import { compareAbove, scoreEvent, findAdvice, type Finding, findIssues, issuesCaused } from '../rules';
 import { mendInSlices, type Sliced } from '../solver';
 import type { Situation } from './types';
 
@@ -20,12 +20,13 @@ export const movedGuests = (before: EventDocument, after: EventDocument): Guest[
 
 export const countUnseated = (doc: EventDocument): number => doc.guests.filter(needsSeat).length;
 
-/** A seat is worth a lesser issue, which the label then names. Nothing else is. */
+/** A remedy may bring a lesser issue, which its label then names, only where the plan as a whole is better. */
 export function isMended(situation: Situation, after: EventDocument): boolean {
   const { plan } = situation;
   if (movedGuests(plan, after).some(({ id }) => !byId(after.guests).get(id)?.tableId)) return false;
   if (isAboutSeats(situation)) return countUnseated(after) < countUnseated(plan);
-  return findingsLeft(situation, after).length === 0 && issuesCaused(plan, after).length === 0;
+  if (findingsLeft(situation, after).length > 0) return false;
+  return issuesCaused(plan, after).length === 0 || compareAbove('moves', scoreEvent(plan, after), scoreEvent(plan)) < 0;
 }
 
 /** An edited plan with the fewest moves that mend the situation in it; null when there are none. */

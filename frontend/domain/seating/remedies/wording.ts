@@ -21,6 +21,7 @@ export function describeCause(cause: Cause, doc: EventDocument, t: Translate): s
         tables: tableNames(cause.tables, t),
       });
     case 'separated':
+      if (cause.tables) return t('autoSeat.cause.separatedAt', { tables: tableNames(cause.tables, t) });
       return cause.party.length === 1
         ? t('autoSeat.cause.separatedGuest', { name: fullName(cause.party[0]) })
         : t('autoSeat.cause.separatedParty', { size: cause.party.length });
