@@ -27,8 +27,10 @@ async function apply(page) {
 
 const card = (page, table) => row(page, new RegExp(`^${table}, \\d+ of \\d+ seats`));
 const cards = (page) => row(page, /^Table \d+, \d+ of \d+ seats/);
-const namesOn = async (page, table) => (await card(page, table).getAttribute('aria-label')).split(', ').slice(2);
-const allNames = (page) => cards(page).evaluateAll((nodes) => nodes.map((node) => node.getAttribute('aria-label')));
+const namesOn = async (page, table) =>
+  (await card(page, table).getAttribute('aria-label')).split(', ').slice(2);
+const allNames = (page) =>
+  cards(page).evaluateAll((nodes) => nodes.map((node) => node.getAttribute('aria-label')));
 
 /** The table on whose card a guest's name stands. */
 const tableInPreview = async (page, name) =>
@@ -108,7 +110,9 @@ test('Apply saves the seats and the remedies, and one Undo takes all of it back'
   await expect.poll(async () => ({ ...(await storedEvent(page)), event: doc.event })).toEqual(doc);
 });
 
-test('a kept row stays, the screen says who moves instead, and Take back restores the plan', async ({ page }) => {
+test('a kept row stays, the screen says who moves instead, and Take back restores the plan', async ({
+  page,
+}) => {
   await openPreview(page, lateCouple());
   const first = await allNames(page);
   const mover = row(page, 'Moves from Table 1 to Table 2, Makes room for Ruiz family');
@@ -124,7 +128,9 @@ test('a kept row stays, the screen says who moves instead, and Take back restore
   expect(await allNames(page)).toEqual(first);
 });
 
-test('two tables swap in three taps, and two parties too, and both are there after a restart', async ({ page }) => {
+test('two tables swap in three taps, and two parties too, and both are there after a restart', async ({
+  page,
+}) => {
   await openPreview(page, buildEvent({ guests: times(24), tables: times(3) }));
   const [one, two, three] = await Promise.all([1, 2, 3].map((number) => namesOn(page, `Table ${number}`)));
   await card(page, 'Table 1').click();
@@ -200,14 +206,18 @@ test('choosing a table far down the list keeps the scroll position', async ({ pa
   await page.mouse.wheel(0, 400);
   await card(page, 'Table 8').click();
   const { y } = await page.locator('[aria-label^="Table 8, "]').first().boundingBox();
-  await row(dialog(page), /^Guest/).first().click();
+  await row(dialog(page), /^Guest/)
+    .first()
+    .click();
   await dialog(page).getByRole('searchbox').fill('Table 10');
   await row(dialog(page), /^Table 10,/).click();
   await expect(button(page, '1 choice of yours')).toBeVisible();
   expect((await card(page, 'Table 8').boundingBox()).y).toBeCloseTo(y, -2);
 });
 
-test('Try another gives other company that scores as well, and steps back to the first plan', async ({ page }) => {
+test('Try another gives other company that scores as well, and steps back to the first plan', async ({
+  page,
+}) => {
   await openPreview(page, lateCouple());
   const first = await allNames(page);
   await button(page, 'Try another').click();

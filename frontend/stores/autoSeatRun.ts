@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Preview } from '@/domain/seating/preview/preview';
 import { readyToShow } from '@/domain/seating/preview/runs';
-import type { Sliced } from '@/domain/seating/solver';
+import type { Work } from '@/domain/work';
 import { runInSlices } from '@/services/runInSlices';
 
 /** A run shorter than this shows no progress bar, which would only flash. */
@@ -20,7 +20,7 @@ interface RunState {
   /** From 0 to 1 in whole percents, once a run has lasted long enough to show. */
   progress: number | null;
   /** Resolves to false when the run is cancelled or replaced by another. Work that gives null changes nothing. */
-  start: (work: Sliced<Preview | null>, place: Place) => Promise<boolean>;
+  start: (work: Work<Preview | null>, place: Place) => Promise<boolean>;
   show: (preview: Preview) => void;
   cancel: () => void;
   /** Cancels, and drops the previews with every choice in them. */

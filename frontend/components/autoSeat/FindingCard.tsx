@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AlertCard, type ButtonProps, type IconName, Text } from '@/components/ui';
 import type { Remedy } from '@/domain/seating/remedies';
-import type { Sliced } from '@/domain/seating/solver';
+import type { Work } from '@/domain/work';
 import { useT } from '@/hooks/useT';
 import { size, type Tone, useTheme } from '@/theme';
 
@@ -17,7 +17,7 @@ interface FindingCardProps {
   tone: Tone;
   icon?: IconName;
   /** Finds the remedies, off the frame. Keep it the same between renders. */
-  remedies: () => Sliced<readonly Remedy[]>;
+  remedies: () => Work<readonly Remedy[]>;
   onTake: (remedy: Remedy) => void;
   /** Shown after the remedies. */
   actions?: readonly Pick<ButtonProps, 'label' | 'icon' | 'onPress'>[];

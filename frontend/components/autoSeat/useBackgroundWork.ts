@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import type { Sliced } from '@/domain/seating/solver';
 import { runInSlices } from '@/services/runInSlices';
+import type { Work } from '@/domain/work';
 
 /** One job at a time, so that many cards together take no more of a frame than one. */
 let queue: Promise<unknown> = Promise.resolve();
 
 /** The result of some work that runs in slices; null until it is done. Keep `start` the same between renders. */
-export function useBackgroundWork<Result>(start: () => Sliced<Result>): Result | null {
+export function useBackgroundWork<Result>(start: () => Work<Result>): Result | null {
   const [done, setDone] = useState<{ start: unknown; result: Result } | null>(null);
   useEffect(() => {
     const job = new AbortController();

@@ -187,6 +187,7 @@ export const autoSeat = {
     moves: { one: '%{count} guest moves', other: '%{count} guests move' },
     noMoves: 'nobody moves',
     seats: { one: 'seats %{count} of them', other: 'seats %{count} of them' },
+    seatsAll: { one: 'seats %{count} guest', other: 'seats all %{count}' },
     moreIssues: { one: 'and %{count} more issue', other: 'and %{count} more issues' },
   },
   accepted: '“Keep together” is now off for %{groups}. Turn it on again in Guests › Groups.',

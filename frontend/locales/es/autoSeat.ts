@@ -195,6 +195,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     moves: { one: '%{count} invitado cambia de mesa', other: '%{count} invitados cambian de mesa' },
     noMoves: 'nadie se mueve',
     seats: { one: 'sienta a %{count} de ellos', other: 'sienta a %{count} de ellos' },
+    seatsAll: { one: 'sienta a %{count} invitado', other: 'sienta a los %{count}' },
     moreIssues: { one: 'y %{count} problema más', other: 'y %{count} problemas más' },
   },
   accepted: '«Mantener juntos» está desactivado para %{groups}. Actívalo de nuevo en Invitados › Grupos.',

@@ -198,6 +198,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     moves: { one: '%{count} invité change de table', other: '%{count} invités changent de table' },
     noMoves: 'personne ne bouge',
     seats: { one: 'place %{count} d’entre eux', other: 'place %{count} d’entre eux' },
+    seatsAll: { one: 'place %{count} invité', other: 'place les %{count} invités' },
     moreIssues: { one: 'et %{count} autre problème', other: 'et %{count} autres problèmes' },
   },
   accepted: '« Garder ensemble » est désactivé pour %{groups}. Réactivez-le dans Invités › Groupes.',

@@ -146,6 +146,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     moves: { other: '%{count} 人换桌' },
     noMoves: '无人换桌',
     seats: { other: '可安排其中 %{count} 人' },
+    seatsAll: { other: '%{count} 人全部入座' },
     moreIssues: { other: '另有 %{count} 个问题' },
   },
   accepted: '已为%{groups}关闭“安排同桌”。可在“宾客 › 分组”中重新开启。',

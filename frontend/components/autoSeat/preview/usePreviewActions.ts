@@ -5,7 +5,7 @@ import { choose, takeBack } from '@/domain/seating/preview/choices';
 import type { Choice, MadeChoice, Preview } from '@/domain/seating/preview/preview';
 import { anotherPreview } from '@/domain/seating/preview/runs';
 import type { Remedy } from '@/domain/seating/remedies';
-import type { Sliced } from '@/domain/seating/solver';
+import type { Work } from '@/domain/work';
 import { useT } from '@/hooks/useT';
 import type { AutoSeatRun, Place } from '@/stores/autoSeatRun';
 import { hideToast, showToast } from '@/stores/toast';
@@ -25,7 +25,7 @@ export function usePreviewActions(run: AutoSeatRun): PreviewActions {
 
     /** Resolves to whether the preview changed, or to null when the work was not done. */
     async function change(
-      work: (shown: Preview) => Sliced<Preview | null>,
+      work: (shown: Preview) => Work<Preview | null>,
       place: Place,
     ): Promise<boolean | null> {
       const { shown, isBusy, start } = run.getState();

@@ -98,7 +98,9 @@ const ACTIONS = {
       const seats = remedy.label.match(/seats (\d+) of them/)?.[1] ?? concern.guests.length;
       expect(unseated(shown).length - unseated(next).length).toBeGreaterThanOrEqual(Number(seats));
     } else {
-      const left = [...findIssues(next.after), ...findAdvice(next.after)].find(({ key }) => key === concern.key);
+      const left = [...findIssues(next.after), ...findAdvice(next.after)].find(
+        ({ key }) => key === concern.key,
+      );
       expect(idsOf(left?.guests ?? []).filter((id) => idsOf(concern.guests).includes(id))).toEqual([]);
     }
     const moves = movedGuests(shown.after, next.after).filter(isSettledIn(shown)).length;

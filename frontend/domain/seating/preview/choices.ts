@@ -1,12 +1,12 @@
 import { byId, seatedAt } from '../../event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
+import { stretch, type Work } from '../../work';
 import { partyOf, swapParties, swapTableGuests, unseatGuests } from '../byHand';
 import type { Remedy } from '../remedies';
-import { applySeats, type Seats, type Sliced, solveInSlices } from '../solver';
+import { applySeats, type Seats, solveInSlices } from '../solver';
 import { type Constraints, holding, holdingInPlace, idsOf, separatedAmong } from '../constraints';
 import { householdsAmong } from '../households';
 import { type Choice, isSettledIn, type MadeChoice, type Preview } from './preview';
-import { stretch } from './progress';
 import { prospectAt, prospectOfSwap, prospectOfTableSwap } from './prospects';
 import { canPlace, type Request, solverRequest } from './request';
 import { seatsOf } from '../seats';
@@ -142,7 +142,7 @@ function outcomeOf(shown: Preview, choice: Choice): Outcome | null {
 const reseatedIn = (earlier: EventDocument, later: EventDocument): Guest[] =>
   later.guests.filter(({ id, tableId }) => byId(earlier.guests).get(id)?.tableId !== tableId);
 
-function* carryOut(shown: Preview, choice: Choice, { request, seats, steady }: Outcome): Sliced<Preview> {
+function* carryOut(shown: Preview, choice: Choice, { request, seats, steady }: Outcome): Work<Preview> {
   let settled = seats;
   if (steady) {
     const { choices } = holdingInPlace(request.constraints, steady);
@@ -154,7 +154,7 @@ function* carryOut(shown: Preview, choice: Choice, { request, seats, steady }: O
 }
 
 /** The preview with a choice made; the same one where the choice cannot be made. */
-export function* choose(shown: Preview, choice: Choice): Sliced<Preview> {
+export function* choose(shown: Preview, choice: Choice): Work<Preview> {
   const outcome = outcomeOf(shown, choice);
   return outcome ? yield* carryOut(shown, choice, outcome) : shown;
 }
@@ -177,7 +177,7 @@ function outcomeAgain(shown: Preview, choice: Choice): Outcome | null {
  * The very plan that was on screen before a choice. Any later choices are then made again, but for those that
  * leaned on it, such as a seat at a table that it added.
  */
-export function* takeBack(shown: Preview, made: MadeChoice): Sliced<Preview> {
+export function* takeBack(shown: Preview, made: MadeChoice): Work<Preview> {
   const later = shown.choices.slice(shown.choices.indexOf(made) + 1);
   let preview = made.earlier;
   for (const [index, { choice }] of later.entries()) {

@@ -2,10 +2,10 @@ import type { Translate } from '@/locales';
 
 import { cachedBy } from '../../event/lookup';
 import type { Guest } from '../../event/schema';
+import type { Work } from '../../work';
 import { type Cause, causeOf, remediesFor, type Remedy, seatShortage } from '../remedies';
 import { waitingGuests } from '../remedies/causes';
 import { findAdvice, type Finding, findIssues, issuesCaused } from '../rules';
-import type { Sliced } from '../solver';
 import { isSettledIn, type Preview } from './preview';
 
 /** With more than this many left out, the shortage is what matters. */
@@ -68,7 +68,7 @@ export const causeOfConcern = ({ after, request }: Preview, concern: Concern): C
     ? seatShortage(after, request.constraints)
     : causeOf(after, concern.findings[0], request.constraints);
 
-export const remediesForConcern = (preview: Preview, { findings }: Concern, t: Translate): Sliced<Remedy[]> =>
+export const remediesForConcern = (preview: Preview, { findings }: Concern, t: Translate): Work<Remedy[]> =>
   remediesFor({
     plan: preview.after,
     findings,

@@ -34,9 +34,16 @@ export const rowsMatching = (preview: Preview, query: string): PartyRow[] =>
   partyRows(preview, preview.after.guests.filter(guestSearch(preview.after, query)));
 
 /** The tables that a search finds, those that suit a party best first and those that it cannot have last. */
-export function tableOptions(preview: Preview, party: readonly Guest[], query: string, language: Language): TableChoice[] {
+export function tableOptions(
+  preview: Preview,
+  party: readonly Guest[],
+  query: string,
+  language: Language,
+): TableChoice[] {
   const ranked = tableChoices(preview.after, idsOf(party), query, language);
-  const open = new Set(ranked.filter(({ table, isPresent }) => !isPresent && canPlace(preview.request, party, table)));
+  const open = new Set(
+    ranked.filter(({ table, isPresent }) => !isPresent && canPlace(preview.request, party, table)),
+  );
   const present = ranked.filter((option) => option.isPresent);
   return [...new Set([...open, ...present, ...ranked])];
 }

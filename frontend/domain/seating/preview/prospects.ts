@@ -53,7 +53,9 @@ function withHousehold(doc: EventDocument, leavers: Leavers, household: readonly
   const known = new Set([...household, ...household.flatMap(({ id }) => knownAtTable(doc, id))]);
   return {
     guests: [...leavers.guests, ...household],
-    wishes: leavers.wishes + household.filter(({ id, groupId }) => named.has(id) || named.has(groupId ?? '')).length,
+    wishes:
+      leavers.wishes +
+      household.filter(({ id, groupId }) => named.has(id) || named.has(groupId ?? '')).length,
     acquaintances: leavers.acquaintances + known.size - household.length,
   };
 }

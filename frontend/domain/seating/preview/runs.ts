@@ -1,10 +1,10 @@
 import type { EventDocument } from '../../event/schema';
+import { stretch, type Work } from '../../work';
 import { compareAbove, findAdvice, findIssues, scoreEvent } from '../rules';
-import { applySeats, mendInSlices, newCompanions, type Sliced, solveInSlices } from '../solver';
+import { applySeats, mendInSlices, newCompanions, solveInSlices } from '../solver';
 import { concernsOf } from './concerns';
 import { changesOf } from './diff';
 import { changesEvent, type Preview } from './preview';
-import { stretch } from './progress';
 import { type Request, requestFor, type RunOptions, solverRequest } from './request';
 import { seatsOf } from '../seats';
 
@@ -12,7 +12,7 @@ const SEEDS_TO_TRY = 2;
 const SOLVING = 0.96;
 
 /** Brings one group together with the fewest moves, and mends nothing else. */
-function* regrouped({ doc, options, constraints }: Request): Sliced<EventDocument> {
+function* regrouped({ doc, options, constraints }: Request): Work<EventDocument> {
   const split = findIssues(doc).find(
     (issue) => issue.kind === 'split' && issue.group.id === options.regroupId,
   );
@@ -21,7 +21,7 @@ function* regrouped({ doc, options, constraints }: Request): Sliced<EventDocumen
   return mend?.isWhole ? mend.doc : doc;
 }
 
-export function* firstPreview(before: EventDocument, options: RunOptions): Sliced<Preview> {
+export function* firstPreview(before: EventDocument, options: RunOptions): Work<Preview> {
   const request = requestFor(before, options);
   const start = { before, request, choices: [] };
   if (options.regroupId !== null) return { ...start, after: yield* regrouped(request), proposal: null };
@@ -37,7 +37,7 @@ export function* anotherPreview(
   shown: Preview,
   seen: readonly Preview[],
   tries: number,
-): Sliced<Preview | null> {
+): Work<Preview | null> {
   const { options, constraints } = shown.request;
   const request: Request = changesEvent(shown)
     ? shown.request
@@ -66,7 +66,7 @@ export function* anotherPreview(
 }
 
 /** `work`, and then what the screen will ask of its preview, a pass at a time so that no frame pays for it all. */
-export function* readyToShow<Result extends Preview | null>(work: Sliced<Result>): Sliced<Result> {
+export function* readyToShow<Result extends Preview | null>(work: Work<Result>): Work<Result> {
   const preview = yield* stretch(work, 0, SOLVING);
   if (!preview) return preview;
   const passes = [

@@ -7,8 +7,9 @@ import { byAddingChairs } from '../remedies/furniture';
 import { movedGuests } from '../remedies/outcome';
 import { describeIssues, withPrice } from '../remedies/remedies';
 import { type Finding, findIssues } from '../rules';
-import { applySeats, type Sliced, solveInSlices } from '../solver';
+import { applySeats, solveInSlices } from '../solver';
 import { tableNames } from '../../event/naming';
+import type { Work } from '../../work';
 import { idsOf } from '../constraints';
 import { isSettledIn, type Preview } from './preview';
 import { solverRequest } from './request';
@@ -34,7 +35,7 @@ function issuesBeyond(shown: EventDocument, plan: EventDocument): Finding[] {
   return findIssues(plan).filter(({ key, extent }) => extent > (extents.get(key) ?? 0));
 }
 
-function* byChairs(preview: Preview, unmoved: EventDocument, t: Translate): Sliced<Remedy | null> {
+function* byChairs(preview: Preview, unmoved: EventDocument, t: Translate): Work<Remedy | null> {
   const { after: shown, request } = preview;
   const edits: NonNullable<Remedy['edit']>[] = [];
   let plan = unmoved;
@@ -66,7 +67,7 @@ function* byChairs(preview: Preview, unmoved: EventDocument, t: Translate): Slic
 }
 
 /** The cheap ways beside a plan that moves many guests: a few more chairs, or living with what the moves mend. */
-export function* shortcutsFor(preview: Preview, t: Translate): Sliced<Remedy[]> {
+export function* shortcutsFor(preview: Preview, t: Translate): Work<Remedy[]> {
   const { after: shown, request } = preview;
   const { seats } = yield* solveInSlices(request.doc, { ...solverRequest(request), mode: 'fillEmpty' });
   const unmoved = applySeats(request.doc, seats);

@@ -61,7 +61,8 @@ function mixing(doc: EventDocument, t: Translate): string | null {
   const circles = doc.circles.filter(({ mix }) => mix);
   const mixed = new Set(idsOf(circles));
   const seated = doc.guests.filter((guest) => guest.tableId !== null);
-  if (2 * seated.filter((guest) => guest.circleIds.some((id) => mixed.has(id))).length <= seated.length) return null;
+  if (2 * seated.filter((guest) => guest.circleIds.some((id) => mixed.has(id))).length <= seated.length)
+    return null;
   const most = Math.max(
     0,
     ...[...guestsByTable(doc.guests).values()].map((guests) => {

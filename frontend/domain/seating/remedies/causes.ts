@@ -98,7 +98,8 @@ function whyNoTable(
   );
   if (withRoom.length === 0) return { kind: 'noRoom', size: party.length, tables };
   const friendly = withRoom.filter((fit) => !breaks(fit, 'separation'));
-  if (friendly.length === 0) return { kind: 'separated', party, tables: tables && withRoom.map((fit) => fit.table) };
+  if (friendly.length === 0)
+    return { kind: 'separated', party, tables: tables && withRoom.map((fit) => fit.table) };
   const open = friendly.filter((fit) => !closureOf(fit.table, constraints) && !breaks(fit, 'outsider'));
   if (open.length === 0) {
     const closed = friendly.map((fit) => fit.table);

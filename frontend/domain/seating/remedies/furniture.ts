@@ -6,8 +6,8 @@ import { findMisplaced } from '../../floorPlan/misplaced';
 import { addTables, setSeatCount, type TableOrder } from '../../floorPlan/tableEdits';
 import { shapeUnit } from '../../floorPlan/tableLayout';
 import { tableNames } from '../../event/naming';
+import type { Work } from '../../work';
 import { closureOf, type Constraints, holdsOn, idsOf } from '../constraints';
-import type { Sliced } from '../solver';
 import { seatShortage, waitingGuests } from './causes';
 import { openTablesFor, seatedWell } from './moves';
 import { isMended, mended } from './outcome';
@@ -40,7 +40,7 @@ const canGrow = (table: Table, count: number): boolean =>
   count > 0 && table.seats + count <= shapeUnit(table).mostSeats;
 
 /** The fewest chairs that let one party sit where it should, with nobody else moving. */
-export function* byAddingChairs(situation: Situation): Sliced<Attempt | null> {
+export function* byAddingChairs(situation: Situation): Work<Attempt | null> {
   const { plan, findings, constraints } = situation;
   const [finding] = findings;
   if (finding.kind === 'overfull') {
@@ -101,7 +101,7 @@ function orderFor(situation: Situation): TableOrder {
   return { ...usual, count: 1, seats: Math.max(usual.seats, size) };
 }
 
-export function* byAddingTables(situation: Situation): Sliced<Attempt | null> {
+export function* byAddingTables(situation: Situation): Work<Attempt | null> {
   const { plan, findings, constraints, t } = situation;
   const [finding] = findings;
   const order = orderFor(situation);

@@ -2,8 +2,9 @@ import { byId, seatedAt } from '../../event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import { setGuestsLocked, setTableLocked } from '../byHand';
 import { guestNames, tableNames } from '../../event/naming';
+import type { Work } from '../../work';
 import { type Constraints, freeSeats, holding, idsOf } from '../constraints';
-import { applySeats, type Sliced } from '../solver';
+import { applySeats } from '../solver';
 import { seatsOf } from '../seats';
 import { mended } from './outcome';
 import type { Attempt, Situation } from './types';
@@ -95,7 +96,7 @@ function ladder(all: Holds): Holds[] {
 }
 
 /** Lifts the scope, the mode, choices or locks, and of those only what the mend needs. */
-export function* byLifting(situation: Situation): Sliced<Attempt | null> {
+export function* byLifting(situation: Situation): Work<Attempt | null> {
   const { plan, constraints } = situation;
   for (const holds of ladder(holdsIn(situation))) {
     const found = yield* mended(situation, unlocking(holds)(plan), freeing(holds)(constraints));

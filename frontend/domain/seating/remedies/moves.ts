@@ -2,10 +2,11 @@ import { byId, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest } from '../../event/schema';
 import { seatParty } from '../byHand';
 import { guestNames } from '../../event/naming';
+import type { Work } from '../../work';
 import { closureOf, holding, holdingInPlace, holdsOn, idsOf, separatedAmong } from '../constraints';
 import { partyNames } from '../households';
 import { rankTables, type TableFit } from '../rules';
-import { applySeats, arrangeChairs, type Sliced } from '../solver';
+import { applySeats, arrangeChairs } from '../solver';
 import { isMended, mended, movedGuests } from './outcome';
 import { partiesToMove } from './parties';
 import type { Attempt, Situation } from './types';
@@ -32,7 +33,7 @@ export function seatedWell(doc: EventDocument, party: readonly Guest[], tableId:
 const TABLES_TO_TRY = 3;
 
 /** Advice is weighed against the comfort of others, so the solver may pass over a move that the planner wants. */
-function* plainMove(situation: Situation): Sliced<Attempt | null> {
+function* plainMove(situation: Situation): Work<Attempt | null> {
   const { plan, findings, t } = situation;
   const [party] = partiesToMove(plan, findings[0]);
   const fits = openTablesFor(situation, party).filter((fit) => fit.missing === 0 && fit.breaks.length === 0);
@@ -47,7 +48,7 @@ function* plainMove(situation: Situation): Sliced<Attempt | null> {
 }
 
 /** Mends with moves alone, however many it takes. */
-export function* byMoving(situation: Situation): Sliced<Attempt | null> {
+export function* byMoving(situation: Situation): Work<Attempt | null> {
   const { plan, findings, t } = situation;
   const [finding] = findings;
   const plain = finding.isAdvice ? yield* plainMove(situation) : null;

@@ -1,8 +1,9 @@
 import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Guest } from '../../event/schema';
+import type { Work } from '../../work';
 import { type Constraints, holdingInPlace } from '../constraints';
 import { compareAbove, scoreEvent, findAdvice, type Finding, findIssues, issuesCaused } from '../rules';
-import { mendInSlices, type Sliced } from '../solver';
+import { mendInSlices } from '../solver';
 import type { Situation } from './types';
 
 export const isAboutSeats = ({ findings }: Situation): boolean =>
@@ -26,7 +27,10 @@ export function isMended(situation: Situation, after: EventDocument): boolean {
   if (movedGuests(plan, after).some(({ id }) => !byId(after.guests).get(id)?.tableId)) return false;
   if (isAboutSeats(situation)) return countUnseated(after) < countUnseated(plan);
   if (findingsLeft(situation, after).length > 0) return false;
-  return issuesCaused(plan, after).length === 0 || compareAbove('moves', scoreEvent(plan, after), scoreEvent(plan)) < 0;
+  return (
+    issuesCaused(plan, after).length === 0 ||
+    compareAbove('moves', scoreEvent(plan, after), scoreEvent(plan)) < 0
+  );
 }
 
 /** An edited plan with the fewest moves that mend the situation in it; null when there are none. */
@@ -34,7 +38,7 @@ export function* mended(
   situation: Situation,
   edited: EventDocument,
   constraints: Constraints = situation.constraints,
-): Sliced<EventDocument | null> {
+): Work<EventDocument | null> {
   if (isMended(situation, edited)) return edited;
   const left = findingsLeft(situation, edited);
   if (left.length === 0) return null;

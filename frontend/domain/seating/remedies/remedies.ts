@@ -1,13 +1,13 @@
 import type { Translate } from '@/locales';
 
 import type { EventDocument } from '../../event/schema';
+import type { Work } from '../../work';
 import { describeFinding, type Finding, issuesCaused } from '../rules';
-import type { Sliced } from '../solver';
-import { waitingGuests } from './causes';
+import { seatShortage, waitingGuests } from './causes';
 import { byAddingChairs, byAddingTables, byRemovingChairs } from './furniture';
 import { byLifting } from './lifts';
 import { byMoving, bySeatingAnyway } from './moves';
-import { countUnseated, isAboutSeats, isMended, movedGuests } from './outcome';
+import { countUnseated, findingsLeft, isAboutSeats, isMended, movedGuests } from './outcome';
 import type { Attempt, Remedy, Situation } from './types';
 import { byAskingLess } from './waivers';
 
@@ -28,14 +28,16 @@ function pricesOf(situation: Situation, { kind, after }: Attempt): string[] {
   const moves = movedGuests(plan, after).filter(isSettled).length;
   const seated = countUnseated(plan) - countUnseated(after);
   const wanted = findings.length > 1 ? waitingGuests(plan, constraints).length : 1;
+  const fillsFreeSeatsToo = findings.length > 1 && wanted > (seatShortage(plan, constraints)?.missing ?? 0);
   return [
     ...(isAboutSeats(situation) && seated < wanted ? [t('autoSeat.price.seats', { count: seated })] : []),
+    ...(fillsFreeSeatsToo && seated >= wanted ? [t('autoSeat.price.seatsAll', { count: seated })] : []),
     ...(moves > 0 ? [t('autoSeat.price.moves', { count: moves })] : []),
     ...describeIssues(kind === 'seatAnyway' ? [] : issuesCaused(plan, after), after, t),
   ];
 }
 
-function* attemptsIn(situation: Situation): Sliced<(Attempt | null)[]> {
+function* attemptsIn(situation: Situation): Work<(Attempt | null)[]> {
   const asksFor = (kind: Finding['remedies'][number]): boolean =>
     situation.findings[0].remedies.includes(kind);
   const moving = yield* byMoving(situation);
@@ -47,15 +49,18 @@ function* attemptsIn(situation: Situation): Sliced<(Attempt | null)[]> {
     yield* byAddingChairs(situation),
     needsMore && asksFor('addTables') ? yield* byAddingTables(situation) : null,
     byRemovingChairs(situation),
-    ...byAskingLess(situation),
   ];
 }
 
 /** What the planner can do, the likeliest first. Each has been carried out, and its label read off the result. */
-export function* remediesFor(situation: Situation): Sliced<Remedy[]> {
+export function* remediesFor(situation: Situation): Work<Remedy[]> {
   const remedies: Remedy[] = [];
-  for (const attempt of yield* attemptsIn(situation)) {
-    if (!attempt || !isMended(situation, attempt.after)) continue;
+  const helpful = (yield* attemptsIn(situation)).flatMap((one) =>
+    one && isMended(situation, one.after) ? one : [],
+  );
+  // Asking for less is always the planner's right, whatever else it brings to light.
+  const waivers = byAskingLess(situation).filter(({ after }) => findingsLeft(situation, after).length === 0);
+  for (const attempt of [...helpful, ...waivers]) {
     const label = withPrice(attempt.action, pricesOf(situation, attempt), situation.t);
     remedies.push({ ...attempt, label, findings: situation.findings });
     yield 1;
@@ -68,6 +73,6 @@ export function remediesInEvent(
   doc: EventDocument,
   findings: Finding | readonly Finding[],
   t: Translate,
-): Sliced<Remedy[]> {
+): Work<Remedy[]> {
   return remediesFor({ plan: doc, findings: [findings].flat(), constraints: {}, isSettled: () => true, t });
 }
