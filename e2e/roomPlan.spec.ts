@@ -5,7 +5,17 @@ import { toRoom } from '@/domain/floorPlan/camera';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { button, dialog, expect, field, openEvent, storedEvent, test, toast } from './support';
-import { cameraAtRest, cameraNow, Fingers, onScreen, shifted, tapFloor } from './support/plan';
+import { printedPdf } from './support/pdf';
+import {
+  cameraAtRest,
+  cameraNow,
+  Fingers,
+  middleOfBox,
+  onScreen,
+  setMode,
+  shifted,
+  tapFloor,
+} from './support/plan';
 
 const ROOM = { width: 1100, depth: 1300 };
 const twoTables = (first = {}) =>
@@ -65,6 +75,63 @@ test("a dragged table snaps to its neighbour's line, and a cancelled drag change
 
   await fingers.drag(from, to);
   await expectTable(page, { y: 700 });
+});
+
+test('a table that is let go over the toolbar stays where it was', async ({ page }) => {
+  const doc = twoTables();
+  await openEvent(page, doc, 'plan');
+  await (
+    await Fingers.on(page)
+  ).drag(await onScreen(page, doc.tables[0]), await middleOfBox(page.getByRole('toolbar')));
+  await expect(page.getByTestId('level-guide')).toHaveCount(0);
+  await expect(button(page, 'Undo')).toBeDisabled();
+});
+
+test('zooming in keeps the selected table in view', async ({ page }) => {
+  await openWithTable(page, twoTables({ x: 150, y: 150 }), 'Position');
+  for (let step = 0; step < 3; step++) await button(page, 'Zoom in').tap();
+  await expect.poll(async () => (await cameraAtRest(page)).scale).toBeGreaterThan(1);
+  await expect(drawn(page, 'Table 1')).toBeInViewport();
+});
+
+test("a table's name is kept as it is typed, in one undo step, and a taken one offers a swap", async ({
+  page,
+}) => {
+  await openWithTable(page, twoTables(), 'Details');
+  await field(page, 'Name').fill('');
+  await field(page, 'Name').pressSequentially('Old friends');
+  await expectTable(page, { name: 'Old friends' });
+  await button(page, 'Undo').tap();
+  await expectTable(page, { name: 'Table 1' });
+  await expect(button(page, 'Undo')).toBeDisabled();
+
+  await field(page, 'Name').fill('Table ');
+  await field(page, 'Name').pressSequentially('2');
+  await button(page, 'Swap names with Table 2').tap();
+  await expect
+    .poll(async () => (await storedEvent(page)).tables.map(({ name }) => name))
+    .toEqual(['Table 2', 'Table 1']);
+});
+
+test('a U for 40 is built in at most eight taps, seated and printed', async ({ page }) => {
+  const guests = times(40, (index) => ({ firstName: 'Ana', lastName: `Ruiz${index + 10}` }));
+  await openEvent(page, buildEvent({ guests }));
+  const taps = [
+    page.getByRole('button', { name: /^Room plan/ }),
+    page.getByRole('toolbar').getByRole('button', { name: 'Add tables' }),
+    page.getByRole('radio', { name: 'U shape' }),
+    button(page, 'Add 1 table'),
+  ];
+  for (const control of taps) await control.tap();
+  await expect.poll(async () => (await storedEvent(page)).tables).toMatchObject([{ shape: 'U', seats: 40 }]);
+
+  await button(page, 'Back').tap();
+  for (const name of ['Seat everyone', 'Preview seating', 'Apply']) await button(page, name).tap();
+  await expect(page.getByRole('heading', { name: 'By table' })).toBeVisible();
+  await button(page, 'Back').tap();
+  await button(page, 'Print the plan').tap();
+  const { text } = await printedPdf(page, () => button(page, 'Generate PDF').tap());
+  for (const { lastName } of guests) expect(text).toContain(lastName);
 });
 
 test('the floor follows a pan and a pinch exactly, and names appear up close', async ({ page }) => {
@@ -128,7 +195,7 @@ test('buttons nudge, turn, pin, resize, reshape, rename and duplicate a table', 
 
   await tab(page, 'Details');
   await button(page, 'Enlarge this panel').tap();
-  await button(page, 'Increase: Diameter').tap();
+  await button(page, 'Increase: Diameter (cm)').tap();
   await expectTable(page, { width: 160 });
   await button(page, 'Use the standard size').tap();
   await expectTable(page, { width: null });
@@ -157,6 +224,7 @@ test('buttons zoom in, out and fit, and open the legend', async ({ page }) => {
   expect(await zoomAfter('Zoom in')).toBeCloseTo(1.6);
   expect(await zoomAfter('Fit to screen')).toBeCloseTo(1);
   expect(await zoomAfter('Zoom out')).toBeCloseTo(1 / 1.6);
+  await button(page, 'More').tap();
   await button(page, 'Legend').tap();
   await expect(dialog(page)).toContainText('Empty chairConfirmedPendingLocked');
 });
@@ -173,7 +241,10 @@ test('a room is drawn from nothing: walls, tables for every guest, a dance floor
 
   await button(page, 'Add a room element').tap();
   await button(page, 'Dance floor').tap();
-  await button(page, 'Decrease: Width').tap();
+  await button(page, 'Enlarge this panel').tap();
+  await field(page, 'Width (cm)').fill('450');
+  await field(page, 'Width (cm)').blur();
+  await button(page, 'Shrink this panel').tap();
   await expect
     .poll(async () => (await storedEvent(page)).roomElements[0])
     .toMatchObject({ width: 450, height: 500 });
@@ -242,6 +313,8 @@ test.describe('on a small phone in the United States', () => {
     const canvas = await page.getByRole('img', { name: /^Floor plan/ }).boundingBox();
     expect(canvas.height).toBeGreaterThan(320);
     expect((await onScreen(page, { x: 550, y: 1150 + 122 })).top).toBeLessThan(canvas.y + canvas.height);
+    await button(page, 'Close').tap();
+    await setMode(page, 'Room');
     await expect(page.getByText('5 ft', { exact: true })).toBeVisible();
   });
 });

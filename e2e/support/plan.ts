@@ -1,4 +1,4 @@
-import type { CDPSession, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 import { type Camera, type ScreenPoint, toScreen } from '@/domain/floorPlan/camera';
 import type { RoomPoint } from '@/domain/floorPlan/geometry';
@@ -79,6 +79,13 @@ export class Fingers {
     await this.up();
   }
 
+  /** Sets out as soon as it lands, so that however slow the machine it is never a hold. */
+  async swipe(from: ScreenPoint, right: number, down: number): Promise<void> {
+    const to = shifted(from, right, down);
+    await Promise.all([this.down(from), this.send('touchMove', [to])]);
+    await this.up();
+  }
+
   private async send(
     type: `touch${'Start' | 'Move' | 'End' | 'Cancel'}`,
     points: ScreenPoint[],
@@ -88,3 +95,20 @@ export class Fingers {
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 }
+
+/** Rests a finger until the guests under it are lifted. */
+export async function lift(page: Page, at: ScreenPoint): Promise<Fingers> {
+  const fingers = await Fingers.on(page);
+  await fingers.down(at);
+  await page.getByTestId('carried').waitFor();
+  return fingers;
+}
+
+export async function middleOfBox(locator: Locator): Promise<ScreenPoint> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error('It is not on the page.');
+  return { left: box.x + box.width / 2, top: box.y + box.height / 2 };
+}
+
+export const setMode = (page: Page, name: 'Room' | 'People'): Promise<void> =>
+  page.getByRole('radio', { name, exact: true }).tap();

@@ -27,3 +27,14 @@ export function capturePointer(
 
 /** A style for a picture that moves by transform. On a phone each picture is a bitmap already. */
 export const OWN_LAYER: object = {};
+
+/** While `isHeld` says so, a finger that came down in this view scrolls nothing. A phone's gestures see to that themselves. */
+export function stopScrollWhile(_view: View | null, _isHeld: () => boolean): () => void {
+  return () => {};
+}
+
+/** With no family an SVG text has the system's font. With any, Android looks for two font files at each draw. */
+export const PLAN_FONT: string | undefined = undefined;
+
+/** Reanimated 4.5.1, which Expo Go has, can drop an animated style's last value before React has been given it. */
+export const MAY_FORGET_ANIMATED_STYLES: boolean = true;

@@ -32,3 +32,19 @@ export const capturePointer: typeof Phone.capturePointer = (canvas, zoom) => {
 };
 
 export const OWN_LAYER: typeof Phone.OWN_LAYER = { willChange: 'transform' };
+
+export const stopScrollWhile: typeof Phone.stopScrollWhile = (view, isHeld) => {
+  const element = view as unknown as HTMLElement | null;
+  const listening = new AbortController();
+  const hold = (event: Event): void => void (isHeld() && event.cancelable && event.preventDefault());
+  // A long press would also open the browser's menu, which ends the touch.
+  for (const type of ['touchmove', 'contextmenu'])
+    element?.addEventListener(type, hold, { passive: false, signal: listening.signal });
+  return () => listening.abort();
+};
+
+/** SVG text inherits no font from the app. */
+export const PLAN_FONT: typeof Phone.PLAN_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
+export const MAY_FORGET_ANIMATED_STYLES = false;

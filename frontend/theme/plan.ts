@@ -60,7 +60,3 @@ export const planColours: Record<Mode, PlanColours> = {
     },
   },
 };
-
-/** SVG text inherits no font on the web. A phone reads only the first name, does not know it, and takes its own. */
-export const PLAN_FONT =
-  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

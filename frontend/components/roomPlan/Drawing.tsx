@@ -5,12 +5,13 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import type { ScreenPoint } from '@/domain/floorPlan/camera';
 import type { Primitive, TextPrimitive } from '@/domain/floorPlan/drawing/primitives';
 import type { Size } from '@/domain/floorPlan/geometry';
-import { PLAN_FONT } from '@/theme/plan';
+import { PLAN_FONT } from '@/services/canvasPlatform';
 
-const Label = memo(function Label({ x, y, size, bold, fill, text }: TextPrimitive): ReactElement {
+const Label = memo(function Label({ x, y, rotation, size, bold, fill, text }: TextPrimitive): ReactElement {
   return (
     <Text
       {...{ x, y, fill }}
+      transform={rotation ? `rotate(${rotation} ${x} ${y})` : undefined}
       fontFamily={PLAN_FONT}
       fontSize={size}
       fontWeight={bold ? '600' : '400'}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { drawDotSample } from '@/domain/floorPlan/drawing/drawLegend';
+import { drawBadgeSample, drawDotSample } from '@/domain/floorPlan/drawing/drawLegend';
+import type { Badge } from '@/domain/floorPlan/drawing/drawMarks';
 import type { Look } from '@/domain/floorPlan/drawing/looks';
 
 import { Drawing } from './Drawing';
@@ -17,4 +18,8 @@ export function Swatch({ look, size = 20, locked }: SwatchProps): ReactElement {
   return (
     <Drawing width={size} height={size} primitives={drawDotSample(look, size, usePlanColours(), locked)} />
   );
+}
+
+export function BadgeSwatch({ badge, size }: { badge: Badge; size: number }): ReactElement {
+  return <Drawing width={size} height={size} primitives={drawBadgeSample(badge, size, usePlanColours())} />;
 }

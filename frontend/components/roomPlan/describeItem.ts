@@ -1,11 +1,16 @@
-import { seatedAt } from '@/domain/event/lookup';
-import type { EventDocument } from '@/domain/event/schema';
+import { byId, seatedAt } from '@/domain/event/lookup';
+import type { EventDocument, Table } from '@/domain/event/schema';
 import { bodyOf, isTable, type PlanItem } from '@/domain/floorPlan/items';
 import { sizeText } from '@/domain/floorPlan/units';
 import type { Translate } from '@/locales';
 import { deviceUnits } from '@/services/measurement';
 
-import type { Marks } from './canvas/PlanPicture';
+import type { Marks } from './usePlanMarks';
+
+function reservation({ reservedFor }: Table, doc: EventDocument, t: Translate): string | undefined {
+  const circle = byId(doc.circles).get(reservedFor ?? '');
+  return circle && t('roomPlan.reservedFor', { name: circle.name });
+}
 
 /** In words, what the plan shows of an item: how full or how large it is, its turn and its marks. */
 export function describeItem(item: PlanItem, doc: EventDocument, marks: Marks, t: Translate): string {
@@ -14,6 +19,7 @@ export function describeItem(item: PlanItem, doc: EventDocument, marks: Marks, t
     isTable(item)
       ? `${seatedAt(doc, item.id).length}/${t('common.seats', { count: item.seats })}`
       : sizeText(bodyOf(item), deviceUnits(), t),
+    isTable(item) && reservation(item, doc, t),
     item.rotation !== 0 && `${item.rotation}°`,
     misplacement && t(`roomPlan.mark.${misplacement}`),
     isTable(item) && marks.issueTableIds?.has(item.id) && t('roomPlan.mark.issue'),

@@ -1,12 +1,11 @@
-import { seatedAt } from '@/domain/event/lookup';
+import { byId, seatedAt } from '@/domain/event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
 import type { RoomPoint } from '@/domain/floorPlan/geometry';
 import { arrangeInGrid } from '@/domain/floorPlan/gridArrange';
 import { COMFORTABLE } from '@/domain/floorPlan/clearance';
 import { deleteItem, placeItem } from '@/domain/floorPlan/itemEdits';
 import { isTable, itemName, type PlanItem, refTo } from '@/domain/floorPlan/items';
-import { planSeatChange } from '@/domain/floorPlan/seatChange';
-import { setSeatCount } from '@/domain/floorPlan/tableEdits';
+import { swapTableNames } from '@/domain/floorPlan/tableEdits';
 import { renumberTables } from '@/domain/floorPlan/tableNames';
 import { furnitureLength } from '@/domain/floorPlan/units';
 import { fullName } from '@/domain/guests/names';
@@ -66,29 +65,15 @@ export async function removeItem(doc: EventDocument, item: PlanItem): Promise<vo
     announceEdit(item.eventId, t('roomPlan.remove.done', { name }));
 }
 
-/** Asks first when someone would lose a seat, or someone locked would change chairs. */
-export async function changeSeatCount(doc: EventDocument, table: Table, seats: number): Promise<void> {
+/** Two tables change names, and nobody moves. Returns whether they did. */
+export function swapNames(doc: EventDocument, tableAId: string, tableBId: string): boolean {
   const t = currentT();
-  const { losing, shifted } = planSeatChange(doc, table, seats);
-  const displaced = [...losing, ...shifted];
-  const message = [
-    losing.length > 0 && t('roomPlan.fewerSeats.losing', { count: losing.length, names: namesOf(losing) }),
-    displaced.length > 0 && lockWarning(table, displaced),
-  ]
-    .filter(Boolean)
-    .join(' ');
-  const title = t('roomPlan.fewerSeats.title', {
-    name: table.name,
-    seats: t('common.seats', { count: seats }),
-  });
-  const question = {
-    title,
-    message,
-    label: t('roomPlan.fewerSeats.confirm'),
-    destructive: losing.length > 0,
-  };
-  if (message && !(await confirm(question))) return;
-  editItem(table, 'change', (current) => setSeatCount(current, table.id, seats));
+  const names = t.list([tableAId, tableBId].flatMap((id) => byId(doc.tables).get(id)?.name ?? []));
+  const label = t('seating.step.swap', { names });
+  const isDone =
+    editEvent(doc.event.id, label, (now) => swapTableNames(now, tableAId, tableBId)) === 'changed';
+  if (isDone) announceEdit(doc.event.id, t('roomPlan.swap.namesDone', { names }));
+  return isDone;
 }
 
 /** Arranges the tables, and says how well the room holds them. */

@@ -36,6 +36,11 @@ export function middleOf(frame: Size): ScreenPoint {
   return { left: frame.width / 2, top: frame.height / 2 };
 }
 
+export function isInFrame({ left, top }: ScreenPoint, { width, height }: Size): boolean {
+  'worklet';
+  return left >= 0 && top >= 0 && left <= width && top <= height;
+}
+
 /** The floor that a frame shows. */
 export function visibleBox(camera: Camera, frame: Size): Box {
   'worklet';
@@ -103,6 +108,19 @@ export function reveal(camera: Camera, box: Box, part: ScreenPoint & Size): Came
     left: clamp(left, part.left - box.minX * scale, part.left + part.width - box.maxX * scale),
     top: clamp(top, part.top - box.minY * scale, part.top + part.height - box.maxY * scale),
   };
+}
+
+/** Shows a box in the middle of a part of the frame. Along a side where it is too large, it shows what is round `near`. */
+export function centred(box: Box, scale: number, part: ScreenPoint & Size, near: RoomPoint): Camera {
+  const along = (wanted: number, min: number, max: number, length: number): number => {
+    const half = Math.min(length / scale, max - min) / 2;
+    return clamp(wanted, min + half, max - half);
+  };
+  const point = {
+    x: along(near.x, box.minX, box.maxX, part.width),
+    y: along(near.y, box.minY, box.maxY, part.height),
+  };
+  return aim(point, { left: part.left + part.width / 2, top: part.top + part.height / 2 }, scale);
 }
 
 /**

@@ -1,9 +1,10 @@
 import type { EventDocument } from '../event/schema';
 import { type Camera, type ScreenPoint, toRoom } from './camera';
 import { chairsAt } from './chairs';
-import { DETAIL } from './drawing/view';
-import { distance, distanceToShape } from './geometry';
-import { bodyOf, type Floor, footprintOf, type ItemRef, refTo } from './items';
+import { showsChairs } from './drawing/view';
+import { boxesMeet, distance, distanceToShape, grow } from './geometry';
+import { distanceToItem, type Floor, footprintsOf, itemBounds, type ItemRef, refTo } from './items';
+import { largestFirst } from './stacking';
 import { CHAIR } from './tableLayout';
 
 /** An item, and on a table perhaps one of its chairs. */
@@ -13,8 +14,10 @@ export interface Hit extends ItemRef {
 
 /** How far, in points, a finger may miss. */
 const FINGER = 16;
+/** Chairs that are squeezed in stand this far past a table's bounds at most. */
+const SQUEEZED_IN = 8 * CHAIR;
 
-/** What lies under a finger, or nearest within its reach. From afar, a chair counts as its table. */
+/** What lies under a finger, or nearest within its reach. A chair that is not drawn counts as its table. */
 export function hitTest(
   plan: Floor & Pick<EventDocument, 'guests'>,
   camera: Camera,
@@ -30,11 +33,15 @@ export function hitTest(
     reach = Math.max(0, away);
   };
 
-  const picksChairs = camera.scale >= DETAIL.tappableDots;
-  for (const element of plan.roomElements) consider(refTo(element), distanceToShape(bodyOf(element), point));
-  for (const table of plan.tables) {
-    consider(refTo(table), distanceToShape(picksChairs ? bodyOf(table) : footprintOf(table), point));
-    if (!picksChairs) continue;
+  const around = grow({ minX: point.x, maxX: point.x, minY: point.y, maxY: point.y }, reach + SQUEEZED_IN);
+  for (const element of largestFirst(plan.roomElements))
+    consider(refTo(element), distanceToItem(element, point));
+  for (const table of plan.tables.filter((other) => boxesMeet(around, itemBounds(other)))) {
+    if (!showsChairs(table, camera.scale)) {
+      for (const shape of footprintsOf(table)) consider(refTo(table), distanceToShape(shape, point));
+      continue;
+    }
+    consider(refTo(table), distanceToItem(table, point));
     for (const chair of chairsAt(table, plan.guests))
       consider({ ...refTo(table), seatIndex: chair.seatIndex }, distance(chair, point) - CHAIR / 2);
   }

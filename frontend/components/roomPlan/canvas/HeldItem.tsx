@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { Pill } from '@/components/ui';
 import type { Guest } from '@/domain/event/schema';
 import { type Camera, toScreen } from '@/domain/floorPlan/camera';
+import type { Colouring } from '@/domain/floorPlan/colouring';
 import { drawPlan } from '@/domain/floorPlan/drawing/drawPlan';
 import { drawSelection } from '@/domain/floorPlan/drawing/drawSelection';
-import { grow, type Size } from '@/domain/floorPlan/geometry';
+import { grow, type Shape, type Size } from '@/domain/floorPlan/geometry';
 import { isTable, itemBounds, type PlanItem } from '@/domain/floorPlan/items';
 import type { Touch } from '@/domain/floorPlan/touch/fingers';
+import type { Hold, Selection } from '@/domain/floorPlan/touch/targets';
+import { sizeText } from '@/domain/floorPlan/units';
 import { useT } from '@/hooks/useT';
 import { OWN_LAYER } from '@/services/canvasPlatform';
-import { themedStyles } from '@/theme';
+import { deviceUnits } from '@/services/measurement';
+import { space, themedStyles } from '@/theme';
 
 import { Drawing } from '../Drawing';
 import { usePlanColours } from '../usePlanColours';
@@ -23,14 +28,16 @@ interface HeldItemProps {
   /** As it was when last drawn. From there it follows the finger by transform. */
   item: PlanItem;
   guests: Guest[];
-  withHandles: boolean;
+  colouring: Colouring;
+  /** While a handle is what is held. */
+  handles?: Selection;
   camera: Camera;
   canvas: Size;
   touch: SharedValue<Touch | null>;
 }
 
 /** The item under a finger, on a small picture of its own so that the plan need not be drawn again. */
-export function HeldItem({ item, guests, withHandles, camera, canvas, touch }: HeldItemProps): ReactElement {
+function HeldItem({ item, guests, colouring, handles, camera, canvas, touch }: HeldItemProps): ReactElement {
   const t = useT();
   const colours = usePlanColours();
   const { scale } = camera;
@@ -47,7 +54,7 @@ export function HeldItem({ item, guests, withHandles, camera, canvas, touch }: H
   const own = { scale, left: camera.left - left, top: camera.top - top };
   const { primitives } = drawPlan(
     { tables: isTable(item) ? [item] : [], roomElements: isTable(item) ? [] : [item], room: null, guests },
-    { camera: own, frame, medium: 'screen', colours, t },
+    { camera: own, frame, medium: 'screen', colours, t, colouring },
   );
 
   const { x, y } = item;
@@ -57,13 +64,13 @@ export function HeldItem({ item, guests, withHandles, camera, canvas, touch }: H
   });
   return (
     <Animated.View style={[styles.held, { left, top }, follow]}>
-      <Drawing {...frame} primitives={[...primitives, ...drawSelection(item, own, colours, withHandles)]} />
+      <Drawing {...frame} primitives={[...primitives, ...drawSelection(item, own, colours, handles)]} />
     </Animated.View>
   );
 }
 
 /** The centre lines that a dragged item has snapped to. */
-export function Guides({ camera, touch }: Pick<HeldItemProps, 'camera' | 'touch'>): ReactElement {
+function Guides({ camera, touch }: Pick<HeldItemProps, 'camera' | 'touch'>): ReactElement {
   const lines = useLineStyles();
   const upright = useAnimatedStyle(() => {
     const x = touch.get()?.held?.guideX ?? null;
@@ -87,7 +94,46 @@ export function Guides({ camera, touch }: Pick<HeldItemProps, 'camera' | 'touch'
   );
 }
 
+export interface InHand {
+  item: PlanItem;
+  hold: Hold;
+  body: Shape;
+}
+
+const inShapeOf = (item: PlanItem, { x, y, rotation, width, height }: Shape): PlanItem =>
+  isTable(item) ? { ...item, x, y, rotation } : { ...item, x, y, rotation, width, height };
+
+type ItemInHandProps = Omit<HeldItemProps, 'item' | 'handles'> & {
+  inHand: InHand;
+  selection: Selection | null;
+};
+
+/** An item while a finger moves, turns or resizes it, with its guides and its angle or size. */
+export function ItemInHand({
+  inHand: { item, hold, body },
+  selection,
+  ...held
+}: ItemInHandProps): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <Guides camera={held.camera} touch={held.touch} />
+      <HeldItem
+        {...held}
+        item={inShapeOf(item, body)}
+        handles={hold !== 'move' && selection ? selection : undefined}
+      />
+      {hold !== 'move' && (
+        <View style={styles.readout}>
+          <Pill label={hold === 'turn' ? `${body.rotation}°` : sizeText(body, deviceUnits(), t)} />
+        </View>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  readout: { position: 'absolute', bottom: space.sm, alignSelf: 'center', pointerEvents: 'none' },
   held: { position: 'absolute', pointerEvents: 'none', ...OWN_LAYER },
   guides: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

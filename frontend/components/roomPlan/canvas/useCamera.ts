@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   Easing,
   type SharedValue,
@@ -14,12 +14,14 @@ import {
   cameraLimits,
   carry,
   fitCamera,
+  isInFrame,
   isOutgrown,
   leading,
   middleOf,
   type ScreenPoint,
+  toScreen,
 } from '@/domain/floorPlan/camera';
-import type { Box, Size } from '@/domain/floorPlan/geometry';
+import { type Box, centreOf, type Size } from '@/domain/floorPlan/geometry';
 
 /** The picture of the plan reaches this many points past the canvas, so that a pan has something to show. */
 export const PICTURE_MARGIN = 120;
@@ -40,12 +42,15 @@ export interface PlanCamera {
   live: SharedValue<Camera>;
   /** What the picture was drawn with. It catches up when movement stops, or when the picture no longer serves. */
   drawn: DrawnCamera | null;
+  /** Where it last stood still. */
+  resting: Camera | null;
   limits: CameraLimits;
   /** Where the camera is, or where it is gliding to. */
   heading: () => Camera;
   /** Whether the planner last asked for the whole plan, and has not moved since. */
   showsAll: () => boolean;
   fit: () => void;
+  /** About a point of the canvas, or else towards what is in focus. */
   zoom: (factor: number, at?: ScreenPoint) => void;
   /** With `borrowed`, the move is the app's own, and the whole plan comes back afterwards. */
   glideTo: (camera: Camera, borrowed?: boolean) => void;
@@ -68,9 +73,10 @@ function fitted({ plan, frame }: CameraLimits): Camera {
   return { ...camera, top: camera.top + CONTROLS_HEIGHT + CAPTION_HEIGHT };
 }
 
-export function useCamera(plan: Box, frame: Size): PlanCamera {
+export function useCamera(plan: Box, frame: Size, inFocus: Box | null): PlanCamera {
   const limits = useMemo(() => cameraLimits(plan, frame), [plan, frame]);
-  const live = useSharedValue<Camera>({ scale: 1, left: 0, top: 0 });
+  const live = useSharedValue<Camera>({ scale: 0, left: 0, top: 0 });
+  const [resting, setResting] = useState<Camera | null>(null);
   const [drawn, setDrawn] = useState<DrawnCamera | null>(null);
   const destination = useRef<Camera | null>(null);
   const isWhole = useRef(true);
@@ -78,7 +84,10 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
   // A request can arrive after the movement has ended, as when reduced motion makes a glide one jump.
   const restingAt = useRef<Camera | null>(null);
   const drawAhead = useCallback((camera: Camera, ahead: DrawnCamera) => {
-    setDrawn(restingAt.current && isSameCamera(camera, restingAt.current) ? camera : ahead);
+    // As a transition the new picture is rendered in slices, between the frames of the movement.
+    startTransition(() =>
+      setDrawn(restingAt.current && isSameCamera(camera, restingAt.current) ? camera : ahead),
+    );
   }, []);
 
   // Null while a new picture is on its way, so that a slow phone is never asked for several.
@@ -99,6 +108,7 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
     destination.current = null;
     restingAt.current = camera;
     setDrawn(camera);
+    setResting(camera);
   }, []);
 
   const isDrawn = drawn !== null;
@@ -125,16 +135,21 @@ export function useCamera(plan: Box, frame: Size): PlanCamera {
         destination.current = fitted(limits);
         live.set(destination.current);
         setDrawn(destination.current);
+        setResting(destination.current);
       },
-      zoom: (factor: number, at = middleOf(limits.frame)) =>
-        glideTo(carry(heading(), at, at, factor, limits)),
+      zoom: (factor: number, at?: ScreenPoint) => {
+        const middle = middleOf(limits.frame);
+        const focus = inFocus && toScreen(heading(), centreOf(inFocus));
+        const from = at ?? (focus && isInFrame(focus, limits.frame) ? focus : middle);
+        glideTo(carry(heading(), from, at ?? (factor > 1 ? middle : from), factor, limits));
+      },
       rest: () => arrive({ ...live.get() }),
       release: () => {
         isWhole.current = false;
         arrive({ ...live.get() });
       },
     };
-  }, [live, limits, arrive, isDrawn]);
+  }, [live, limits, arrive, isDrawn, inFocus]);
 
-  return { live, drawn, limits, ...controls };
+  return { live, drawn, resting, limits, ...controls };
 }

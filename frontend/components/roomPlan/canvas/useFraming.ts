@@ -1,32 +1,32 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import {
-  aim,
   type Camera,
   type CameraLimits,
   carry,
+  centred,
   fitCamera,
   middleOf,
   reveal,
   type ScreenPoint,
   visibleBox,
 } from '@/domain/floorPlan/camera';
+import type { CloseUp } from '@/domain/floorPlan/drawing/closeUp';
 import { DETAIL } from '@/domain/floorPlan/drawing/view';
-import { type Box, boxHolds, centreOf, type Size } from '@/domain/floorPlan/geometry';
+import { boxHolds, centreOf, type Size } from '@/domain/floorPlan/geometry';
 import { space } from '@/theme';
 
-import type { Focus } from '../focus';
+import type { PlanState } from '../usePlanState';
 import { CONTROLS_HEIGHT, type PlanCamera } from './useCamera';
+import { closeUpPart } from './useCloseUp';
 
 /** Points kept free round an item for its outline and handles, and round a chair for its name. */
 const MARGINS = {
-  table: { side: 12, top: 100, foot: 28 },
-  element: { side: 34, top: 100, foot: 34 },
+  item: { side: 44, top: 100, foot: 44 },
   chair: { side: 70, top: 90, foot: 45 },
 };
 /** Far enough to see other tables, and close enough to tap their chairs. */
-const MOVING_SCALE = DETAIL.tappableDots * 1.05;
-const FOUND_SCALE = DETAIL.names * 1.5;
+const MOVING_SCALE = DETAIL.fingerWide * 1.05;
 
 function clearPart({ width, height }: Size, around: keyof typeof MARGINS): ScreenPoint & Size {
   const { side, top, foot } = MARGINS[around];
@@ -42,42 +42,73 @@ function slidUp(camera: Camera, { plan, frame }: CameraLimits): Camera {
   return { ...camera, top: camera.top - Math.max(0, Math.min(blank, cutOff)) };
 }
 
+/** Where the planner was before a close-up, and the scale that it took her to. */
+interface Detour {
+  from: Camera | 'whole';
+  scale: number;
+}
+
 /**
- * Keeps what is being edited in view as it moves and as sheets take space. With nothing in focus, a
- * plan that was shown whole stays whole. Each change of `refits` shows the whole plan.
+ * Keeps what is being edited in view as it moves and as sheets take space, and goes to a close-up and back. With
+ * nothing in focus, a plan that was shown whole stays whole. Each change of `refits` shows the whole plan.
  */
-export function useFraming(camera: PlanCamera, focus: Focus | null, box: Box | null, refits: number): void {
+export function useFraming(
+  camera: PlanCamera,
+  state: PlanState,
+  closeUp: CloseUp | null,
+  refits: number,
+): void {
+  const { focus, subject } = state;
+  const box = subject?.box ?? null;
   const { frame } = camera.limits;
   const hasFrame = frame.width > 0 && frame.height > 0;
   const isDrawn = camera.drawn !== null;
+  const lastFrame = useRef(frame);
+  const detour = useRef<Detour | null>(null);
 
   const refit = useEffectEvent(() => camera.fit());
   useEffect(() => {
-    if (hasFrame) refit();
-  }, [hasFrame, refits]);
+    if (!isDrawn && hasFrame) refit();
+  }, [isDrawn, hasFrame]);
+  useEffect(() => {
+    if (refits > 0) refit();
+  }, [refits]);
 
-  const lastFrame = useRef(frame);
+  /** A planner who has zoomed since has chosen a new view, and stays in it. */
+  function leaveCloseUp({ from, scale }: Detour): void {
+    detour.current = null;
+    if (Math.abs(camera.heading().scale / scale - 1) > 0.01) return;
+    if (from === 'whole') camera.fit();
+    else camera.glideTo(from);
+  }
+
   const follow = useEffectEvent(() => {
-    const from = camera.heading();
     const before = lastFrame.current;
     lastFrame.current = frame;
+    if (closeUp && box) {
+      const from = detour.current?.from ?? (camera.showsAll() ? 'whole' : camera.heading());
+      detour.current = { from, scale: closeUp.scale };
+      camera.glideTo(centred(closeUp.box, closeUp.scale, closeUpPart(frame), centreOf(box)));
+      return;
+    }
+    if (detour.current) leaveCloseUp(detour.current);
+
+    const from = camera.heading();
     const hasShrunk = frame.height < before.height;
     const movingScale = Math.max(MOVING_SCALE, fitCamera(camera.limits.plan, frame).scale);
     if (focus?.on === 'move' && !camera.showsAll() && from.scale > movingScale) {
       const middle = middleOf(frame);
       camera.glideTo(carry(from, middle, middle, movingScale / from.scale, camera.limits));
-    } else if (!box || !focus || !('ref' in focus)) {
-      const wasWhole = hasShrunk && boxHolds(visibleBox(from, before), camera.limits.plan);
-      if (wasWhole || camera.showsAll()) camera.fit();
-    } else if (focus.on === 'chair' && focus.found) {
-      const scale = focus.keepsZoom ? from.scale : Math.max(from.scale, FOUND_SCALE);
-      camera.glideTo(aim(centreOf(box), middleOf(frame), scale), focus.keepsZoom);
-    } else {
-      const part = clearPart(frame, focus.on === 'chair' ? 'chair' : focus.ref.kind);
+    } else if (box) {
+      const part = clearPart(frame, focus?.on === 'chair' ? 'chair' : 'item');
       camera.glideTo(reveal(hasShrunk ? slidUp(from, camera.limits) : from, box, part), true);
+    } else {
+      const wasWhole = hasShrunk && boxHolds(visibleBox(from, before), camera.limits.plan);
+      // Matches light up all over the room.
+      if (wasWhole || camera.showsAll() || focus?.on === 'find') camera.fit();
     }
   });
-  const place = box && `${box.minX} ${box.minY} ${box.maxX} ${box.maxY}`;
+  const place = [box, closeUp?.box].map((one) => one && Object.values(one).join()).join();
   useEffect(() => {
     if (isDrawn && hasFrame) follow();
   }, [isDrawn, hasFrame, frame, place, focus]);

@@ -1,90 +1,54 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { chairName, SeatDetails } from '@/components/seating';
-import { IconButton, SheetSurface } from '@/components/ui';
-import { seatedAt } from '@/domain/event/lookup';
-import type { Table } from '@/domain/event/schema';
-import { duplicateItem } from '@/domain/floorPlan/itemEdits';
-import { isTable, itemName, refTo } from '@/domain/floorPlan/items';
-import { fullName } from '@/domain/guests/names';
+import { IconButton } from '@/components/ui';
+import type { Colouring } from '@/domain/floorPlan/colouring';
+import type { PeopleMarks } from '@/domain/floorPlan/drawing/drawPeople';
+import { isTable } from '@/domain/floorPlan/items';
 import { useDismissKey } from '@/hooks/useDismissKey';
-import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { size } from '@/theme';
 
-import type { Marks } from '../canvas/PlanPicture';
 import type { PlanCamera } from '../canvas/useCamera';
-import { describeItem } from '../describeItem';
+import type { Carry } from '../carry/useCarry';
 import { type Focus, focusOnNewChair, type Subject } from '../focus';
-import { editItem, removeItem } from '../itemActions';
+import type { Search } from '../useFind';
+import type { Marks } from '../usePlanMarks';
+import type { PlanState } from '../usePlanState';
+import { ChairSheet } from './ChairSheet';
+import { FindSheet } from './FindSheet';
+import { ItemSheet } from './ItemSheet';
 import { PickSheet } from './PickSheet';
-import { PositionButtons } from './PositionButtons';
-import { SizeSteppers } from './SizeSteppers';
-import { TableSheet, type TableTab } from './TableSheet';
+import { SwapTablesPick } from './SwapTablesPick';
 import { Tray } from './Tray';
 import { useDockHeight } from './useDockHeight';
 
 interface DockProps {
+  state: PlanState;
   focus: Focus;
   subject: Subject;
   marks: Marks;
+  people: PeopleMarks;
+  /** Null while the dots show replies, which need no key. */
+  colouring: Colouring | null;
   camera: PlanCamera;
-  tab: TableTab;
-  setTab: (tab: TableTab) => void;
-  setFocus: (focus: Focus | null) => void;
+  carry: Carry;
+  search: Search;
   onDuplicated: (list: 'tables' | 'roomElements') => void;
 }
 
-function ChairSheet(props: Pick<DockProps, 'setFocus'> & { table: Table; seatIndex: number }): ReactElement {
-  const { table, seatIndex, setFocus } = props;
-  const t = useT();
-  const guest = seatedAt(useEvent(), table.id).find((seated) => seated.seatIndex === seatIndex);
-  const chair = guest ? chairName(guest, table, t) : t('common.chair', { number: seatIndex + 1 });
-  return (
-    <SheetSurface
-      title={guest ? fullName(guest) : t('roomPlan.emptyChair')}
-      subtitle={`${table.name} · ${chair}`}
-      onClose={() => setFocus(null)}
-      actions={
-        <IconButton
-          icon="list-outline"
-          label={t('roomPlan.openTable', { name: table.name })}
-          onPress={() => setFocus({ on: 'item', ref: refTo(table) })}
-        />
-      }
-    >
-      <SeatDetails
-        {...{ table, seatIndex }}
-        onMove={(guestIds) => setFocus({ on: 'move', guestIds })}
-        onSwap={(guestId) => setFocus({ on: 'swap', guestIds: [guestId] })}
-      />
-    </SheetSurface>
-  );
-}
-
 /** The sheet under the plan. It takes its space from the canvas, so it never covers what it edits. */
-export function Dock({
-  focus,
-  subject,
-  marks,
-  camera,
-  tab,
-  setTab,
-  setFocus,
-  onDuplicated,
-}: DockProps): ReactElement {
+export function Dock({ focus, subject, people, carry, search, ...itemSheet }: DockProps): ReactElement {
+  const { setFocus } = itemSheet.state;
   const t = useT();
-  const doc = useEvent();
   const [isEnlarged, setEnlarged] = useState(false);
-  const { item, seatIndex, guests } = subject;
-  const mayEnlarge =
-    focus.on === 'tray' || (focus.on === 'item' && focus.ref.kind === 'table' && tab !== 'position');
+  const { item, seatIndex, sitter, guests } = subject;
+  const mayEnlarge = focus.on === 'tray' || focus.on === 'find' || focus.on === 'item';
   const height = useDockHeight(isEnlarged && mayEnlarge);
-  const close = (): void => setFocus(null);
-  useDismissKey(close);
+  const onClose = (): void => setFocus(null);
+  useDismissKey(onClose);
 
-  const enlarge = mayEnlarge && (
+  const enlarge = (
     <IconButton
       icon={isEnlarged ? 'chevron-down' : 'chevron-up'}
       tone="quiet"
@@ -92,59 +56,37 @@ export function Dock({
       onPress={() => setEnlarged(!isEnlarged)}
     />
   );
+  const hasRoom = [...(people.suitability?.values() ?? [])].some((fit) => fit.hasRoom);
+  const table = item && isTable(item) ? item : null;
 
   function sheet(): ReactElement | null {
-    const hasRoom = marks.litTableIds?.size !== 0;
-    if (focus.on === 'tray') {
-      const onPick = (guestIds: readonly string[]): void => setFocus({ on: 'tray', guestIds });
-      return <Tray picked={guests} actions={enlarge} onClose={close} {...{ height, hasRoom, onPick }} />;
-    }
-    if (focus.on === 'move' || focus.on === 'swap')
-      return (
-        <PickSheet
-          purpose={focus.on}
-          onDone={() => setFocus(focusOnNewChair(guests[0]))}
-          onClose={close}
-          {...{ guests, hasRoom }}
-        />
-      );
-    if (!item) return null;
-    if (isTable(item) && seatIndex !== null) return <ChairSheet table={item} {...{ seatIndex, setFocus }} />;
-
-    const duplicate = (): void => {
-      if (editItem(item, 'duplicate', (current) => duplicateItem(current, refTo(item), t)))
-        onDuplicated(isTable(item) ? 'tables' : 'roomElements');
-    };
-    const position = <PositionButtons item={item} camera={camera} />;
-    return (
-      <SheetSurface
-        key={item.id}
-        title={itemName(item, t)}
-        subtitle={describeItem(item, doc, marks, t)}
-        onClose={close}
-        actions={
-          <>
-            <IconButton icon="copy-outline" tone="quiet" label={t('common.duplicate')} onPress={duplicate} />
-            <IconButton
-              icon="trash-outline"
-              tone="quiet"
-              label={t('common.delete')}
-              onPress={() => removeItem(doc, item)}
+    switch (focus.on) {
+      case 'tray': {
+        const onPick = (guestIds: readonly string[]): void => setFocus({ on: 'tray', guestIds });
+        return <Tray picked={guests} actions={enlarge} {...{ height, hasRoom, carry, onPick, onClose }} />;
+      }
+      case 'find':
+        return <FindSheet shown={sitter} actions={enlarge} {...{ search, height, setFocus }} />;
+      case 'move':
+      case 'swap': {
+        const onDone = (): void => setFocus(focusOnNewChair(guests[0]));
+        return <PickSheet purpose={focus.on} {...{ guests, hasRoom, onDone, onClose }} />;
+      }
+      case 'swapTables':
+        return table && <SwapTablesPick what={focus.what} {...{ table, setFocus }} />;
+      case 'chair':
+        return (
+          table && (
+            <ChairSheet
+              seatIndex={seatIndex ?? 0}
+              ties={people.ties ?? []}
+              {...{ table, sitter, setFocus }}
             />
-            {enlarge}
-          </>
-        }
-      >
-        {isTable(item) ? (
-          <TableSheet table={item} {...{ tab, setTab, setFocus, position }} />
-        ) : (
-          <>
-            {position}
-            <SizeSteppers item={item} />
-          </>
-        )}
-      </SheetSurface>
-    );
+          )
+        );
+      case 'item':
+        return item && <ItemSheet {...itemSheet} {...{ item, enlarge }} />;
+    }
   }
 
   return <View style={[styles.dock, { maxHeight: height }]}>{sheet()}</View>;

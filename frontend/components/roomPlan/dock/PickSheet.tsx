@@ -3,17 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { TablePickerSheet, useSeatingActions } from '@/components/seating';
 import { SwapPickerSheet } from '@/components/seating/PartyPickerSheet';
 import { Button, Row, SheetSurface } from '@/components/ui';
-import type { EventDocument, Guest } from '@/domain/event/schema';
-import { fullName } from '@/domain/guests/names';
-import { groupOf } from '@/domain/seating/byHand';
+import type { Guest } from '@/domain/event/schema';
+import { partyFrom, partyName } from '@/domain/seating/byHand/parties';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
-
-/** One guest by name, several by their group. */
-export function partyName(doc: EventDocument, guests: readonly Guest[]): string {
-  const group = guests.length > 1 && groupOf(doc, guests[0]);
-  return group ? `${group.name} (${guests.length})` : fullName(guests[0]);
-}
 
 /** The ways to seat guests in hand without tapping the plan. */
 export function TableChoices({
@@ -63,7 +56,7 @@ interface PickSheetProps {
 /** Waits for the tap on the plan that says where seated guests move, or with whom one swaps. */
 export function PickSheet({ purpose, guests, hasRoom, onDone, onClose }: PickSheetProps): ReactElement {
   const t = useT();
-  const name = partyName(useEvent(), guests);
+  const name = partyName(partyFrom(useEvent(), guests));
   const [isListOpen, setListOpen] = useState(false);
   if (purpose === 'move') {
     const subtitle = t(hasRoom ? 'roomPlan.pick.table' : 'roomPlan.pick.noRoom');

@@ -1,104 +1,109 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ReserveTableButton } from '@/components/circles';
+import { ItemMeasures, TableFormFields } from '@/components/room';
 import { TableSeating } from '@/components/seating';
-import { ChipGroup, Field, Stepper } from '@/components/ui';
-import { LIMITS } from '@/constants/limits';
+import { ChipGroup, IconButton, Row, Text } from '@/components/ui';
+import { offersCircles } from '@/domain/circles/relevance';
+import { seatedAt } from '@/domain/event/lookup';
 import type { Table } from '@/domain/event/schema';
-import { refTo } from '@/domain/floorPlan/items';
-import { isNameTaken, renameTable, setTableShape, setTableSides } from '@/domain/floorPlan/tableEdits';
+import { categoriesAmong, type Colouring } from '@/domain/floorPlan/colouring';
+import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
-import type { Focus } from '../focus';
-import { changeSeatCount, editItem } from '../itemActions';
-import { TableShapeChips } from '../TableShapeChips';
-import { SizeSteppers } from './SizeSteppers';
+import { focusOnGuest, focusOnTable } from '../focus';
+import { Swatch } from '../Swatch';
+import type { PlanState } from '../usePlanState';
+import { TableNameField } from './TableNameField';
 
-const TABS = ['guests', 'position', 'details'] as const;
-export type TableTab = (typeof TABS)[number];
+const TABS = { room: ['guests', 'position', 'details'], people: ['guests', 'details'] } as const;
 
-/** Saves as one undo step when the field is left, also when the sheet closes over it. */
-function NameField({ table }: { table: Table }): ReactElement {
+/** Steps through the tables in their order, and round again. */
+function TableSteps({
+  table,
+  onStep,
+}: {
+  table: Table;
+  onStep: (table: Table) => void;
+}): ReactElement | null {
   const t = useT();
-  const [typed, setTyped] = useState<string | null>(null);
-  const isTaken = isNameTaken(useEvent(), table.id, typed ?? '');
-  const error =
-    typed?.trim() === '' ? t('common.nameRequired') : isTaken ? t('roomPlan.nameTaken') : undefined;
-  const save = (): void => {
-    if (typed?.trim()) editItem(table, 'change', (doc) => renameTable(doc, table.id, typed));
-  };
-  const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => saveOnLeaving(), []);
+  const order = tablesInOrder(useEvent(), t.language);
+  const step = (by: number): void => onStep(order[(order.indexOf(table) + by + order.length) % order.length]);
+  if (order.length < 2) return null;
   return (
-    <Field
-      label={t('roomPlan.name')}
-      value={typed ?? table.name}
-      error={error}
-      maxLength={LIMITS.nameLength}
-      selectTextOnFocus
-      enterKeyHint="done"
-      onChangeText={setTyped}
-      onBlur={() => {
-        save();
-        setTyped(null);
-      }}
-    />
+    <Row gap="xs">
+      <IconButton filled icon="chevron-back" label={t('roomPlan.previousTable')} onPress={() => step(-1)} />
+      <IconButton filled icon="chevron-forward" label={t('roomPlan.nextTable')} onPress={() => step(1)} />
+    </Row>
+  );
+}
+
+/** The legend of just this table's dots. */
+function TableKey({ table, colouring }: { table: Table; colouring: Colouring }): ReactElement {
+  return (
+    <Row wrap gap="none" style={styles.key}>
+      {categoriesAmong(colouring, seatedAt(useEvent(), table.id)).map(({ category, count }) => (
+        <Row key={category.key} gap="xs" style={styles.entry}>
+          <Swatch look={category.look} size={18} />
+          <Text variant="meta" tone="quiet" numberOfLines={1}>
+            {`${category.label} ${count}`}
+          </Text>
+        </Row>
+      ))}
+    </Row>
   );
 }
 
 interface TableSheetProps {
   table: Table;
-  tab: TableTab;
-  setTab: (tab: TableTab) => void;
-  setFocus: (focus: Focus) => void;
+  state: PlanState;
+  colouring: Colouring | null;
   position: ReactElement;
 }
 
-/** The body of a table's sheet. The tab stays from table to table, since planners do one job at a time. */
-export function TableSheet({ table, tab, setTab, setFocus, position }: TableSheetProps): ReactElement {
-  const t = useT();
+/** The body of a table's sheet. */
+export function TableSheet({ table, state, colouring, position }: TableSheetProps): ReactElement {
+  const { mode, tab, setTab, setFocus } = state;
   const doc = useEvent();
+  const t = useT();
   return (
     <>
-      <ChipGroup
-        hideLabel
-        label={t('roomPlan.tabs.label')}
-        options={TABS.map((value) => ({ value, label: t(`roomPlan.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      {tab === 'guests' && (
-        <TableSeating
-          table={table}
-          onPressGuest={({ seatIndex }) =>
-            setFocus({ on: 'chair', ref: refTo(table), seatIndex: seatIndex ?? 0 })
-          }
-        />
-      )}
-      {tab === 'position' && position}
-      {tab === 'details' && (
-        <>
-          <Stepper
-            label={t('roomPlan.seats')}
-            value={table.seats}
-            min={1}
-            max={LIMITS.seatsAtTable}
-            onChange={(seats) => changeSeatCount(doc, table, seats)}
+      <Row gap="none">
+        <View style={styles.tabs}>
+          <ChipGroup
+            hideLabel
+            label={t('roomPlan.tabs.label')}
+            options={TABS[mode].map((value) => ({ value, label: t(`roomPlan.tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
           />
-          <NameField table={table} />
-          <TableShapeChips
-            shape={table.shape}
-            sides={table.sides}
-            onShape={(shape) =>
-              editItem(table, 'change', (current) => setTableShape(current, table.id, shape))
-            }
-            onSides={(sides) =>
-              editItem(table, 'change', (current) => setTableSides(current, table.id, sides))
-            }
-          />
-          <SizeSteppers item={table} />
-        </>
-      )}
+        </View>
+        {mode === 'people' && <TableSteps table={table} onStep={({ id }) => setFocus(focusOnTable(id))} />}
+      </Row>
+      {/* Half-typed text must not pass from one table to the next. */}
+      <Fragment key={table.id}>
+        {tab === 'guests' && colouring && <TableKey {...{ table, colouring }} />}
+        {tab === 'guests' && (
+          <TableSeating table={table} onPressGuest={(guest) => setFocus(focusOnGuest(guest))} />
+        )}
+        {tab === 'position' && position}
+        {tab === 'details' && (
+          <>
+            <TableNameField table={table} />
+            <TableFormFields table={table} />
+            {offersCircles(doc) && <ReserveTableButton table={table} />}
+            {mode === 'room' && <ItemMeasures item={table} />}
+          </>
+        )}
+      </Fragment>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flex: 1 },
+  key: { columnGap: 12, rowGap: 2 },
+  entry: { maxWidth: '100%' },
+});

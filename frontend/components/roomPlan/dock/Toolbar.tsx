@@ -1,11 +1,18 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName, Row, Text, Touchable } from '@/components/ui';
+import { eventRoute } from '@/constants/routes';
+import { useEventId } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { radius, size, space, themedStyles } from '@/theme';
 
+import type { Focus } from '../focus';
 import type { PlanSheet } from '../sheets/PlanSheets';
+import type { PlanMode } from '../usePlanState';
+
+type ToolName = 'tables' | 'element' | 'arrange' | 'seat' | 'find' | 'colour' | 'autoSeat';
 
 interface ToolProps {
   icon: IconName;
@@ -37,51 +44,62 @@ function Tool({ icon, caption, count, ...touchable }: ToolProps): ReactElement {
 }
 
 interface ToolbarProps {
+  mode: PlanMode;
   unseated: number;
-  canArrange: boolean;
+  hasTables: boolean;
   onOpen: (sheet: PlanSheet) => void;
-  onSeat: () => void;
+  setFocus: (focus: Focus) => void;
   onArrange: () => void;
 }
 
-export function Toolbar({ unseated, canArrange, onOpen, onSeat, onArrange }: ToolbarProps): ReactElement {
+/** Seat and Find are in both modes, and lead to People. */
+export function Toolbar({
+  mode,
+  unseated,
+  hasTables,
+  onOpen,
+  setFocus,
+  onArrange,
+}: ToolbarProps): ReactElement {
   const styles = useStyles();
   const t = useT();
+  const eventId = useEventId();
+  const tool = (
+    name: ToolName,
+    icon: IconName,
+    label: string,
+    onPress: () => void,
+    more?: Partial<ToolProps>,
+  ): ReactElement => (
+    <Tool key={name} caption={t(`roomPlan.tools.${name}`)} {...{ icon, label, onPress }} {...more} />
+  );
+  const seatLabel = `${t('roomPlan.tray.title')}, ${t('roomPlan.tray.waiting', { count: unseated })}`;
+  const shared = [
+    tool('seat', 'people-outline', seatLabel, () => setFocus({ on: 'tray', guestIds: [] }), {
+      count: unseated,
+    }),
+    tool('find', 'search-outline', t('roomPlan.find.title'), () => setFocus({ on: 'find' })),
+  ];
+  const autoSeat = (): void => router.push(eventRoute(eventId, 'auto-seat'));
+  const tools =
+    mode === 'room'
+      ? [
+          tool('tables', 'add-circle-outline', t('roomPlan.addTables.title'), () => onOpen('addTables')),
+          tool('element', 'shapes-outline', t('roomPlan.addElement'), () => onOpen('addElement')),
+          tool('arrange', 'grid-outline', t('roomPlan.arrange.label'), onArrange, { disabled: !hasTables }),
+          ...shared,
+        ]
+      : [
+          ...shared,
+          tool('colour', 'color-palette-outline', t('roomPlan.colour.title'), () => onOpen('colour')),
+          tool('autoSeat', 'sparkles-outline', t('common.screen.autoSeat'), autoSeat, {
+            disabled: !hasTables,
+          }),
+        ];
   return (
     <View style={styles.frame}>
       <Row gap="none" role="toolbar" aria-label={t('roomPlan.tools.label')} style={styles.bar}>
-        <Tool
-          icon="add-circle-outline"
-          caption={t('roomPlan.tools.tables')}
-          label={t('roomPlan.addTables.title')}
-          onPress={() => onOpen('addTables')}
-        />
-        <Tool
-          icon="shapes-outline"
-          caption={t('roomPlan.tools.element')}
-          label={t('roomPlan.addElement')}
-          onPress={() => onOpen('addElement')}
-        />
-        <Tool
-          icon="people-outline"
-          caption={t('roomPlan.tools.seat')}
-          label={`${t('roomPlan.tray.title')}, ${t('roomPlan.tray.waiting', { count: unseated })}`}
-          count={unseated}
-          onPress={onSeat}
-        />
-        <Tool
-          icon="search-outline"
-          caption={t('roomPlan.tools.find')}
-          label={t('roomPlan.find.title')}
-          onPress={() => onOpen('find')}
-        />
-        <Tool
-          icon="grid-outline"
-          caption={t('roomPlan.tools.arrange')}
-          label={t('roomPlan.arrange.label')}
-          disabled={!canArrange}
-          onPress={onArrange}
-        />
+        {tools}
       </Row>
     </View>
   );

@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
 import { Icon, SearchField, SheetSurface, STATUS_LOOKS, Text, Touchable } from '@/components/ui';
@@ -6,19 +14,25 @@ import { needsSeat } from '@/domain/event/lookup';
 import type { Guest } from '@/domain/event/schema';
 import { fullName } from '@/domain/guests/names';
 import { type Party, partiesAmong } from '@/domain/seating/byHand';
+import { partyFrom, partyName } from '@/domain/seating/byHand/parties';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
+import { stopScrollWhile } from '@/services/canvasPlatform';
 import { hideToast } from '@/stores/toast';
 import { radius, size, space, themedStyles } from '@/theme';
 
-import { partyName, TableChoices } from './PickSheet';
+import { Liftable } from '../carry/Liftable';
+import type { Carry } from '../carry/useCarry';
+import { TableChoices } from './PickSheet';
 
 function PartyTile({
   party,
+  carry,
   isPicked,
   onPress,
 }: {
   party: Party;
+  carry: Carry;
   isPicked: boolean;
   onPress: () => void;
 }): ReactElement {
@@ -31,35 +45,56 @@ function PartyTile({
     : t(`common.status.${guests[0].status}`);
   const look = group ? ({ icon: 'people', tone: 'accent' } as const) : STATUS_LOOKS[guests[0].status];
   return (
-    <View style={styles.cell}>
-      <Touchable
-        role="radio"
-        aria-checked={isPicked}
-        label={`${name}, ${detail}`}
-        onPress={onPress}
-        style={[styles.tile, isPicked && styles.picked]}
-      >
-        <Icon name={look.icon} size={16} tone={look.tone} />
-        <Text
-          variant="small"
-          bold={group !== null}
-          tone={isPicked ? 'action' : 'text'}
-          numberOfLines={2}
-          style={styles.name}
+    <Liftable {...{ guests, carry }}>
+      <View collapsable={false} style={styles.cell}>
+        <Touchable
+          role="radio"
+          aria-checked={isPicked}
+          label={`${name}, ${detail}`}
+          onPress={onPress}
+          style={[styles.tile, isPicked && styles.picked]}
         >
-          {name}
-        </Text>
-        {group && (
-          <Text variant="small" bold tone="accent" style={styles.count}>
-            {guests.length}
+          <Icon name={look.icon} size={16} tone={look.tone} />
+          <Text
+            variant="small"
+            bold={group !== null}
+            tone={isPicked ? 'action' : 'text'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {name}
           </Text>
-        )}
-      </Touchable>
+          {group && (
+            <Text variant="small" bold tone="accent" style={styles.count}>
+              {guests.length}
+            </Text>
+          )}
+        </Touchable>
+      </View>
+    </Liftable>
+  );
+}
+
+/** Keeps the list still under a finger that carries guests out of it. */
+function StillWhileCarrying({
+  carry: { finger },
+  children,
+}: {
+  carry: Carry;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const view = useRef<View>(null);
+  useEffect(() => stopScrollWhile(view.current, () => finger.get() !== null), [finger]);
+  return (
+    <View ref={view} style={styles.list}>
+      {children}
     </View>
   );
 }
 
 interface TrayProps {
+  carry: Carry;
   picked: readonly Guest[];
   hasRoom: boolean;
   height: number;
@@ -68,9 +103,8 @@ interface TrayProps {
   onClose: () => void;
 }
 
-/** The guests and groups without a seat. A tap takes one in hand; a tap on the plan then seats them. */
-export function Tray({ picked, hasRoom, height, actions, onPick, onClose }: TrayProps): ReactElement {
-  const styles = useStyles();
+/** The guests and groups without a seat. A tap takes one in hand, for a tap on the plan to seat; a hold drags it there. */
+export function Tray({ carry, picked, hasRoom, height, actions, onPick, onClose }: TrayProps): ReactElement {
   const t = useT();
   const doc = useEvent();
   const [typed, setTyped] = useState('');
@@ -96,10 +130,13 @@ export function Tray({ picked, hasRoom, height, actions, onPick, onClose }: Tray
   const heading =
     picked.length > 0
       ? {
-          title: partyName(doc, picked),
+          title: partyName(partyFrom(doc, picked)),
           subtitle: t(hasRoom ? 'roomPlan.pick.table' : 'roomPlan.pick.noRoom'),
         }
-      : { title: t('roomPlan.tray.title'), subtitle: t('roomPlan.tray.waiting', { count: waiting.length }) };
+      : {
+          title: t('roomPlan.tray.title'),
+          subtitle: `${t('roomPlan.tray.waiting', { count: waiting.length })} · ${t('roomPlan.tray.hint')}`,
+        };
   return (
     <SheetSurface holdsList {...heading} actions={actions} onClose={onClose} style={{ height }}>
       {picked.length > 0 ? (
@@ -107,36 +144,38 @@ export function Tray({ picked, hasRoom, height, actions, onPick, onClose }: Tray
       ) : (
         <SearchField label={t('seating.picker.searchGuests')} value={typed} onChangeText={setTyped} />
       )}
-      <FlatList
-        role="radiogroup"
-        aria-label={t('common.unseated')}
-        data={parties}
-        extraData={picked}
-        numColumns={2}
-        initialNumToRender={8}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        ListEmptyComponent={<Text tone="quiet">{t('common.noMatches')}</Text>}
-        renderItem={({ item }) => (
-          <PartyTile
-            party={item}
-            isPicked={isPicked(item)}
-            onPress={() => {
-              Keyboard.dismiss();
-              // The news of the last party would cover tables that this one may want.
-              hideToast();
-              onPick(isPicked(item) ? [] : item.guests.map((guest) => guest.id));
-            }}
-          />
-        )}
-      />
+      <StillWhileCarrying carry={carry}>
+        <FlatList
+          role="radiogroup"
+          aria-label={t('common.unseated')}
+          data={parties}
+          extraData={picked}
+          numColumns={2}
+          initialNumToRender={8}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={<Text tone="quiet">{t('common.noMatches')}</Text>}
+          renderItem={({ item }) => (
+            <PartyTile
+              party={item}
+              carry={carry}
+              isPicked={isPicked(item)}
+              onPress={() => {
+                Keyboard.dismiss();
+                // The news of the last party would cover tables that this one may want.
+                hideToast();
+                onPick(isPicked(item) ? [] : item.guests.map((guest) => guest.id));
+              }}
+            />
+          )}
+        />
+      </StillWhileCarrying>
     </SheetSurface>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { marginHorizontal: -3 },
+  list: { flex: 1, marginHorizontal: -3 },
   cell: { width: '50%', padding: 3 },
   tile: {
     flexGrow: 1,

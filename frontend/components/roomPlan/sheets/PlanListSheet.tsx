@@ -7,6 +7,7 @@ import { IconButton, ListRow, PersonRow } from '@/components/ui';
 import type { Table } from '@/domain/event/schema';
 import { chairsAt } from '@/domain/floorPlan/chairs';
 import { isTable, itemName, type PlanItem, refTo } from '@/domain/floorPlan/items';
+import { shapeUnit } from '@/domain/floorPlan/tableLayout';
 import { roomLength } from '@/domain/floorPlan/units';
 import { foldText, searchFor } from '@/domain/guests/names';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
@@ -16,9 +17,9 @@ import { useT } from '@/hooks/useT';
 import { deviceUnits } from '@/services/measurement';
 import { space } from '@/theme';
 
-import type { Marks } from '../canvas/PlanPicture';
 import { describeItem } from '../describeItem';
 import type { Focus } from '../focus';
+import type { Marks } from '../usePlanMarks';
 
 interface PlanListSheetProps {
   marks: Marks;
@@ -35,7 +36,7 @@ function ChairRows({
   return (
     <View style={styles.chairs}>
       {chairsAt(table, doc.guests).map(({ guest, seatIndex }) => {
-        const onPress = (): void => onChoose({ on: 'chair', ref: refTo(table), seatIndex, found: true });
+        const onPress = (): void => onChoose({ on: 'chair', ref: refTo(table), seatIndex });
         const number = seatIndex + 1;
         return guest ? (
           <SeatRow key={seatIndex} groupName={groupOf(doc, guest)?.name} {...{ guest, table, onPress }} />
@@ -67,9 +68,7 @@ function ItemRow({
   return (
     <>
       <ListRow
-        icon={
-          !isTable(item) ? 'shapes-outline' : item.shape === 'round' ? 'ellipse-outline' : 'square-outline'
-        }
+        icon={isTable(item) ? shapeUnit(item).icon : 'shapes-outline'}
         tone={isTable(item) ? 'action' : 'accent'}
         title={name}
         meta={meta}

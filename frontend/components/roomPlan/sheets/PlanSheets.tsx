@@ -8,17 +8,17 @@ import { useT } from '@/hooks/useT';
 import { deviceUnits } from '@/services/measurement';
 
 import { AddTablesSheet } from '../AddTablesSheet';
-import type { Marks } from '../canvas/PlanPicture';
 import type { Focus } from '../focus';
 import { renumber } from '../itemActions';
+import type { Marks } from '../usePlanMarks';
 import { AddElementSheet } from './AddElementSheet';
-import { FindGuestSheet } from './FindGuestSheet';
+import { ColourSheet } from './ColourSheet';
 import { LegendSheet } from './LegendSheet';
 import { PlanListSheet } from './PlanListSheet';
 import { RoomSheet } from './RoomSheet';
 
 export type PlanSheet =
-  'addTables' | 'addEnoughTables' | 'addElement' | 'find' | 'more' | 'room' | 'legend' | 'list';
+  'addTables' | 'addEnoughTables' | 'addElement' | 'colour' | 'more' | 'room' | 'legend' | 'list';
 
 interface PlanSheetsProps {
   sheet: PlanSheet | null;
@@ -61,6 +61,12 @@ function MoreSheet({ setSheet }: Pick<PlanSheetsProps, 'setSheet'>): ReactElemen
             renumber(event.id);
           }}
         />
+        <ListRow
+          chevron
+          icon="information-circle-outline"
+          title={t('roomPlan.legend.title')}
+          onPress={() => setSheet('legend')}
+        />
       </Stack>
     </Sheet>
   );
@@ -89,8 +95,8 @@ export function PlanSheets(props: PlanSheetsProps): ReactElement | null {
       return (
         <AddElementSheet onClose={onClose} near={middleOfView} onAdded={() => selectNewest('roomElements')} />
       );
-    case 'find':
-      return <FindGuestSheet {...{ onClose, onChoose }} />;
+    case 'colour':
+      return <ColourSheet onClose={onClose} />;
     case 'more':
       return <MoreSheet setSheet={setSheet} />;
     case 'room':

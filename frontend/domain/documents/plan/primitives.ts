@@ -10,7 +10,6 @@ function toMarkup(primitive: Primitive): string {
   }
   return element('path', {
     d: primitive.d,
-    transform: primitive.transform,
     fill: primitive.fill ?? 'none',
     'fill-opacity': primitive.fillOpacity,
     stroke: primitive.stroke,

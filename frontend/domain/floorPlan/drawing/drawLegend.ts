@@ -2,7 +2,7 @@ import { aim } from '../camera';
 import { CHAIR } from '../tableLayout';
 import { DOT_RADIUS, drawLockFrame } from './drawChairs';
 import { type Badge, badgePainter } from './drawMarks';
-import { dotPainter, EMPTY_LOOK, type Look, replyLook } from './looks';
+import { dotPainter, type Look } from './looks';
 import type { PlanColours, Primitive } from './primitives';
 import { Sketch } from './sketch';
 
@@ -17,21 +17,6 @@ export function drawDotSample(look: Look, size: number, colours: PlanColours, lo
   const sketch = sampleSketch(size, CHAIR + 2);
   dotPainter(sketch, colours, DOT_RADIUS, size / 12)(look, ORIGIN);
   if (locked) drawLockFrame(sketch, { stroke: colours.locked, strokeWidth: size / 12 }, ORIGIN);
-  return sketch.primitives;
-}
-
-export function drawChairSample(
-  state: 'confirmed' | 'empty',
-  size: number,
-  colours: PlanColours,
-): Primitive[] {
-  const sketch = sampleSketch(size, 2 * DOT_RADIUS);
-  dotPainter(
-    sketch,
-    colours,
-    DOT_RADIUS,
-    size / 10,
-  )(state === 'empty' ? EMPTY_LOOK : replyLook(state), ORIGIN);
   return sketch.primitives;
 }
 

@@ -1,51 +1,71 @@
-import type { EventDocument, Guest, Table } from '../../event/schema';
-import { boxesMeet, grow, shapeOf } from '../geometry';
-import { type Floor, footprintOf, itemBounds, type PlanItem } from '../items';
+import type { EventDocument, Table } from '../../event/schema';
+import { type Box, shapeOf } from '../geometry';
+import type { Floor } from '../items';
+import { closeUpTags } from './closeUp';
 import { drawElements } from './drawElements';
 import { drawFloor } from './drawFloor';
-import { drawMarks, inflate } from './drawMarks';
+import { drawMarks, drawOutlines } from './drawMarks';
 import { drawNames } from './drawNames';
 import { drawTables } from './drawTables';
+import { spellingsOf } from './nameTags';
 import type { Primitive } from './primitives';
 import { Sketch } from './sketch';
-import { floorInView, type PlanView } from './view';
+import { tableLabeller } from './tableLabel';
+import { floorInView, itemsInView, type PlanView } from './view';
 
-export interface PlanDrawing {
-  primitives: Primitive[];
-  /** Guests at the tables drawn whose names found no clear space at the size asked for. */
-  namesLeftOut: Guest[];
+/** Tables whose centres share a square this wide, in centimetres, are one heap. */
+const HEAP_WIDTH = 50;
+const SHOWN_OF_HEAP = 2;
+
+/** Leaves out the tables at the bottom of a heap, which nobody can see. */
+function unburied(tables: readonly Table[]): Table[] {
+  const heights = new Map<number, number>();
+  const isShown = ({ x, y }: Table): boolean => {
+    const heap = Math.round(x / HEAP_WIDTH) * 65_536 + Math.round(y / HEAP_WIDTH);
+    const above = heights.get(heap) ?? 0;
+    heights.set(heap, above + 1);
+    return above < SHOWN_OF_HEAP;
+  };
+  return [...tables].reverse().filter(isShown).reverse();
 }
 
-/** Labels, badges and squeezed-in chairs reach this many points past an item's bounds. */
-const OVERHANG = 40;
-
-function lightUp(sketch: Sketch, tables: readonly Table[], view: PlanView): void {
-  const { colours } = view;
-  sketch.shape({ fill: colours.ground, fillOpacity: 0.62 }, shapeOf(floorInView(view)));
-  const glow = { fill: colours.action, fillOpacity: 0.16, stroke: colours.action, strokeWidth: 2 };
-  for (const table of tables) sketch.shape(glow, inflate(footprintOf(table), sketch.span(3)), 46);
-}
-
-/** The one drawing of a floor plan, which the screen and the printed page both render. */
-export function drawPlan(plan: Floor & Pick<EventDocument, 'guests'>, view: PlanView): PlanDrawing {
+/** The floor plan as the screen shows it. */
+export function drawPlan(
+  plan: Floor & Pick<EventDocument, 'guests'>,
+  view: PlanView,
+): { primitives: Primitive[] } {
+  const { colours, litTableIds, closeUp } = view;
   const sketch = new Sketch(view.camera);
-  const visible = grow(floorInView(view), sketch.span(OVERHANG));
-  const shows = (item: PlanItem): boolean => boxesMeet(visible, itemBounds(item));
-  const elements = plan.roomElements.filter(shows);
-  const tables = plan.tables.filter(shows);
-  const isLit = (table: Table): boolean => view.litTableIds?.has(table.id) ?? false;
-  const [lit, unlit] = [tables.filter(isLit), tables.filter((table) => !isLit(table))];
+  const elements = itemsInView(plan.roomElements, view);
+  const inView = itemsInView(plan.tables, view);
+  const lit = unburied(inView.filter((table) => litTableIds?.has(table.id)));
+  const unlit = unburied(inView.filter((table) => !litTableIds?.has(table.id)));
+  const tables = [...unlit, ...lit];
 
   drawFloor(sketch, plan.room, view);
-  const labels = [
-    ...drawElements(sketch, elements, plan.room, view),
-    ...drawTables(sketch, unlit, plan.guests, view),
-  ];
-  if (view.litTableIds) {
-    lightUp(sketch, lit, view);
-    labels.push(...drawTables(sketch, lit, plan.guests, view));
+  const labels: Box[] = drawElements(sketch, elements, plan.room, view);
+  drawMarks(sketch, elements, view);
+  const label = tableLabeller(sketch, tables, plan.guests, [...labels], view);
+  const close = closeUp
+    ? [...closeUpTags(closeUp, plan.guests, view.camera.scale, spellingsOf)].filter((tag) => tag !== null)
+    : [];
+  // The sheet names the table of a close-up, so its guests have the first claim on its top.
+  const unlabelled = close.some((tag) => tag.isOnTop) ? closeUp?.table : undefined;
+  const drawLayer = (some: readonly Table[]): void => {
+    drawTables(sketch, some, plan.guests, view);
+    labels.push(...some.filter((table) => table !== unlabelled).flatMap(label));
+    drawMarks(sketch, some, view);
+  };
+  drawLayer(unlit);
+  if (litTableIds) {
+    sketch.newLayer();
+    sketch.shape(
+      { fill: closeUp ? colours.floor : colours.ground, fillOpacity: closeUp ? 0.78 : 0.66 },
+      shapeOf(floorInView(view)),
+    );
+    if (!closeUp) drawOutlines(sketch, lit, { fill: colours.action, fillOpacity: 0.2 }, 4);
+    drawLayer(lit);
   }
-  const namesLeftOut = drawNames(sketch, tables, plan.guests, labels, view);
-  if (view.medium === 'screen') drawMarks(sketch, [...elements, ...tables], view);
-  return { primitives: sketch.primitives, namesLeftOut };
+  drawNames(sketch, tables, plan.guests, labels, close, view);
+  return { primitives: sketch.primitives };
 }

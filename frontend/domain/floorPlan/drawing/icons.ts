@@ -14,7 +14,12 @@ export const ICONS = {
   lock: 'M6 11h12v8H6zM8.5 11V8.5a3.5 3.5 0 0 1 7 0V11',
   pin: 'M8 4h8M9.5 4v6L7 14h10l-2.5-4V4M12 14v6',
   issue: 'M12 6v7M12 17.5v.1',
-  misplaced: 'M7.5 7.5l9 9M16.5 7.5l-9 9',
+  misplaced: 'M5.5 5.5h9v9h-9zM9.5 9.5h9v9h-9z',
+  suits: 'M6.5 12.5l4 4l7-8.5',
+  clash: 'M6 12h12',
+  party: 'M9.3 8a2.7 2.7 0 0 1 5.4 0a2.7 2.7 0 0 1-5.4 0M6.5 18a5.5 4 0 0 1 11 0',
+  together: 'M12 18.5L6.4 12.7a3.7 3.7 0 0 1 5.6-4.8a3.7 3.7 0 0 1 5.6 4.8z',
+  apart: 'M5 12h14M8.5 8.5L5 12l3.5 3.5M15.5 8.5L19 12l-3.5 3.5',
   turn: 'M18.5 12a6.5 6.5 0 1 1-2.2-4.9M17 3.5v4h-4',
   resize: 'M7 7l10 10M7 12V7h5M17 12v5h-5',
 } as const;

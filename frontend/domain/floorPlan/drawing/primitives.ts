@@ -14,14 +14,15 @@ export interface Paint {
 export interface PathPrimitive extends Paint {
   type: 'path';
   d: string;
-  transform?: string;
 }
 
-/** One upright line, centred on `x`, with its baseline at `y`. */
+/** One line, with the middle of its baseline at `x`, `y`. */
 export interface TextPrimitive {
   type: 'text';
   x: number;
   y: number;
+  /** Clockwise about that point, in degrees. */
+  rotation?: number;
   text: string;
   size: number;
   bold: boolean;

@@ -1,11 +1,14 @@
 import { type Camera, toScreen } from '../camera';
 import { type Box, boxAround, fromFrame, type RoomPoint, type Shape, shapeOf } from '../geometry';
+import { FIGURES, figuresWidth, GLYPH_UNITS, placeGlyph } from './glyphs';
 import { type IconName, ICONS } from './icons';
 import type { Paint, PathPrimitive, Primitive } from './primitives';
 import { LINE_HEIGHT, textWidth } from './textWidth';
 
 /** From the middle of a line of text down to its baseline, in ems. */
 const BASELINE_DROP = 0.35;
+/** A figure's glyph, in ems, to be as high as a font's. */
+const FIGURE_SIZE = 0.88;
 
 const tenths = (value: number): number => Math.round(value * 10) / 10;
 
@@ -23,6 +26,7 @@ export interface TextStyle {
 export class Sketch {
   readonly primitives: Primitive[] = [];
   private readonly paths = new Map<Paint, PathPrimitive>();
+  private readonly glyphPaints = new Map<string, Paint>();
 
   constructor(readonly camera: Camera) {}
 
@@ -70,17 +74,35 @@ export class Sketch {
     );
   }
 
-  /** An upright icon, `size` points wide. */
-  icon(name: IconName, centre: RoomPoint, size: number, stroke: string, strokeWidth = 1.8): void {
-    const { left, top } = toScreen(this.camera, centre);
-    const transform = `translate(${tenths(left - size / 2)} ${tenths(top - size / 2)}) scale(${(size / 24).toFixed(3)})`;
-    this.primitives.push({ type: 'path', d: ICONS[name], transform, stroke, strokeWidth });
+  /** An upright icon, `size` points wide, whose `weight` is in the units of its glyph. */
+  icon(name: IconName, centre: RoomPoint, size: number, stroke: string, weight = 1.8): void {
+    const paint = this.glyphPaint(name, stroke, (weight * size) / GLYPH_UNITS);
+    this.add(paint, placeGlyph(ICONS[name], toScreen(this.camera, centre), size));
   }
 
-  text(text: string, centre: RoomPoint, { size, bold, fill }: TextStyle): void {
+  /** Digits and slashes, as strokes. */
+  figures(text: string, centre: RoomPoint, { size, bold, fill }: TextStyle): void {
     const { left, top } = toScreen(this.camera, centre);
-    const y = tenths(top + size * BASELINE_DROP);
-    this.primitives.push({ type: 'text', x: tenths(left), y, text, size: tenths(size), bold, fill });
+    const paint = this.glyphPaint('figures', fill, size * (bold ? 0.13 : 0.095));
+    let start = left - (figuresWidth(text) * size) / 2;
+    for (const figure of text) {
+      const width = figuresWidth(figure) * size;
+      this.add(paint, placeGlyph(FIGURES[figure], { left: start + width / 2, top }, size * FIGURE_SIZE));
+      start += width;
+    }
+  }
+
+  /** One line about a centre, turned clockwise by `rotation`. */
+  text(text: string, centre: RoomPoint, { size, bold, fill }: TextStyle, rotation = 0): void {
+    const baseline = fromFrame({ ...centre, rotation }, { x: 0, y: this.span(size * BASELINE_DROP) });
+    const { left, top } = toScreen(this.camera, baseline);
+    const place = { x: tenths(left), y: tenths(top), ...(rotation !== 0 && { rotation: tenths(rotation) }) };
+    this.primitives.push({ type: 'text', ...place, text, size: tenths(size), bold, fill });
+  }
+
+  /** What follows joins no earlier path, so it lies above all that came before. */
+  newLayer(): void {
+    this.glyphPaints.clear();
   }
 
   /** Text on a patch of colour, so that no line runs through it. Returns the floor that it covers. */
@@ -93,6 +115,14 @@ export class Sketch {
     this.shape({ fill: patch }, shapeOf(box), em / 3);
     this.text(text, centre, style);
     return box;
+  }
+
+  private glyphPaint(name: string, stroke: string, width: number): Paint {
+    const strokeWidth = tenths(width);
+    const key = `${name} ${stroke} ${strokeWidth}`;
+    const paint = this.glyphPaints.get(key) ?? { stroke, strokeWidth };
+    this.glyphPaints.set(key, paint);
+    return paint;
   }
 
   private at(point: RoomPoint): string {

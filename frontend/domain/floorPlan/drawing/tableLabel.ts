@@ -1,155 +1,183 @@
-import type { Table } from '../../event/schema';
+import { cachedBy, guestsByTable } from '../../event/lookup';
+import type { Guest, Table } from '../../event/schema';
 import { type Box, boxAround, clamp, type RoomPoint, type Shape, shapeOf, type Size } from '../geometry';
-import { bodyOf, footprintOf, itemBounds } from '../items';
-import { CHAIR } from '../tableLayout';
-import { tableNumber } from '../tableNames';
+import { footprintsOf, itemBounds } from '../items';
+import { numberOf } from '../tableNames';
 import { roomFor } from './fit';
-import type { Sketch } from './sketch';
-import { balanceLines, LINE_HEIGHT, textWidth, widestLine } from './textWidth';
-import { type PlanView, showsChairs, SMALLEST_LABEL } from './view';
+import { figuresWidth } from './glyphs';
+import { Obstacles } from './obstacles';
+import type { Sketch, TextStyle } from './sketch';
+import { balanceLines, LINE_HEIGHT, shortened, textWidth, widestLine } from './textWidth';
+import { type PlanView, SMALLEST_LABEL, surfaceOf } from './view';
 
-interface Wording {
+/** A way to label a top, with its size in ems. */
+interface Wording extends Size {
   title: string[];
-  /** Seats taken, as "7/8". */
-  count?: string;
-  countBeside?: boolean;
+  /** Where the seats taken stand, as "7/8". */
+  count: 'under' | 'beside' | null;
+  /** The title is a number, which stays legible when small. */
+  isFigures: boolean;
+  /** In points. */
+  smallest: number;
 }
 
-type Fitted = [wording: Wording, size: number];
-
 const COUNT_GAP_EMS = 0.5;
-/** In points. */
+const SMALLEST = { words: SMALLEST_LABEL.screen, cutWords: 8.5, twoFigures: 7, figures: 5 };
+/** Figures leave no room for accents or tails. */
+const FIGURES_LINE = 0.95;
 const WIDEST_CAPTION = 220;
+/** With more tables in view than this, numbers stand for their names, since texts are slow to draw. */
+const CROWD = 48;
 
 /** Every number counts as two digits or more, so that Table 9 and Table 10 are worded alike. */
 const padded = (text: string): string => text.replace(/\b\d\b/, '00');
 
-/** In ems. */
-function measure({ title, count, countBeside }: Wording): Size {
-  const titleWidth = widestLine(title.map(padded), 1, true);
-  const countWidth = count ? textWidth(count, 1) : 0;
-  return countBeside
-    ? { width: titleWidth + COUNT_GAP_EMS + countWidth, height: LINE_HEIGHT }
-    : { width: Math.max(titleWidth, countWidth), height: (title.length + (count ? 1 : 0)) * LINE_HEIGHT };
+function wording(table: Table, title: string[], count: Wording['count'], smallest: number): Wording {
+  const isFigures = title.every((line) => /^\d+$/.test(line));
+  const line = isFigures ? FIGURES_LINE : LINE_HEIGHT;
+  const titleWidth = isFigures
+    ? figuresWidth(padded(title[0] ?? ''))
+    : widestLine(title.map(padded), 1, true);
+  const countWidth = count ? figuresWidth(`${table.seats}/${table.seats}`) : 0;
+  const size =
+    count === 'beside'
+      ? { width: titleWidth + COUNT_GAP_EMS + countWidth, height: line }
+      : { width: Math.max(titleWidth, countWidth), height: (title.length + (count ? 1 : 0)) * line };
+  return { title, count, isFigures, smallest, ...size };
 }
 
-/** From the fullest to the barest. */
-function* wordings(name: string, count: string): Generator<Wording> {
-  const number = tableNumber(name);
-  yield { title: [name], count };
-  yield { title: [name], count, countBeside: true };
-  if (number === null) {
-    yield { title: balanceLines(name, 2), count };
-    for (const lines of [1, 2, 3, 4]) yield { title: balanceLines(name, lines) };
-  } else {
-    yield { title: [String(number)], count };
-    yield { title: [String(number)], count, countBeside: true };
-    yield { title: [String(number)] };
-  }
+const withCount = (table: Table, title: string, smallest: number): Wording[] => [
+  wording(table, [title], 'under', smallest),
+  wording(table, [title], 'beside', smallest),
+];
+
+/** Each list runs from the fullest to the barest. */
+const wordingsOf = cachedBy(
+  (table: Table): Record<'whole' | 'numbered' | 'cut' | 'countAlone', Wording[]> => {
+    const number = numberOf(table) ?? /^\d+$/.exec(table.name)?.[0];
+    const whole = withCount(table, table.name, SMALLEST.words);
+    if (number !== undefined) {
+      const bare = wording(table, [`${number}`], null, SMALLEST.figures);
+      return {
+        whole,
+        numbered: [...withCount(table, `${number}`, SMALLEST.twoFigures), bare],
+        cut: [],
+        countAlone: [],
+      };
+    }
+    const cuts = [table.name, ...shortened(table.name, 2)];
+    const countAlone = [wording(table, [], 'under', SMALLEST.figures)];
+    return {
+      whole: [
+        ...whole,
+        ...[2, 3].map((lines) => wording(table, balanceLines(table.name, lines), 'under', SMALLEST.words)),
+      ],
+      numbered: [],
+      cut: [
+        ...cuts.flatMap((title) => withCount(table, title, SMALLEST.cutWords)),
+        ...cuts.map((title) => wording(table, [title], null, SMALLEST.cutWords)),
+        ...countAlone,
+      ],
+      countAlone,
+    };
+  },
+);
+
+interface Fitted {
+  wording: Wording;
+  size: number;
 }
 
-function* shortenings(name: string): Generator<Wording> {
-  if (tableNumber(name) !== null) return;
-  const letters = [...name];
-  for (const kept of [24, 16, 12, 9, 7, 5, 4, 3, 2])
-    if (kept < letters.length) yield { title: [`${letters.slice(0, kept).join('').trim()}…`] };
-}
-
-function firstThatFits(options: Iterable<Wording>, shape: Shape, view: PlanView): Fitted | null {
-  const smallest = SMALLEST_LABEL[view.medium];
-  const { scale } = view.camera;
-  // Among guests' names the label keeps small, since those with no space outside are written on the top.
-  const onScreen = view.names ? view.names.size + 1 : clamp(scale * 26, 12, 15);
-  const preferred = view.medium === 'paper' ? clamp(scale * 24, 7, 14) : onScreen;
+function firstThatFits(options: readonly Wording[], surface: Shape, scale: number): Fitted | null {
   // The corners of a block of text are mostly blank, so they may poke past a round top.
-  const fill = shape.round ? 1.08 : 0.92;
-  for (const wording of options) {
-    const size = Math.min(preferred, roomFor(measure(wording), shape) * scale * fill);
-    if (size >= smallest) return [wording, size];
+  const fill = surface.round ? 1.05 : 0.92;
+  for (const option of options) {
+    const size = Math.min(clamp(scale * 26, 12, 15), roomFor(option, surface) * scale * fill);
+    if (size >= option.smallest) return { wording: option, size };
   }
   return null;
 }
 
-/** Whether a box of floor is clear of other tables and their labels. */
-export type IsClear = (box: Box) => boolean;
-
-/** A long table too thin for its label has it underneath, clear of the chairs, if the floor there is free. */
-function drawLabelBelow(
-  sketch: Sketch,
-  table: Table,
-  count: string,
-  isClear: IsClear,
-  view: PlanView,
-): Box | null {
-  const footprint = footprintOf(table);
-  if (footprint.width < 2 * footprint.height) return null;
-  const surface = showsChairs(table, view) ? bodyOf(table) : footprint;
-  const size = clamp(view.camera.scale * 26, SMALLEST_LABEL.screen, 14);
-  const em = sketch.span(size);
-  // Up close, guests' names may need the top, and the floor just past its end.
-  const holdsCount = !view.names && roomFor({ width: textWidth(count, 1), height: 1 }, surface) >= em;
-  const at = { x: footprint.x, y: itemBounds(table).maxY + (view.names ? 2.4 : 1.1) * em };
-  const names = [table.name, ...[...shortenings(table.name)].map(({ title }) => title[0])];
-  const label = (holdsCount ? names : [`${table.name} · ${count}`, ...names]).find((text) => {
-    const width = textWidth(text, size, true);
-    return width <= WIDEST_CAPTION && isClear(boxAround(at, { width: sketch.span(width), height: em }));
-  });
-  if (!label) return null;
-  const { text, quietText, floor } = view.colours;
-  if (holdsCount) sketch.text(count, surface, { size, bold: false, fill: quietText });
-  return sketch.tag(label, at, { size, bold: true, fill: text }, floor);
-}
-
-/** A table's name and seats taken, upright and as fully as they fit. Returns the floor that they cover. */
-export function drawTableLabel(
+function drawOnTop(
   sketch: Sketch,
   table: Table,
   taken: number,
-  isClear: IsClear,
+  { wording: { title, count, isFigures, width, height }, size }: Fitted,
   view: PlanView,
-): Box | null {
-  const footprint = footprintOf(table);
-  const surface = showsChairs(table, view) ? bodyOf(table) : footprint;
-  const whole = (shape: Shape): Fitted | null =>
-    firstThatFits(wordings(table.name, `${taken}/${table.seats}`), shape, view);
-  const lastResort = (): Fitted | null =>
-    view.medium === 'paper'
-      ? [{ title: balanceLines(table.name, 3) }, SMALLEST_LABEL.paper]
-      : firstThatFits(shortenings(table.name), footprint, view);
-  const onTop = whole(surface);
-  // From afar, a number is label enough.
-  const lacksWords = !onTop?.[0].count && (tableNumber(table.name) === null || showsChairs(table, view));
-  const below =
-    view.medium === 'screen' &&
-    lacksWords &&
-    drawLabelBelow(sketch, table, `${taken}/${table.seats}`, isClear, view);
-  if (below) return below;
-  // A name too long for the top hangs over its ends, and then over the chairs, on a plate of its own.
-  const overEnds = surface.round ? footprint : { ...surface, width: surface.width + 3 * CHAIR };
-  const fitted = onTop ?? whole(overEnds) ?? whole(footprint) ?? lastResort();
-  if (!fitted) return null;
-
-  const [wording, size] = fitted;
-  const { title, count, countBeside } = wording;
-  const { colours } = view;
+): Box {
+  const { colours, camera } = view;
   const em = sketch.span(size);
-  const block = measure(wording);
-  const box = boxAround(surface, { width: block.width * em, height: block.height * em });
-  if (!onTop) sketch.shape({ fill: colours.tableTop }, shapeOf(box), em / 3);
-
+  const surface = surfaceOf(table, camera.scale);
+  const box = boxAround(surface, { width: width * em, height: height * em });
+  const write = (text: string, line: number, shift: number, style: TextStyle): void => {
+    const y = box.minY + (line + 0.5) * (isFigures ? FIGURES_LINE : LINE_HEIGHT) * em;
+    if (isFigures) sketch.figures(text, { x: surface.x + shift * em, y }, style);
+    else sketch.text(text, { x: surface.x + shift * em, y }, style);
+  };
+  const seats = `${taken}/${table.seats}`;
+  const isOverfull = taken > table.seats;
+  const countStyle = { size, bold: isOverfull, fill: isOverfull ? colours.danger : colours.quietText };
   const titleStyle = { size, bold: true, fill: colours.text };
-  const overfull = taken > table.seats && view.medium === 'screen';
-  const countStyle = { size, bold: overfull, fill: overfull ? colours.danger : colours.quietText };
-  const lineAt = (index: number, shift = 0): RoomPoint => ({
-    x: surface.x + shift * em,
-    y: box.minY + (index + 0.5) * LINE_HEIGHT * em,
-  });
-  if (count && countBeside) {
-    sketch.text(title[0], lineAt(0, -(textWidth(count, 1) + COUNT_GAP_EMS) / 2), titleStyle);
-    sketch.text(count, lineAt(0, (textWidth(title[0], 1, true) + COUNT_GAP_EMS) / 2), countStyle);
+  if (count === 'beside') {
+    const titleWidth = isFigures ? figuresWidth(title[0]) : textWidth(title[0], 1, true);
+    write(title[0], 0, -(figuresWidth(seats) + COUNT_GAP_EMS) / 2, titleStyle);
+    write(seats, 0, (titleWidth + COUNT_GAP_EMS) / 2, countStyle);
   } else {
-    title.forEach((line, index) => sketch.text(line, lineAt(index), titleStyle));
-    if (count) sketch.text(count, lineAt(title.length), countStyle);
+    title.forEach((line, index) => write(line, index, 0, titleStyle));
+    if (count) write(seats, title.length, 0, countStyle);
   }
   return box;
+}
+
+/** A name too long for its top stands under the table or over it, clear of every chair, if the floor is free. */
+function drawCaption(sketch: Sketch, table: Table, taken: Obstacles, view: PlanView): Box | null {
+  const size = clamp(view.camera.scale * 26, SMALLEST.words, 14);
+  const em = sketch.span(size);
+  const { minY, maxY } = itemBounds(table);
+  // Guests' names come first beside the chairs.
+  const off = (view.names ? 3 : 0.7) * em;
+  const places: RoomPoint[] = [maxY + off, minY - off].map((y) => ({ x: table.x, y }));
+  for (const text of [table.name, ...shortened(table.name, 7)]) {
+    const width = textWidth(text, size, true);
+    const isClear = (at: RoomPoint): boolean =>
+      taken.isClear(shapeOf(boxAround(at, { width: sketch.span(width), height: em })));
+    const place = width <= WIDEST_CAPTION && places.find(isClear);
+    if (place)
+      return sketch.tag(text, place, { size, bold: true, fill: view.colours.text }, view.colours.floor);
+  }
+  return null;
+}
+
+/**
+ * Draws each table's name and seats taken, upright and as fully as they fit, and never over a chair.
+ * Returns a function that labels some of `tables`, and gives the floor that their labels cover.
+ */
+export function tableLabeller(
+  sketch: Sketch,
+  tables: readonly Table[],
+  guests: readonly Guest[],
+  captions: readonly Box[],
+  view: PlanView,
+): (table: Table) => Box[] {
+  const { scale } = view.camera;
+  let obstacles: Obstacles | undefined;
+  function takenFloor(): Obstacles {
+    if (obstacles) return obstacles;
+    obstacles = new Obstacles();
+    for (const shape of [...tables.flatMap(footprintsOf), ...captions.map(shapeOf)]) obstacles.add(shape);
+    return obstacles;
+  }
+
+  return (table) => {
+    const { whole, numbered, cut, countAlone } = wordingsOf(table);
+    const fit = (options: Wording[]): Fitted | null => firstThatFits(options, surfaceOf(table, scale), scale);
+    const isCrowded = tables.length > CROWD && numbered.length > 0;
+    const plain = (isCrowded ? null : fit(whole)) ?? fit(numbered);
+    const mayCaption = !plain && cut.length > 0 && table !== view.closeUp?.table;
+    const caption = mayCaption ? drawCaption(sketch, table, takenFloor(), view) : null;
+    if (caption) takenFloor().add(shapeOf(caption));
+    const fitted = plain ?? fit(caption ? countAlone : cut);
+    const taken = guestsByTable(guests).get(table.id)?.length ?? 0;
+    return [caption, fitted && drawOnTop(sketch, table, taken, fitted, view)].filter((box) => box !== null);
+  };
 }

@@ -48,3 +48,11 @@ export function balanceLines(text: string, count: number): string[] {
 
 export const widestLine = (lines: readonly string[], size: number, bold = false): number =>
   Math.max(0, ...lines.map((line) => textWidth(line, size, bold)));
+
+/** A text cut ever shorter, down to `fewest` letters and an ellipsis. */
+export function shortened(text: string, fewest: number): string[] {
+  const letters = [...text];
+  return [24, 16, 12, 9, 7, 5, 4, 3, 2]
+    .filter((kept) => kept >= fewest && kept < letters.length - 1)
+    .map((kept) => `${letters.slice(0, kept).join('').trim()}…`);
+}

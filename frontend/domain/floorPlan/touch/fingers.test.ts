@@ -3,8 +3,9 @@ import { buildEvent } from '@/testing/buildEvent';
 import { cameraLimits, toRoom, toScreen } from '../camera';
 import { fromFrame } from '../geometry';
 import { itemsOf, planBounds } from '../items';
+import { edgeScrolled, isInScrollBand } from './edgeScroll';
 import { fingersDown, fingersMoved, fingersUp, slideAfter } from './fingers';
-import { resizeHandleAt, targetOf, turnHandleAt } from './targets';
+import { grabAt, resizeHandleAt, selectionOf, targetOf, turnHandleAt } from './targets';
 
 const CAMERA = { scale: 0.5, left: 0, top: 0 };
 const doc = buildEvent({
@@ -19,7 +20,7 @@ const doc = buildEvent({
 const targets = itemsOf(doc).map(targetOf);
 const stageWith = (selected) => ({
   targets,
-  selected,
+  selection: selected < 0 ? null : selectionOf(targets, selected, CAMERA.scale),
   roomCentre: null,
   limits: cameraLimits(planBounds(doc), { width: 900, height: 900 }),
 });
@@ -84,4 +85,52 @@ test('a thrown floor slides on, and one set down stays', () => {
   const { touch, camera } = fingersMoved(first.touch, [finger({ x: 320, y: 100 })], stage, first.camera, 20);
   expect(slideAfter(touch, stage, camera, 30).left).toBeLessThan(camera.left - 50);
   expect(slideAfter(touch, stage, camera, 200)).toBeNull();
+});
+
+test('an item dragged off the canvas waits where it was', () => {
+  expect(drag({ x: 400, y: 400 }, { x: 500, y: 1900 }).touch.held.body).toBe(targets[1].body);
+});
+
+test('the turn handle finds clear floor, and never takes the drag of the next table', () => {
+  const grid = [0, 300, 600].flatMap((y) => [0, 300, 600].map((x) => ({ x, y })));
+  const packed = buildEvent({ tables: grid }).tables.map(targetOf);
+  for (const scale of [0.08, 0.15, 0.2, 0.3, 0.5, 1]) {
+    const camera = { scale, left: 0, top: 0 };
+    const selection = selectionOf(packed, 4, scale);
+    for (const [index, { body }] of packed.entries())
+      for (const rotation of [0, 90, 180, 270]) {
+        const at = toScreen(camera, fromFrame({ ...body, rotation }, { x: 0, y: 70 }));
+        expect(grabAt(packed, selection, camera, at)).toEqual({ index, hold: 'move' });
+      }
+  }
+  expect(selectionOf(packed, 4, 0.3).turnBearing).toBe(45);
+});
+
+test('a small element moves wherever it is taken, and is resized only by its handle', () => {
+  const small = buildEvent({ roomElements: [{ kind: 'rectItem', x: 0, y: 0, width: 40, height: 40 }] });
+  const pillar = small.roomElements.map(targetOf);
+  const camera = { scale: 0.2, left: 0, top: 0 };
+  const holdAt = (point) => grabAt(pillar, selectionOf(pillar, 0, 0.2), camera, toScreen(camera, point)).hold;
+  expect([0, 20, 35].map((by) => holdAt({ x: by, y: by }))).toEqual(['move', 'move', 'move']);
+  expect(holdAt(resizeHandleAt(pillar[0], 0.2))).toBe('resize');
+});
+
+test('the floor within a U is floor', () => {
+  const u = buildEvent({ tables: [{ shape: 'U', seats: 40, sides: 'one', x: 0, y: 0 }] }).tables.map(
+    targetOf,
+  );
+  expect(grabAt(u, null, CAMERA, { left: 0, top: 0 })).toBeNull();
+  expect(grabAt(u, null, CAMERA, toScreen(CAMERA, u[0].pieces[1]))).toEqual({ index: 0, hold: 'move' });
+});
+
+test('the plan scrolls under a finger that stays at its edge, as far as there is plan', () => {
+  const { limits } = stageWith(-1);
+  const edge = { left: 895, top: 400 };
+  expect(
+    [edge, { left: 450, top: 400 }, { left: 895, top: 950 }].map((at) => isInScrollBand(at, limits)),
+  ).toEqual([true, false, false]);
+  expect(edgeScrolled(CAMERA, edge, limits, 100, 16)).toEqual(CAMERA);
+  expect(edgeScrolled(CAMERA, edge, limits, 600, 16)).toEqual({ ...CAMERA, left: expect.closeTo(-10, 0) });
+  const whole = { scale: 0.2, left: 50, top: 60 };
+  expect(edgeScrolled(whole, edge, limits, 600, 16)).toEqual(whole);
 });

@@ -1,7 +1,7 @@
-import { type Camera, type CameraLimits, carry, type ScreenPoint, toRoom } from '../camera';
+import { type Camera, type CameraLimits, carry, isInFrame, type ScreenPoint, toRoom } from '../camera';
 import type { RoomPoint } from '../geometry';
 import { type Held, moved, stretched, turned } from './reshape';
-import { type Grab, grabAt, type Target } from './targets';
+import { type Grab, grabAt, type Selection, type Target } from './targets';
 
 // Everything here runs on a phone's UI thread, so each function is a worklet and follows those it calls.
 
@@ -12,8 +12,7 @@ export interface Finger extends ScreenPoint {
 /** What the fingers are on. */
 export interface Stage {
   targets: readonly Target[];
-  /** The index of the selected target, or -1. */
-  selected: number;
+  selection: Selection | null;
   roomCentre: RoomPoint | null;
   limits: CameraLimits;
 }
@@ -21,7 +20,7 @@ export interface Stage {
 /** One gesture, from the first finger down to the last one up. */
 export interface Touch {
   /** `resting` is a tap so far. */
-  mode: 'resting' | 'camera' | 'item';
+  mode: 'resting' | 'camera' | 'item' | 'guests';
   start: ScreenPoint;
   fingers: readonly Finger[];
   grab: Grab | null;
@@ -31,14 +30,14 @@ export interface Touch {
 }
 
 /** How far, in points, a tap may wander. */
-const TAP_SLOP = 8;
+export const TAP_SLOP = 8;
 const FRAME_MS = 16;
 /** A finger that has been still this long throws nothing. */
 const STILL_MS = 60;
 /** A thrown floor slides as far as it would go in this many seconds. */
 const SLIDE_SECONDS = 0.11;
 
-function apart(a: ScreenPoint, b: ScreenPoint): number {
+export function apart(a: ScreenPoint, b: ScreenPoint): number {
   'worklet';
   return Math.hypot(a.left - b.left, a.top - b.top);
 }
@@ -60,7 +59,7 @@ export function fingersDown(
   const fingers = touch ? touch.fingers.concat(added) : added;
   if (fingers.length > 1)
     return { mode: 'camera', start: fingers[0], fingers, grab: null, held: null, swipe: null };
-  const grab = grabAt(stage.targets, stage.selected, camera, fingers[0]);
+  const grab = grabAt(stage.targets, stage.selection, camera, fingers[0]);
   return { mode: 'resting', start: fingers[0], fingers, grab, held: null, swipe: null };
 }
 
@@ -95,13 +94,12 @@ export function fingersMoved(
   if (touch.mode === 'resting' && apart(touch.start, fingers[0]) <= TAP_SLOP) return { touch, camera };
 
   if (touch.grab && touch.grab.index < stage.targets.length) {
-    const held = hold(
-      touch.grab,
-      toRoom(camera, touch.start),
-      toRoom(camera, fingers[0]),
-      stage,
-      camera.scale,
-    );
+    const [from, to] = [toRoom(camera, touch.start), toRoom(camera, fingers[0])];
+    // Off the canvas an item would land out of view, so it waits where it was.
+    const held =
+      touch.grab.hold === 'move' && !isInFrame(fingers[0], stage.limits.frame)
+        ? { body: stage.targets[touch.grab.index].body, guideX: null, guideY: null }
+        : hold(touch.grab, from, to, stage, camera.scale);
     return { touch: { ...touch, mode: 'item', fingers, held }, camera };
   }
   const before = touch.fingers;

@@ -61,8 +61,9 @@ export function stretched(body: Shape, from: RoomPoint, to: RoomPoint): Shape {
   const end = intoFrame(body, to);
   const side = (length: number): number =>
     clamp(Math.round(length / SIZE_STEP) * SIZE_STEP, SHORTEST_ELEMENT, LONGEST_ITEM);
-  const width = side(body.width + end.x - start.x);
-  const height = side(body.height + end.y - start.y);
+  const [right, down] = [end.x - start.x, end.y - start.y];
+  const width = side(body.width + (body.round ? (right + down) / 2 : right));
+  const height = body.round ? width : side(body.height + down);
   const centre = fromFrame(body, { x: (width - body.width) / 2, y: (height - body.height) / 2 });
   return { ...body, ...centre, width, height };
 }
