@@ -60,10 +60,7 @@ test('hundreds of unseated guests are one card, with the seats they lack and Sea
 
   await page.getByRole('button', { name: /^Seat all/ }).click();
   await expect(toast(page)).toContainText('8 guests could not be seated.');
-  await page
-    .getByRole('button', { name: /^Add Table 25/ })
-    .first()
-    .click();
+  await page.getByRole('button', { name: /^Add a table.*8 guests have no seat/ }).click();
   await expect(clean(page)).toBeVisible();
 });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Field, IconButton, Row, Stack, Text } from '@/components/ui';
 import { clamp } from '@/domain/floorPlan/geometry';
 import { numberToType, readNumber } from '@/domain/floorPlan/units';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useT } from '@/hooks/useT';
 import { size, space } from '@/theme';
 
@@ -34,6 +35,8 @@ export function NumberField(props: NumberFieldProps): ReactElement {
       : null;
   }
   const entered = typed === null ? value : read(typed);
+  const error = entered === null ? t('roomPlan.room.invalid', { least: min, most: max }) : null;
+  useAnnouncement(error);
 
   function save(): void {
     if (entered === null) return;
@@ -82,9 +85,9 @@ export function NumberField(props: NumberFieldProps): ReactElement {
         </View>
         {stepButton(1)}
       </Row>
-      {entered === null && (
+      {error !== null && (
         <Text role="alert" variant="meta" tone="danger">
-          {t('roomPlan.room.invalid', { least: min, most: max })}
+          {error}
         </Text>
       )}
     </Stack>
