@@ -224,9 +224,9 @@ export function readRows(
     const found = peopleOn(cells, language, choices);
     const host = found.hostCount > 0 && found.named[0].firstName ? found.named[0] : null;
     const isTooLarge = headCountOf(found) > LARGEST_PARTY;
+    const number = found.named.slice(0, found.hostCount).map(fullName).find(cannotBeName);
     if (!host) faults.push({ kind: 'noFirstName' });
-    else if (!cells.isExport && cannotBeName(fullName(host)))
-      faults.push({ kind: 'notAName', value: fullName(host) });
+    else if (number && !cells.isExport) faults.push({ kind: 'notAName', value: number });
     if (isTooLarge) faults.push({ kind: 'largeParty' });
     if (found.badCount) faults.push({ kind: 'count', value: found.badCount });
 

@@ -1,13 +1,14 @@
 // Who comes on one row: those in its name cells, their companions and children, and the rest of a head count.
 import type { Language } from '@/constants/languages';
 
+import { isUnnamed } from '../guests/companions';
 import { nameKey } from '../guests/duplicates';
+import { fullName } from '../guests/names';
 import { headCountOf, namesInColumns, namesInText, type People } from '../guests/namesInText';
 import type { NameChoices } from '../guests/party';
 import { type Name, splitName } from '../guests/splitName';
 import type { Target } from './headings';
 import type { RowCells } from './rowCells';
-import { cannotBeName } from './sheet';
 import { countIn, isReplyWord, replyIn, saysNothing, yesOrNo } from './vocabulary';
 
 export interface RowPeople extends People {
@@ -30,6 +31,8 @@ const ABOUT_OTHERS: readonly Target[] = [
   'companionStatus',
 ];
 const NOBODY: People = { named: [], adults: 0, children: 0, isUnsure: false };
+/** A count that went wrong, which is no companion's name: "1-2", "about 1", "#DIV/0!". */
+const NOT_A_NAME = /[\d#@]|^(NaN|-?inf)$/;
 const LEADING_YES = /^(yes|oui|s[ií]|是)\s*[-–:,，(（]\s*([^)）]+)[)）]?$/i;
 
 /** A companions cell holds names, a count, or yes and no. */
@@ -40,7 +43,7 @@ function companionsIn(cell: string, language: Language, choices: NameChoices): P
     (isReplyWord(cell) ? reply !== 'absent' && !/^(no|not|sans|pas|sin) /i.test(cell) : undefined);
   const count = countIn(cell) ?? (isYes === undefined ? undefined : Number(isYes));
   if (count !== undefined) return { ...NOBODY, adults: count };
-  if (saysNothing(cell) || cannotBeName(cell) || reply === 'absent') return NOBODY;
+  if (saysNothing(cell) || reply === 'absent') return NOBODY;
   const text = LEADING_YES.exec(cell)?.[2] ?? cell;
   // "Yes, please" names nobody.
   if (text !== cell && !/^\P{Ll}/u.test(text)) return { ...NOBODY, adults: 1 };
@@ -139,6 +142,10 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
     badCount:
       [...cells.all('headCount'), ...cells.all('adults')].find(
         (cell) => countIn(cell) === undefined && !saysNothing(cell) && !isReplyWord(cell),
-      ) ?? null,
+      ) ??
+      [...companions, ...children].find((people) =>
+        people.named.some((name) => NOT_A_NAME.test(fullName(name)) && !isUnnamed(name)),
+      )?.cell ??
+      null,
   };
 }

@@ -121,10 +121,11 @@ export const ageClassIn = (cell: string): 'child' | 'adult' | undefined =>
 /** The number in "3", "+2", "3.0" or "3 people". */
 export function countIn(cell: string): number | undefined {
   const found =
-    /^\+? ?(\d+)(?:[.,]0+)? ?(?:人|位|people|persons?|guests?|pax|pers\.?|personnes?|personas?)?$/i.exec(
+    /^\+? ?(\d+(?:[.,]\d+)?(?:e\+\d+)?) ?(?:人|位|people|persons?|guests?|pax|pers\.?|personnes?|personas?)?$/i.exec(
       cell,
     );
-  return found ? Number(found[1]) : undefined;
+  const count = Number(found?.[1].replace(',', '.'));
+  return Number.isInteger(count) ? count : undefined;
 }
 
 export const MEAL_WORDS = dictionary<Meal>({

@@ -23,6 +23,7 @@ describe('several people a row', () => {
     ['Name,Guest', 'yes', 'no'],
     ['Name,Plus one name', 'TBD', 'n/a'],
     ['Name,Additional guests', '1', '0'],
+    ['Name,Companions', '1E+00', '0'],
     ['Name,Number of guests (not including you)', '1', '0'],
     ['Nom,Accompagné(e)', 'Oui', 'Non'],
     ["Nom,Nombre d'accompagnants", '1', ''],
@@ -117,6 +118,10 @@ describe('several people a row', () => {
       'Ola | in Ola & Una | eats Beef',
       'Una | in Ola & Una | eats Fish',
     ]);
+  });
+
+  test.each(['1-2', '1.5', 'about 1', '#DIV/0!', 'NaN'])('%s is neither a count nor a companion', (cell) => {
+    expect(imported('Name,Companions', `Ola,${cell}`)).toEqual(['row 2: count']);
   });
 
   test('what is unsure or absurd is left for the planner', () => {
