@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Button, Icon, Row, SearchField, Text, Touchable } from '@/components/ui';
@@ -12,6 +12,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 
 import { AcceptAllCard } from '../AcceptAllCard';
 import type { OpenSheet } from '../sheets/types';
+import { cardContent } from './cardContent';
 import { ConcernCard, ShortcutsCard } from './ConcernCard';
 import { type Item, leadingItems, seatingItems, type Unfolded } from './listItems';
 import { MarksLegend } from './MarksLegend';
@@ -31,7 +32,8 @@ interface PreviewListProps {
 }
 
 /** The whole preview as one virtualised list: the verdict, what falls short, what changes, and every table. */
-export function PreviewList({ preview, onOpen, onRemedy, onShowRoom }: PreviewListProps): ReactElement {
+export const PreviewList = memo(function PreviewList(props: PreviewListProps): ReactElement {
+  const { preview, onOpen, onRemedy, onShowRoom } = props;
   const styles = useStyles();
   const t = useT();
   const colouring = useColouring(preview);
@@ -109,7 +111,9 @@ export function PreviewList({ preview, onOpen, onRemedy, onShowRoom }: PreviewLi
         );
       }
       case 'table':
-        return <TableCard preview={preview} table={item.table} colouring={colouring} onPress={openTable} />;
+        return (
+          <TableCard content={cardContent(preview, item.table)} colouring={colouring} onPress={openTable} />
+        );
       case 'legend':
         return <MarksLegend doc={preview.after} />;
       case 'noMatches':
@@ -130,7 +134,7 @@ export function PreviewList({ preview, onOpen, onRemedy, onShowRoom }: PreviewLi
           {contentOf(item)}
         </View>
       )}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={5}
       removeClippedSubviews={false}
@@ -139,7 +143,7 @@ export function PreviewList({ preview, onOpen, onRemedy, onShowRoom }: PreviewLi
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   content: { paddingHorizontal: space.md, paddingBottom: space.md },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -53,6 +53,8 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
     },
     [run],
   );
+  // The list follows in slices between frames, and takes no tap until it shows this very plan.
+  const listed = useDeferredValue<Preview | null>(preview, null);
   const showRoom = useCallback(() => setShowsRoom(true), []);
 
   function seeTables(): void {
@@ -136,11 +138,16 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
       }
     >
       <PlanStepper run={run} />
-      <View aria-busy={isSlow} style={[styles.grow, isSlow && styles.waiting]}>
+      <View
+        aria-busy={isSlow}
+        style={[styles.grow, isSlow && styles.waiting, listed !== preview && styles.behind]}
+      >
         {showsRoom ? (
           <RoomView preview={preview} onOpen={open} onShowList={() => setShowsRoom(false)} />
         ) : (
-          <PreviewList preview={preview} onOpen={open} onRemedy={actions.takeRemedy} onShowRoom={showRoom} />
+          listed && (
+            <PreviewList preview={listed} onOpen={open} onRemedy={actions.takeRemedy} onShowRoom={showRoom} />
+          )
         )}
       </View>
       <PreviewSheets preview={preview} sheets={sheets} onChange={setSheets} actions={actions} />
@@ -151,5 +158,6 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   waiting: { opacity: 0.5 },
+  behind: { pointerEvents: 'none' },
   another: { paddingHorizontal: 12, maxWidth: '55%' },
 });

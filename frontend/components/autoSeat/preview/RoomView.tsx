@@ -13,6 +13,7 @@ import { useT } from '@/hooks/useT';
 import { space } from '@/theme';
 
 import type { OpenSheet } from '../sheets/types';
+import { cardContent } from './cardContent';
 import { isCircle, TableCard } from './TableCard';
 import { useColouring } from './useColouring';
 
@@ -38,8 +39,8 @@ export function RoomView({ preview, onOpen, onShowList }: RoomViewProps): ReactE
 
   const changed = changesOf(preview).tableIds;
   const isComparable = !isFirstSeating(preview) && changed.size > 0;
-  const showsBefore = isComparable && side === 'before';
-  const doc = showsBefore ? preview.before : preview.after;
+  const shownSide = isComparable ? side : 'after';
+  const doc = preview[shownSide];
   const tables = tablesInOrder(doc, t.language);
   const table = byId(doc.tables).get(tableId ?? '') ?? tables.find(({ id }) => changed.has(id)) ?? tables[0];
   const circles = colouring.categories.filter(isCircle);
@@ -77,8 +78,7 @@ export function RoomView({ preview, onOpen, onShowList }: RoomViewProps): ReactE
       )}
       <ScrollView contentContainerStyle={styles.below}>
         <TableCard
-          preview={showsBefore ? { ...preview, after: doc, choices: [] } : preview}
-          table={table}
+          content={cardContent(preview, table, shownSide)}
           colouring={colouring}
           onPress={openTable}
         />

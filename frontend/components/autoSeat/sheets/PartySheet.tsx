@@ -146,9 +146,9 @@ export function PartySheet({ row, onClose, ...sheet }: SheetProps & { row: Party
         <FlatList
           data={tableOptions(preview, party, query, t.language)}
           renderItem={({ item }) => <TableOption {...sheet} party={party} fit={item} />}
-          initialNumToRender={6}
-          maxToRenderPerBatch={4}
-          windowSize={5}
+          initialNumToRender={3}
+          maxToRenderPerBatch={3}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={header}
           ListEmptyComponent={<Text tone="quiet">{t('common.noMatches')}</Text>}

@@ -4,7 +4,7 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { arbitraryEvent } from '../../checks/testing/arbitraryEvent';
 import { findIssues, issuesCaused } from '../rules';
-import { finish } from '../solver';
+import { finish } from '../../work';
 import { concernsOf } from './concerns';
 import { changesOf } from './diff';
 import { anotherPreview } from './runs';

@@ -23,7 +23,7 @@ import {
   take,
 } from '../preview/testing/drive';
 import { compareAbove, describeFinding, scoreEvent, findAdvice, findIssues, issuesCaused } from '../rules';
-import { finish } from '../solver';
+import { finish } from '../../work';
 import { remediesInEvent } from '.';
 
 const WAIVERS = ['acceptSplit', 'makeCircle', 'dropWish', 'dropSeparation', 'joinCircle', 'releaseTable'];

@@ -5,7 +5,7 @@ import { translator } from '@/locales';
 import { arbitraryEvent } from '../../../checks/testing/arbitraryEvent';
 import { describeCause } from '../../remedies';
 import { describeFinding } from '../../rules';
-import { finish } from '../../solver';
+import { finish } from '../../../work';
 import { choose } from '../choices';
 import { causeOfConcern, concernsOf, remediesForConcern } from '../concerns';
 import { partyRows } from '../diff';
