@@ -1,22 +1,22 @@
-import { readFileSync } from 'node:fs';
-
-import { documentHtml } from '@/domain/documents';
-import { defaultExportSettings, DOCUMENT_KINDS } from '@/domain/documents/settings';
-import { FACES } from '@/domain/documents/type/measure';
+import { documentHtml, isStationery } from '@/domain/documents';
+import { DOCUMENT_KINDS, ORIENTATIONS, settingsInUse } from '@/domain/documents/settings';
+import { gapBetween } from '@/domain/floorPlan/geometry';
 import { fullName } from '@/domain/guests/names';
-import { fontPath } from '@/scripts/measureFonts';
+import { sampleWedding } from '@/domain/sample/sampleWedding';
+import { applySeats, solve } from '@/domain/seating/solver';
+import { translator } from '@/locales';
+import { readPaperFonts } from '@/scripts/measureFonts';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { expect, test } from './support';
-import { renderPdf } from './support/pdf';
+import { hall } from './support/halls';
+import { fontsIn, renderPdf, wordsIn } from './support/pdf';
 
-const FONTS = Object.fromEntries(
-  FACES.map((face) => [face, `data:font/ttf;base64,${readFileSync(fontPath(face), 'base64')}`]),
-);
+const FONTS = readPaperFonts();
 const SHEETS = [
   { paper: 'A4', orientation: 'portrait', language: 'en', theme: 1, points: [595, 842] },
-  { paper: 'A4', orientation: 'landscape', language: 'fr', theme: 2, points: [842, 595] },
-  { paper: 'A3', orientation: 'portrait', language: 'es', theme: 3, points: [842, 1191] },
+  { paper: 'Letter', orientation: 'landscape', language: 'fr', theme: 2, points: [792, 612] },
+  { paper: 'Tabloid', orientation: 'portrait', language: 'es', theme: 3, points: [792, 1224] },
   { paper: 'A3', orientation: 'landscape', language: 'zh-Hans', theme: 4, points: [1191, 842] },
 ];
 const NUMBERED = { en: 'Table $1', fr: 'Table $1', es: 'Mesa $1', 'zh-Hans': '$1 号桌' };
@@ -42,6 +42,10 @@ const event = buildEvent({
     firstName: (index % 7 === 0 && NAMES[index / 7]) || `Élodie ${index} Martin`,
     meal: index % 7 === 0 || index % 2 ? 'glutenFree' : 'standard',
     status: index % 5 ? 'confirmed' : 'pending',
+    ...(index % 14 === 0 && {
+      dish: 'Slow-roasted shoulder of lamb',
+      allergies: 'Nuts, sesame and all shellfish',
+    }),
     ...(index < 60 && { tableId: `t${Math.floor(index / 8) + 1}`, seatIndex: index % 8 }),
   })),
 });
@@ -59,8 +63,8 @@ const EXPECTED = {
   chart: [...seated, ...tableNames],
 };
 
-const html = (settings) =>
-  documentHtml(event, { ...defaultExportSettings('en'), mealOnCards: true, ...settings }, FONTS);
+const html = (settings, doc = event) =>
+  documentHtml(doc, { ...settingsInUse(null, 'en'), mealOnCards: true, ...settings }, FONTS);
 const squeezed = (text) => text.replace(/\s/g, '');
 
 async function show(page, markup) {
@@ -68,33 +72,39 @@ async function show(page, markup) {
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** Lines that run off their page or clipping frame, or into one another, as the browser really sets them. */
-const collisions = (page) =>
-  page.locator('section').evaluateAll((sections) =>
-    sections.flatMap((section) => {
-      const lines = [...section.querySelectorAll('text')].map((node) => {
-        const { left, right, top, bottom, height } = node.getBoundingClientRect();
-        // A line's box is taller than its letters.
-        return { node, left, right, top: top + height * 0.25, bottom: bottom - height * 0.25 };
-      });
-      const meet = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-      const isCut = ({ node }) => {
-        const { x, y, width, height } = node.getBBox();
-        const frame = node.ownerSVGElement;
-        const clips = frame.parentNode !== section;
-        return clips && (x < 0 || y < -height / 4 || x + width > frame.width.baseVal.value);
-      };
-      const sheet = section.getBoundingClientRect();
-      const isOff = (a) =>
-        a.left < sheet.left || a.right > sheet.right || a.top < sheet.top || a.bottom > sheet.bottom;
-      return lines
-        .filter(
-          (line, index) =>
-            isOff(line) || isCut(line) || lines.slice(0, index).some((other) => meet(line, other)),
-        )
-        .map(({ node }) => node.textContent);
-    }),
+/** Lines that run off their page, or into one another, as the browser really sets them. */
+async function collisions(page) {
+  const sheets = await page.locator('section').evaluateAll((sections) =>
+    sections.map((section) =>
+      [...section.querySelectorAll('text')].map((node) => {
+        const { width, height } = node.getBBox();
+        const { a, b } = node.getScreenCTM();
+        const [box, sheet] = [node, section].map((each) => each.getBoundingClientRect());
+        return {
+          text: node.textContent,
+          isOff:
+            box.left < sheet.left ||
+            box.right > sheet.right ||
+            box.top < sheet.top ||
+            box.bottom > sheet.bottom,
+          x: box.x + box.width / 2,
+          y: box.y + box.height / 2,
+          width: width * Math.hypot(a, b),
+          // A line's box is twice as tall as its letters.
+          height: (height * Math.hypot(a, b)) / 2,
+          rotation: (Math.atan2(b, a) * 180) / Math.PI,
+        };
+      }),
+    ),
   );
+  return sheets.flatMap((lines) =>
+    lines
+      .filter(
+        (line, index) => line.isOff || lines.slice(0, index).some((other) => gapBetween(line, other) < 0),
+      )
+      .map(({ text }) => text),
+  );
+}
 
 test.use({ viewport: { width: 1200, height: 800 }, isMobile: false });
 
@@ -125,6 +135,90 @@ for (const document of DOCUMENT_KINDS) {
   });
 }
 
+test('enlarged areas, meal marks and the set-up sheet have no text on top of other text', async ({
+  page,
+}) => {
+  for (const doc of [event, hall(200, 'long'), hall(56, 'rounds')])
+    for (const planLayout of ['oneSheet', 'areas', 'setUp']) {
+      await show(page, html({ planLayout, mealsOnPlan: true, language: 'fr' }, doc));
+      expect(await collisions(page)).toEqual([]);
+    }
+});
+
+function seatedSample() {
+  const doc = sampleWedding(translator('en'));
+  return applySeats(doc, solve(doc, { mode: 'fewestChanges', seed: 1 }).seats);
+}
+
+for (const [title, paper, make] of [
+  ['the sample', 'A4', seatedSample],
+  ['200 guests at rounds', 'A4', () => hall(200, 'rounds')],
+  ['200 guests at long tables', 'A4', () => hall(200, 'long')],
+  ['450 guests at rounds', 'A3', () => hall(450, 'rounds')],
+  ['450 guests at long tables', 'A3', () => hall(450, 'long')],
+]) {
+  test(`the floor plan of ${title} is one ${paper} page, with each name once, at 7 pt or more and clear`, async ({
+    browser,
+  }) => {
+    const doc = make();
+    const names = doc.guests.filter((guest) => guest.tableId).map(fullName);
+    const parts = new Set(names.flatMap((name) => name.split(' ')));
+    for (const orientation of ORIENTATIONS) {
+      const pdf = await renderPdf(browser, html({ paper, orientation }, doc));
+      expect(pdf.pages).toHaveLength(1);
+      expect(names.filter((name) => ` ${pdf.text} `.split(` ${name} `).length !== 2)).toEqual([]);
+
+      const words = wordsIn(pdf);
+      const heightOf = ({ top, bottom }) => bottom - top;
+      const point = heightOf(words.find(({ text }) => text === 'Printed')) / 7.5;
+      // The event's own name is in the heading, in another face.
+      const named = words.filter(({ text, top }) => parts.has(text) && top > 45);
+      expect(named.length).toBeGreaterThanOrEqual(2 * names.length);
+      expect(Math.min(...named.map(heightOf)) / point).toBeGreaterThanOrEqual(7);
+      // Letters fill seven tenths of their box.
+      const meet = (a, b) =>
+        a.left < b.right &&
+        b.left < a.right &&
+        Math.abs(a.top + a.bottom - b.top - b.bottom) < 0.7 * (heightOf(a) + heightOf(b));
+      expect(named.filter((word) => words.some((other) => other !== word && meet(word, other)))).toEqual([]);
+    }
+  });
+}
+
+const BUNDLED_FONTS = /^(EBGaramond|SourceSans3)/;
+const CHINESE_FONTS = /CJK|Droid|WenQuanYi|PingFang|Songti/;
+const WORLD = [
+  ['Nguyễn Thị', 'Phương Thảo'],
+  ['Łucja', 'Żółkiewska'],
+  ['Şefika İpek', 'Işıkgöz'],
+  ['Ευαγγελία', 'Παπαδοπούλου'],
+  ['Ольга', 'Колесникова'],
+  ['建国', '欧阳'],
+].map(([firstName, lastName]) => ({ firstName, lastName }));
+
+const worldParty = buildEvent({
+  tables: WORLD.map((guest) => ({ name: fullName(guest), seats: 2, width: 200 })),
+  guests: WORLD.map((guest, index) => ({ ...guest, meal: 'vegan', tableId: `t${index + 1}`, seatIndex: 0 })),
+});
+
+for (const document of DOCUMENT_KINDS) {
+  test(`${document} has Vietnamese, Polish, Turkish, Greek, Cyrillic and Chinese names whole in every theme`, async ({
+    browser,
+  }) => {
+    const words = WORLD.flatMap((guest) => fullName(guest).split(' '));
+    for (const theme of isStationery(document) ? [1, 2, 3, 4] : [1]) {
+      const pdf = await renderPdf(browser, html({ document, theme }, worldParty));
+      const printed = pdf.text.split(/[ ,]/);
+      expect(words.filter((word) => !printed.includes(word))).toEqual([]);
+      // Only Chinese takes a font of the device, so no other word can be in two.
+      expect(fontsIn(pdf)).toContainEqual(expect.stringMatching(BUNDLED_FONTS));
+      expect(fontsIn(pdf).filter((font) => !BUNDLED_FONTS.test(font) && !CHINESE_FONTS.test(font))).toEqual(
+        [],
+      );
+    }
+  });
+}
+
 test('place cards fold to 85 by 55 mm on every paper, however many pixels wide the engine makes it', async ({
   page,
 }) => {
@@ -145,7 +239,11 @@ test('the far side of a tent is the near side turned half a turn about the fold'
     names.map((name) => {
       const { a, d } = name.getScreenCTM();
       const { x, y, width, height } = name.getBoundingClientRect();
-      return { signs: [a, d].map(Math.sign), x: x + width / 2, y: y + height / 2 };
+      return {
+        signs: [a, d].map(Math.sign),
+        x: x + width / 2,
+        y: y + height / 2 - name.closest('section').getBoundingClientRect().y,
+      };
     }),
   );
   expect([near.signs, far.signs]).toEqual([

@@ -35,7 +35,7 @@ test('Acceptance 9: place cards in A3 landscape in French are a French PDF of th
   ])
     expect(pdf.text).toContain(words);
   expect(pdf.text).not.toMatch(/Vegetarian|fold/);
-  expect(pdf.bytes.toString('latin1')).toMatch(/CrimsonPro/);
+  expect(pdf.bytes.toString('latin1')).toMatch(/EBGaramond/);
 });
 
 test('the choices are remembered, and the address can choose the document', async ({ page }) => {
@@ -56,9 +56,30 @@ test('the choices are remembered, and the address can choose the document', asyn
   await expect(radio(page, 'Table tents')).toBeChecked();
 });
 
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the paper is Letter, the first page shows, and a choice stores nothing but itself', async ({
+    page,
+  }) => {
+    await openEvent(page, wedding, 'exports');
+    await expect(radio(page, 'US Letter')).toBeChecked();
+    await expect(page.getByText('1 page', { exact: true })).toBeVisible();
+    await expect(button(page, 'Enlarge the first page').locator('svg')).toContainText('Élodie & Mateo');
+
+    await radio(page, 'Set-up sheet').click();
+    await expect
+      .poll(async () => (await storedEvent(page)).exportSettings)
+      .toMatchObject({ planLayout: 'setUp', paper: null, language: null });
+    const { pages, text } = await printedPdf(page, generate(page));
+    expect(pages).toMatchObject([{ width: 612, height: 792 }]);
+    expect(text).toContain('1 × Round');
+  });
+});
+
 test('the first document is made with the network cut', async ({ page, context }) => {
   await openEvent(page, wedding, 'exports', { document: 'tents' });
-  await expect(radio(page, 'Table tents')).toBeChecked();
+  await expect(page.getByText('1 sheet', { exact: true })).toBeVisible();
   await context.setOffline(true);
   expect((await printedPdf(page, generate(page))).text).toContain('Les Oliviers');
 });

@@ -56,11 +56,31 @@ export async function printedPdf(page: Page, action: () => Promise<unknown>): Pr
   return renderPdf(page.context().browser()!, await capturePrintHtml(page, action));
 }
 
+const poppler = (bytes: Buffer, command: string, ...options: string[]): string =>
+  execFileSync(command, options, { input: bytes, encoding: 'utf8', maxBuffer: Infinity });
+
+/** The first page's words. A box spans its font's ascent and descent, so its height goes with the type size. */
+export function wordsIn({
+  bytes,
+}: Pdf): { text: string; left: number; top: number; right: number; bottom: number }[] {
+  const boxes = poppler(bytes, 'pdftotext', '-bbox', '-l', '1', '-', '-');
+  return [...boxes.matchAll(/xMin="(.+)" yMin="(.+)" xMax="(.+)" yMax="(.+)">(.+)</g)].map(
+    ([, ...fields]) => {
+      const [left, top, right, bottom] = fields.map(Number);
+      return { text: fields[4].replaceAll('&apos;', "'"), left, top, right, bottom };
+    },
+  );
+}
+
+/** The names of the fonts that a PDF holds. */
+export const fontsIn = ({ bytes }: Pdf): string[] =>
+  poppler(bytes, 'pdffonts', '-').match(/(?<=^[A-Z]{6}\+)\S+/gm) ?? [];
+
 function readPdf(bytes: Buffer): Pdf {
-  const run = (command: string, ...options: string[]) =>
-    execFileSync(command, options, { input: bytes, encoding: 'utf8', maxBuffer: Infinity });
-  const texts = run('pdftotext', '-raw', '-', '-').split('\f');
-  const sizes = run('pdfinfo', '-l', '9999', '-').matchAll(/^Page +\d+ size: +([\d.]+) x ([\d.]+)/gm);
+  const texts = poppler(bytes, 'pdftotext', '-raw', '-', '-').split('\f');
+  const sizes = poppler(bytes, 'pdfinfo', '-l', '9999', '-').matchAll(
+    /^Page +\d+ size: +([\d.]+) x ([\d.]+)/gm,
+  );
   const pages = [...sizes].map(([, width, height], index) => ({
     width: Number(width),
     height: Number(height),

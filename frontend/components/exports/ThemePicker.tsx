@@ -40,7 +40,7 @@ export function ThemePicker({
   return (
     <Stack gap="xs">
       <FieldLabel>{label}</FieldLabel>
-      <Row role="radiogroup" aria-label={label} gap="xs" style={styles.group}>
+      <Row role="radiogroup" aria-label={label} gap="none" style={styles.group}>
         {PAPER_THEMES.map((theme, index) => {
           const isChosen = value === index + 1;
           const name = t(`documents.theme.${theme.name}`);
@@ -61,7 +61,7 @@ export function ThemePicker({
                   </View>
                 )}
               </View>
-              <Text variant="meta" tone={isChosen ? 'action' : 'quiet'} bold centered>
+              <Text variant="meta" tone={isChosen ? 'action' : 'quiet'} centered>
                 {name}
               </Text>
             </Touchable>

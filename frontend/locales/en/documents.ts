@@ -9,11 +9,11 @@ export const documents = {
     chart: 'Seating chart',
   },
   about: {
-    floorPlan: 'The room to scale with every name, on one sheet.',
+    floorPlan: 'The room to scale, with every seated guest’s name.',
     byTable: 'Each table’s guests, in chair order.',
     alphabetical: 'Everyone from A to Z, with their table.',
     meals: 'Totals, allergies and each table’s meals, for the caterer.',
-    placeCards: 'One card a guest, 85 × 55 mm once folded.',
+    placeCards: 'One card a guest, 85 × 55 mm once folded.',
     tents: 'One folded sign a table, with its name.',
     chart: 'A poster for the entrance.',
     areas: 'The whole room, then its areas with a name at each chair.',

@@ -11,11 +11,11 @@ export const documents: Messages<'documents'> = {
     chart: 'Cartel de distribución',
   },
   about: {
-    floorPlan: 'La sala a escala con todos los nombres, en una hoja.',
+    floorPlan: 'La sala a escala, con el nombre de cada invitado sentado.',
     byTable: 'Los invitados de cada mesa, por orden de silla.',
     alphabetical: 'Todos de la A a la Z, con su mesa.',
     meals: 'Totales, alergias y menús de cada mesa, para el catering.',
-    placeCards: 'Una tarjeta por invitado, de 85 × 55 mm al doblarla.',
+    placeCards: 'Una tarjeta por invitado, de 85 × 55 mm al doblarla.',
     tents: 'Un cartel plegable por mesa, con su nombre.',
     chart: 'Un póster para la entrada.',
     areas: 'Toda la sala y, después, sus zonas con un nombre en cada silla.',

@@ -11,11 +11,11 @@ export const documents: Messages<'documents'> = {
     chart: 'Plan de table à afficher',
   },
   about: {
-    floorPlan: 'La salle à l’échelle et tous les noms, sur une feuille.',
+    floorPlan: 'La salle à l’échelle, avec le nom de chaque invité placé.',
     byTable: 'Les invités de chaque table, dans l’ordre des chaises.',
     alphabetical: 'Tous les invités de A à Z, avec leur table.',
     meals: 'Totaux, allergies et repas de chaque table, pour le traiteur.',
-    placeCards: 'Un carton par invité, 85 × 55 mm une fois plié.',
+    placeCards: 'Un carton par invité, 85 × 55 mm une fois plié.',
     tents: 'Un chevalet plié par table, à son nom.',
     chart: 'Une affiche pour l’entrée.',
     areas: 'Toute la salle, puis ses zones avec un nom à chaque chaise.',

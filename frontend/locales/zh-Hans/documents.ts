@@ -11,7 +11,7 @@ export const documents: Messages<'documents'> = {
     chart: '迎宾座位表',
   },
   about: {
-    floorPlan: '按比例绘制的场地和所有姓名，印在一张纸上。',
+    floorPlan: '按比例绘制的场地，附所有已入座宾客的姓名。',
     byTable: '每桌宾客，按座位顺序排列。',
     alphabetical: '所有宾客按姓氏排序，并注明桌位。',
     meals: '供餐饮方使用的总数、过敏信息和各桌餐食。',

@@ -93,7 +93,7 @@ function chairNumber(chair: Chair, camera: Camera): string {
 function chairMark(mark: Mark, chair: Chair, camera: Camera): string {
   const size = markSize(camera.scale);
   const width = markWidth(mark, size);
-  const reach = CHAIR / 2 + (size * 0.26) / camera.scale;
+  const reach = CHAIR / 2 + (size * 0.38) / camera.scale;
   const { left, top } = toScreen(camera, fromFrame(chair, { x: 0, y: -reach }));
   return placed(
     drawMark(mark, -width / 2, 0, size),

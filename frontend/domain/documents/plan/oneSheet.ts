@@ -17,8 +17,8 @@ import { roomAndList } from './roomAndList';
 import { listedName, tableLabels, type TableLabels } from './tableLabels';
 import { turnedToFill } from './turn';
 
-/** Just over the smallest size, which the rounding of a page's scale must not undercut. */
-const SIZES = [14, 12, 10.5, 9.5, 8.5, 7.7, SMALLEST_NAME + 0.1];
+/** For names at the chairs, in points. */
+const SIZES = [14, 12, 10.5, 9.5, 8.5, 7.7, SMALLEST_NAME];
 /** For the walls' own thickness. */
 const PADDING = 0.75;
 /** With no walls, for the marks of the outermost chairs. */

@@ -123,7 +123,7 @@ function* bestOnOnePage(job: PrintJob, sheet: RoomAndList): Sliced<Rated | null>
   const rows = sections.reduce((sum, section) => sum + section.rows.length + 1, 0);
   const floor = sizeOf(planBounds(job.doc));
   const free = body.width * body.height - floor.width * floor.height * range[0] ** 2;
-  const sizes = [7, 7.5, 8, 9, 10, ...(isLargePaper(job.settings.paper) ? [11, 12] : [])];
+  const sizes = [SMALLEST_NAME, 7.5, 8, 9, 10, ...(isLargePaper(job.settings.paper) ? [11, 12] : [])];
   let best: Rated | null = null;
 
   for (const [index, look] of [...sizes.map(lookAt), TIGHTEST].entries()) {

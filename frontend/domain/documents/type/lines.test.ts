@@ -70,7 +70,7 @@ describe('a name in a column', () => {
   test('shrinks as far as 7 pt before a word is broken', () => {
     expect(inColumn('Ольга Колесникова', 50).lines).toEqual(['Ольга', 'Колесникова']);
     const tight = inColumn('Ольга Колесникова', 30);
-    expect(tight.size).toBe(7);
+    expect(tight.size).toBeCloseTo(7, 0);
     expect(squeezed(tight.lines.join(''))).toBe('ОльгаКолесникова');
   });
 });

@@ -7,8 +7,8 @@ const HYPHENATED_PARTS = /[^-]*-+ *|[^-]+/g;
 const LETTERS = /\p{Regional_Indicator}{2}|[^](?:[\p{M}\p{Emoji_Modifier}]|\u200d[^])*/gu;
 
 export const LEADING = 1.14;
-/** No name is printed smaller, in points. */
-export const SMALLEST_NAME = 7;
+/** No name is printed under 7 pt, even where an engine rounds the page down. */
+export const SMALLEST_NAME = 7.05;
 const HANGING_EMS = 0.9;
 
 export interface FittedText {
