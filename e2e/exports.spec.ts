@@ -1,4 +1,4 @@
-import { buildEvent } from '@/testing/buildEvent';
+import { buildEvent, times } from '@/testing/buildEvent';
 
 import { button, expect, openEvent, storedEvent, test } from './support';
 import { capturePrintHtml, printedPdf } from './support/pdf';
@@ -75,6 +75,13 @@ test.describe('in the United States', () => {
     expect(pages).toMatchObject([{ width: 612, height: 792 }]);
     expect(text).toContain('1 × Round');
   });
+});
+
+test('a long document reaches the print dialog whole and in order', async ({ page }) => {
+  await openEvent(page, buildEvent({ guests: times(450) }), 'exports', { document: 'placeCards' });
+  await expect(page.getByText('113 sheets')).toBeVisible();
+  const markup = await capturePrintHtml(page, generate(page));
+  expect(markup.match(/(?<=>Page )\d+(?= of 113<)/g).map(Number)).toEqual(times(113, (index) => index + 1));
 });
 
 test('the first document is made with the network cut', async ({ page, context }) => {

@@ -28,7 +28,7 @@ export async function capturePrintHtml(page: Page, action: () => Promise<unknown
         document.removeEventListener('load', intercept, true);
         const frame = target.contentWindow!;
         frame.print = () => {
-          resolve(target.srcdoc);
+          resolve(`<!DOCTYPE html>${frame.document.documentElement.outerHTML}`);
           frame.dispatchEvent(new Event('afterprint'));
         };
       };

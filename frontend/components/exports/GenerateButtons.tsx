@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AlertCard, Button, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { firstUnmetNeed } from '@/domain/documents';
@@ -41,14 +40,13 @@ export function GenerateButtons({ settings, tableIds }: GenerateButtonsProps): R
   return (
     <>
       {attempt?.failed && canPrint && (
-        <View role="alert">
-          <AlertCard
-            tone="danger"
-            title={t('documents.failed.title')}
-            message={t('documents.failed.message')}
-            actions={[{ label: t('common.retry'), onPress: () => start(attempt.delivery) }]}
-          />
-        </View>
+        <AlertCard
+          announced
+          tone="danger"
+          title={t('documents.failed.title')}
+          message={t('documents.failed.message')}
+          actions={[{ label: t('common.retry'), onPress: () => start(attempt.delivery) }]}
+        />
       )}
       {progress !== null && (
         <Row gap="md">

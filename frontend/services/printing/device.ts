@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { pageSize } from '@/domain/documents/page/paper';
 
-import type { Delivery, PrintDialog, Printout } from './printout';
+import type { Delivery, PrintDialog, Printout, Watcher } from './printout';
 
 /** expo-print starts the dialog two-sided on iOS, and on the printer's own paper on Android. No option changes either. */
 export const printDialog = (): PrintDialog => ({
@@ -40,7 +40,7 @@ async function writePdf({ html, fileName, settings }: Printout): Promise<string>
   return named.uri;
 }
 
-export async function deliver(printout: Printout, delivery: Delivery, signal: AbortSignal): Promise<void> {
+export async function deliver(printout: Printout, delivery: Delivery, { signal }: Watcher): Promise<void> {
   const uri = await writePdf(printout);
   if (signal.aborted) return;
   if (delivery === 'share') return shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -7,7 +7,7 @@ import { safeFileName } from '../files';
 import { runInSlices } from '../runInSlices';
 import { deliver, printDialog } from './device';
 import { loadPaperFonts } from './fonts';
-import type { Delivery } from './printout';
+import type { Delivery, Watcher } from './printout';
 
 export { loadPaperFonts };
 export type { Delivery };
@@ -31,10 +31,8 @@ export function waysOut({ document, paper }: ExportSettings): Ways {
   return { deliveries: savesFiles ? ['print'] : both, blankBacks, needsPaperChosen };
 }
 
-interface Run extends PrintOrder {
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
+/** The part of the progress bar for writing the pages. The rest is for handing them over. */
+const WRITING = 0.6;
 
 /**
  * Makes the chosen document, a slice at a time, and opens a dialog for it unless `signal` is aborted
@@ -44,16 +42,16 @@ export async function exportDocument(
   doc: EventDocument,
   settings: ExportSettings,
   delivery: Delivery,
-  { signal, onProgress, ...order }: Run,
+  { signal, onProgress, ...order }: PrintOrder & Watcher,
 ): Promise<void> {
   const blankBacks = delivery === 'print' && waysOut(settings).blankBacks;
   const work = writeDocument(doc, settings, await loadPaperFonts(), { ...order, blankBacks });
-  const html = await runInSlices(work, signal, onProgress);
+  const html = await runInSlices(work, signal, (done) => onProgress(WRITING * done));
   if (html === null) return;
-  onProgress(1);
-  await deliver(
-    { html, fileName: safeFileName(documentTitle(doc, settings), 'pdf'), settings },
-    delivery,
+  onProgress(WRITING);
+  const printout = { html, fileName: safeFileName(documentTitle(doc, settings), 'pdf'), settings };
+  await deliver(printout, delivery, {
     signal,
-  );
+    onProgress: (done) => onProgress(WRITING + (1 - WRITING) * done),
+  });
 }

@@ -123,9 +123,11 @@ test('a run that is cancelled opens no dialog, even once the PDF is being writte
   expect(printToFileAsync).not.toHaveBeenCalled();
 
   const late = new AbortController();
-  await make(settings, 'share', doc, {
-    signal: late.signal,
-    onProgress: (done) => done === 1 && late.abort(),
+  printToFileAsync.mockImplementationOnce(async () => {
+    late.abort();
+    return { uri: 'file:///cache/Print/random.pdf' };
   });
+  await make(settings, 'share', doc, { signal: late.signal });
+  expect(printToFileAsync).toHaveBeenCalledTimes(1);
   expect(shareAsync).not.toHaveBeenCalled();
 });

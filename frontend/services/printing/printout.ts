@@ -16,3 +16,9 @@ export interface Printout {
   fileName: string;
   settings: ExportSettings;
 }
+
+/** Whoever waits for a document. */
+export interface Watcher {
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
