@@ -4,7 +4,7 @@ import { buildEvent } from '@/testing/buildEvent';
 
 import { documentTitle, firstUnmetNeed, guestsLeftOff, proofOf } from '.';
 import { TABLE_SHAPES } from '../floorPlan/shapes';
-import { finish } from '../seating/solver';
+import { finish } from '../work';
 import { DOCUMENT_KINDS, ORIENTATIONS, PAPERS, PLAN_LAYOUTS, settingsInUse } from './settings';
 import { banquet, dinner, html, linesOf, pagesOf, plated, seat, textOf } from './testing/printed';
 

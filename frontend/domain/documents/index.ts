@@ -1,7 +1,6 @@
 import { attendingGuests, guestsByTable, needsSeat } from '../event/lookup';
 import type { EventDocument, Table } from '../event/schema';
-import { stretch } from '../seating/preview/progress';
-import { finish, type Sliced } from '../seating/solver';
+import { finish, stretch, type Work } from '../work';
 import { type PrintJob, printJob, type PrintOrder, titleOf } from './job';
 import { alphabeticalPages } from './lists/alphabetical';
 import { byTablePages } from './lists/byTable';
@@ -18,7 +17,7 @@ export type { PrintOrder };
 export type Need = 'guests' | 'tables' | 'seats';
 
 /** Cards and tents need no laying out: all their work is in drawing each page. */
-const PAGES: Record<DocumentKind, (job: PrintJob) => Sliced<Page[]> | Page[]> = {
+const PAGES: Record<DocumentKind, (job: PrintJob) => Work<Page[]> | Page[]> = {
   floorPlan: floorPlanPages,
   byTable: byTablePages,
   alphabetical: alphabeticalPages,
@@ -68,7 +67,7 @@ export const tablesToChoose = (doc: EventDocument, kind: DocumentKind): Table[] 
 export const documentTitle = (doc: EventDocument, settings: ExportSettings): string =>
   `${titleOf(settings)} - ${doc.event.name}`;
 
-function* layOut(doc: EventDocument, settings: ExportSettings, order: PrintOrder): Sliced<Page[]> {
+function* layOut(doc: EventDocument, settings: ExportSettings, order: PrintOrder): Work<Page[]> {
   const pages = PAGES[settings.document](printJob(doc, settings, order));
   return Array.isArray(pages) ? pages : yield* pages;
 }
@@ -80,11 +79,7 @@ export interface Proof {
 }
 
 /** What a document will be, for the price of drawing one page. */
-export function* proofOf(
-  doc: EventDocument,
-  settings: ExportSettings,
-  order: PrintOrder = {},
-): Sliced<Proof> {
+export function* proofOf(doc: EventDocument, settings: ExportSettings, order: PrintOrder = {}): Work<Proof> {
   const pages = yield* layOut(doc, settings, order);
   yield 1;
   return { pageCount: pages.length, firstPage: pageSvg(pages[0]?.() ?? '', settings) };
@@ -99,7 +94,7 @@ export function* writeDocument(
   settings: ExportSettings,
   fonts: PaperFonts,
   { blankBacks, ...order }: PrintOrder & { blankBacks?: boolean } = {},
-): Sliced<string> {
+): Work<string> {
   const pages = yield* stretch(layOut(doc, settings, order), 0, 0.4);
   const drawn: string[] = [];
   for (const [index, page] of pages.entries()) {

@@ -1,6 +1,6 @@
 import type { Asset } from 'expo-asset';
 
-import type { Sliced } from '@/domain/seating/solver';
+import type { Work } from '@/domain/work';
 
 import { runInSlices } from '../runInSlices';
 import type { Delivery, PrintDialog, Printout, Watcher } from './printout';
@@ -30,7 +30,7 @@ const PAGES_AT_ONCE = 100;
 
 let lastFrame: HTMLIFrameElement | undefined;
 
-function* addPages({ body }: Document, pages: readonly string[]): Sliced {
+function* addPages({ body }: Document, pages: readonly string[]): Work<void> {
   for (const [index, page] of pages.entries()) {
     body.insertAdjacentHTML('beforeend', page);
     // Asking for a measure has the browser build the page now, and not all of them at the end.

@@ -1,12 +1,12 @@
 import { attendingGuests, byId } from '../../event/lookup';
 import { byInitial, filedName } from '../../guests/filing';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { headCount, type PrintJob } from '../job';
 import { frame } from '../page/frame';
 import type { Page } from '../page/paper';
 import { listPages } from './list';
 
-export function* alphabeticalPages(job: PrintJob): Sliced<Page[]> {
+export function* alphabeticalPages(job: PrintJob): Work<Page[]> {
   const { doc, t } = job;
   const noTable = t('documents.paper.noTable');
   const sections = byInitial(attendingGuests(doc), t.language).map(({ letter, guests }) => ({

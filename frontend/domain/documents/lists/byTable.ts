@@ -1,13 +1,13 @@
 import type { Guest } from '../../event/schema';
 import { fullName } from '../../guests/names';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { chairNumber, headCount, type PrintJob, tablesWithGuests, unseatedInOrder } from '../job';
 import { frame } from '../page/frame';
 import type { Page } from '../page/paper';
 import { listPages } from './list';
 import type { ListRow, ListSection } from './rows';
 
-export function* byTablePages(job: PrintJob): Sliced<Page[]> {
+export function* byTablePages(job: PrintJob): Work<Page[]> {
   const { settings, t } = job;
   const row = (guest: Guest): ListRow => ({
     lead: chairNumber(guest),

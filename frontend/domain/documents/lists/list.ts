@@ -1,4 +1,4 @@
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import type { PrintJob } from '../job';
 import { type Box, isLargePaper, type Page } from '../page/paper';
 import { type Column, flowIntoPages, type PageColumns, type Run } from './flow';
@@ -73,7 +73,7 @@ export function* listPages(
   body: Box,
   sections: readonly ListSection[],
   { columnEms, keepSectionsWhole, after = NOTHING }: ListOptions,
-): Sliced<Filled> {
+): Work<Filled> {
   if (sections.length === 0) return after;
   const look = listLook(job);
   const gutter = look.size * 2;

@@ -1,7 +1,7 @@
 import { attendingGuests } from '../../event/lookup';
 import { type Guest, MEALS } from '../../event/schema';
 import { fullName } from '../../guests/names';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { dishesOf, mealOf } from '../dishes';
 import { chairNumber, headCount, type PrintJob, tablesWithGuests, unseatedInOrder } from '../job';
 import { frame } from '../page/frame';
@@ -51,7 +51,7 @@ function tableSection(job: PrintJob, { name, guests }: Tally): ListSection {
 }
 
 /** For the kitchen, the allergies and the totals. For the waiters, each table. */
-export function* mealsPages(job: PrintJob): Sliced<Page[]> {
+export function* mealsPages(job: PrintJob): Work<Page[]> {
   const { doc, t } = job;
   const attending = attendingGuests(doc);
   const tables = [

@@ -14,8 +14,7 @@ import {
 } from '../../floorPlan/geometry';
 import { itemBounds, planBounds } from '../../floorPlan/items';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
-import { stretch } from '../../seating/preview/progress';
-import type { Sliced } from '../../seating/solver';
+import { stretch, type Work } from '../../work';
 import type { PrintJob } from '../job';
 import { listPages } from '../lists/list';
 import { type Box, inset, type Page } from '../page/paper';
@@ -59,12 +58,12 @@ const floorShown = ({ width, height }: Size, scale: number): Size => ({
 });
 
 /** The first scale at which every table has its names and fits a page, or else the one at which most do. */
-function* tagTables(job: PrintJob, area: Box, marks: MealMarks): Sliced<{ scale: number; pieces: Piece[] }> {
+function* tagTables(job: PrintJob, area: Box, marks: MealMarks): Work<{ scale: number; pieces: Piece[] }> {
   const { doc } = job;
   const occupied = doc.tables.filter(({ id }) => guestsByTable(doc.guests).has(id));
   let best = { scale: ATTEMPTS[0][0], pieces: [] as Piece[] };
   for (const [index, [scale, placing]] of ATTEMPTS.entries()) {
-    const step = <Result>(work: Sliced<Result>): Sliced<Result> =>
+    const step = <Result>(work: Work<Result>): Work<Result> =>
       stretch(work, index / ATTEMPTS.length, index / ATTEMPTS.length);
     const tagger = new NameTagger({
       doc,
@@ -115,7 +114,7 @@ function areaFrames({ t }: PrintJob, camera: Camera, areas: readonly Piece[][]):
  * The whole room, then areas with names at the chairs, all at one scale. A table whose names fit at no
  * scale is listed at the end. A room that holds all its names on one page needs no areas.
  */
-export function* areaPages(given: PrintJob, legend: Legend, marks: MealMarks): Sliced<Page[]> {
+export function* areaPages(given: PrintJob, legend: Legend, marks: MealMarks): Work<Page[]> {
   const body = legend.above;
   const area = inset(body, MARGIN);
   const job = turnedToFill(given, body);

@@ -33,7 +33,7 @@ export const CHAIR_PAINTS = {
 const chairNumberSize = (scale: number): number => Math.min(12, CHAIR * scale * 0.68);
 
 /** In a room too large for a number on every chair, each table's first chair is black. */
-export const numbersChairs = (scale: number): boolean => chairNumberSize(scale) >= 4.4;
+export const numbersChairs = (scale: number): boolean => chairNumberSize(scale) >= 4;
 
 const markSize = (scale: number): number => clamp(scale * 32, 6, 10);
 

@@ -1,5 +1,5 @@
 import { needsSeat, seatCount } from '../../event/lookup';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { headCount, type PrintJob } from '../job';
 import { frame } from '../page/frame';
 import type { Page } from '../page/paper';
@@ -20,7 +20,7 @@ function summaryOf(job: PrintJob): string[] {
   return [headCount(job), ...(count > 0 ? [t('documents.paper.notShown', { count })] : []), ...roomSize(job)];
 }
 
-export function* floorPlanPages(job: PrintJob): Sliced<Page[]> {
+export function* floorPlanPages(job: PrintJob): Work<Page[]> {
   const { body, around } = frame(job, summaryOf(job).join(' · '), 'tight');
   const { planLayout } = job.settings;
   if (planLayout === 'setUp') return around(yield* setUpPages(job, legendIn(job, body)));

@@ -5,7 +5,7 @@ import { chairsAt } from '../../floorPlan/chairs';
 import { type Box, boxOf, disc, gapBetween, grow, type Shape, shapeOf } from '../../floorPlan/geometry';
 import { bodyOf, topsOf } from '../../floorPlan/items';
 import { CHAIR } from '../../floorPlan/tableLayout';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { CARD_OVERLAP, GAPS, type Lettering, type NameTag, tagsFor, type TagStyle } from './nameTags';
 
 interface Obstacle {
@@ -53,7 +53,7 @@ export class NameTagger {
   }
 
   /** Gives these tables the first style in which all their names fit, and says whether there was one. */
-  *tag(tables: readonly Table[]): Sliced<boolean> {
+  *tag(tables: readonly Table[]): Work<boolean> {
     for (const style of this.given.placing.styles) {
       const tagged = yield* this.attempt(tables, style);
       for (const [owner, tags] of tagged ?? []) {
@@ -65,7 +65,7 @@ export class NameTagger {
     return false;
   }
 
-  private *attempt(tables: readonly Table[], style: TagStyle): Sliced<Map<Table, NameTag[]> | null> {
+  private *attempt(tables: readonly Table[], style: TagStyle): Work<Map<Table, NameTag[]> | null> {
     const trial = new BoxIndex<Obstacle>(150);
     const isClear = (tag: NameTag, guest: Guest, table: Table): boolean => {
       const near = grow(boxOf(tag.shape), GAPS.toStranger * tag.em);

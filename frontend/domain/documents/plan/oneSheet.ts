@@ -2,12 +2,11 @@ import type { Guest, Table } from '../../event/schema';
 import { boxOf, unite } from '../../floorPlan/geometry';
 import { planBounds } from '../../floorPlan/items';
 import { fullName } from '../../guests/names';
-import { stretch } from '../../seating/preview/progress';
-import type { Sliced } from '../../seating/solver';
+import { stretch, type Work } from '../../work';
 import { chairNumber, type PrintJob, tablesWithGuests } from '../job';
 import type { ListSection } from '../lists/rows';
 import { type Box, inset, type Page } from '../page/paper';
-import { SMALLEST_NAME } from '../type/lines';
+import { SMALLEST_NAME, widest } from '../type/lines';
 import { cameraIn, captionsAt, drawRoom, numbersChairs, type RoomPicture } from './drawRoom';
 import type { Legend } from './legend';
 import type { MealMarks } from './mealMarks';
@@ -31,7 +30,7 @@ function* namedAt(
   marks: MealMarks,
   size: number,
   placing: Placing,
-): Sliced<RoomPicture | null> {
+): Work<RoomPicture | null> {
   const { doc } = job;
   const floor = planBounds(doc);
   let { scale } = cameraIn(floor, area);
@@ -59,7 +58,7 @@ function* namedAt(
 }
 
 /** In the first placing that holds every name, and then in the largest type that it allows. */
-export function* withNamesAtChairs(job: PrintJob, area: Box, marks: MealMarks): Sliced<RoomPicture | null> {
+export function* withNamesAtChairs(job: PrintJob, area: Box, marks: MealMarks): Work<RoomPicture | null> {
   const { scale } = cameraIn(planBounds(job.doc), area);
   if (!numbersChairs(scale)) return null;
   const [smallest, ...larger] = SIZES.filter((size) => size <= Math.max(8, scale * 26)).reverse();
@@ -95,7 +94,7 @@ export const guestSections = (
     }));
 
 /** Names stand at their chairs where they all fit. Otherwise they are listed beside the room, by number. */
-export function* oneSheetPages(given: PrintJob, legend: Legend, marks: MealMarks): Sliced<Page[]> {
+export function* oneSheetPages(given: PrintJob, legend: Legend, marks: MealMarks): Work<Page[]> {
   const body = legend.above;
   const draw = (job: PrintJob, picture: RoomPicture): string =>
     drawRoom(job, { ...picture, marks }) + legend.draw(picture.camera.scale);
@@ -107,7 +106,8 @@ export function* oneSheetPages(given: PrintJob, legend: Legend, marks: MealMarks
   return yield* roomAndList(given, {
     body,
     padding: hasOuterMarks ? MARK_PADDING : PADDING,
-    columnEms: [7.5, 17],
+    // Chinese names are short enough for many more columns.
+ columnEms: [Math.min(7.5, widest(given.doc.guests.map(fullName), 'sans') + 2.5), 17],
     sections: (shown, labels) =>
       guestSections(
         shown,

@@ -1,7 +1,6 @@
 import { type Size, sizeOf } from '../../floorPlan/geometry';
 import { planBounds } from '../../floorPlan/items';
-import { stretch } from '../../seating/preview/progress';
-import type { Sliced } from '../../seating/solver';
+import { stretch, type Work } from '../../work';
 import type { PrintJob } from '../job';
 import { type PageColumns, pour, type Run } from '../lists/flow';
 import { columnsIn, fillColumns, type Grid, gridOf } from '../lists/list';
@@ -115,7 +114,7 @@ function largestRoom(
 }
 
 /** Tries each type size and number of columns, with tables kept whole or not. */
-function* bestOnOnePage(job: PrintJob, sheet: RoomAndList): Sliced<Rated | null> {
+function* bestOnOnePage(job: PrintJob, sheet: RoomAndList): Work<Rated | null> {
   const { body, columnEms } = sheet;
   const range = scaleRange(job, sheet);
   // Labels only lose their keys as the room grows, so these headings are the longest.
@@ -163,7 +162,7 @@ function overSeveralPages(given: PrintJob, sheet: RoomAndList): Arrangement {
 }
 
 /** A room with a list beside it: on one page if any arrangement allows, and else with the list running on. */
-export function* roomAndList(given: PrintJob, sheet: RoomAndList): Sliced<Page[]> {
+export function* roomAndList(given: PrintJob, sheet: RoomAndList): Work<Page[]> {
   const upright = yield* stretch(bestOnOnePage(given, sheet), 0, 0.3);
   const sideways = yield* stretch(bestOnOnePage(turned(given), sheet), 0.3, 0.6);
   const gains = (measure: 'scale' | 'merit', times: number): boolean =>

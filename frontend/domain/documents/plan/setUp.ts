@@ -9,7 +9,7 @@ import { shapeUnit } from '../../floorPlan/tableLayout';
 import { numberOf } from '../../floorPlan/tableNames';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
 import { roomLength, sizeText } from '../../floorPlan/units';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import type { PrintJob } from '../job';
 import type { ListRow, ListSection } from '../lists/rows';
 import type { Page } from '../page/paper';
@@ -104,7 +104,7 @@ function dimensions(job: PrintJob, camera: Camera): string {
 }
 
 /** For the venue: no guest's name, but every size and count that it needs to lay the room. */
-export const setUpPages = (given: PrintJob, legend: Legend): Sliced<Page[]> =>
+export const setUpPages = (given: PrintJob, legend: Legend): Work<Page[]> =>
   roomAndList(given, {
     body: legend.above,
     padding: PADDING,

@@ -1,5 +1,5 @@
 import { fullName } from '../../guests/names';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { eventDay, type PrintJob, tablesWithGuests } from '../job';
 import { pageNumber } from '../page/frame';
 import { type Box, inset, mm, type Page } from '../page/paper';
@@ -85,7 +85,7 @@ function drawRows(theme: PaperTheme, layout: ChartLayout, rows: ChartBlock[][], 
     .join('');
 }
 
-export function* chartPages(job: PrintJob): Sliced<Page[]> {
+export function* chartPages(job: PrintJob): Work<Page[]> {
   const { doc, t, page } = job;
   const theme = themeOf(job.settings);
   const scale = Math.min(page.width, page.height) / mm(210);

@@ -1,5 +1,5 @@
 import type { Size } from '../../floorPlan/geometry';
-import type { Sliced } from '../../seating/solver';
+import type { Work } from '../../work';
 import { baseline } from '../page/svg';
 import type { PaperTheme } from '../themes/theme';
 import { type FittedText, LEADING, setName } from '../type/lines';
@@ -90,7 +90,7 @@ function blocksOf(table: ChartTable, chart: Chart, size: number, across: number)
 }
 
 /** Yields no progress, since it is tried an unknown number of times. */
-function* arrange(chart: Chart, size: number, across: number): Sliced<ChartLayout> {
+function* arrange(chart: Chart, size: number, across: number): Work<ChartLayout> {
   const rows: ChartBlock[][] = [];
   let free = 0;
   for (const table of chart.tables) {
@@ -122,7 +122,7 @@ function* arrange(chart: Chart, size: number, across: number): Sliced<ChartLayou
  * The fewest pages that hold every table at 10 pt or more, then the largest type that keeps to those
  * pages, then the fewest columns that do, which fills the sheet.
  */
-export function* layOutChart(given: Omit<Chart, 'depth'>, largest: number): Sliced<ChartLayout> {
+export function* layOutChart(given: Omit<Chart, 'depth'>, largest: number): Work<ChartLayout> {
   const { tables, area } = given;
   const { faces } = given.theme;
   const usual = percentile(
