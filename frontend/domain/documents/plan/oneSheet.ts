@@ -107,7 +107,7 @@ export function* oneSheetPages(given: PrintJob, legend: Legend, marks: MealMarks
     body,
     padding: hasOuterMarks ? MARK_PADDING : PADDING,
     // Chinese names are short enough for many more columns.
- columnEms: [Math.min(7.5, widest(given.doc.guests.map(fullName), 'sans') + 2.5), 17],
+    columnEms: [Math.min(7.5, widest(given.doc.guests.map(fullName), 'sans') + 2.5), 17],
     sections: (shown, labels) =>
       guestSections(
         shown,

@@ -82,6 +82,22 @@ function setRuns(
   return { ...setSection(section, grid.width, look, job.t('documents.paper.continued')), keepWhole };
 }
 
+/** A large room and large type, less what split tables and wrapped names cost: the first of each most. */
+function meritOf(
+  { job, scale, look }: Arrangement,
+  runs: readonly Run<Block>[],
+  blocks: readonly Block[],
+): number {
+  const rows = runs.reduce((sum, run) => sum + run.rows.length, 0);
+  const splits = blocks.length - rows - runs.length;
+  const wrapped = blocks.filter(({ isCramped }) => isCramped).length;
+  const splitCost = splits && 0.08 + (0.3 * splits) / runs.length;
+  const wrapCost = wrapped && 0.05 + (3 * wrapped) / rows;
+  // Turned the wrong way, a long room cannot take its share of the page, which is worse than either.
+  const shareCost = scale < scaleForShare(job) ? 1 : 0;
+  return (scale * look.size ** 0.85) / (1 + splitCost + wrapCost + shareCost);
+}
+
 /** The largest room beside which these runs fit, and how good that page is; null if there is none. */
 function largestRoom(
   trial: Omit<Arrangement, 'scale'>,
@@ -100,17 +116,8 @@ function largestRoom(
     if (flowed) [scale, blocks] = [next, flowed];
     else tooLarge = next;
   }
-  const rows = runs.reduce((sum, run) => sum + run.rows.length, 0);
-  const splits = blocks.length - rows - runs.length;
-  const wrapped = blocks.filter(({ isCramped }) => isCramped).length;
-  const blemishes =
-    Math.sign(splits) * 0.08 +
-    (0.3 * splits) / runs.length +
-    Math.sign(wrapped) * 0.05 +
-    (3 * wrapped) / rows;
-  // Turned the wrong way, a long room cannot take its share of the page, which is worse than any blemish.
-  const share = scale < scaleForShare(trial.job) ? 0.5 : 1;
-  return { ...trial, scale, merit: (share * scale * trial.look.size ** 0.85) / (1 + blemishes) };
+  const arrangement = { ...trial, scale };
+  return { ...arrangement, merit: meritOf(arrangement, runs, blocks) };
 }
 
 /** Tries each type size and number of columns, with tables kept whole or not. */

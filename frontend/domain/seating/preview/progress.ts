@@ -1,1 +1,0 @@
-export { stretch, type Work } from '../../work';
