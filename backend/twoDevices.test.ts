@@ -1,5 +1,5 @@
 // Two phones with the app's own stores and several guests, against the real server, over a network that
-// loses requests and answers and delivers requests late. An observer checks every change of every list.
+// loses requests and answers and delivers requests late. A referee checks every change of every list.
 import { GIFT_FIELDS } from '@seating-planner/contract';
 import * as fc from 'fast-check';
 
@@ -12,6 +12,7 @@ import { buildEvent } from '@/testing/buildEvent';
 import { fakeStorage, startDevice } from '@/testing/devices';
 
 import { ALLOWANCES } from './rateLimit';
+import { createReferee } from './testing/referee';
 import { startTestServer } from './testing/servers';
 
 const ID = 'event';
@@ -27,61 +28,15 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Every value that a planner can change, as `[key, value]`. A gift that is not listed has none. */
-const cellsOf = ({ title, gifts }) =>
-  new Map([
-    ['title', title],
-    ...gifts.flatMap((gift) => [
-      [`${gift.remoteId} listed`, true],
-      ...GIFT_FIELDS.map((field) => [`${gift.remoteId} ${field}`, gift[field]]),
-    ]),
-  ]);
-
 async function play(steps) {
-  let clock = 0;
-  let listId, list;
-  const faults = [];
+  const referee = createReferee();
+  const { faults, held, freed, now } = referee;
   const late = [];
   const backups = [];
-  /** When each cell changed on the server, and from which phone. */
-  const changes = [];
-  /** The receipt of each reservation that a guest was told of, and the gift's `timesFreed` then. */
-  const held = new Map();
-  /** The reservations that a planner chose to free. */
-  const freed = new Set();
+  let listId;
 
-  /** Holds a change of the server's list against what the planner of `phone` chose, and had seen by then. */
-  async function observe(phone, choices) {
-    const before = list;
-    list = (await api.fetch(listId)).value ?? list;
-    const [was, is] = [cellsOf(before), cellsOf(list)];
-    for (const key of new Set([...was.keys(), ...is.keys()])) {
-      if (was.get(key) === is.get(key)) continue;
-      const [remoteId, field] = key.split(' ');
-      const isComingOrGoing = field && was.has(key) !== is.has(key);
-      const choice = choices.get(isComingOrGoing ? `${remoteId} listed` : key);
-      const last = changes.findLast((change) => change.key === key);
-      if (!choice || (!isComingOrGoing && choice.value !== is.get(key)))
-        faults.push(`${key} changed unasked`);
-      else if (last && last.phone !== phone && last.at > choice.seenAt) faults.push(`${key} was reverted`);
-      if (
-        field === 'listed' &&
-        !is.has(key) &&
-        held.has(remoteId) &&
-        !choice?.knows.includes(held.get(remoteId).turn)
-      )
-        faults.push(`${remoteId} was deleted with a reservation that the planner had not seen`);
-      changes.push({ key, phone, at: ++clock });
-    }
-    for (const gift of list.gifts) {
-      const reservation = held.get(gift.remoteId);
-      if (!reservation || gift.reserved) continue;
-      if (!freed.has(`${gift.remoteId} ${reservation.turn}`))
-        faults.push(`${gift.remoteId} lost its reservation`);
-      held.delete(gift.remoteId);
-    }
-    for (const gift of list.gifts)
-      if (gift.reserved && !held.has(gift.remoteId)) faults.push(`${gift.remoteId} is reserved by nobody`);
+  async function observe(phone = null, choices = new Map()) {
+    referee.observe((await api.fetch(listId)).value ?? referee.list, phone, choices);
   }
 
   async function startPhone() {
@@ -100,7 +55,7 @@ async function play(steps) {
         if (fate === 'late' || fate === 'lostRequest') return TIMEOUT;
         const answer = await arrive();
         if (fate === 'lostAnswer') return TIMEOUT;
-        const answeredAt = ++clock;
+        const answeredAt = now();
         if (typeof fate === 'number') await reserve(fate);
         if (answer.ok) phone.seenAt = answeredAt;
         return answer;
@@ -114,9 +69,9 @@ async function play(steps) {
   const pick = (items, number) => items[number % items.length];
 
   async function reserve(number) {
-    const gift = pick(list.gifts, number);
+    const gift = pick(referee.list.gifts, number);
     if (!gift) return;
-    const receipt = `receipt-${++clock}`.padEnd(32, '-');
+    const receipt = `receipt-${now()}`.padEnd(32, '-');
     const answer = await fetch(reservationUrl(gift.remoteId), {
       method: 'POST',
       headers: { 'Idempotency-Key': receipt },
@@ -125,12 +80,12 @@ async function play(steps) {
     if (answer.status !== 201) return;
     if (held.has(gift.remoteId)) faults.push(`${gift.remoteId} was reserved twice`);
     held.set(gift.remoteId, { receipt, turn: gift.timesFreed });
-    await observe(null, new Map());
+    await observe();
   }
 
   async function takeBack(number) {
     const gift = pick(
-      list.gifts.filter(({ remoteId }) => held.has(remoteId)),
+      referee.list.gifts.filter(({ remoteId }) => held.has(remoteId)),
       number,
     );
     if (!gift) return;
@@ -139,7 +94,7 @@ async function play(steps) {
     await answer.text();
     expect(answer.status).toBe(200);
     held.delete(gift.remoteId);
-    await observe(null, new Map());
+    await observe();
   }
 
   const docOf = (phone) => phone.app.getEvent(ID);
@@ -147,21 +102,9 @@ async function play(steps) {
   /** The reservations that a planner who looks at `gift` knows of: the present one, and those that she freed. */
   const knownOf = (gift) => [gift.timesFreed - 1, ...(gift.reserved ? [gift.timesFreed] : [])];
   const choose = (phone, key, value, knows = []) =>
-    phone.choices.set(key, { value, at: ++clock, seenAt: phone.seenAt, knows });
+    phone.choices.set(key, { value, at: now(), seenAt: phone.seenAt, knows });
 
-  /** What a planner chose stays on her phone until she gives it up, or another phone changes it on the server. */
-  function checkOwnEdits(phone) {
-    const shown = cellsOf(toSharedList(docOf(phone)));
-    for (const [key, { value, at }] of phone.choices) {
-      const listed = `${key.split(' ')[0]} listed`;
-      const isOvertaken = [key, listed].some((cell) =>
-        changes.some((change) => change.key === cell && change.phone !== phone && change.at > at),
-      );
-      const isDeleted = key !== listed && key !== 'title' && !shown.has(listed);
-      if (shown.get(key) !== value && !isOvertaken && !isDeleted)
-        faults.push(`${key} was reverted on its phone`);
-    }
-  }
+  const checkOwnEdits = (phone) => referee.checkShown(toSharedList(docOf(phone)), phone);
 
   async function edit(phone, change) {
     phone.app.editGifts(ID, change);
@@ -252,7 +195,7 @@ async function play(steps) {
   actions.backUp(first);
   await first.app.shareGifts(ID);
   listId = docOf(first).giftShare.remoteListId;
-  list = (await api.fetch(listId)).value;
+  await observe();
   actions.backUp(first);
   await restore(second, backups[1]);
 
@@ -281,7 +224,7 @@ async function play(steps) {
   ];
   for (const phone of phones) {
     await phone.app.refreshGifts(ID);
-    expect(docOf(phone).gifts.map(shown)).toEqual(list.gifts.map(shown));
+    expect(docOf(phone).gifts.map(shown)).toEqual(referee.list.gifts.map(shown));
     expect(hasUnsentChanges(docOf(phone))).toBe(false);
   }
   expect(faults).toEqual([]);
@@ -293,7 +236,7 @@ async function play(steps) {
   await last.app.sendChanges(ID);
   expect([docOf(last).giftShare, (await api.fetch(listId)).code]).toEqual([null, 'list_not_found']);
   const isHeld = (gift) => held.has(gift.remoteId);
-  expect(docOf(last).gifts.map((gift) => gift.reserved)).toEqual(list.gifts.map(isHeld));
+  expect(docOf(last).gifts.map((gift) => gift.reserved)).toEqual(referee.list.gifts.map(isHeld));
 }
 
 const WEIGHTS = {

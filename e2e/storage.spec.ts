@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readBackup, readStoredEvent, writeBackup, writeStoredEvent } from '@/domain/event/backup';
-import { buildEvent } from '@/testing/buildEvent';
+import { withNewId } from '@/domain/event/create';
+import { buildEvent, times } from '@/testing/buildEvent';
 
 import {
   button,
@@ -113,6 +114,27 @@ test('an import that fills the storage, or has one bad event, imports nothing an
   await importBackup(page, writeBackup([buildEvent(), wedding]));
   await expect(dialog(page)).toContainText('The device could not store it');
   expect(await storedEvents(page)).toEqual([]);
+});
+
+test('a long import shows its progress and can be cancelled', async ({ page }) => {
+  await page.goto('/');
+  const large = buildEvent({ guests: times(3000) });
+  const backup = writeBackup(times(4, () => withNewId(large)));
+  // From here on the clock runs fast, so that the import counts as long on any machine.
+  await page.evaluate(() => {
+    const now = performance.now.bind(performance);
+    performance.now = () => now() * 100;
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[role=dialog] [role=progressbar]')) return;
+      observer.disconnect();
+      document.querySelector('[aria-label=Cancel]').click();
+      window.hasCancelled = true;
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await importBackup(page, backup);
+  await page.waitForFunction(() => window.hasCancelled && !document.querySelector('[role=dialog]'));
+  await importBackup(page, writeBackup([buildEvent()]));
+  await expect.poll(() => storedNames(page)).toEqual(['Test event']);
 });
 
 test('what 0.1.0 kept in localStorage moves to the database whole', async ({ page, expectConsoleError }) => {

@@ -27,7 +27,7 @@ li:target { border-color: var(--action); scroll-margin-top: 25vh; }
 header { display: flex; align-items: baseline; gap: 16px; }
 form { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 4px; }
 a { display: flex; align-items: center; align-self: start; min-height: 44px; color: var(--action); }
-button, .second { flex: 1 1 auto; justify-content: center; min-height: 48px; padding: 0 20px; border-radius: 999px;
+button, .second { flex: 1 1 auto; justify-content: center; min-height: 48px; padding: 8px 20px; border-radius: 999px;
   font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
 button { border: 0; background: var(--action); color: var(--inverse); }
 .second { border: 1px solid var(--border); background: none; color: var(--text); }

@@ -9,6 +9,7 @@ import {
   type Timeline,
 } from '@/domain/event/history';
 import { Refusal } from '@/domain/event/refusal';
+import { isSameWork } from '@/domain/event/restore';
 import type { Edit, EventDocument } from '@/domain/event/schema';
 
 import { setEntry, useLibrary } from './library';
@@ -91,8 +92,8 @@ function change(eventId: string, step: (timeline: Timeline) => Timeline): EditOu
   return explainingRefusal(() => {
     const { doc, history } = step(timeline);
     if (isSameData(doc, timeline.doc)) return 'unchanged';
-    // A refresh that brings nothing new is no change to the event.
-    const isRefresh = isSameData({ ...doc, giftShare: null }, { ...timeline.doc, giftShare: null });
+    // Refreshing the gift list must not make an event look newer than one that was worked on.
+    const isRefresh = isSameWork(doc, timeline.doc);
     const event = isRefresh ? doc.event : { ...doc.event, updatedAt: new Date().toISOString() };
     return commit({ doc: { ...doc, event }, history });
   });

@@ -14,6 +14,7 @@ import {
 } from '@/domain/gifts/sharing';
 import { startShare, takeIn } from '@/domain/gifts/takeIn';
 import type { FailureCode, GiftShareApi, Outcome } from '@/services/giftShare';
+import { failure, success } from '@/services/giftShare/api';
 import { discardPublishKey, obtainPublishKey } from '@/services/giftShare/keyStorage';
 
 import { editEvent, type EditOutcome } from './editing';
@@ -90,19 +91,21 @@ function update(api: GiftShareApi, doc: SharedEvent, list: ListState): Promise<O
 function free(api: GiftShareApi, doc: SharedEvent, list: ListState): Promise<Outcome<ListState>> | null {
   const { remoteListId, editSecret, edits } = doc.giftShare;
   const freed = new Set(edits.filter((edit) => edit.field === 'freed').map((edit) => edit.remoteId));
-  const [first, ...others] = list.gifts.filter((gift) => freed.has(gift.remoteId));
-  const send = ({ remoteId, timesFreed }: typeof first): Promise<Outcome<ListState>> =>
-    api.free(remoteListId, editSecret, remoteId, timesFreed);
-  return first
-    ? others.reduce((last, gift) => last.then((answer) => (answer.ok ? send(gift) : answer)), send(first))
-    : null;
+  const gifts = list.gifts.filter((gift) => freed.has(gift.remoteId));
+  async function freeEach(): Promise<Outcome<ListState>> {
+    let answer = success(list);
+    for (const { remoteId, timesFreed } of gifts)
+      if (answer.ok) answer = await api.free(remoteListId, editSecret, remoteId, timesFreed);
+    return answer;
+  }
+  return gifts.length > 0 ? freeEach() : null;
 }
 
 /** The list goes only as the device has stored it, so no reservation is lost even if the answer is. */
 async function unshare(api: GiftShareApi, doc: SharedEvent, list: ListState): Promise<Outcome<ListState>> {
   if (!(await saveNow())) throw new Error('The last reservations are not stored');
   const removed = await api.unshare(doc.giftShare.remoteListId, doc.giftShare.editSecret, versionOf(list));
-  return removed.ok ? { ok: false, code: 'list_not_found' } : removed;
+  return removed.ok ? failure('list_not_found') : removed;
 }
 
 /** Gone is the aim, whether this request did it or an earlier one whose answer was lost. */
@@ -117,11 +120,12 @@ export async function publish(api: GiftShareApi, eventId: string): Promise<Halt>
   if (!doc) return null;
   // A retry after the list went up but the edits made meanwhile did not.
   if (doc.giftShare) return synchronise(api, eventId);
-  const published = await api.publish(toSharedList(doc), await obtainPublishKey(eventId));
+  const send = async () => api.publish(toSharedList(doc), await obtainPublishKey(eventId));
+  let published = await send();
   if (!published.ok && published.code === 'list_not_found') {
     // The key is left over from a list that has been unshared.
     await discardPublishKey(eventId);
-    return publish(api, eventId);
+    published = await send();
   }
   if (!published.ok) return failed(published.code);
   const outcome = apply(eventId, (latest) =>

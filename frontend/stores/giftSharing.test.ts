@@ -231,6 +231,28 @@ describe('a shared list', () => {
     expect(await onServer()).toBe('Pot Rug');
   });
 
+  test('is not changed by a late update that the planner has since taken back', async () => {
+    api.update.mockResolvedValueOnce(TIMEOUT);
+    change('gift1', { title: 'Wok' });
+    await pass();
+    change('gift1', { title: 'Pan' });
+    await pass();
+    await server.update(...api.update.mock.calls[0]);
+    expect(await onServer()).toBe('Pan Rug');
+  });
+
+  test('asks before it sends what a restored backup had not sent', async () => {
+    setOnline(false);
+    change('gift1', { title: 'Wok' });
+    const backup = doc();
+    change('gift1', { title: 'Pan' });
+    setOnline(true);
+    await pass();
+    putEvent(asRestored(backup));
+    await refreshGifts(id);
+    expect([await onServer(), conflicts()]).toMatchObject(['Pan Rug', [{ kind: 'changed' }]]);
+  });
+
   test('asks when the server has gone back to an older list', async () => {
     const older = await server.fetch(listId());
     change('gift1', { title: 'Wok' });

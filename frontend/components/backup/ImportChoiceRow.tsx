@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChipGroup, Pill, Row, Stack, Text } from '@/components/ui';
+import { localDay } from '@/domain/event/calendar';
 import { describeRepair } from '@/domain/event/repair';
 import type { EventDocument } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
@@ -82,7 +83,9 @@ function Version({
     `${t('common.guests', { count: doc.guests.length })} · ${t('events.card.seated', { count: countGuests(doc).seated })}`,
     `${t('common.tables', { count: doc.tables.length })} · ${t('backup.review.gifts', { count: doc.gifts.length })}`,
   ];
-  const time = new Date(updatedAt).toLocaleString(t.language, { dateStyle: 'medium', timeStyle: 'short' });
+  const moment = new Date(updatedAt);
+  const clock = moment.toLocaleTimeString(t.language, { hour: 'numeric', minute: '2-digit' });
+  const time = [t.day(localDay(moment)), clock.replace(/ /g, '\u00a0')].join(' · ');
   return (
     <Stack gap="xs" style={styles.version}>
       <Text variant="label" tone="quiet">

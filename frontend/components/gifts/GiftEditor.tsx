@@ -90,6 +90,9 @@ export function GiftEditor({ gift, onClose }: GiftEditorProps): ReactElement {
       }
       footer={<Button label={t('common.save')} variant="primary" onPress={save} />}
     >
+      {gift?.reserved && (
+        <Button icon="lock-open-outline" label={t('gifts.release.action')} onPress={() => free(gift)} />
+      )}
       <Field {...field('title')} autoFocus={!gift} onSubmitEditing={save} />
       <Field {...field('price')} inputMode="decimal" onSubmitEditing={save} />
       <Field
@@ -100,9 +103,6 @@ export function GiftEditor({ gift, onClose }: GiftEditorProps): ReactElement {
         onSubmitEditing={save}
       />
       <Field {...field('note')} multiline />
-      {gift?.reserved && (
-        <Button icon="lock-open-outline" label={t('gifts.release.action')} onPress={() => free(gift)} />
-      )}
     </Sheet>
   );
 }

@@ -14,19 +14,17 @@ const CHECK_MS = 10_000;
 /** What has stopped the sharing, pinned above the list. */
 export function ShareAlerts(): ReactElement | null {
   const eventId = useEventId();
-  const { blocker, problem, conflicts, isWorking } = useShareState();
+  const { notice, isStalled, problem, conflicts, isWorking } = useShareState();
   useEffect(() => {
     if (problem !== 'unreachable' || isWorking) return;
     const timer = setTimeout(() => checkServer(eventId), CHECK_MS);
     return () => clearTimeout(timer);
   }, [eventId, problem, isWorking]);
 
-  // A build with no server never shares, so that notice need not stay in view.
-  const notice = blocker === null ? problem : blocker === 'offline' && blocker;
-  if (!notice && conflicts.length === 0) return null;
+  if (!isStalled && conflicts.length === 0) return null;
   return (
     <ScrollView style={styles.frame} contentContainerStyle={styles.content}>
-      {notice ? (
+      {notice && isStalled ? (
         <ShareNotice notice={notice} isWorking={isWorking} />
       ) : (
         <ConflictQuestion conflicts={conflicts} />

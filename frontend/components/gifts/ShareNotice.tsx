@@ -5,10 +5,12 @@ import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 import { confirm } from '@/stores/dialog';
 import { forgetShare, keepSharing, retryExchange, shareGifts } from '@/stores/giftSharing';
-import { isShareLost, type ShareProblem } from '@/stores/giftStatus';
+import { isShareLost } from '@/stores/giftStatus';
+
+import type { Notice } from './useShareState';
 
 interface ShareNoticeProps {
-  notice: ShareProblem | 'offline' | 'noServer' | 'badAddress';
+  notice: Notice;
   isWorking: boolean;
 }
 

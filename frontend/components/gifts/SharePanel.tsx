@@ -14,11 +14,11 @@ import { useShareState } from './useShareState';
 export function SharePanel(): ReactElement {
   const t = useT();
   const doc = useEvent();
-  const { blocker, problem, isWorking, isCutOff } = useShareState();
+  const { notice, isStalled, problem, isWorking, isCutOff } = useShareState();
 
   return (
     <Stack>
-      {blocker && blocker !== 'offline' && <ShareNotice notice={blocker} isWorking={false} />}
+      {notice && !isStalled && <ShareNotice notice={notice} isWorking={false} />}
       {doc.giftShare && !isShareLost(problem) && <LinkCard share={doc.giftShare} />}
       {!doc.giftShare && (
         <Card>

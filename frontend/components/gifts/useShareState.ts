@@ -1,18 +1,27 @@
-import { useEventId } from '@/hooks/useEvent';
+import { hasUnsentChanges } from '@/domain/gifts/sharing';
+import { useEvent } from '@/hooks/useEvent';
 import { useOnline } from '@/hooks/useOnline';
 import { giftServer } from '@/services/giftShare';
-import { AT_REST, type ShareStatus, useGiftStatus } from '@/stores/giftStatus';
+import { AT_REST, type ShareProblem, type ShareStatus, useGiftStatus } from '@/stores/giftStatus';
+
+export type Notice = ShareProblem | 'offline' | 'noServer' | 'badAddress';
 
 interface ShareState extends ShareStatus {
-  /** Why no request can be made at all. */
-  blocker: 'offline' | 'noServer' | 'badAddress' | null;
+  notice: Notice | null;
+  /** The notice is about something that the planner has asked for, so it must stay in view. */
+  isStalled: boolean;
   isCutOff: boolean;
 }
 
 export function useShareState(): ShareState {
-  const eventId = useEventId();
+  const doc = useEvent();
   const online = useOnline();
-  const status = useGiftStatus(({ byEvent }) => byEvent.get(eventId) ?? AT_REST);
+  const status = useGiftStatus(({ byEvent }) => byEvent.get(doc.event.id) ?? AT_REST);
   const blocker = giftServer.lacking ?? (online ? null : 'offline');
-  return { ...status, blocker, isCutOff: blocker !== null || status.problem === 'unreachable' };
+  return {
+    ...status,
+    notice: blocker ?? status.problem,
+    isStalled: blocker ? hasUnsentChanges(doc) : status.problem !== null,
+    isCutOff: blocker !== null || status.problem === 'unreachable',
+  };
 }
