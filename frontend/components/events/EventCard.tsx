@@ -9,6 +9,7 @@ import { stepToSeating } from '@/domain/event/nextStep';
 import type { EventDocument } from '@/domain/event/schema';
 import { countGuests } from '@/domain/guests/counts';
 import { useT } from '@/hooks/useT';
+import { exportEvent } from '@/stores/backup';
 import { deleteEvent, duplicate } from '@/stores/eventActions';
 import { space } from '@/theme';
 
@@ -64,8 +65,8 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
           />
         </Row>
       )}
-      <Row style={styles.actions}>
-        <Row wrap grow>
+      <Row wrap gap="none" style={styles.actions}>
+        <Row wrap style={styles.pills}>
           <Button
             compact
             icon="create-outline"
@@ -81,12 +82,20 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
             onPress={() => duplicate(doc)}
           />
         </Row>
-        <IconButton
-          icon="trash-outline"
-          tone="quiet"
-          label={spoken(t('common.delete'))}
-          onPress={() => deleteEvent(doc)}
-        />
+        <Row gap="none" style={styles.icons}>
+          <IconButton
+            icon="download-outline"
+            tone="quiet"
+            label={spoken(t('backup.exportOne'))}
+            onPress={() => exportEvent(doc)}
+          />
+          <IconButton
+            icon="trash-outline"
+            tone="quiet"
+            label={spoken(t('common.delete'))}
+            onPress={() => deleteEvent(doc)}
+          />
+        </Row>
       </Row>
       {isEditing && <EditEventSheet event={doc.event} onClose={() => setEditing(false)} />}
     </Card>
@@ -98,5 +107,7 @@ const styles = StyleSheet.create({
   summary: { gap: 10, padding: space.md, paddingBottom: 12 },
   next: { marginTop: -12, paddingHorizontal: space.md, paddingBottom: space.xs },
   actions: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.md },
+  pills: { flexShrink: 1 },
+  icons: { marginLeft: 'auto' },
   grow: { flex: 1 },
 });

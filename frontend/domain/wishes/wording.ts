@@ -21,7 +21,7 @@ export function subjectName(doc: EventDocument, { guestId, groupId, circleId }: 
 }
 
 /** A place as it follows "near" or "far", with the article that its language wants. */
-function placeName(doc: EventDocument, placeId: string, t: Translate): string {
+export function placeName(doc: EventDocument, placeId: string, t: Translate): string {
   const element = byId(doc.roomElements).get(placeId);
   if (element && !element.name) return t(`circles.place.${element.kind}`);
   const place = element ?? byId(doc.tables).get(placeId);

@@ -45,7 +45,7 @@ export const events = {
     date: 'Date (optional)',
     chooseDate: 'Choose a date',
     clearDate: 'Remove the date',
-    badDate: 'Enter a whole date, with a four-digit year.',
+    badDate: 'Enter a date that exists, with a four-digit year.',
     create: 'Create event',
   },
   card: {

@@ -49,7 +49,7 @@ export const events: Messages<'events'> = {
     date: 'Fecha (opcional)',
     chooseDate: 'Elegir una fecha',
     clearDate: 'Quitar la fecha',
-    badDate: 'Escribe una fecha completa, con el año de cuatro cifras.',
+    badDate: 'Escribe una fecha que exista, con el año de cuatro cifras.',
     create: 'Crear evento',
   },
   card: {

@@ -49,7 +49,7 @@ export const events: Messages<'events'> = {
     date: 'Date (facultative)',
     chooseDate: 'Choisir une date',
     clearDate: 'Retirer la date',
-    badDate: 'Saisissez une date complète, avec l’année sur quatre chiffres.',
+    badDate: 'Saisissez une date qui existe, avec l’année sur quatre chiffres.',
     create: 'Créer l’événement',
   },
   card: {

@@ -38,7 +38,7 @@ export const events: Messages<'events'> = {
     date: '日期（可选）',
     chooseDate: '选择日期',
     clearDate: '移除日期',
-    badDate: '请输入完整日期，年份为四位数。',
+    badDate: '请输入真实存在的日期，年份为四位数。',
     create: '创建活动',
   },
   card: {
