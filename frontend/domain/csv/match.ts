@@ -122,12 +122,22 @@ class Matcher implements Matching {
     for (const traits of [[name, group, seat, reply, words], [group, reply, words], [group, reply], [group]])
       this.pairBy(people, guests, traits);
     const [open, free] = [people.filter(this.isOpen), guests.filter(this.isFree)];
-    if (
-      free.length > 1 &&
-      new Set(free.map(({ groupId }) => groupId)).size > 1 &&
-      free.length <= MOST_NAMESAKES_OFFERED
-    ) {
-      for (const person of open) this.ask(person, free);
+    // Who is who does not matter where the rows say the same, or say what the event already has.
+    const said = open.map(
+      (person) => reply[0](person) + words[0](person) + seat[0](person) + group[0](person),
+    );
+    const isAsItStands = (person: ListedGuest, place: number): boolean =>
+      [reply, words].every(([ofPerson, ofGuest]) => ofPerson(person) === ofGuest(free[place]));
+    const isMoot = open.length === free.length && (new Set(said).size === 1 || open.every(isAsItStands));
+    if (!isMoot && new Set(free.map(({ groupId }) => groupId)).size > 1) {
+      const offered = Math.min(free.length, MOST_NAMESAKES_OFFERED);
+      // The guest in the same place comes first, since a sheet tends to keep its order.
+      open.forEach((person, place) =>
+        this.ask(
+          person,
+          Array.from({ length: offered }, (_, step) => free[(place + step) % free.length]),
+        ),
+      );
       return;
     }
     for (const traits of [[reply, words], [reply], []]) this.pairBy(open, free, traits);

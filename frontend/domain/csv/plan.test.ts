@@ -46,6 +46,8 @@ describe('who is who', () => {
       'Tom | in Choir | absent',
     ]);
     expect(entries(two, 'Name\nTom')).toMatchObject([{ outcome: 'unsure', candidates: two.guests }]);
+    expect(outcomes(two, 'Name,RSVP\nTom,yes\nTom,no')).toEqual(['unsure', 'unsure']);
+    expect(outcomes(two, 'Name,RSVP\nTom,yes\nTom,yes')).toEqual(['updated', 'updated']);
   });
 
   test.each(['Tom', 'Thomas Baker', 'Tom Bakr', 'Baker Tom', 'Dr. Tom Baker', 'Tom J. Baker', 'T. Baker'])(

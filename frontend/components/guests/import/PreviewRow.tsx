@@ -173,6 +173,6 @@ export function PreviewRow({ row, plan, draft }: PreviewRowProps): ReactElement 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs },
   leftOut: { minHeight: size.touch, paddingVertical: space.xs },
-  meta: { marginTop: -space.sm, paddingBottom: space.xs, pointerEvents: 'none' },
+  meta: { marginTop: -space.xs, paddingBottom: space.xs, pointerEvents: 'none' },
   gap: { width: size.touch },
 });
