@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { runInSlices } from '@/services/runInSlices';
 import type { Work } from '@/domain/work';
+import { runInSlices } from '@/services/runInSlices';
 
 /** One job at a time, so that many cards together take no more of a frame than one. */
 let queue: Promise<unknown> = Promise.resolve();

@@ -15,11 +15,11 @@ import {
 import { offersCircles } from '@/domain/circles/relevance';
 import { byId } from '@/domain/event/lookup';
 import type { EventDocument, Guest } from '@/domain/event/schema';
-import { describeHolds } from '@/domain/seating/holdWording';
-import { describeProspect } from '@/domain/seating/preview/choiceWording';
 import { idsOf } from '@/domain/seating/constraints';
-import type { PartyRow } from '@/domain/seating/preview/diff';
+import { describeHolds } from '@/domain/seating/holdWording';
 import { partyNames } from '@/domain/seating/households';
+import { describeProspect } from '@/domain/seating/preview/choiceWording';
+import type { PartyRow } from '@/domain/seating/preview/diff';
 import { tableOptions } from '@/domain/seating/preview/listing';
 import { prospectAt } from '@/domain/seating/preview/prospects';
 import { canPlace, locksOn } from '@/domain/seating/preview/request';

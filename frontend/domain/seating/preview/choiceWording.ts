@@ -1,11 +1,11 @@
 import type { Translate } from '@/locales';
 
 import { byId, groupBy } from '../../event/lookup';
+import { guestNames, sentences } from '../../event/naming';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { partyOf } from '../byHand';
-import { guestNames, sentences } from '../../event/naming';
-import { describeHolds } from '../holdWording';
 import { freeSeats } from '../constraints';
+import { describeHolds } from '../holdWording';
 import { partyNames } from '../households';
 import type { MadeChoice, Preview } from './preview';
 import { type Bar, hasRoomFor, type Prospect } from './prospects';

@@ -6,11 +6,11 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { findBrokenInvariant } from '../../event/invariants';
 import { editFor } from '../../wishes/requests';
+import { finish } from '../../work';
 import { holdingInPlace, idsOf } from '../constraints';
 import { movedGuests } from '../remedies/outcome';
 import { findAdvice, findIssues, scoreEvent } from '../rules';
 import { applySeats, solve } from '../solver';
-import { finish } from '../../work';
 import { takeBack } from './choices';
 import { describeChoice, describeMoves, describeProspect } from './choiceWording';
 import { concernsOf } from './concerns';

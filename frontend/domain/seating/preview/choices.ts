@@ -2,14 +2,14 @@ import { byId, seatedAt } from '../../event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import { stretch, type Work } from '../../work';
 import { partyOf, swapParties, swapTableGuests, unseatGuests } from '../byHand';
-import type { Remedy } from '../remedies';
-import { applySeats, type Seats, solveInSlices } from '../solver';
 import { type Constraints, holding, holdingInPlace, idsOf, separatedAmong } from '../constraints';
 import { householdsAmong } from '../households';
+import type { Remedy } from '../remedies';
+import { seatsOf } from '../seats';
+import { applySeats, type Seats, solveInSlices } from '../solver';
 import { type Choice, isSettledIn, type MadeChoice, type Preview } from './preview';
 import { prospectAt, prospectOfSwap, prospectOfTableSwap } from './prospects';
 import { canPlace, type Request, solverRequest } from './request';
-import { seatsOf } from '../seats';
 
 type ChoiceOf<Kind> = Extract<Choice, { kind: Kind }>;
 

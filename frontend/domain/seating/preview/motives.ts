@@ -1,8 +1,8 @@
 import { byId, cachedBy, groupBy, guestsByGroup, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { chairNeighbours } from '../../floorPlan/neighbours';
-import { type Finding, type FindingOf, findIssues } from '../rules';
 import { idsOf, seatsLacking, separatedAmong } from '../constraints';
+import { type Finding, type FindingOf, findIssues } from '../rules';
 import { chairAfterwards, changesOf, type PartyRow } from './diff';
 import type { Preview } from './preview';
 

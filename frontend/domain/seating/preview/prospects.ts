@@ -1,7 +1,6 @@
 import { byId, cachedBy, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { idsIn } from '../../wishes/schema';
-import { knownAtTable } from '../rules';
 import {
   admits,
   type Closure,
@@ -13,6 +12,7 @@ import {
   separatedAmong,
 } from '../constraints';
 import { householdsAmong } from '../households';
+import { knownAtTable } from '../rules';
 import type { Preview } from './preview';
 import { canPlace, fixedGuests, locksOn } from './request';
 

@@ -1,7 +1,7 @@
 import { byId, cachedBy, guestsByGroup } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import type { SeatingMode, SeatingRequest } from '../solver';
 import { admits, closureOf, type Constraints, holdsOn, idsOf } from '../constraints';
+import type { SeatingMode, SeatingRequest } from '../solver';
 
 export interface RunOptions {
   mode: SeatingMode;

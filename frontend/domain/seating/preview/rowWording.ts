@@ -1,10 +1,10 @@
 import type { Translate } from '@/locales';
 
+import { guestNames, MOST_NAMED } from '../../event/naming';
 import type { EventDocument } from '../../event/schema';
 import { describeReservation, describeWish } from '../../wishes/wording';
-import { guestNames, MOST_NAMED } from '../../event/naming';
-import type { PartyRow } from './diff';
 import { shortNames } from '../households';
+import type { PartyRow } from './diff';
 import type { Motive } from './motives';
 
 /** Several guests go by their group's name, with how many they are when others of it are elsewhere. */

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { arbitraryEvent } from '../../checks/testing/arbitraryEvent';
-import { findIssues, issuesCaused } from '../rules';
 import { finish } from '../../work';
+import { findIssues, issuesCaused } from '../rules';
 import { concernsOf } from './concerns';
 import { changesOf } from './diff';
 import { anotherPreview } from './runs';
@@ -76,6 +76,12 @@ describe('the verdict', () => {
     expect(verdictOf(previewOf(doc), t).summary).toBe(
       'Everyone knows someone at their table. 1 of 2 wishes met.',
     );
+  });
+
+  test('leaves out a wish about someone who is not coming', () => {
+    const wishes = ['g2', 'g3'].map((guestBId) => ({ kind: 'sameTable', guestAId: 'g1', guestBId }));
+    const doc = buildEvent({ guests: [{}, {}, { status: 'absent' }], tables: tables.slice(1), wishes });
+    expect(verdictOf(previewOf(doc), t).summary).toBe('Your wish is met.');
   });
 
   test('does not say that everyone knows someone when a guest knows nobody at all', () => {

@@ -1,12 +1,14 @@
 import type { EventDocument } from '../../event/schema';
+import { listWishes } from '../../wishes/listing';
 import { stretch, type Work } from '../../work';
 import { compareAbove, findAdvice, findIssues, scoreEvent } from '../rules';
+import { seatsOf } from '../seats';
 import { applySeats, mendInSlices, newCompanions, solveInSlices } from '../solver';
 import { concernsOf } from './concerns';
 import { changesOf } from './diff';
 import { changesEvent, type Preview } from './preview';
 import { type Request, requestFor, type RunOptions, solverRequest } from './request';
-import { seatsOf } from '../seats';
+import { everyoneKnowsSomeone } from './verdict';
 
 const SEEDS_TO_TRY = 2;
 const SOLVING = 0.96;
@@ -72,6 +74,8 @@ export function* readyToShow<Result extends Preview | null>(work: Work<Result>):
   const passes = [
     () => findIssues(preview.after),
     () => findAdvice(preview.after),
+    () => listWishes(preview.after),
+    () => everyoneKnowsSomeone(preview.after),
     () => concernsOf(preview),
     () => changesOf(preview),
     () => changesEvent(preview),

@@ -1,16 +1,16 @@
 import type { Translate } from '@/locales';
 
 import { byId } from '../../event/lookup';
+import { tableNames } from '../../event/naming';
 import type { EventDocument } from '../../event/schema';
+import type { Work } from '../../work';
+import { idsOf } from '../constraints';
 import type { Remedy, Situation } from '../remedies';
 import { byAddingChairs } from '../remedies/furniture';
 import { movedGuests } from '../remedies/outcome';
 import { describeIssues, withPrice } from '../remedies/remedies';
 import { type Finding, findIssues } from '../rules';
 import { applySeats, solveInSlices } from '../solver';
-import { tableNames } from '../../event/naming';
-import type { Work } from '../../work';
-import { idsOf } from '../constraints';
 import { isSettledIn, type Preview } from './preview';
 import { solverRequest } from './request';
 

@@ -1,12 +1,13 @@
 import type { Translate } from '@/locales';
 
-import { byId, groupBy, guestsByGroup, guestsByTable } from '../../event/lookup';
-import type { EventDocument } from '../../event/schema';
-import { countUnseated } from '../remedies/outcome';
-import { findAdvice, findIssues, knownAtTable, wishStatus } from '../rules';
-import { isProven } from '../solver';
+import { byId, cachedBy, groupBy, guestsByGroup, guestsByTable } from '../../event/lookup';
 import { sentences, tableNames } from '../../event/naming';
+import type { EventDocument } from '../../event/schema';
+import { listWishes } from '../../wishes/listing';
 import { closureOf, idsOf } from '../constraints';
+import { countUnseated } from '../remedies/outcome';
+import { findAdvice, findIssues, knownAtTable } from '../rules';
+import { isProven } from '../solver';
 import { changesOf } from './diff';
 import { changesEvent, type Preview } from './preview';
 
@@ -35,6 +36,10 @@ function headline(preview: Preview, t: Translate): string {
   return t('autoSeat.verdict.partly', { seated, total: seated + unseated });
 }
 
+export const everyoneKnowsSomeone = cachedBy((doc: EventDocument): boolean =>
+  doc.guests.every(({ id, tableId }) => !tableId || knownAtTable(doc, id).length > 0),
+);
+
 /** Said only of an event with circles: without them, nothing is known of who knows whom. */
 function company(doc: EventDocument, t: Translate): string | null {
   const hasCircles =
@@ -42,8 +47,7 @@ function company(doc: EventDocument, t: Translate): string | null {
   if (!hasCircles || countUnseated(doc) > 0) return null;
   const count = findAdvice(doc).filter(({ kind }) => kind === 'stranded').length;
   if (count > 0) return t('autoSeat.verdict.stranded', { count });
-  const knowsAll = doc.guests.every(({ id, tableId }) => !tableId || knownAtTable(doc, id).length > 0);
-  return t(knowsAll ? 'autoSeat.verdict.known' : 'autoSeat.verdict.knownIfAny');
+  return t(everyoneKnowsSomeone(doc) ? 'autoSeat.verdict.known' : 'autoSeat.verdict.knownIfAny');
 }
 
 function groups(doc: EventDocument, t: Translate): string | null {
@@ -53,7 +57,9 @@ function groups(doc: EventDocument, t: Translate): string | null {
   const hasHouseholds = doc.groups.some(
     ({ id, keepTogether }) => keepTogether && (members.get(id)?.length ?? 0) > 1,
   );
-  return hasHouseholds && doc.circles.length === 0 ? t('autoSeat.verdict.whole') : null;
+  return hasHouseholds && doc.circles.length === 0 && countUnseated(doc) === 0
+    ? t('autoSeat.verdict.whole')
+    : null;
 }
 
 /** Said where mixing is the point of the event, and not of a few guests to be spread. */
@@ -74,9 +80,11 @@ function mixing(doc: EventDocument, t: Translate): string | null {
 }
 
 function wishes(doc: EventDocument, t: Translate): string | null {
-  const total = doc.wishes.length;
+  const asked = listWishes(doc).filter(
+    ({ kind, state }) => kind !== 'apart' && kind !== 'reserved' && state !== 'absent',
+  );
+  const [total, met] = [asked.length, asked.filter(({ state }) => state === 'met').length];
   if (total === 0) return null;
-  const met = doc.wishes.filter(({ id }) => wishStatus(doc).get(id) === 'met').length;
   return met === total
     ? t('autoSeat.verdict.allWishes', { count: total })
     : t('autoSeat.verdict.wishes', { met, count: total });

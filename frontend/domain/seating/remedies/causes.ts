@@ -45,8 +45,10 @@ export type Cause =
   | { kind: 'keptOut'; guests: Guest[] }
   /** No seating whatever could meet the wish or the reservation. */
   | { kind: 'obstacle'; obstacle: Obstacle }
-  /** Where the people sit whom a guest knows. */
-  | { kind: 'knowsOthers'; guests: Guest[]; table: Table; isFull: boolean };
+  /** Where the people sit whom a guest knows, and what keeps the guest from that table. */
+  | { kind: 'knowsOthers'; guests: Guest[]; table: Table; because: Cause | null }
+  /** Nobody whom a guest knows has a seat. */
+  | { kind: 'knownUnseated' };
 
 /** Widening the scope asks less of the planner than undoing a lock, so those tables come first. */
 function closedAmong(tables: readonly Table[], constraints: Constraints): ClosedTables | null {
@@ -169,13 +171,15 @@ function whyUnmet(doc: EventDocument, finding: FindingOf<'wish'>, constraints: C
   return wish.kind === 'notBeside' && parties.length > 1 ? whyNoneLeaves(doc, parties, constraints) : null;
 }
 
-function whomElse(doc: EventDocument, guest: Guest): Cause | null {
+/** Where those sit whom a guest knows, and what keeps the guest from them. */
+function whyAlone(doc: EventDocument, guest: Guest, constraints: Constraints): Cause | null {
   const [best] = rankTables(doc, [guest.id])
-    .filter(({ known, isPresent }) => known.length > 0 && !isPresent)
-    .sort((a, b) => b.known.length - a.known.length);
-  return best
-    ? { kind: 'knowsOthers', guests: best.known, table: best.table, isFull: best.missing > 0 }
-    : null;
+    .filter(({ known }) => known.length > 0)
+    .sort((a, b) => +a.isPresent - +b.isPresent || b.known.length - a.known.length);
+  if (!best) return { kind: 'knownUnseated' };
+  if (best.isPresent) return null;
+  const because = whyNoneLeaves(doc, partiesIn(doc, [guest]), constraints, [best.table]);
+  return { kind: 'knowsOthers', guests: best.known, table: best.table, because };
 }
 
 function lastingObstacle(doc: EventDocument, id: string): Cause | null {
@@ -213,6 +217,6 @@ export function causeOf(doc: EventDocument, finding: Finding, constraints: Const
       return whyNoneLeaves(doc, [[...finding.guests]], constraints);
     case 'child':
     case 'stranded':
-      return whomElse(doc, finding.guest);
+      return whyAlone(doc, finding.guest, constraints);
   }
 }

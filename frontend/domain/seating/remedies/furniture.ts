@@ -1,11 +1,11 @@
 import { LIMITS } from '@/constants/limits';
 
 import { groupBy, seatedAt } from '../../event/lookup';
+import { tableNames } from '../../event/naming';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import { findMisplaced } from '../../floorPlan/misplaced';
 import { addTables, setSeatCount, type TableOrder } from '../../floorPlan/tableEdits';
 import { shapeUnit } from '../../floorPlan/tableLayout';
-import { tableNames } from '../../event/naming';
 import type { Work } from '../../work';
 import { closureOf, type Constraints, holdsOn, idsOf } from '../constraints';
 import { seatShortage, waitingGuests } from './causes';
@@ -49,6 +49,7 @@ export function* byAddingChairs(situation: Situation): Work<Attempt | null> {
       Math.max(...finding.guests.map((guest) => (guest.seatIndex ?? 0) + 1)) - finding.table.seats;
     return canGrow(finding.table, count) ? chairsAt(situation, finding.table, count, []) : null;
   }
+  yield 0;
   const parties =
     findings.length > 1 ? partiesIn(plan, waitingGuests(plan, constraints)) : partiesToMove(plan, finding);
   if (findings.length > 1 && parties.length > 1) return null;
@@ -68,9 +69,9 @@ export function* byAddingChairs(situation: Situation): Work<Attempt | null> {
         a.missing - b.missing,
     );
   for (const { party, table, missing } of options.slice(0, TABLES_TO_TRY)) {
-    const attempt = chairsAt(situation, table, missing, party);
     yield 0;
-    if (isMended(situation, attempt.after)) return attempt;
+    const attempt = chairsAt(situation, table, missing, party);
+    if (yield* isMended(situation, attempt.after)) return attempt;
   }
   return null;
 }
@@ -108,6 +109,7 @@ export function* byAddingTables(situation: Situation): Work<Attempt | null> {
   if (plan.tables.length + order.count > LIMITS.tables) return null;
   if (order.seats > shapeUnit(order).mostSeats) return null;
 
+  yield 0;
   const added = addTables(plan, order, t).tables.slice(plan.tables.length);
   const edit: Edit = (doc) => ({ ...doc, tables: [...doc.tables, ...added] });
   const constrain = ({ tableIds, ...rest }: Constraints): Constraints => ({
@@ -123,9 +125,11 @@ export function* byAddingTables(situation: Situation): Work<Attempt | null> {
     : yield* mended(situation, edit(plan), constrain(constraints));
   if (!after || added.some(({ id }) => seatedAt(after, id).length === 0)) return null;
 
-  const what = ownParty
-    ? t('autoSeat.remedy.ownTable', { size: order.seats })
-    : t('autoSeat.remedy.addTables', { count: order.count });
+  yield 0;
+  const what =
+    order.seats > usualTable(plan).seats
+      ? t('autoSeat.remedy.ownTable', { size: order.seats })
+      : t('autoSeat.remedy.addTables', { count: order.count });
   const misplaced = findMisplaced(after);
   const fits = added.every((table) => !misplaced.has(table));
   const title = t('autoSeat.choice.tables', { tables: tableNames(added, t), size: order.seats });

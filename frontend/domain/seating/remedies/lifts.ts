@@ -1,11 +1,11 @@
 import { byId, seatedAt } from '../../event/lookup';
-import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
-import { setGuestsLocked, setTableLocked } from '../byHand';
 import { guestNames, tableNames } from '../../event/naming';
+import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import type { Work } from '../../work';
+import { setGuestsLocked, setTableLocked } from '../byHand';
 import { type Constraints, freeSeats, holding, idsOf } from '../constraints';
-import { applySeats } from '../solver';
 import { seatsOf } from '../seats';
+import { applySeats } from '../solver';
 import { mended } from './outcome';
 import type { Attempt, Situation } from './types';
 

@@ -1,11 +1,13 @@
-import { byId, seatedAt } from '../../event/lookup';
-import type { EventDocument, Guest } from '../../event/schema';
-import { seatParty } from '../byHand';
+import { byId, seatedAt, withoutSeat } from '../../event/lookup';
 import { guestNames } from '../../event/naming';
+import type { EventDocument, Guest, Separation } from '../../event/schema';
+import { isPairWish } from '../../wishes/schema';
 import type { Work } from '../../work';
+import { partyOf, seatParty } from '../byHand';
 import { closureOf, holding, holdingInPlace, holdsOn, idsOf, separatedAmong } from '../constraints';
 import { partyNames } from '../households';
 import { rankTables, type TableFit } from '../rules';
+import { seatsOf } from '../seats';
 import { applySeats, arrangeChairs } from '../solver';
 import { isMended, mended, movedGuests } from './outcome';
 import { partiesToMove } from './parties';
@@ -24,10 +26,21 @@ export function openTablesFor({ plan, constraints }: Situation, party: readonly 
 /** The plan with a party at a table, on the chairs that the rules like best. */
 export function seatedWell(doc: EventDocument, party: readonly Guest[], tableId: string): EventDocument {
   const seated = seatParty(doc, idsOf(party), { tableId });
-  // No other table is in scope, so that none has its chairs rearranged.
-  const tableIds = [tableId];
-  const tableOf = new Map(seated.guests.flatMap(({ id, tableId }) => (tableId ? [[id, tableId]] : [])));
-  return applySeats(doc, arrangeChairs(doc, { mode: 'fewestChanges', seed: 1, tableIds }, tableOf));
+  const tableOf = new Map(seatedAt(seated, tableId).map(({ id }) => [id, tableId]));
+  const areBothHere = ({ guestAId, guestBId }: Pick<Separation, 'guestAId' | 'guestBId'>): boolean =>
+    tableOf.has(guestAId) && tableOf.has(guestBId);
+  // The table on its own costs the same to arrange in a room of any size.
+  const alone = {
+    ...doc,
+    tables: doc.tables.filter(({ id }) => id === tableId),
+    guests: partyOf(doc, [...tableOf.keys()]).map((guest) =>
+      guest.tableId === tableId ? guest : withoutSeat(guest),
+    ),
+    separations: doc.separations.filter(areBothHere),
+    wishes: doc.wishes.filter(isPairWish).filter(areBothHere),
+  };
+  const chairs = arrangeChairs(alone, { mode: 'fewestChanges', seed: 1 }, tableOf);
+  return applySeats(seated, new Map([...seatsOf(seated), ...chairs]));
 }
 
 const TABLES_TO_TRY = 3;
@@ -39,8 +52,7 @@ function* plainMove(situation: Situation): Work<Attempt | null> {
   const fits = openTablesFor(situation, party).filter((fit) => fit.missing === 0 && fit.breaks.length === 0);
   for (const { table } of fits.slice(0, TABLES_TO_TRY)) {
     const after = seatParty(plan, idsOf(party), { tableId: table.id });
-    yield 0;
-    if (!isMended(situation, after)) continue;
+    if (!(yield* isMended(situation, after))) continue;
     const action = t('autoSeat.remedy.place', { names: partyNames(plan, party, t), table: table.name });
     return { kind: 'move', action, constrain: (held) => holding(held, party, table.id), after };
   }

@@ -2,7 +2,7 @@ import { byId, needsSeat } from '../../event/lookup';
 import type { EventDocument, Guest } from '../../event/schema';
 import type { Work } from '../../work';
 import { type Constraints, holdingInPlace } from '../constraints';
-import { compareAbove, scoreEvent, findAdvice, type Finding, findIssues, issuesCaused } from '../rules';
+import { compareAbove, findAdvice, type Finding, findIssues, issuesCaused, scoreEvent } from '../rules';
 import { mendInSlices } from '../solver';
 import type { Situation } from './types';
 
@@ -22,15 +22,19 @@ export const movedGuests = (before: EventDocument, after: EventDocument): Guest[
 export const countUnseated = (doc: EventDocument): number => doc.guests.filter(needsSeat).length;
 
 /** A remedy may bring a lesser issue, which its label then names, only where the plan as a whole is better. */
-export function isMended(situation: Situation, after: EventDocument): boolean {
+export function* isMended(situation: Situation, after: EventDocument): Work<boolean> {
   const { plan } = situation;
+  yield 0;
   if (movedGuests(plan, after).some(({ id }) => !byId(after.guests).get(id)?.tableId)) return false;
   if (isAboutSeats(situation)) return countUnseated(after) < countUnseated(plan);
+  yield 0;
   if (findingsLeft(situation, after).length > 0) return false;
-  return (
-    issuesCaused(plan, after).length === 0 ||
-    compareAbove('moves', scoreEvent(plan, after), scoreEvent(plan)) < 0
-  );
+  yield 0;
+  if (issuesCaused(plan, after).length === 0) return true;
+  yield 0;
+  const score = scoreEvent(plan, after);
+  yield 0;
+  return compareAbove('moves', score, scoreEvent(plan)) < 0;
 }
 
 /** An edited plan with the fewest moves that mend the situation in it; null when there are none. */
@@ -39,7 +43,7 @@ export function* mended(
   edited: EventDocument,
   constraints: Constraints = situation.constraints,
 ): Work<EventDocument | null> {
-  if (isMended(situation, edited)) return edited;
+  if (yield* isMended(situation, edited)) return edited;
   const left = findingsLeft(situation, edited);
   if (left.length === 0) return null;
   const { tableIds, staying } = constraints;
@@ -48,5 +52,5 @@ export function* mended(
     edited.guests.filter(({ id }) => staying?.has(id)),
   );
   const mend = yield* mendInSlices(edited, left, { tableIds: tableIds && [...tableIds], choices });
-  return mend && isMended(situation, mend.doc) ? mend.doc : null;
+  return mend && (yield* isMended(situation, mend.doc)) ? mend.doc : null;
 }

@@ -6,6 +6,7 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { arbitraryEvent } from '../../checks/testing/arbitraryEvent';
 import { findBrokenInvariant } from '../../event/invariants';
+import { finish } from '../../work';
 import { causeOfConcern, concernsOf } from '../preview/concerns';
 import { changesOf } from '../preview/diff';
 import { describeOutcome } from '../preview/rowWording';
@@ -22,8 +23,15 @@ import {
   t,
   take,
 } from '../preview/testing/drive';
-import { compareAbove, describeFinding, scoreEvent, findAdvice, findIssues, issuesCaused } from '../rules';
-import { finish } from '../../work';
+import {
+  compareAbove,
+  describeFinding,
+  findAdvice,
+  findIssues,
+  issuesCaused,
+  knownAtTable,
+  scoreEvent,
+} from '../rules';
 import { remediesInEvent } from '.';
 
 const WAIVERS = ['acceptSplit', 'makeCircle', 'dropWish', 'dropSeparation', 'joinCircle', 'releaseTable'];
@@ -102,8 +110,9 @@ function expectTrue({ after: doc, before, request }, [finding], cause) {
     obstacle: () => expect(['wish', 'reservation']).toContain(finding.kind),
     knowsOthers() {
       expect(cause.guests.every((guest) => guest.tableId === cause.table.id)).toBe(true);
-      expect(cause.isFull).toBe(free(cause.table) === 0);
+      if (!cause.because) expect(free(cause.table)).toBeGreaterThan(0);
     },
+    knownUnseated: () => expect(knownAtTable(doc, finding.guest.id)).toEqual([]),
   };
   checks[cause.kind]();
 }
@@ -284,6 +293,9 @@ test('a guest who knows nobody is told where their people are, and offered a cha
   ];
   const preview = previewOf(buildEvent({ guests, circles: times(1), tables: [{ seats: 2 }, { seats: 4 }] }));
   const [concern] = concernsOf(preview);
-  expect(causeOfConcern(preview, concern)).toMatchObject({ kind: 'knowsOthers', isFull: true });
+  expect(causeOfConcern(preview, concern)).toMatchObject({
+    kind: 'knowsOthers',
+    because: { kind: 'noRoom' },
+  });
   expect(remediesOf(preview).map(({ label }) => label)).toContain('Add a chair to Table 1: 1 guest moves');
 });

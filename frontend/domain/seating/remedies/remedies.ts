@@ -55,15 +55,18 @@ function* attemptsIn(situation: Situation): Work<(Attempt | null)[]> {
 /** What the planner can do, the likeliest first. Each has been carried out, and its label read off the result. */
 export function* remediesFor(situation: Situation): Work<Remedy[]> {
   const remedies: Remedy[] = [];
-  const helpful = (yield* attemptsIn(situation)).flatMap((one) =>
-    one && isMended(situation, one.after) ? one : [],
-  );
-  // Asking for less is always the planner's right, whatever else it brings to light.
-  const waivers = byAskingLess(situation).filter(({ after }) => findingsLeft(situation, after).length === 0);
-  for (const attempt of [...helpful, ...waivers]) {
+  function* offer(attempt: Attempt): Work<void> {
+    yield 1;
     const label = withPrice(attempt.action, pricesOf(situation, attempt), situation.t);
     remedies.push({ ...attempt, label, findings: situation.findings });
+  }
+  for (const attempt of yield* attemptsIn(situation)) {
+    if (attempt && (yield* isMended(situation, attempt.after))) yield* offer(attempt);
+  }
+  // Asking for less is always the planner's right, whatever else it brings to light.
+  for (const waiver of byAskingLess(situation)) {
     yield 1;
+    if (findingsLeft(situation, waiver.after).length === 0) yield* offer(waiver);
   }
   return remedies;
 }

@@ -2,11 +2,11 @@ import type { Translate } from '@/locales';
 
 import { addToCircle, reserveTable } from '../../circles/edits';
 import { makeCircleOfGroup, outgrowsTables } from '../../circles/fromGroup';
+import { groupNames, guestNames, tableNames } from '../../event/naming';
 import type { Edit, EventDocument, Group } from '../../event/schema';
 import { setKeepTogether } from '../../guests/groups';
 import { deleteWishes } from '../../wishes/edits';
 import { describeSeparation, describeWish } from '../../wishes/wording';
-import { groupNames, guestNames, tableNames } from '../../event/naming';
 import { idsOf } from '../constraints';
 import type { Finding } from '../rules';
 import { whyNeverWhole } from './causes';

@@ -1,9 +1,9 @@
 import type { Translate } from '@/locales';
 
+import { guestNames, quotedList, sentences, tableNames } from '../../event/naming';
 import type { EventDocument } from '../../event/schema';
 import { fullName } from '../../guests/names';
 import { describeWish } from '../../wishes/wording';
-import { guestNames, quotedList, sentences, tableNames } from '../../event/naming';
 import { describeHolds } from '../holdWording';
 import type { Cause } from './causes';
 
@@ -52,10 +52,12 @@ export function describeCause(cause: Cause, doc: EventDocument, t: Translate): s
       return t('autoSeat.cause.keptOut', { names: guestNames(cause.guests, t) });
     case 'obstacle':
       return cause.obstacle.explain(t);
-    case 'knowsOthers':
-      return t(`autoSeat.cause.${cause.isFull ? 'knowsOthersFull' : 'knowsOthers'}`, {
-        names: guestNames(cause.guests, t),
-        table: cause.table.name,
-      });
+    case 'knowsOthers': {
+      const { guests, table, because } = cause;
+      const where = t('autoSeat.cause.knowsOthers', { names: guestNames(guests, t), table: table.name });
+      return because ? sentences([where, describeCause(because, doc, t)], t) : where;
+    }
+    case 'knownUnseated':
+      return t('autoSeat.cause.knownUnseated');
   }
 }

@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { translator } from '@/locales';
 
 import { arbitraryEvent } from '../../../checks/testing/arbitraryEvent';
+import { finish } from '../../../work';
 import { describeCause } from '../../remedies';
 import { describeFinding } from '../../rules';
-import { finish } from '../../../work';
 import { choose } from '../choices';
 import { causeOfConcern, concernsOf, remediesForConcern } from '../concerns';
 import { partyRows } from '../diff';
