@@ -157,6 +157,7 @@ export const autoSeat = {
       other: 'There is no room for all %{count} at %{tables}.',
     },
     knowsOthers: 'Knows %{names}, at %{table}.',
+    knowsOthersFull: 'Knows %{names}, but %{table} has no room.',
     knownUnseated: 'Nobody they know has a seat.',
     heldWithoutRoom: '%{table} cannot take the others.',
   },

@@ -165,6 +165,7 @@ export const autoSeat: Messages<'autoSeat'> = {
       other: 'No hay sitio para los %{count} en %{tables}.',
     },
     knowsOthers: 'Conoce a %{names}, en %{table}.',
+    knowsOthersFull: 'Conoce a %{names}, pero en %{table} no hay sitio.',
     knownUnseated: 'Ninguno de sus conocidos tiene asiento.',
     heldWithoutRoom: '%{table} no puede acoger a los demás.',
   },

@@ -168,6 +168,7 @@ export const autoSeat: Messages<'autoSeat'> = {
       other: 'Pas de place pour ces %{count} invités : %{tables}.',
     },
     knowsOthers: 'Connaît %{names} (%{table}).',
+    knowsOthersFull: 'Connaît %{names}, mais %{table} manque de place.',
     knownUnseated: 'Aucun de ses proches n’a de place.',
     heldWithoutRoom: '%{table} ne peut pas accueillir les autres.',
   },

@@ -116,6 +116,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     otherWishes: '这与%{wishes}冲突。',
     noRoomAt: { other: '%{tables}坐不下这 %{count} 人。' },
     knowsOthers: '认识%{table}的%{names}。',
+    knowsOthersFull: '认识%{names}，但%{table}坐不下。',
     knownUnseated: '其认识的人都没有座位。',
     heldWithoutRoom: '%{table}无法再安排其他人。',
   },

@@ -54,7 +54,9 @@ export function describeCause(cause: Cause, doc: EventDocument, t: Translate): s
       return cause.obstacle.explain(t);
     case 'knowsOthers': {
       const { guests, table, because } = cause;
-      const where = t('autoSeat.cause.knowsOthers', { names: guestNames(guests, t), table: table.name });
+      const values = { names: guestNames(guests, t), table: table.name };
+      if (because?.kind === 'noRoom') return t('autoSeat.cause.knowsOthersFull', values);
+      const where = t('autoSeat.cause.knowsOthers', values);
       return because ? sentences([where, describeCause(because, doc, t)], t) : where;
     }
     case 'knownUnseated':
