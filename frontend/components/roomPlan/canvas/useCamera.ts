@@ -92,7 +92,7 @@ export function useCamera(plan: Box, frame: Size, inFocus: Box | null): PlanCame
 
   // Null while a new picture is on its way, so that a slow phone is never asked for several.
   const picture = useSharedValue<Camera | null>(null);
-  useEffect(() => picture.set(drawn), [picture, drawn]);
+  useEffect(() => picture.set(drawn), [picture, drawn, resting]);
   useAnimatedReaction(
     () => live.get(),
     (camera) => {
@@ -107,8 +107,11 @@ export function useCamera(plan: Box, frame: Size, inFocus: Box | null): PlanCame
   const arrive = useCallback((camera: Camera) => {
     destination.current = null;
     restingAt.current = camera;
-    setDrawn(camera);
-    setResting(camera);
+    // Each touch ends here, and one that has moved nothing must render nothing.
+    const unlessSame = (last: DrawnCamera | null): Camera =>
+      last && !last.isZooming && isSameCamera(last, camera) ? last : camera;
+    setDrawn(unlessSame);
+    setResting(unlessSame);
   }, []);
 
   const isDrawn = drawn !== null;

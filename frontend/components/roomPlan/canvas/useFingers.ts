@@ -90,13 +90,19 @@ function buildGesture(
     })
     .onTouchesUp(({ changedTouches }) => {
       'worklet';
-      const last = touch.get();
-      if (!last?.fingers.length) return;
-      const rest = fingersUp(last, fingersOf(changedTouches));
+      const before = touch.get();
+      if (!before?.fingers.length) return;
+      const lifted = fingersOf(changedTouches);
+      // A browser does not report the step that takes a finger off the canvas, so where it lifts has the last word.
+      const last =
+        before.mode === 'item'
+          ? fingersMoved(before, lifted, stage.get(), camera.get(), Date.now()).touch
+          : before;
+      const rest = fingersUp(last, lifted);
       // A dropped item stays where it was left until the plan is drawn with it there.
       touch.set(rest ?? { ...last, mode: 'resting', fingers: [] });
       if (rest) return;
-      if (last.mode === 'guests') return scheduleOnRN(onLetGo, carrier.get());
+      if (last.mode === 'guests') return scheduleOnRN(onLetGo, lifted[0]);
       // Guests can be lifted on the other thread just as a pan begins.
       if (last.mode === 'camera') putGuestsBack();
       if (last.grab && last.held) scheduleOnRN(onDrop, last.grab, last.held.body);

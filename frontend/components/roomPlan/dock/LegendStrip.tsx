@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
@@ -15,7 +15,11 @@ interface LegendStripProps {
 }
 
 /** What the dots mean. A tap on an entry lights up its guests, so nobody has to tell colours apart. */
-export function LegendStrip({ colouring, litKey, onLight }: LegendStripProps): ReactElement {
+export const LegendStrip = memo(function LegendStrip({
+  colouring,
+  litKey,
+  onLight,
+}: LegendStripProps): ReactElement {
   const styles = useStyles();
   const t = useT();
   return (
@@ -51,7 +55,7 @@ export function LegendStrip({ colouring, litKey, onLight }: LegendStripProps): R
       )}
     />
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   strip: { flexGrow: 0, marginBottom: -space.sm, zIndex: 1 },

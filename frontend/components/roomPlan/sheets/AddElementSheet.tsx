@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row, Sheet, Text, Touchable } from '@/components/ui';
 import { ELEMENT_KINDS, type ElementKind } from '@/domain/event/schema';
-import { placeGlyph } from '@/domain/floorPlan/drawing/glyphs';
+import { scaleGlyph } from '@/domain/floorPlan/drawing/glyphs';
 import { ICONS } from '@/domain/floorPlan/drawing/icons';
 import type { RoomPoint } from '@/domain/floorPlan/geometry';
 import { addElement } from '@/domain/floorPlan/itemEdits';
@@ -47,7 +47,7 @@ export function AddElementSheet({ near, onAdded, onClose }: AddElementSheetProps
               primitives={[
                 {
                   type: 'path',
-                  d: placeGlyph(ICONS[kind], { left: 18, top: 18 }, 36),
+                  d: scaleGlyph(ICONS[kind], 36),
                   stroke: elements[kind],
                   strokeWidth: 2.25,
                 },

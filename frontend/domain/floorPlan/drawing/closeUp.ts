@@ -1,3 +1,4 @@
+import { cachedBy } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { fitCamera } from '../camera';
 import { type Chair, chairsAt } from '../chairs';
@@ -17,12 +18,12 @@ export interface CloseUp {
   box: Box;
 }
 
-const CLOSEST = 1.1;
-/** Nearer than chairs first show, and where one line of text still fits between two of them. */
-const FARTHEST = 0.2;
+/** The scales to try, from the closest to where one line of text still fits between two chairs. */
+const SCALES = Array.from({ length: 28 }, (_, step) => 1.1 * 0.94 ** step);
+/** A table with more seats tries only every third scale, and only slanted names, since each try takes long. */
+const MOST_SEATS_TRIED_FULLY = 16;
 /** In points. */
 const NAME_WIDTH = 90;
-const STEP = 0.94;
 
 export function takeTable(taken: Obstacles, table: Table, chairs: readonly Chair[]): void {
   for (const top of topsOf(table)) taken.add(top, table);
@@ -58,22 +59,44 @@ function boxWithNames(style: Omit<CloseUp, 'box'>, guests: readonly Guest[]): Bo
   return unite(boxes);
 }
 
+/** A sheet that opens changes the frame, and the same scales are asked for again. */
+const triesFor = cachedBy((_: readonly Guest[]) => cachedBy((__: Table) => new Map<number, CloseUp[]>()));
+
+/** The ways in which every name has a place at one scale, upright first. */
+function closeUpsAt(table: Table, guests: readonly Guest[], scale: number, slants: boolean[]): CloseUp[] {
+  const tries = triesFor(guests)(table);
+  const found =
+    tries.get(scale) ??
+    slants.flatMap((isSlanted) => {
+      const box = boxWithNames({ table, scale, isSlanted }, guests);
+      return box ? { table, scale, isSlanted, box } : [];
+    });
+  tries.set(scale, found);
+  return found;
+}
+
 /**
  * The largest view of a table, with all its names, that fits the frame. Where none does, it is the one that
  * overflows least, and the planner pans for the rest.
  */
 export function closeUpOf(table: Table, guests: readonly Guest[], frame: Size): CloseUp {
+  const isLarge = table.seats > MOST_SEATS_TRIED_FULLY;
+  const at = (scale: number): CloseUp[] => closeUpsAt(table, guests, scale, isLarge ? [true] : [false, true]);
+  const scales = SCALES.filter((_, step) => !isLarge || step % 3 === 0);
   const bare = itemBounds(table);
-  const fitting = (box: Box): number => fitCamera(box, frame).scale;
-  let best: CloseUp | null = null;
-  for (let scale = CLOSEST; scale >= FARTHEST; scale *= STEP) {
-    for (const isSlanted of [false, true]) {
-      const box = boxWithNames({ table, scale, isSlanted }, guests);
-      if (!box) continue;
-      const closeUp = { table, scale, isSlanted, box };
-      if (fitting(box) >= scale) return closeUp;
-      if (!best || fitting(box) / scale > fitting(best.box) / best.scale) best = closeUp;
+  const bareFit = fitCamera(bare, frame).scale;
+  /** 1 or more when it fits. */
+  const share = ({ box, scale }: CloseUp): number => fitCamera(box, frame).scale / scale;
+
+  let best: CloseUp | undefined;
+  for (const scale of scales.filter((one) => one <= bareFit)) {
+    const found = at(scale);
+    if (found.length === 0 && isLarge) break;
+    for (const closeUp of found) {
+      if (share(closeUp) >= 1) return closeUp;
+      if (!best || share(closeUp) > share(best)) best = closeUp;
     }
   }
-  return best ?? { table, scale: CLOSEST, isSlanted: true, box: grow(bare, NAME_WIDTH / CLOSEST) };
+  for (const scale of scales.filter((one) => one > bareFit).reverse()) best ??= at(scale).at(0);
+  return best ?? { table, scale: SCALES[0], isSlanted: true, box: grow(bare, NAME_WIDTH / SCALES[0]) };
 }

@@ -1,59 +1,32 @@
-import type { ScreenPoint } from '../camera';
-
-/** Glyphs are path data on a square of this many units. */
+/** Glyphs are path data on a square of this many units, in relative commands from its top left corner. */
 export const GLYPH_UNITS = 24;
 
 /** Figures as strokes. Hundreds of table numbers then make one path, where texts would be a native view each. */
 export const FIGURES: Record<string, string> = {
-  0: 'M7.5 7.5a4.5 4.5 0 0 1 9 0v9a4.5 4.5 0 0 1-9 0z',
-  1: 'M8.5 6.5L13 3v18',
-  2: 'M7.5 7.5a4.5 4.5 0 0 1 9 0c0 5-5.5 8-9 13.5h9',
-  3: 'M7.5 5.5a4.5 4.3 0 1 1 4 6a5 4.8 0 1 1-4.3 6.7',
-  4: 'M14.5 21V3L7 16h10',
-  5: 'M16 3H8.5L8 11.3a5.2 5.4 0 1 1-.5 7.7',
-  6: 'M14 3Q7.5 8 7.5 16a4.5 5 0 0 0 9 0a4.5 5 0 0 0-9 0',
-  7: 'M7.5 3h9l-6 18',
-  8: 'M12 11.3a4 4.15 0 0 1 0-8.3a4 4.15 0 0 1 0 8.3a4.6 4.85 0 0 0 0 9.7a4.6 4.85 0 0 0 0-9.7',
-  9: 'M10 21Q16.5 16 16.5 8a4.5 5 0 0 0-9 0a4.5 5 0 0 0 9 0',
-  '/': 'M14 3l-4 18',
+  0: 'm7.5 7.5a4.5 4.5 0 0 1 9 0v9a4.5 4.5 0 0 1-9 0z',
+  1: 'm8.5 6.5l4.5-3.5v18',
+  2: 'm7.5 7.5a4.5 4.5 0 0 1 9 0c0 5-5.5 8-9 13.5h9',
+  3: 'm7.5 5.5a4.5 4.3 0 1 1 4 6a5 4.8 0 1 1-4.3 6.7',
+  4: 'm14.5 21v-18l-7.5 13h10',
+  5: 'm16 3h-7.5l-.5 8.3a5.2 5.4 0 1 1-.5 7.7',
+  6: 'm14 3q-6.5 5-6.5 13a4.5 5 0 0 0 9 0a4.5 5 0 0 0-9 0',
+  7: 'm7.5 3h9l-6 18',
+  8: 'm12 11.3a4 4.15 0 0 1 0-8.3a4 4.15 0 0 1 0 8.3a4.6 4.85 0 0 0 0 9.7a4.6 4.85 0 0 0 0-9.7',
+  9: 'm10 21q6.5-5 6.5-13a4.5 5 0 0 0-9 0a4.5 5 0 0 0 9 0',
+  '/': 'm14 3l-4 18',
 };
 
 /** In ems. */
 export const figuresWidth = (text: string): number => text.length * 0.55 - (text.includes('/') ? 0.19 : 0);
 
-/** What each number of a command is: x, y, a radius or a flag. Other commands take x and y in turn. */
-const ROLES: Partial<Record<string, string>> = { h: 'x', v: 'y', a: 'rrfffxy' };
+/** An arc's third to fifth numbers are an angle and two flags. */
+const isLength = (command: string, place: number): boolean => command !== 'a' || place < 2 || place > 4;
 
-type Command = [letter: string, numbers: { value: number; role: string }[]];
-
-const parsed = new Map<string, Command[]>();
-
-function commandsOf(glyph: string): Command[] {
-  const commands =
-    parsed.get(glyph) ??
-    (glyph.match(/[a-z][^a-z]*/gi) ?? []).map((text): Command => {
-      const roles = ROLES[text[0].toLowerCase()] ?? 'xy';
-      const numbers = text.match(/-?\d*\.?\d+/g) ?? [];
-      return [
-        text[0],
-        numbers.map((number, at) => ({ value: Number(number), role: roles[at % roles.length] })),
-      ];
-    });
-  parsed.set(glyph, commands);
-  return commands;
-}
-
-/** A glyph's path data, `size` points wide about a centre. It needs no transform, so many can share a path. */
-export function placeGlyph(glyph: string, { left, top }: ScreenPoint, size: number): string {
-  const scale = size / GLYPH_UNITS;
-  let d = '';
-  for (const [letter, numbers] of commandsOf(glyph)) {
-    const isAbsolute = letter < 'a';
-    d += letter;
-    for (const { value, role } of numbers) {
-      const origin = isAbsolute && role !== 'r' ? (role === 'x' ? left : top) - size / 2 : 0;
-      d += `${role === 'f' ? value : Math.round((origin + value * scale) * 100) / 100} `;
-    }
-  }
-  return d;
-}
+/** A glyph's path data at `size` points. It follows a move to its corner, so many can share a path. */
+export const scaleGlyph = (glyph: string, size: number): string =>
+  glyph.replace(/([a-y])([^a-z]+)/g, (_, command: string, numbers: string) => {
+    const scaled = (numbers.match(/-?\d*\.?\d+/g) ?? []).map((number, place) =>
+      isLength(command, place) ? Math.round((Number(number) * size * 100) / GLYPH_UNITS) / 100 : number,
+    );
+    return command + scaled.join(' ');
+  });

@@ -1,7 +1,7 @@
 import type { Guest } from '../../event/schema';
 import { type RoomPoint, turn } from '../geometry';
-import type { PlanColours } from './primitives';
-import type { Sketch } from './sketch';
+import type { Paint, PlanColours } from './primitives';
+import { ringFromLeft, type Sketch, tenths } from './sketch';
 
 const pairs = (...numbers: number[]): RoomPoint[] =>
   numbers.flatMap((x, index) => (index % 2 ? [] : { x, y: numbers[index + 1] }));
@@ -52,6 +52,34 @@ export function nthLook(index: number): Look {
 export const inkOf = ({ ink }: Look, colours: PlanColours): string =>
   typeof ink === 'number' ? colours.categories[ink % colours.categories.length] : colours[ink];
 
+/** Path data for the two paints of a dot, from its leftmost point. `radius` and `lineWidth` are in points. */
+function stampsFor(
+  { mark, pierced }: Look,
+  radius: number,
+  lineWidth: number,
+): { solid: string; line: string } {
+  const ring = (size: number, isClockwise = true): string =>
+    `m${tenths(radius - size)} 0${ringFromLeft(size, isClockwise)}m${-tenths(radius - size)} 0`;
+  const hole = pierced ? ring(radius * 0.3, false) : '';
+  const inner = tenths(radius - lineWidth / 2);
+  if (mark === 'disc') return { solid: ringFromLeft(radius) + hole, line: '' };
+  if (mark === 'speck') return { solid: ring(radius * 0.6), line: '' };
+  if (mark === 'ring') return { solid: '', line: ring(inner) };
+  if (mark === 'half')
+    return {
+      solid: `m${tenths(radius)} ${inner}a${inner} ${inner} 0 0 1 0 ${-2 * inner}`,
+      line: ring(inner),
+    };
+  const corners = [{ x: -1, y: 0 }, ...OUTLINES[mark]].map(({ x, y }) => ({
+    x: tenths(x * radius),
+    y: tenths(y * radius),
+  }));
+  const steps = corners
+    .slice(1)
+    .map(({ x, y }, index) => `${tenths(x - corners[index].x)} ${tenths(y - corners[index].y)}`);
+  return { solid: `${hole}m${steps.join('l')}z`, line: '' };
+}
+
 /** Draws dots of `radius` centimetres. Those of one colour share a path. */
 export function dotPainter(
   sketch: Sketch,
@@ -59,25 +87,16 @@ export function dotPainter(
   radius: number,
   strokeWidth: number,
 ): (look: Look, at: RoomPoint) => void {
-  const ring = radius - sketch.span(strokeWidth) / 2;
-  const paints = new Map<
-    string,
-    { solid: { fill: string }; line: { stroke: string; strokeWidth: number } }
-  >();
-  return (look, at) => {
+  const paints = new Map<string, { solid: Paint; line: Paint }>();
+  const stamps = new Map<string, ReturnType<typeof stampsFor>>();
+  return (look, { x, y }) => {
     const ink = inkOf(look, colours);
     const paint = paints.get(ink) ?? { solid: { fill: ink }, line: { stroke: ink, strokeWidth } };
     paints.set(ink, paint);
-    const { mark } = look;
-    if (mark === 'disc') sketch.circle(paint.solid, at, radius);
-    else if (mark === 'speck') sketch.circle(paint.solid, at, radius * 0.6);
-    else if (mark === 'ring' || mark === 'half') sketch.circle(paint.line, at, ring);
-    else
-      sketch.polygon(
-        paint.solid,
-        OUTLINES[mark].map(({ x, y }) => ({ x: at.x + x * radius, y: at.y + y * radius })),
-      );
-    if (mark === 'half') sketch.arc(paint.solid, at, ring, 180, 360);
-    if (look.pierced) sketch.hole(paint.solid, at, radius * 0.3);
+    const form = look.pierced ? `${look.mark} pierced` : look.mark;
+    const stamp = stamps.get(form) ?? stampsFor(look, radius * sketch.camera.scale, strokeWidth);
+    stamps.set(form, stamp);
+    if (stamp.line) sketch.stamp(paint.line, { x: x - radius, y }, stamp.line);
+    if (stamp.solid) sketch.stamp(paint.solid, { x: x - radius, y }, stamp.solid);
   };
 }

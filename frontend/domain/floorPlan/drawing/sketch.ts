@@ -1,6 +1,6 @@
-import { type Camera, toScreen } from '../camera';
+import { type Camera, type ScreenPoint, toScreen } from '../camera';
 import { type Box, boxAround, fromFrame, type RoomPoint, type Shape, shapeOf } from '../geometry';
-import { FIGURES, figuresWidth, GLYPH_UNITS, placeGlyph } from './glyphs';
+import { FIGURES, figuresWidth, GLYPH_UNITS, scaleGlyph } from './glyphs';
 import { type IconName, ICONS } from './icons';
 import type { Paint, PathPrimitive, Primitive } from './primitives';
 import { LINE_HEIGHT, textWidth } from './textWidth';
@@ -10,7 +10,14 @@ const BASELINE_DROP = 0.35;
 /** A figure's glyph, in ems, to be as high as a font's. */
 const FIGURE_SIZE = 0.88;
 
-const tenths = (value: number): number => Math.round(value * 10) / 10;
+export const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+/** A circle from its leftmost point. One that runs against the clock cuts a hole in a figure of the same paint. */
+export function ringFromLeft(radius: number, isClockwise = true): string {
+  const r = tenths(radius);
+  const half = `a${r} ${r} 0 1 ${Number(isClockwise)}`;
+  return `${half} ${2 * r} 0${half} ${-2 * r} 0z`;
+}
 
 export interface TextStyle {
   /** In points. */
@@ -27,6 +34,7 @@ export class Sketch {
   readonly primitives: Primitive[] = [];
   private readonly paths = new Map<Paint, PathPrimitive>();
   private readonly glyphPaints = new Map<string, Paint>();
+  private readonly scaledGlyphs = new Map<string, Map<number, string>>();
 
   constructor(readonly camera: Camera) {}
 
@@ -39,15 +47,13 @@ export class Sketch {
     this.add(paint, `M${points.map((point) => this.at(point)).join('L')}`);
   }
 
-  circle(paint: Paint, centre: RoomPoint, radius: number, sweep: 0 | 1 = 1): void {
-    const r = tenths(radius * this.camera.scale);
-    const start = this.at({ x: centre.x - radius, y: centre.y });
-    this.add(paint, `M${start}a${r} ${r} 0 1 ${sweep} ${2 * r} 0a${r} ${r} 0 1 ${sweep} ${-2 * r} 0z`);
+  circle(paint: Paint, centre: RoomPoint, radius: number): void {
+    this.stamp(paint, { x: centre.x - radius, y: centre.y }, ringFromLeft(radius * this.camera.scale));
   }
 
-  /** Cuts a disc out of a figure of the same paint. Figures run clockwise, and this the other way. */
-  hole(paint: Paint, centre: RoomPoint, radius: number): void {
-    this.circle(paint, centre, radius, 0);
+  /** Relative path data, in points, from a place in the room. What repeats is written out once, and stamped. */
+  stamp(paint: Paint, start: RoomPoint, d: string): void {
+    this.add(paint, `M${this.at(start)}${d}`);
   }
 
   polygon(paint: Paint, corners: readonly RoomPoint[]): void {
@@ -77,7 +83,7 @@ export class Sketch {
   /** An upright icon, `size` points wide, whose `weight` is in the units of its glyph. */
   icon(name: IconName, centre: RoomPoint, size: number, stroke: string, weight = 1.8): void {
     const paint = this.glyphPaint(name, stroke, (weight * size) / GLYPH_UNITS);
-    this.add(paint, placeGlyph(ICONS[name], toScreen(this.camera, centre), size));
+    this.glyph(paint, ICONS[name], toScreen(this.camera, centre), size);
   }
 
   /** Digits and slashes, as strokes. */
@@ -87,7 +93,7 @@ export class Sketch {
     let start = left - (figuresWidth(text) * size) / 2;
     for (const figure of text) {
       const width = figuresWidth(figure) * size;
-      this.add(paint, placeGlyph(FIGURES[figure], { left: start + width / 2, top }, size * FIGURE_SIZE));
+      this.glyph(paint, FIGURES[figure], { left: start + width / 2, top }, size * FIGURE_SIZE);
       start += width;
     }
   }
@@ -115,6 +121,13 @@ export class Sketch {
     this.shape({ fill: patch }, shapeOf(box), em / 3);
     this.text(text, centre, style);
     return box;
+  }
+
+  private glyph(paint: Paint, glyph: string, { left, top }: ScreenPoint, size: number): void {
+    const sizes = this.scaledGlyphs.get(glyph) ?? new Map<number, string>();
+    const d = sizes.get(size) ?? scaleGlyph(glyph, size);
+    this.scaledGlyphs.set(glyph, sizes.set(size, d));
+    this.add(paint, `M${tenths(left - size / 2)} ${tenths(top - size / 2)}${d}`);
   }
 
   private glyphPaint(name: string, stroke: string, width: number): Paint {

@@ -11,7 +11,8 @@ import { foldedName, foldText, fullName, searchFor, sortedByName } from '../../g
 export function guestFinder(doc: EventDocument, t: Translate): (query: string) => Guest[] {
   const folded = new Map<string, string>();
   const fold = (text: string): string => folded.get(text) ?? folded.set(text, foldText(text)).get(text) ?? '';
-  const entries = doc.guests.map((guest) => {
+  const named = doc.guests.map((guest) => ({ guest, name: fullName(guest) }));
+  const entries = sortedByName(named, t.language).map(({ guest }) => {
     const details = [
       byId(doc.groups).get(guest.groupId ?? '')?.name,
       ...guest.circleIds.map((id) => byId(doc.circles).get(id)?.name),
@@ -23,19 +24,12 @@ export function guestFinder(doc: EventDocument, t: Translate): (query: string) =
     const own = foldedName(guest);
     return { guest, own, all: [own, ...details.flatMap((text) => (text ? fold(text) : []))].join(' ') };
   });
-  const inOrder = (found: typeof entries): Guest[] =>
-    sortedByName(
-      found.map(({ guest }) => ({ guest, name: fullName(guest) })),
-      t.language,
-    ).map(({ guest }) => guest);
 
   return (query) => {
     const matches = searchFor(query);
-    const byName = entries.filter(({ own }) => matches(own));
-    const named = new Set(byName);
-    return [
-      ...inOrder(byName),
-      ...inOrder(entries.filter((entry) => !named.has(entry) && matches(entry.all))),
-    ];
+    const found = entries.filter(({ all }) => matches(all));
+    return [...found.filter(({ own }) => matches(own)), ...found.filter(({ own }) => !matches(own))].map(
+      ({ guest }) => guest,
+    );
   };
 }
