@@ -111,9 +111,9 @@ test('in People a swipe pans, even from a guest, and holding a table offers Room
   await expect(button(page, 'Undo')).toBeDisabled();
 
   await fingers.down(await onScreen(page, tables[0]));
-  await expect(toast(page)).toContainText('Table 1 stays put in People.');
+  await expect(toast(page)).toContainText('To move Table 1, switch to Room.');
   await fingers.up();
-  await button(page, 'Move it in Room').tap();
+  await button(page, 'Switch').tap();
   await expect(button(page, 'Nudge left')).toBeVisible();
   await page.reload();
   await expect(mode(page, 'Room')).toBeChecked();

@@ -70,7 +70,7 @@ export function RoomPlanScreen(): ReactElement {
   const closeUp = useCloseUp(doc, state, frame);
   useFraming(camera, state, closeUp, refits);
   usePlanKeys(doc, mode === 'room' && focus?.on === 'item' ? (subject?.item ?? null) : null, camera);
-  const { onTap, onHoldItem, onLand } = usePlanTaps(doc, camera, state);
+  const { onTap, onHoldItem, onLand } = usePlanTaps(doc, camera, state, closeUp);
   const carry = useCarry(doc, camera, onLand);
 
   const colourBy = usePreferences(({ chosen }) => chosen.colourBy);

@@ -2,6 +2,7 @@ import { useSeatingActions } from '@/components/seating';
 import { seatedAt } from '@/domain/event/lookup';
 import type { EventDocument, Guest } from '@/domain/event/schema';
 import { aim, middleOf } from '@/domain/floorPlan/camera';
+import type { CloseUp } from '@/domain/floorPlan/drawing/closeUp';
 import { DETAIL } from '@/domain/floorPlan/drawing/view';
 import type { Hit } from '@/domain/floorPlan/hitTest';
 import { findItem, itemName } from '@/domain/floorPlan/items';
@@ -10,6 +11,7 @@ import { useT } from '@/hooks/useT';
 import { showToast } from '@/stores/toast';
 
 import type { PlanCamera } from './canvas/useCamera';
+import { isStillClose } from './canvas/useCloseUp';
 import { focusOnNewChair, focusOnTable } from './focus';
 import { swapNames } from './itemActions';
 import type { PlanState } from './usePlanState';
@@ -23,7 +25,12 @@ export interface PlanTaps {
   onLand: (guests: readonly Guest[], landing: Landing) => Promise<void>;
 }
 
-export function usePlanTaps(doc: EventDocument, camera: PlanCamera, state: PlanState): PlanTaps {
+export function usePlanTaps(
+  doc: EventDocument,
+  camera: PlanCamera,
+  state: PlanState,
+  closeUp: CloseUp | null,
+): PlanTaps {
   const { mode, focus, subject, setFocus, setMode } = state;
   const t = useT();
   const { seat, swap, unseat, swapTables } = useSeatingActions();
@@ -90,7 +97,8 @@ export function usePlanTaps(doc: EventDocument, camera: PlanCamera, state: PlanS
     if (!isDone) return;
     // A close-up goes with the guest, so that the next move can follow.
     const table = landing.kind === 'unseat' ? subject?.item : landing.table;
-    if (table && (focus?.on === 'item' || focus?.on === 'chair')) setFocus(focusOnTable(table.id));
+    if (table && (focus?.on === 'item' || focus?.on === 'chair'))
+      setFocus(isStillClose(closeUp, camera.heading()) ? focusOnTable(table.id) : null);
     else if (focus?.on === 'tray') setFocus({ on: 'tray', guestIds: [] });
     else if (focus?.on === 'move' || focus?.on === 'swap') setFocus(null);
   }

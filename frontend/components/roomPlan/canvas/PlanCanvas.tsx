@@ -29,6 +29,7 @@ import type { PlanMode } from '../usePlanState';
 import { type InHand, ItemInHand } from './HeldItem';
 import { InRoom, PlanPicture } from './PlanPicture';
 import type { PlanCamera } from './useCamera';
+import { isStillClose } from './useCloseUp';
 import { useFingers } from './useFingers';
 import { useHold } from './useHold';
 import { useLatest } from './useLatest';
@@ -52,9 +53,6 @@ interface PlanCanvasProps {
   /** A screen reader's double tap. */
   onActivate: () => void;
 }
-
-/** Zoomed out past this share of a close-up's scale, the planner is looking at the room again. */
-const STILL_CLOSE = 0.8;
 
 export function PlanCanvas(props: PlanCanvasProps): ReactElement {
   const { doc, mode, camera, carry, subject, closeUp, colouring, marks, people } = props;
@@ -151,10 +149,10 @@ export function PlanCanvas(props: PlanCanvasProps): ReactElement {
     if (width === 0 || height === 0) return;
     setCanvas((last) => ({ width, height: width === last.width ? Math.max(height, last.height) : height }));
     if (width !== limits.frame.width || height !== limits.frame.height) props.onFrame({ width, height });
-    view.current?.measureInWindow((left, top) => carry.origin.set({ left, top }));
+    view.current?.measure((_x, _y, _width, _height, left, top) => carry.origin.set({ left, top }));
   }
 
-  const isClose = closeUp && drawn && drawn.scale >= closeUp.scale * STILL_CLOSE;
+  const isClose = drawn !== null && isStillClose(closeUp, drawn);
   const { selection } = currentStage;
   function drawExtras(picture: Camera): Primitive[] {
     if (inHand) return drawTrace(inHand.item, picture, colours);

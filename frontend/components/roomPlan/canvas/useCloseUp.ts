@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { EventDocument } from '@/domain/event/schema';
-import type { ScreenPoint } from '@/domain/floorPlan/camera';
+import type { Camera, ScreenPoint } from '@/domain/floorPlan/camera';
 import { type CloseUp, closeUpOf } from '@/domain/floorPlan/drawing/closeUp';
 import type { Size } from '@/domain/floorPlan/geometry';
 import { isTable } from '@/domain/floorPlan/items';
@@ -9,6 +9,10 @@ import { space } from '@/theme';
 
 import type { PlanState } from '../usePlanState';
 import { CONTROLS_HEIGHT } from './useCamera';
+
+/** A planner who has zoomed out from a close-up is looking at the room again. */
+export const isStillClose = (closeUp: CloseUp | null, { scale }: Camera): boolean =>
+  closeUp !== null && scale >= 0.8 * closeUp.scale;
 
 /** The canvas, but for its buttons and a hair round its edges. */
 export function closeUpPart({ width, height }: Size): ScreenPoint & Size {

@@ -23,7 +23,7 @@ export function drawNameTags(
   const em = sketch.span(size);
   const patch = { fill: colours.floor, fillOpacity: 0.9 };
   const line = { stroke: colours.emptyChair, strokeWidth: 1 };
-  if (onPatches) for (const { shape } of tags) sketch.shape(patch, shape, em / 3);
+  if (onPatches) for (const { shape, isOnTop } of tags) if (!isOnTop) sketch.shape(patch, shape, em / 3);
   for (const { lines, shape, leader } of tags) {
     if (leader) sketch.line(line, ...leader);
     lines.forEach((text, index) => {

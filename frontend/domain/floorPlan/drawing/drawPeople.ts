@@ -70,6 +70,7 @@ function drawTies(
   view: PlanView,
 ): void {
   const radius = ringRadius(sketch);
+  const ways = new Set<string>();
   const badges: [Tie['kind'], RoomPoint][] = [];
   for (const { kind, guest, place } of ties) {
     const stroke = view.colours[TIE_INKS[kind]];
@@ -81,7 +82,9 @@ function drawTies(
       x: from.chair.x + ((spot.x - from.chair.x) * away) / length,
       y: from.chair.y + ((spot.y - from.chair.y) * away) / length,
     });
-    if ((to?.table ?? place) !== from.table && length > 2 * radius) {
+    const way = `${kind} ${(to?.table ?? place)?.id}`;
+    if ((to?.table ?? place) !== from.table && length > 2 * radius && !ways.has(way)) {
+      ways.add(way);
       const line = {
         stroke,
         strokeWidth: 1.5,

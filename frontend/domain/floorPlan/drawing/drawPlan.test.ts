@@ -6,6 +6,7 @@ import { planColours } from '@/theme/plan';
 
 import { fullName } from '../../guests/names';
 import { aim, fitCamera, middleOf, toScreen } from '../camera';
+import { colouringBy } from '../colouring';
 import { disc, fromFrame, gapBetween } from '../geometry';
 import { hitTest } from '../hitTest';
 import { planBounds } from '../items';
@@ -199,6 +200,19 @@ test('a chair can be tapped wherever it is drawn', () => {
     }),
     SEEDED,
   );
+});
+
+test('from afar a table bears the shape of its main circle, and not only its colour', () => {
+  const doc = buildEvent({
+    circles: [{}, {}],
+    tables: [{}],
+    guests: seated(5, (index) => ({ circleIds: [index ? 'c2' : 'c1'] })),
+  });
+  const drawing = draw(doc, 0.1, { colouring: colouringBy(doc, 'circle', translator('en')) });
+  const [first, second] = colours.categories;
+  expect(drawing.primitives.map(({ stroke }) => stroke)).toEqual(expect.arrayContaining([first, second]));
+  expect(pathIn(drawing, first)).toBeUndefined();
+  expect(pathIn(drawing, second).d.match(/l/g)).toHaveLength(2);
 });
 
 test('dots differ in shape, not only in colour', () => {

@@ -1,12 +1,14 @@
 import { groupBy, guestsByTable } from '../../event/lookup';
 import type { Guest, Table } from '../../event/schema';
 import { chairsAt } from '../chairs';
+import { categoriesAmong } from '../colouring';
 import { clamp, fromFrame, type RoomPoint, type Shape } from '../geometry';
 import { topsOf } from '../items';
 import type { Pen } from '../shapes/unit';
 import { CHAIR, drawTop } from '../tableLayout';
 import { drawChairs, lookOf } from './drawChairs';
-import { inkOf } from './looks';
+import { shoulderOf } from './drawMarks';
+import { dotPainter, inkOf, PLAIN_LOOK } from './looks';
 import type { Paint } from './primitives';
 import type { Sketch } from './sketch';
 import { lineWeight, type PlanView, showsChairs, surfaceOf } from './view';
@@ -35,6 +37,30 @@ function drawRims(sketch: Sketch, tables: readonly Table[], guests: readonly Gue
       drawRimPart(sketch, paint, surface, filled / whole, (filled + length) / whole);
       filled += length;
     }
+  }
+}
+
+/** A rim is colour alone, so each table also bears the dot of the category that most of its guests are in. */
+function drawEmblems(
+  sketch: Sketch,
+  tables: readonly Table[],
+  guests: readonly Guest[],
+  view: PlanView,
+): void {
+  const { colouring, colours, camera } = view;
+  if (!colouring?.categories.some(({ look }) => typeof look.ink === 'number')) return;
+  const radius = sketch.span(clamp(camera.scale * 40, 2.5, 5.5));
+  const ground = { fill: colours.floor };
+  const drawDot = dotPainter(sketch, colours, radius, 1);
+  for (const table of tables) {
+    const looks = categoriesAmong(colouring, guestsByTable(guests).get(table.id) ?? []).map(
+      ({ category }) => category.look,
+    );
+    const look = looks.find((one) => one !== PLAIN_LOOK);
+    if (!look) continue;
+    const at = shoulderOf(surfaceOf(table, camera.scale), -1);
+    sketch.circle(ground, at, radius * 1.35);
+    drawDot(look, at);
   }
 }
 
@@ -72,4 +98,5 @@ export function drawTables(
     if (topsOf(table).length > 1) drawTop(pen, table);
     else pen.shape(surfaceOf(table, scale));
   drawRims(sketch, far, guests, view);
+  drawEmblems(sketch, far, guests, view);
 }

@@ -12,13 +12,13 @@ const around = (times: number, points: RoomPoint[]): RoomPoint[] =>
 
 /** Outlines about as large to the eye as a disc of radius 1. */
 const OUTLINES = {
-  triangle: pairs(0, -1.1, 1.1, 0.8, -1.1, 0.8),
+  triangle: pairs(0, -1.1, 1, 0.68, -1, 0.68),
   square: around(4, pairs(0.84, 0.84)),
   star: around(5, pairs(0, -1.25, 0.35, -0.48)),
   diamond: around(4, pairs(0, -1.15)),
   cross: around(4, pairs(-0.4, -1.05, 0.4, -1.05, 0.4, -0.4)),
-  wedge: pairs(0, 1.1, -1.1, -0.8, 1.1, -0.8),
-  hourglass: around(2, pairs(-0.95, -0.9, 0.95, -0.9, 0.35, 0)),
+  wedge: pairs(0, 1.1, -1, -0.68, 1, -0.68),
+  hourglass: around(2, pairs(-0.85, -0.82, 0.85, -0.82, 0.32, 0)),
 };
 
 type Outline = keyof typeof OUTLINES;

@@ -13,7 +13,7 @@ import type { CloseUp } from './closeUp';
 import type { PlanColours } from './primitives';
 
 /** The scales, in points a centimetre, from which the screen shows more. From `fingerWide`, a chair is hard to miss. */
-export const DETAIL = { dots: 0.17, fingerWide: 0.28, names: 0.6 };
+export const DETAIL = { dots: 0.145, fingerWide: 0.28, names: 0.6 };
 
 /** A dinner's few tables have bare floor round them, so their names show from further off. */
 export const namesFromScale = (tableCount: number): number => (tableCount <= 3 ? 0.25 : DETAIL.names);
@@ -52,7 +52,7 @@ export interface PlanView {
 const dotsFromScale = cachedBy((table: Table): number => {
   const edges = edgesOf(table);
   const isOneRow = edges.length === 1 && !edges[0].joinsNext;
-  return isOneRow || topsOf(table).length > 1 ? DETAIL.dots / 2 : DETAIL.dots;
+  return isOneRow || topsOf(table).length > 1 ? 0.6 * DETAIL.dots : DETAIL.dots;
 });
 
 /** What is drawn can be tapped, so the drawing and the hit test both ask this. */
