@@ -246,7 +246,7 @@ export const autoSeat = {
     changed: { one: '%{count} table changes', other: '%{count} tables change' },
     hint: 'Tap a table to see who sits there.',
     show: 'Room',
-    list: 'All tables',
+    list: 'List',
   },
   party: {
     keep: 'Keep at %{table}',

@@ -257,7 +257,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     changed: { one: 'Cambia %{count} mesa', other: 'Cambian %{count} mesas' },
     hint: 'Toca una mesa para ver quién se sienta.',
     show: 'Sala',
-    list: 'Todas las mesas',
+    list: 'Lista',
   },
   party: {
     keep: 'Dejar en %{table}',
@@ -287,7 +287,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     at: 'Intercambiar con alguien de %{table}',
     party: 'Intercambiar %{names} con…',
     partyHint: 'Se intercambian los sitios. Nadie más cambia de mesa.',
-    table: 'Intercambiar con otra mesa',
+    table: 'Intercambiar la mesa',
     tableHint: 'Todos los de las dos mesas se intercambian.',
     nobody: 'No hay con quién intercambiar.',
   },

@@ -257,7 +257,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     changed: { one: '%{count} table change', other: '%{count} tables changent' },
     hint: 'Touchez une table pour voir ses invités.',
     show: 'Salle',
-    list: 'Toutes les tables',
+    list: 'Liste',
   },
   party: {
     keep: 'Garder à %{table}',
@@ -290,7 +290,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     at: 'Échanger avec quelqu’un de %{table}',
     party: 'Échanger %{names} avec…',
     partyHint: 'Ils échangent leurs places. Personne d’autre ne change de table.',
-    table: 'Échanger avec une autre table',
+    table: 'Échanger toute la table',
     tableHint: 'Tous les invités des deux tables permutent.',
     nobody: 'Personne avec qui échanger.',
   },

@@ -202,7 +202,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     changed: { other: '%{count} 桌有变动' },
     hint: '点按桌子可查看该桌宾客。',
     show: '平面图',
-    list: '所有桌',
+    list: '列表',
   },
   party: {
     keep: '留在%{table}',

@@ -49,7 +49,7 @@ function Names({ households, colouring }: { households: CardName[][]; colouring:
         return (
           <Fragment key={guest.id}>
             {index > 0 && '\u00a0 '}
-            <Span style={[styles.dot, { color }]}>{'•\u00a0'}</Span>
+            <Span style={[styles.dot, { color }]}>{'●\u00a0'}</Span>
             {household.map(nameOf)}
           </Fragment>
         );
@@ -71,13 +71,13 @@ function Card({ content, colouring, onPress }: TableCardProps): ReactElement {
   const guests = households.flat().map(({ guest }) => guest);
   const circles = categoriesAmong(colouring, reservedFor === null ? guests : [])
     .map(({ category }) => category)
-    .filter(isCircle)
-    .slice(0, MOST_CIRCLES);
+    .filter(isCircle);
+  const named = circles.slice(0, circles.length > MOST_CIRCLES ? MOST_CIRCLES - 1 : undefined);
   const spoken = [
     table.name,
     t('autoSeat.occupancy', { taken: guests.length, seats: table.seats }),
     ...(reservedFor === null ? [] : [t('autoSeat.list.reserved', { circle: reservedFor })]),
-    ...circles.map(({ label }) => label),
+    ...named.map(({ label }) => label),
     ...guests.map((guest) => [fullName(guest), ...guestNotes(guest, t)].join(' ')),
   ];
   return (
@@ -101,7 +101,7 @@ function Card({ content, colouring, onPress }: TableCardProps): ReactElement {
               </Text>
             </Row>
           )}
-          {circles.map(({ key, look, label }) => (
+          {named.map(({ key, look, label }) => (
             <Row key={key} gap="xs" style={styles.circle}>
               <Swatch look={look} size={12} />
               <Text variant="meta" tone="quiet" numberOfLines={1}>
@@ -109,6 +109,11 @@ function Card({ content, colouring, onPress }: TableCardProps): ReactElement {
               </Text>
             </Row>
           ))}
+          {circles.length > named.length && (
+            <Text variant="meta" tone="quiet">
+              {`+${t.number(circles.length - named.length)}`}
+            </Text>
+          )}
         </Row>
         <Text variant="meta" tone={guests.length > table.seats ? 'danger' : 'quiet'} style={styles.count}>
           {`${t.number(guests.length)}/${t.number(table.seats)}`}
@@ -141,5 +146,5 @@ const useStyles = themedStyles((colors) => ({
   circle: { flexShrink: 1 },
   count: { flexShrink: 0, paddingTop: 1 },
   news: { fontWeight: '600', color: colors.action },
-  dot: { fontWeight: '700' },
+  dot: { fontSize: 12 },
 }));

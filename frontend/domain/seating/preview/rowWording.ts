@@ -46,8 +46,9 @@ export function describeMotive(motive: Motive, row: PartyRow, doc: EventDocument
     case 'closesUp':
       return t('autoSeat.motive.closesUp');
     case 'makesRoom': {
-      const titles = motive.rows.map((other) => rowTitle(other, t));
-      return t('autoSeat.motive.makesRoom', { count, names: t.list(titles, MOST_NAMED) });
+      const groups = new Set(motive.rows.map(({ guests, group }) => guests.length > 1 && group));
+      const titles = motive.rows.map((other) => (other.group && groups.has(other.group) ? other.group.name : rowTitle(other, t)));
+      return t('autoSeat.motive.makesRoom', { count, names: t.list([...new Set(titles)], MOST_NAMED) });
     }
   }
 }
