@@ -1,6 +1,5 @@
 import { memo, type ReactElement, useCallback, useMemo } from 'react';
 
-import type { IconName } from '@/components/ui';
 import { guestNames } from '@/domain/event/naming';
 import { causeOfConcern, type Concern, remediesForConcern } from '@/domain/seating/preview/concerns';
 import { changesOf, partyRows } from '@/domain/seating/preview/diff';
@@ -8,25 +7,12 @@ import type { Preview } from '@/domain/seating/preview/preview';
 import { shortcutsFor } from '@/domain/seating/preview/shortcuts';
 import { describeCause, type Remedy } from '@/domain/seating/remedies';
 import { partiesIn } from '@/domain/seating/remedies/parties';
-import { describeFinding, type Finding } from '@/domain/seating/rules';
+import { describeFinding } from '@/domain/seating/rules';
 import { useT } from '@/hooks/useT';
-import type { Tone } from '@/theme';
 
 import { FindingCard } from '../FindingCard';
+import { FINDING_LOOKS } from '../findingLooks';
 import type { OpenSheet } from '../sheets/types';
-
-const LOOKS: Record<Finding['kind'], { icon: IconName; tone: Tone }> = {
-  overfull: { icon: 'alert-circle', tone: 'danger' },
-  separation: { icon: 'flash', tone: 'danger' },
-  outsider: { icon: 'ribbon', tone: 'danger' },
-  unseated: { icon: 'person', tone: 'danger' },
-  split: { icon: 'git-branch', tone: 'warning' },
-  wish: { icon: 'heart-dislike', tone: 'warning' },
-  reservation: { icon: 'ribbon', tone: 'warning' },
-  child: { icon: 'happy-outline', tone: 'action' },
-  stranded: { icon: 'help-circle-outline', tone: 'action' },
-  thin: { icon: 'ellipse-outline', tone: 'action' },
-};
 
 interface CardProps {
   preview: Preview;
@@ -53,7 +39,7 @@ export const ConcernCard = memo(function ConcernCard(props: ConcernCardProps): R
   const namesPeople = isShortage || finding.kind === 'thin' || guests.length > 3;
   return (
     <FindingCard
-      {...LOOKS[finding.kind]}
+      {...FINDING_LOOKS[finding.kind]}
       title={
         isShortage
           ? t('autoSeat.concerns.unseated', { count: guests.length })

@@ -47,7 +47,9 @@ export function describeMotive(motive: Motive, row: PartyRow, doc: EventDocument
       return t('autoSeat.motive.closesUp');
     case 'makesRoom': {
       const groups = new Set(motive.rows.map(({ guests, group }) => guests.length > 1 && group));
-      const titles = motive.rows.map((other) => (other.group && groups.has(other.group) ? other.group.name : rowTitle(other, t)));
+      const titles = motive.rows.map((other) =>
+        other.group && groups.has(other.group) ? other.group.name : rowTitle(other, t),
+      );
       return t('autoSeat.motive.makesRoom', { count, names: t.list([...new Set(titles)], MOST_NAMED) });
     }
   }

@@ -89,6 +89,11 @@ describe('the verdict', () => {
     expect(verdictOf(previewOf(doc), t).summary).toBe('Everyone with friends or family here sits with some.');
   });
 
+  test('does not count a guest with no chair as seated', () => {
+    const doc = buildEvent({ guests: [...at('t1', times(2)), {}], tables: [{ seats: 1, locked: true }, {}] });
+    expect(verdictOf(previewOf(doc), t).headline).toBe('2 of 3 guests have a seat');
+  });
+
   test('calls a table spare only when everyone has a seat', () => {
     const sizes = [{ seats: 2 }, { seats: 1 }];
     const couple = { tables: sizes, groups: times(1), guests: times(2, () => ({ groupId: 'f1' })) };

@@ -3,6 +3,7 @@ import type { Translate } from '@/locales';
 import { byId, cachedBy, groupBy, guestsByGroup, guestsByTable } from '../../event/lookup';
 import { sentences, tableNames } from '../../event/naming';
 import type { EventDocument } from '../../event/schema';
+import { countGuests } from '../../guests/counts';
 import { listWishes } from '../../wishes/listing';
 import { closureOf, idsOf } from '../constraints';
 import { countUnseated } from '../remedies/outcome';
@@ -30,10 +31,8 @@ function headline(preview: Preview, t: Translate): string {
     return t(`autoSeat.verdict.${isSplit ? 'apart' : 'together'}`, { group: group.name });
   }
   if (!changesEvent(preview)) return t('autoSeat.verdict.unchanged');
-  const unseated = countUnseated(after);
-  if (unseated === 0) return t('autoSeat.setup.allSeated');
-  const seated = after.guests.filter((guest) => guest.tableId !== null).length;
-  return t('autoSeat.verdict.partly', { seated, total: seated + unseated });
+  const { seated, attending: total } = countGuests(after);
+  return seated === total ? t('autoSeat.setup.allSeated') : t('autoSeat.verdict.partly', { seated, total });
 }
 
 export const everyoneKnowsSomeone = cachedBy((doc: EventDocument): boolean =>

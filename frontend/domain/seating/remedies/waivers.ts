@@ -3,8 +3,10 @@ import type { Translate } from '@/locales';
 import { addToCircle, reserveTable } from '../../circles/edits';
 import { makeCircleOfGroup, outgrowsTables } from '../../circles/fromGroup';
 import { groupNames, guestNames, tableNames } from '../../event/naming';
+import { Refusal } from '../../event/refusal';
 import type { Edit, EventDocument, Group } from '../../event/schema';
 import { setKeepTogether } from '../../guests/groups';
+import { deleteSeparation } from '../../guests/separations';
 import { deleteWishes } from '../../wishes/edits';
 import { describeSeparation, describeWish } from '../../wishes/wording';
 import { idsOf } from '../constraints';
@@ -52,10 +54,7 @@ function waiversOf({ plan, t }: Situation, finding: Finding): Waiver[] {
           kind: 'dropSeparation',
           action: t('autoSeat.remedy.dropSeparation'),
           title: t('autoSeat.choice.drop', { what: describeSeparation(plan, finding.separation, t) }),
-          edit: (doc) => ({
-            ...doc,
-            separations: doc.separations.filter(({ id }) => id !== finding.separation.id),
-          }),
+          edit: (doc) => deleteSeparation(doc, finding.separation.guestAId, finding.separation.guestBId),
         },
       ];
     case 'outsider': {
@@ -86,7 +85,15 @@ const releasing = (tables: EventDocument['tables'], t: Translate): Waiver => ({
 export function byAskingLess(situation: Situation): Attempt[] {
   const { plan, findings } = situation;
   if (findings.length > 1) return [];
-  return waiversOf(situation, findings[0]).map((waiver) => ({ ...waiver, after: waiver.edit(plan) }));
+  return waiversOf(situation, findings[0]).flatMap((waiver) => {
+    try {
+      return { ...waiver, after: waiver.edit(plan) };
+    } catch (error) {
+      // One that would pass a limit, such as that on circles, is no remedy.
+      if (error instanceof Refusal) return [];
+      throw error;
+    }
+  });
 }
 
 /** One answer for all the splits that no seating avoids; null unless there are several. */
