@@ -16,10 +16,14 @@ export async function readPicked(asset: DocumentPickerAsset, mostBytes: number):
   }
 }
 
-/** Writes JSON text to a file of that name and opens the share dialog. */
-export async function shareText(fileName: string, json: string): Promise<void> {
+const JSON_TYPE = { mimeType: 'application/json', UTI: 'public.json' };
+const CSV_TYPE = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+
+/** Writes JSON or CSV text to a file of that name and opens the share dialog. */
+export async function shareText(fileName: string, text: string): Promise<void> {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  // As bytes, so that no conversion of the string can drop a byte-order mark.
+  file.write(new TextEncoder().encode(text));
+  await shareAsync(file.uri, fileName.endsWith('.csv') ? CSV_TYPE : JSON_TYPE);
 }

@@ -17,7 +17,7 @@ jest.mock('expo-file-system', () => ({
       size: uri.startsWith('content://cloud') ? 0 : (mockDisk.get(uri)?.length ?? 0),
       bytes: async () => mockDisk.get(uri) ?? Promise.reject(new Error('No such file')),
       create: () => mockDisk.set(uri, ''),
-      write: (text) => mockDisk.set(uri, text),
+      write: (bytes) => mockDisk.set(uri, Buffer.from(bytes).toString()),
       delete: () => mockDisk.delete(uri),
     };
   },
@@ -69,6 +69,9 @@ test('text is shared as a named file', async () => {
     mimeType: 'application/json',
     UTI: 'public.json',
   });
+  await shareText('Guests.csv', '\ufeffName');
+  expect(mockDisk.get('file:///cache/Guests.csv')).toBe('\ufeffName');
+  expect(shareAsync.mock.lastCall[1].mimeType).toBe('text/csv');
 });
 
 test.each([
