@@ -82,6 +82,7 @@ export function textOrder(language: Language): (a: string, b: string) => number 
   const collator = collators.get(language) ?? new Intl.Collator(language, { numeric: true });
   collators.set(language, collator);
   return (a, b) => {
+    if (a < '\u3400' && b < '\u3400') return collator.compare(a, b);
     const initialA = pinyinInitial(a);
     const initialB = pinyinInitial(b);
     if (initialA && initialB) return pinyinOrder(a, b);
