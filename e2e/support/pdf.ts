@@ -28,7 +28,8 @@ export async function capturePrintHtml(page: Page, action: () => Promise<unknown
         document.removeEventListener('load', intercept, true);
         const frame = target.contentWindow!;
         frame.print = () => {
-          resolve(`<!DOCTYPE html>${frame.document.documentElement.outerHTML}`);
+          // A long document's last pages are added to the frame after it has loaded.
+          resolve(`${target.srcdoc.split('<body>')[0]}${frame.document.body.outerHTML}</html>`);
           frame.dispatchEvent(new Event('afterprint'));
         };
       };
