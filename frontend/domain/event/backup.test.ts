@@ -25,16 +25,18 @@ const seated = buildEvent({
 const withSecondGuest = (change) =>
   writeBackup([{ ...seated, guests: [seated.guests[0], { ...seated.guests[1], ...change }] }]);
 
-describe('what version 1 stored opens whole', () => {
+const withWish = (wish) => writeBackup([{ ...seated, wishes: [{ id: 'w1', eventId: 'event', ...wish }] }]);
+
+describe.each([1, 2])('what version %i stored opens whole', (version) => {
   test('a backup', () => {
-    const file = fixture('backup-v1.json');
+    const file = fixture(`backup-v${version}.json`);
     expect(readBackup(file)).toMatchObject(JSON.parse(`${file}`).events);
   });
 
   test('a stored document', () => {
-    const text = `${fixture('stored-event-v1.json')}`;
+    const text = `${fixture(`stored-event-v${version}.json`)}`;
     const { schemaVersion, ...stored } = JSON.parse(text);
-    expect(schemaVersion).toBe(1);
+    expect(schemaVersion).toBe(version);
     expect(readStoredEvent(text)).toMatchObject(stored);
   });
 });
@@ -75,6 +77,19 @@ test.each([
   ['a long name', withSecondGuest({ firstName: 'x'.repeat(121) }), 'limit of 120'],
   ['a repeated id', withSecondGuest({ id: 'g1' }), 'g1 is used twice'],
   ['a missing table', withSecondGuest({ tableId: 't9' }), 'g2 refers to something'],
+  ['a missing circle', withSecondGuest({ circleIds: ['c9'] }), 'g2 refers to something'],
+  ['31 circles for one guest', withSecondGuest({ circleIds: times(31, (n) => `c${n}`) }), 'limit of 30'],
+  [
+    'a wish about oneself',
+    withWish({ kind: 'beside', guestAId: 'g1', guestBId: 'g1' }),
+    'w1 names one guest twice',
+  ],
+  ['a wish that is nobody’s', withWish({ kind: 'near', placeId: 't1' }), 'does not say whose'],
+  [
+    'a wish about a missing place',
+    withWish({ kind: 'far', guestId: 'g1', placeId: 'e9' }),
+    'w1 refers to something',
+  ],
   ['half a seat', withSecondGuest({ seatIndex: null }), 'incomplete seat'],
   ['two on a chair', withSecondGuest({ seatIndex: 0 }), 'shares a chair'],
   [
