@@ -13,7 +13,7 @@ export type NewGuest = GuestChanges & Pick<Guest, 'firstName'> & { id?: string }
 
 /** The guest, to be known by that full name too. The first is kept longest, being most likely the spreadsheet's. */
 export function alsoKnownAs(guest: Guest, name: string): Guest {
-  const { otherNames = [] } = guest;
+  const otherNames = guest.otherNames ?? [];
   if (!name || [fullName(guest), ...otherNames].some((known) => foldText(known) === foldText(name)))
     return guest;
   return { ...guest, otherNames: [...otherNames.slice(0, MOST_OTHER_NAMES - 1), name] };

@@ -14,7 +14,7 @@ export const guestSchema = z.object({
   firstName: nameField,
   lastName: withDefault(z.string().max(LIMITS.nameLength), null),
   /** Full names that the guest had before, or has in a spreadsheet, by which an import knows them. */
-  otherNames: z.array(noteField).max(MOST_OTHER_NAMES).optional(),
+  otherNames: z.array(noteField).max(MOST_OTHER_NAMES).nullish(),
   groupId: withDefault(idField, null),
   circleIds: listOf(idField, LIMITS.circlesOfGuest).transform((ids) => [...new Set(ids)]),
   status: z.enum(STATUSES),
