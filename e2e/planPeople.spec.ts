@@ -3,9 +3,12 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { button, expect, openEvent, storedEvent, test, toast } from './support';
 import {
+  at,
   cameraAtRest,
   cameraNow,
+  expectSeats,
   Fingers,
+  heading,
   lift,
   middleOfBox,
   onScreen,
@@ -14,12 +17,7 @@ import {
   tapFloor,
 } from './support/plan';
 
-const at = (tableId, seatIndex, fields = {}) => ({ tableId, seatIndex, ...fields });
-const seats = async (page) =>
-  (await storedEvent(page)).guests.map(({ tableId, seatIndex }) => tableId && `${tableId}.${seatIndex}`);
-const expectSeats = (page, expected) => expect.poll(() => seats(page)).toEqual(expected);
 const chairOnScreen = (page, table, index) => onScreen(page, chairPositions(table)[index]);
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const mode = (page, name) => page.getByRole('radio', { name, exact: true });
 const canvas = (page) => page.getByRole('img', { name: /^Floor plan/ });
 const drawn = (page, text) => page.getByTestId('camera').getByText(text);

@@ -2,18 +2,13 @@ import { chairPositions } from '@/domain/floorPlan/tableLayout';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { button, dialog, expect, openEvent, storedEvent, test, toast } from './support';
-import { cameraAtRest, tapFloor } from './support/plan';
+import { at, cameraAtRest, expectSeats, heading, tapFloor } from './support/plan';
 
 const TABLES = [
   { x: 200, y: 200 },
   { x: 560, y: 200, seats: 4 },
 ];
-const at = (tableId, seatIndex, fields = {}) => ({ tableId, seatIndex, ...fields });
-const seats = async (page) =>
-  (await storedEvent(page)).guests.map(({ tableId, seatIndex }) => tableId && `${tableId}.${seatIndex}`);
-const expectSeats = (page, expected) => expect.poll(() => seats(page)).toEqual(expected);
 const tapChair = (page, table, index) => tapFloor(page, chairPositions(table)[index]);
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const pick = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name},`) }).tap();
 
 async function openPlan(page, parts, params?) {

@@ -1,7 +1,27 @@
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 import { type Camera, type ScreenPoint, toScreen } from '@/domain/floorPlan/camera';
 import type { RoomPoint } from '@/domain/floorPlan/geometry';
+
+import { storedEvent } from './storage';
+
+/** The fields of a guest on a chair. */
+export const at = (tableId: string, seatIndex: number, fields = {}): object => ({
+  tableId,
+  seatIndex,
+  ...fields,
+});
+
+/** Waits until the stored guests sit as given, each as "t1.0" or null. */
+export const expectSeats = (page: Page, expected: (string | null)[]): Promise<void> =>
+  expect
+    .poll(async () =>
+      (await storedEvent(page)).guests.map(({ tableId, seatIndex }) => tableId && `${tableId}.${seatIndex}`),
+    )
+    .toEqual(expected);
+
+export const heading = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('heading', { name, exact: true });
 
 /** The plan's camera in the window's own pixels, read from the page as it is drawn now. */
 export function cameraNow(page: Page): Promise<Camera> {
@@ -97,9 +117,9 @@ export class Fingers {
 }
 
 /** Rests a finger until the guests under it are lifted. */
-export async function lift(page: Page, at: ScreenPoint): Promise<Fingers> {
+export async function lift(page: Page, point: ScreenPoint): Promise<Fingers> {
   const fingers = await Fingers.on(page);
-  await fingers.down(at);
+  await fingers.down(point);
   await page.getByTestId('carried').waitFor();
   return fingers;
 }

@@ -123,7 +123,7 @@ export const roomPlan = {
   tray: {
     title: 'Seat guests',
     waiting: { one: '%{count} without a seat', other: '%{count} without a seat' },
-    hint: 'tap, or hold to drag',
+    hint: 'hold to drag',
     allSeated: 'Everyone has a seat.',
     noGuests: 'Add guests to your list first.',
   },
@@ -145,7 +145,7 @@ export const roomPlan = {
   reservedFor: 'For %{name}',
   carry: { hint: 'Drag to a chair or a table', swap: 'Swap with %{name}', unseat: 'Drop here to unseat' },
   swap: {
-    pick: 'Tap the other table',
+    pick: 'Tap the table to swap with',
     what: 'What to swap',
     guests: 'Their guests',
     names: 'Only their numbers',

@@ -130,7 +130,7 @@ export const roomPlan: Messages<'roomPlan'> = {
   tray: {
     title: 'Sentar invitados',
     waiting: { one: '%{count} sin asiento', other: '%{count} sin asiento' },
-    hint: 'toca, o mantén para arrastrar',
+    hint: 'mantén y arrastra',
     allSeated: 'Todos tienen asiento.',
     noGuests: 'Añade primero invitados a tu lista.',
   },
@@ -156,7 +156,7 @@ export const roomPlan: Messages<'roomPlan'> = {
     unseat: 'Suelta aquí para quitar el asiento',
   },
   swap: {
-    pick: 'Toca la otra mesa',
+    pick: 'Toca la mesa con la que intercambiar',
     what: 'Qué intercambiar',
     guests: 'Sus invitados',
     names: 'Solo sus números',

@@ -133,7 +133,7 @@ export const roomPlan: Messages<'roomPlan'> = {
   tray: {
     title: 'Placer les invités',
     waiting: { one: '%{count} sans place', other: '%{count} sans place' },
-    hint: 'touchez, ou maintenez pour glisser',
+    hint: 'appui long pour glisser',
     allSeated: 'Tout le monde a une place.',
     noGuests: 'Ajoutez d’abord des invités à votre liste.',
   },
@@ -159,7 +159,7 @@ export const roomPlan: Messages<'roomPlan'> = {
     unseat: 'Déposez ici pour libérer la place',
   },
   swap: {
-    pick: 'Touchez l’autre table',
+    pick: 'Touchez la table avec laquelle échanger',
     what: 'Qu’échanger',
     guests: 'Leurs invités',
     names: 'Leurs numéros seuls',

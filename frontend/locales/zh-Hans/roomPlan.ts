@@ -114,7 +114,7 @@ export const roomPlan: Messages<'roomPlan'> = {
   tray: {
     title: '安排宾客入座',
     waiting: { other: '%{count} 位未入座' },
-    hint: '点按，或长按拖动',
+    hint: '长按可拖动',
     allSeated: '所有人都已入座。',
     noGuests: '请先在名单中添加宾客。',
   },
@@ -136,7 +136,7 @@ export const roomPlan: Messages<'roomPlan'> = {
   reservedFor: '%{name}专用',
   carry: { hint: '拖到座位或餐桌上', swap: '与%{name}互换', unseat: '拖到此处取消座位' },
   swap: {
-    pick: '点按另一张餐桌',
+    pick: '点按要互换的餐桌',
     what: '互换内容',
     guests: '互换宾客',
     names: '只换桌号',

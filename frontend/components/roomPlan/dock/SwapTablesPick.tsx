@@ -26,7 +26,7 @@ function SwapNamesSheet({ table, onClose }: { table: Table; onClose: () => void 
   );
   return (
     <SearchSheet
-      title={t('seating.picker.swapWith', { name: table.name })}
+      title={table.name}
       subtitle={t('roomPlan.swap.namesHint')}
       searchLabel={t('seating.picker.searchTables')}
       emptyMessage={t('seating.picker.noOtherTable')}
@@ -56,11 +56,7 @@ export function SwapTablesPick({ table, what, setFocus }: SwapTablesPickProps): 
   const List = what === 'guests' ? SwapTablesSheet : SwapNamesSheet;
   const onClose = (): void => setFocus(null);
   return (
-    <SheetSurface
-      title={t('seating.picker.swapWith', { name: table.name })}
-      subtitle={t('roomPlan.swap.pick')}
-      onClose={onClose}
-    >
+    <SheetSurface title={table.name} subtitle={t('roomPlan.swap.pick')} onClose={onClose}>
       <ChipGroup
         hideLabel
         label={t('roomPlan.swap.what')}
