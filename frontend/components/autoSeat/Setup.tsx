@@ -2,23 +2,12 @@ import { type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MiniPlan } from '@/components/roomPlan/MiniPlan';
-import {
-  Button,
-  Card,
-  ChipGroup,
-  Divider,
-  Icon,
-  ListRow,
-  Row,
-  Screen,
-  Stack,
-  StatTile,
-  Text,
-} from '@/components/ui';
+import { Button, Card, ChipGroup, Divider, Icon, ListRow, Screen, Stack, Text } from '@/components/ui';
 import { byId, seatCount, seatedAt } from '@/domain/event/lookup';
 import type { EventDocument, Table } from '@/domain/event/schema';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { countGuests } from '@/domain/guests/counts';
+import { hasNoPlan } from '@/domain/seating/preview/preview';
 import type { RunOptions } from '@/domain/seating/preview/request';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -29,20 +18,20 @@ import { ModePicker } from './ModePicker';
 function Outlook({ doc }: { doc: EventDocument }): ReactElement {
   const t = useT();
   const { attending, unseated } = countGuests(doc);
-  const seats = seatCount(doc);
+  const figures = [
+    t('common.guests', { count: attending }),
+    t('common.seats', { count: seatCount(doc) }),
+    t('common.tables', { count: doc.tables.length }),
+  ];
   return (
     <Card>
       <Text role="heading" variant="title">
         {unseated > 0 ? t('autoSeat.setup.toSeat', { count: unseated }) : t('autoSeat.setup.allSeated')}
       </Text>
+      <Text bold>{figures.join(' · ')}</Text>
       <Text variant="small" tone="quiet">
         {t('autoSeat.setup.promise')}
       </Text>
-      <Row>
-        <StatTile inset label={t('autoSeat.setup.guests')} value={t.number(attending)} />
-        <StatTile inset label={t('autoSeat.setup.seats')} value={t.number(seats)} />
-        <StatTile inset label={t('autoSeat.setup.tables')} value={t.number(doc.tables.length)} />
-      </Row>
     </Card>
   );
 }
@@ -84,7 +73,7 @@ export function Setup({ options, onChange, onRun }: SetupProps): ReactElement {
   const header = (
     <Stack>
       <Outlook doc={doc} />
-      {countGuests(doc).seated > 0 && (
+      {!hasNoPlan(doc) && (
         <ModePicker value={mode} onChange={(chosen) => onChange({ ...options, mode: chosen })} />
       )}
       <Stack gap="sm">

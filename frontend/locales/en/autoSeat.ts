@@ -4,9 +4,6 @@ export const autoSeat = {
     allSeated: 'Everyone has a seat',
     promise:
       'Groups stay together, separations are kept and locked seats stay put. Nothing changes until you apply the preview.',
-    guests: 'Guests',
-    seats: 'Seats',
-    tables: 'Tables',
     run: 'Preview seating',
   },
   mode: {
@@ -54,10 +51,7 @@ export const autoSeat = {
     title: 'Preview',
     unsaved: 'Not applied yet',
     apply: 'Apply',
-    applied: {
-      one: 'Seating applied: %{count} guest changed.',
-      other: 'Seating applied: %{count} guests changed.',
-    },
+    applied: 'Applied: %{changes}.',
     saved: 'Changes applied.',
     another: 'Try another',
     noOther: 'No other plan as good as this one was found.',
@@ -80,8 +74,8 @@ export const autoSeat = {
     whole: 'Every group sits together.',
     split: { one: '%{count} group is split.', other: '%{count} groups are split.' },
     mixed: {
-      one: 'Every table is fully mixed.',
-      other: 'At most %{count} from one mixed circle share a table.',
+      one: 'Every table mixes at least %{count} circles.',
+      other: 'Every table mixes at least %{count} circles.',
     },
     allWishes: { one: 'Your wish is met.', other: 'All %{count} wishes met.' },
     wishes: { one: '%{met} of %{count} wish met.', other: '%{met} of %{count} wishes met.' },
@@ -194,7 +188,10 @@ export const autoSeat = {
   accepted: '“Keep together” is now off for %{groups}. Turn it on again in Guests › Groups.',
   changes: {
     moved: { one: '%{count} guest changes table', other: '%{count} guests change table' },
-    nobodyMoves: 'What changes',
+    lostSeat: { one: '%{count} guest loses a seat', other: '%{count} guests lose their seats' },
+    seated: { one: '%{count} guest gets a seat', other: '%{count} guests get a seat' },
+    newChair: { one: '%{count} guest changes chair', other: '%{count} guests change chairs' },
+    title: 'What changes',
     costly: { one: 'Rather not move %{count} guest?', other: 'Rather not move %{count} guests?' },
     more: { one: 'Show %{count} more guest', other: 'Show %{count} more guests' },
     show: 'Show who',
@@ -229,6 +226,7 @@ export const autoSeat = {
     party: '%{group} (%{size})',
     marked: '%{note}: %{names}',
     reserved: 'Reserved for %{circle}',
+    and: ' & ',
     isReserved: 'Reserved',
   },
   mark: {

@@ -6,9 +6,6 @@ export const autoSeat: Messages<'autoSeat'> = {
     allSeated: 'Todos tienen asiento',
     promise:
       'Los grupos siguen juntos, se respetan las separaciones y los asientos bloqueados no se tocan. Nada cambia hasta que apliques la vista previa.',
-    guests: 'Invitados',
-    seats: 'Asientos',
-    tables: 'Mesas',
     run: 'Ver la propuesta',
   },
   mode: {
@@ -56,10 +53,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     title: 'Vista previa',
     unsaved: 'Aún sin aplicar',
     apply: 'Aplicar',
-    applied: {
-      one: 'Asignación aplicada: %{count} invitado afectado.',
-      other: 'Asignación aplicada: %{count} invitados afectados.',
-    },
+    applied: 'Aplicado: %{changes}.',
     saved: 'Cambios aplicados.',
     another: 'Probar otra',
     noOther: 'No se ha encontrado otro plan tan bueno como este.',
@@ -82,8 +76,8 @@ export const autoSeat: Messages<'autoSeat'> = {
     whole: 'Todos los grupos se sientan juntos.',
     split: { one: '%{count} grupo está dividido.', other: '%{count} grupos están divididos.' },
     mixed: {
-      one: 'Todas las mesas están bien mezcladas.',
-      other: 'Como mucho %{count} de un mismo círculo mezclado por mesa.',
+      one: 'Cada mesa reúne al menos %{count} círculos.',
+      other: 'Cada mesa reúne al menos %{count} círculos.',
     },
     allWishes: { one: 'Tu deseo se cumple.', other: 'Se cumplen los %{count} deseos.' },
     wishes: { one: 'Deseos cumplidos: %{met} de %{count}.', other: 'Deseos cumplidos: %{met} de %{count}.' },
@@ -202,7 +196,10 @@ export const autoSeat: Messages<'autoSeat'> = {
   accepted: '«Mantener juntos» está desactivado para %{groups}. Actívalo de nuevo en Invitados › Grupos.',
   changes: {
     moved: { one: '%{count} invitado cambia de mesa', other: '%{count} invitados cambian de mesa' },
-    nobodyMoves: 'Qué cambia',
+    lostSeat: { one: '%{count} invitado pierde su asiento', other: '%{count} invitados pierden su asiento' },
+    seated: { one: '%{count} invitado sentado', other: '%{count} invitados sentados' },
+    newChair: { one: '%{count} invitado cambia de silla', other: '%{count} invitados cambian de silla' },
+    title: 'Qué cambia',
     costly: {
       one: '¿Prefieres no mover a %{count} invitado?',
       other: '¿Prefieres no mover a %{count} invitados?',
@@ -231,7 +228,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     wish: 'Por el deseo «%{wish}»',
   },
   list: {
-    search: 'Invitado o mesa',
+    search: 'Buscar',
     emptyTable: 'Nadie se sienta en esta mesa.',
     newTable: 'Nueva',
     chosen: 'Tu elección',
@@ -240,6 +237,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     party: '%{group} (%{size})',
     marked: '%{note}: %{names}',
     reserved: 'Reservada para %{circle}',
+    and: ' y ',
     isReserved: 'Reservada',
   },
   mark: {

@@ -6,9 +6,6 @@ export const autoSeat: Messages<'autoSeat'> = {
     allSeated: 'Tout le monde a une place',
     promise:
       'Les groupes restent ensemble, les séparations sont respectées et les places verrouillées ne bougent pas. Rien ne change avant que vous appliquiez l’aperçu.',
-    guests: 'Invités',
-    seats: 'Places',
-    tables: 'Tables',
     run: 'Voir le placement',
   },
   mode: {
@@ -56,10 +53,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     title: 'Aperçu',
     unsaved: 'Non appliqué',
     apply: 'Appliquer',
-    applied: {
-      one: 'Placement appliqué : %{count} invité concerné.',
-      other: 'Placement appliqué : %{count} invités concernés.',
-    },
+    applied: 'Appliqué : %{changes}.',
     saved: 'Modifications appliquées.',
     another: 'Autre plan',
     noOther: 'Aucun autre plan aussi bon n’a été trouvé.',
@@ -82,8 +76,8 @@ export const autoSeat: Messages<'autoSeat'> = {
     whole: 'Chaque groupe est réuni.',
     split: { one: '%{count} groupe est divisé.', other: '%{count} groupes sont divisés.' },
     mixed: {
-      one: 'Chaque table est bien mélangée.',
-      other: 'Au plus %{count} personnes d’un même cercle à mélanger par table.',
+      one: 'Chaque table mêle au moins %{count} cercles.',
+      other: 'Chaque table mêle au moins %{count} cercles.',
     },
     allWishes: { one: 'Votre souhait est exaucé.', other: 'Les %{count} souhaits sont exaucés.' },
     wishes: {
@@ -205,7 +199,10 @@ export const autoSeat: Messages<'autoSeat'> = {
   accepted: '« Garder ensemble » est désactivé pour %{groups}. Réactivez-le dans Invités › Groupes.',
   changes: {
     moved: { one: '%{count} invité change de table', other: '%{count} invités changent de table' },
-    nobodyMoves: 'Ce qui change',
+    lostSeat: { one: '%{count} invité perd sa place', other: '%{count} invités perdent leur place' },
+    seated: { one: '%{count} invité placé', other: '%{count} invités placés' },
+    newChair: { one: '%{count} invité change de chaise', other: '%{count} invités changent de chaise' },
+    title: 'Ce qui change',
     costly: { one: 'Éviter de déplacer %{count} invité ?', other: 'Éviter de déplacer %{count} invités ?' },
     more: { one: 'Afficher %{count} autre invité', other: 'Afficher %{count} autres invités' },
     show: 'Voir qui',
@@ -240,6 +237,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     party: '%{group} (%{size})',
     marked: '%{note} : %{names}',
     reserved: 'Réservée : %{circle}',
+    and: ' & ',
     isReserved: 'Réservée',
   },
   mark: {

@@ -62,7 +62,7 @@ export const ShortcutsCard = memo(function ShortcutsCard({ preview, onRemedy }: 
     <FindingCard
       tone="action"
       icon="bulb-outline"
-      title={t('autoSeat.changes.costly', { count: changesOf(preview).moved })}
+      title={t('autoSeat.changes.costly', { count: changesOf(preview).counts.moved })}
       remedies={remedies}
       onTake={onRemedy}
     />

@@ -69,9 +69,14 @@ export const PreviewList = memo(function PreviewList(props: PreviewListProps): R
         return <ShortcutsCard preview={preview} onRemedy={onRemedy} />;
       case 'heading':
         return (
-          <Text role="heading" variant="heading" style={styles.heading}>
-            {item.text}
-          </Text>
+          <View style={styles.heading}>
+            <Text role="heading" variant="heading">
+              {t('autoSeat.changes.title')}
+            </Text>
+            <Text variant="small" tone="quiet">
+              {item.text}
+            </Text>
+          </View>
         );
       case 'more': {
         const { section, label } = item;

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { AlertCard, Button, Row, Screen, Stack, Text } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
-import { changesOf } from '@/domain/seating/preview/diff';
 import { applyPreview, changesEvent, isStale, type Preview } from '@/domain/seating/preview/preview';
+import { describeChanges } from '@/domain/seating/preview/rowWording';
 import { useEdit } from '@/hooks/useEdit';
 import { useEvent } from '@/hooks/useEvent';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -63,8 +63,8 @@ export function PreviewScreen(props: PreviewScreenProps): ReactElement {
 
   function apply(): void {
     if (run.getState().isBusy || isApplied) return;
-    const count = changesOf(preview).guests.size;
-    const announcement = count > 0 ? t('autoSeat.preview.applied', { count }) : t('autoSeat.preview.saved');
+    const changes = describeChanges(preview, t);
+    const announcement = changes ? t('autoSeat.preview.applied', { changes }) : t('autoSeat.preview.saved');
     const outcome = edit(
       t('common.screen.autoSeat'),
       (current) => applyPreview(current, preview),

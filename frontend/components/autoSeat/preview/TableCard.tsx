@@ -9,17 +9,26 @@ import { categoriesAmong, type Category, type Colouring } from '@/domain/floorPl
 import { inkOf, PLAIN_LOOK } from '@/domain/floorPlan/drawing/looks';
 import { fullName } from '@/domain/guests/names';
 import { useT } from '@/hooks/useT';
+import type { Translate } from '@/locales';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import type { CardContent, CardName } from './cardContent';
 import { guestNotes, MARKS } from './marks';
 
 const MOST_CIRCLES = 3;
-/** A longer name may break across lines. */
-const LONGEST_UNBROKEN = 24;
+/** A longer name or couple may break across lines. */
+const LONGEST_UNBROKEN = 34;
 
 const unbroken = (name: string): string =>
   name.length > LONGEST_UNBROKEN ? name : name.replaceAll(' ', '\u00a0');
+
+/** "Kofi, Abena & Yaw Mensah". A couple stays on one line where it fits. */
+function separator(household: readonly CardName[], index: number, t: Translate): string {
+  if (index < household.length - 1) return t('common.list.comma');
+  const fits =
+    household.length === 2 && household[0].name.length + household[1].name.length < LONGEST_UNBROKEN - 6;
+  return fits ? unbroken(t('autoSeat.list.and')) : t('autoSeat.list.and');
+}
 
 export const isCircle = (category: Category): boolean => category.look !== PLAIN_LOOK;
 
@@ -28,9 +37,13 @@ function Names({ households, colouring }: { households: CardName[][]; colouring:
   const styles = useStyles();
   const t = useT();
   const inks = usePlanColours();
-  const nameOf = ({ guest, name, marks, isNews }: CardName, index: number): ReactElement => (
+  const nameOf = (
+    { guest, name, marks, isNews }: CardName,
+    index: number,
+    household: CardName[],
+  ): ReactElement => (
     <Fragment key={guest.id}>
-      {index > 0 && t('common.list.comma')}
+      {index > 0 && separator(household, index, t)}
       {isNews ? <Span style={styles.news}>{unbroken(name)}</Span> : unbroken(name)}
       {marks.map((mark) => (
         <Fragment key={mark}>

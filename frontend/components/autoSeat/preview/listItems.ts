@@ -4,6 +4,7 @@ import { type Concern, concernsOf } from '@/domain/seating/preview/concerns';
 import { changesOf, type PartyRow } from '@/domain/seating/preview/diff';
 import { rowsMatching } from '@/domain/seating/preview/listing';
 import type { Preview } from '@/domain/seating/preview/preview';
+import { describeChanges } from '@/domain/seating/preview/rowWording';
 import { isCostly } from '@/domain/seating/preview/shortcuts';
 import { acceptingAll, type Remedy } from '@/domain/seating/remedies';
 import { countUnseated } from '@/domain/seating/remedies/outcome';
@@ -65,16 +66,16 @@ function concernItems(preview: Preview, unfolded: number, t: Translate): Item[] 
 }
 
 function changeItems(preview: Preview, isUnfolded: boolean, t: Translate): Item[] {
-  const { rows, moved } = changesOf(preview);
+  const { rows } = changesOf(preview);
   if (rows.length === 0) return [];
   // Starting over moves nearly everyone, and then the tables are the news.
   const atFirst = preview.request.options.mode === 'startOver' ? 0 : CHANGES_AT_FIRST;
   const shown = isUnfolded || rows.length <= atFirst + 1 ? rows : rows.slice(0, atFirst);
   const count = rows.slice(shown.length).reduce((sum, row) => sum + row.guests.length, 0);
-  const text = moved > 0 ? t('autoSeat.changes.moved', { count: moved }) : t('autoSeat.changes.nobodyMoves');
+
   const label = shown.length > 0 ? t('autoSeat.changes.more', { count }) : t('autoSeat.changes.show');
   return [
-    { kind: 'heading', key: 'changes', text },
+    { kind: 'heading', key: 'changes', text: describeChanges(preview, t) },
     ...(isCostly(preview) ? [single('shortcuts')] : []),
     ...rowItems(shown, 'change'),
     ...(count > 0 ? [{ kind: 'more', key: 'more changes', section: 'changes', label } as const] : []),

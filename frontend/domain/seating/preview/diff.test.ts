@@ -58,7 +58,7 @@ test('the rows and the changes tell exactly what the preview does', () => {
       expect(ids([...changes.guests])).toEqual(ids(changed));
       if (!isFirstSeating(preview))
         expect(ids(changes.rows.flatMap((row) => row.guests))).toEqual(ids(changed));
-      expect(changes.moved).toBe(
+      expect(changes.counts.moved).toBe(
         rows.filter((row) => row.outcome === 'moved').flatMap((row) => row.guests).length,
       );
       const chairs = (doc, table) => `${sittingAt(doc, table).map((guest) => [guest.id, guest.seatIndex])}`;

@@ -82,8 +82,8 @@ export function partyRows(preview: Preview, guests: readonly Guest[]): PartyRow[
 export interface Changes {
   /** Those who get a seat, lose one, or change table or chair. */
   guests: ReadonlySet<Guest>;
-  /** How many of them had a table and have another. */
-  moved: number;
+  /** How many of them have each outcome. */
+  counts: Record<Outcome, number>;
   /** Their rows, the gravest first. A first seating is all new, so it has none. */
   rows: readonly PartyRow[];
   /** The tables that gain a guest, lose one or change chairs, and those that are new or larger. */
@@ -98,11 +98,13 @@ export const changesOf = cachedBy((preview: Preview): Changes => {
   const { before, after } = preview;
   const guests = after.guests.filter((guest) => isChange(outcomeOf(preview, guest)));
   const had = ({ id }: Guest): string | null => byId(before.guests).get(id)?.tableId ?? null;
+  const counts = Object.fromEntries(OUTCOMES.map((outcome) => [outcome, 0])) as Changes['counts'];
+  for (const guest of guests) counts[outcomeOf(preview, guest)]++;
   const listed = isFirstSeating(preview) ? guests.filter(had) : guests;
   const touched = guests.flatMap((guest) => [had(guest) ?? [], guest.tableId ?? []].flat());
   return {
     guests: new Set(guests),
-    moved: guests.filter((guest) => outcomeOf(preview, guest) === 'moved').length,
+    counts,
     rows: partyRows(preview, listed).sort(
       (a, b) => OUTCOMES.indexOf(a.outcome) - OUTCOMES.indexOf(b.outcome),
     ),

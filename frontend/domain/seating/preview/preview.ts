@@ -36,14 +36,16 @@ export interface Preview {
 export const changesEvent = cachedBy(({ before, after }: Preview): boolean => !isSamePlan(before, after));
 
 /** Hosts locked at the head table do not make a plan. Guests locked after a seating do. */
-export const isFirstSeating = cachedBy(({ before }: Preview): boolean => {
-  const tables = byId(before.tables);
-  const seated = before.guests.filter((guest) => guest.tableId !== null);
-  const waiting = before.guests.filter((guest) => guest.tableId === null && guest.status !== 'absent');
+export const hasNoPlan = cachedBy((doc: EventDocument): boolean => {
+  const tables = byId(doc.tables);
+  const seated = doc.guests.filter((guest) => guest.tableId !== null);
+  const waiting = doc.guests.filter((guest) => guest.tableId === null && guest.status !== 'absent');
   const isLocked = (guest: Guest): boolean =>
     guest.locked || Boolean(tables.get(guest.tableId ?? '')?.locked);
   return seated.length < waiting.length && seated.every(isLocked);
 });
+
+export const isFirstSeating = ({ before }: Preview): boolean => hasNoPlan(before);
 
 /** Whether a guest has a saved seat that the run means to keep. */
 export const isSettledIn =

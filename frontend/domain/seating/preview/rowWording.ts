@@ -4,8 +4,9 @@ import { guestNames, MOST_NAMED } from '../../event/naming';
 import type { EventDocument } from '../../event/schema';
 import { describeReservation, describeWish } from '../../wishes/wording';
 import { shortNames } from '../households';
-import type { PartyRow } from './diff';
+import { changesOf, type PartyRow } from './diff';
 import type { Motive } from './motives';
+import type { Preview } from './preview';
 
 /** Several guests go by their group's name, with how many they are when others of it are elsewhere. */
 export function rowTitle({ guests, group, groupSize }: PartyRow, t: Translate): string {
@@ -23,6 +24,16 @@ export function describeOutcome({ outcome, from, to, guests }: PartyRow, t: Tran
   if (outcome !== 'newNumber') return t(`autoSeat.outcome.${outcome}`, values);
   const chairs = t.list(guests.map((guest) => t.number((guest.seatIndex ?? 0) + 1)));
   return t('autoSeat.outcome.newNumber', { ...values, chairs });
+}
+
+/** "2 guests get a seat · 1 guest changes table"; empty when no guest is affected. */
+export function describeChanges(preview: Preview, t: Translate): string {
+  const { counts } = changesOf(preview);
+  return (['lostSeat', 'seated', 'moved', 'newChair'] as const)
+    .flatMap((outcome) =>
+      counts[outcome] > 0 ? t(`autoSeat.changes.${outcome}`, { count: counts[outcome] }) : [],
+    )
+    .join(' · ');
 }
 
 export function describeMotive(motive: Motive, row: PartyRow, doc: EventDocument, t: Translate): string {

@@ -45,7 +45,7 @@ test('beside a costly move stand the cheap ways, each with its price', () => {
     guests: [...at('t1', family('f1', 4)), ...at('t2', family('f2', 4)), ...family('f1', 1)],
   });
   const shown = previewOf(doc);
-  expect([changesOf(shown).moved, isCostly(shown)]).toEqual([8, true]);
+  expect([changesOf(shown).counts.moved, isCostly(shown)]).toEqual([8, true]);
   const ways = finish(shortcutsFor(shown, t));
   expect(ways.map(({ label }) => label)).toEqual([
     'Add a chair to Table 1: nobody moves',

@@ -1,8 +1,8 @@
 import type { Translate } from '@/locales';
 
-import { byId, cachedBy, groupBy, guestsByGroup, guestsByTable } from '../../event/lookup';
+import { byId, cachedBy, guestsByGroup, guestsByTable } from '../../event/lookup';
 import { sentences, tableNames } from '../../event/naming';
-import type { EventDocument } from '../../event/schema';
+import type { EventDocument, Guest } from '../../event/schema';
 import { countGuests } from '../../guests/counts';
 import { listWishes } from '../../wishes/listing';
 import { closureOf, idsOf } from '../constraints';
@@ -46,7 +46,8 @@ function company(doc: EventDocument, t: Translate): string | null {
   if (!hasCircles || countUnseated(doc) > 0) return null;
   const count = findAdvice(doc).filter(({ kind }) => kind === 'stranded').length;
   if (count > 0) return t('autoSeat.verdict.stranded', { count });
-  return t(everyoneKnowsSomeone(doc) ? 'autoSeat.verdict.known' : 'autoSeat.verdict.knownIfAny');
+  if (everyoneKnowsSomeone(doc)) return t('autoSeat.verdict.known');
+  return mixing(doc, t) ? null : t('autoSeat.verdict.knownIfAny');
 }
 
 function groups(doc: EventDocument, t: Translate): string | null {
@@ -63,19 +64,13 @@ function groups(doc: EventDocument, t: Translate): string | null {
 
 /** Said where mixing is the point of the event, and not of a few guests to be spread. */
 function mixing(doc: EventDocument, t: Translate): string | null {
-  const circles = doc.circles.filter(({ mix }) => mix);
-  const mixed = new Set(idsOf(circles));
-  const seated = doc.guests.filter((guest) => guest.tableId !== null);
-  if (2 * seated.filter((guest) => guest.circleIds.some((id) => mixed.has(id))).length <= seated.length)
-    return null;
-  const most = Math.max(
-    0,
-    ...[...guestsByTable(doc.guests).values()].map((guests) => {
-      const circleIds = guests.flatMap((guest) => guest.circleIds.filter((id) => mixed.has(id)));
-      return Math.max(0, ...[...groupBy(circleIds, (id) => id).values()].map((ids) => ids.length));
-    }),
-  );
-  return t('autoSeat.verdict.mixed', { count: most });
+  const mixed = new Set(idsOf(doc.circles.filter(({ mix }) => mix)));
+  const mixedOf = (guest: Guest): string[] => guest.circleIds.filter((id) => mixed.has(id));
+  const tables = [...guestsByTable(doc.guests).values()];
+  const seated = tables.flat();
+  if (2 * seated.filter((guest) => mixedOf(guest).length > 0).length <= seated.length) return null;
+  const count = Math.min(...tables.map((guests) => new Set(guests.flatMap(mixedOf)).size));
+  return count > 1 ? t('autoSeat.verdict.mixed', { count }) : null;
 }
 
 function wishes(doc: EventDocument, t: Translate): string | null {
@@ -116,7 +111,7 @@ function proof(preview: Preview, t: Translate): string | null {
     return !mayBeOld && isProven(proposal, 'harm') ? t('autoSeat.proof.harm') : null;
   }
   if (has('wish', 'reservation')) return isProven(proposal, 'unmet') ? t('autoSeat.proof.unmet') : null;
-  if (!startsOver && changesOf(preview).moved > 0)
+  if (!startsOver && changesOf(preview).counts.moved > 0)
     return isProven(proposal, 'moves') ? t('autoSeat.proof.moves') : null;
   // With seats to keep, starting over might still give better company.
   const keepsSeats = !startsOver && before.guests.some((guest) => guest.tableId !== null && !guest.locked);
