@@ -1,24 +1,15 @@
 import type { EventDocument, Guest } from '@/domain/event/schema';
 
-import { Draft } from './events/draft';
+import { circles, friends, horseshoe, lateCircles, longTables, mix, sponsors } from './events/company';
+import { Draft, HOUSEHOLDS } from './events/draft';
 
-const HOUSEHOLDS = [1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 2, 2, 3, 3, 3, 4, 4, 4, 5, 6];
 const FAMILIES = [2, 3, 3, 4, 4, 5, 5, 6, 7];
-const CIRCLES = [2, 3, 4, 4, 5, 5, 6, 6, 6, 7, 7, 7, 7, 8, 8, 8, 9, 9, 11, 12, 13, 15, 17, 23];
-
-/** Table sizes, drawn at random, for `total` seats or just over. */
-function drawTables(draft: Draft, total: number, sizes: readonly number[]): number[] {
-  const tables: number[] = [];
-  for (let left = total; left > 0; left -= tables[tables.length - 1])
-    tables.push(sizes.filter((size) => size >= left).sort((a, b) => a - b)[0] ?? draft.random.pick(sizes));
-  return tables;
-}
+const LARGE_GROUPS = [2, 3, 4, 4, 5, 5, 6, 6, 6, 7, 7, 7, 7, 8, 8, 8, 9, 9, 11, 12, 13, 15, 17, 23];
 
 /** Adds tables with parties that fill them, `total` guests in all, and returns each table's guests. */
 function plant(draft: Draft, total: number, tableSizes: number[], partySizes: number[]): Guest[][] {
   let left = total;
-  return drawTables(draft, total, tableSizes).map((seats) => {
-    draft.addTable(seats);
+  return draft.addTables(total, tableSizes).map(({ seats }) => {
     const guests = draft.addParties(Math.min(seats, left), partySizes).flat();
     left -= seats;
     return guests;
@@ -29,7 +20,7 @@ function plant(draft: Draft, total: number, tableSizes: number[], partySizes: nu
 const addRelative = (draft: Draft, { groupId, lastName }: Guest): Guest =>
   Object.assign(draft.addParty(1)[0], { groupId, lastName });
 
-/** Households, a locked head table, locked guests, a few very large families and feuds inside some. */
+/** Households, a locked head table, locked guests, a few very large families and separations inside some. */
 function wedding(draft: Draft, guests: number): void {
   const { random } = draft;
   const head = Object.assign(draft.addTable(6), { name: 'Head table', shape: 'rect', locked: true });
@@ -37,42 +28,42 @@ function wedding(draft: Draft, guests: number): void {
   draft.seat(draft.addParties(honoured, [2]).flat(), head);
   const clans = Array.from({ length: Math.floor(guests / 110) }, () => draft.addParty(7 + random.below(6)));
   const households = draft.addParties(guests - honoured - clans.flat().length, HOUSEHOLDS);
-  const tables = drawTables(draft, guests - honoured + 2, [8, 8, 10]).map((seats) => draft.addTable(seats));
+  const tables = draft.addTables(guests - honoured + 2, [8, 8, 10]);
   for (let index = 0; index < Math.min(guests / 60, households.length); index++) {
     const [elder] = households[index];
     draft.seat([elder], tables[index]);
     elder.locked = true;
   }
-  const feuding = households.filter((party) => party.length > 3 && !party[0].locked);
-  for (const [a, b] of feuding.slice(0, Math.ceil(guests / 200))) draft.separate(a, b);
+  const divided = households.filter((party) => party.length > 3 && !party[0].locked);
+  for (const [a, b] of divided.slice(0, Math.ceil(guests / 200))) draft.separate(a, b);
   draft.separateAcross([...households, ...clans], guests / 10);
 }
 
 /** No spare seat, no single guests and many separations. A perfect plan is planted. */
 function fullHouse(draft: Draft, guests: number): void {
-  const circles = plant(draft, guests, [8, 10, 10, 12], FAMILIES);
-  draft.doc.tables.forEach((table, index) => (table.seats = circles[index].length));
-  draft.separateAcross(circles, Math.min(1.7 * guests, guests ** 2 / 190));
+  const planted = plant(draft, guests, [8, 10, 10, 12], FAMILIES);
+  draft.doc.tables.forEach((table, index) => (table.seats = planted[index].length));
+  draft.separateAcross(planted, Math.min(1.7 * guests, guests ** 2 / 190));
 }
 
-/** Large circles at tables of 10, so that splits are forced. */
+/** Large groups at tables of 10, so that splits are forced. */
 function banquet(draft: Draft, guests: number): void {
-  for (const seats of drawTables(draft, guests, [10])) draft.addTable(seats);
-  draft.separateAcross(draft.addParties(guests, CIRCLES), guests / 25);
+  draft.addTables(guests, [10]);
+  draft.separateAcross(draft.addParties(guests, LARGE_GROUPS), guests / 25);
 }
 
-/** A finished plan, then cancellations, as many newcomers or fewer (some join a seated group), and new feuds. */
+/** A finished plan, then cancellations, as many newcomers or fewer (some join a seated group), and new separations. */
 function lateChange(draft: Draft, guests: number): void {
   const { random, doc } = draft;
   const cancelled = Math.ceil(guests / 18);
   const joining = Math.min(cancelled, Math.ceil(7 + guests / 50));
-  const circles = plant(draft, guests - joining, [8, 10, 10], HOUSEHOLDS);
-  circles.forEach((circle, index) => draft.seat(circle, doc.tables[index]));
-  draft.separateAcross(circles, guests / 10);
+  const planted = plant(draft, guests - joining, [8, 10, 10], HOUSEHOLDS);
+  planted.forEach((table, index) => draft.seat(table, doc.tables[index]));
+  draft.separateAcross(planted, guests / 10);
   for (const guest of random.shuffle([...doc.guests]).slice(0, cancelled))
     Object.assign(guest, { status: 'absent', tableId: null, seatIndex: null });
-  for (const circle of random.shuffle(circles).slice(0, Math.ceil(guests / 300) + random.below(2))) {
-    const [a, ...others] = circle.filter((guest) => guest.tableId !== null);
+  for (const table of random.shuffle(planted).slice(0, Math.ceil(guests / 300) + random.below(2))) {
+    const [a, ...others] = table.filter((guest) => guest.tableId !== null);
     const b = others.find((other) => other.groupId !== a.groupId);
     if (b) draft.separate(a, b);
   }
@@ -84,9 +75,9 @@ function lateChange(draft: Draft, guests: number): void {
 /** More guests than seats. Every seat can be filled, with all the confirmed seated and no group split. */
 function overbooked(draft: Draft, guests: number): void {
   const { random, doc } = draft;
-  const circles = plant(draft, Math.ceil(guests * 0.9), [8, 10, 10], FAMILIES);
-  doc.tables.forEach((table, index) => (table.seats = circles[index].length));
-  draft.separateAcross(circles, guests / 10);
+  const planted = plant(draft, Math.ceil(guests * 0.9), [8, 10, 10], FAMILIES);
+  doc.tables.forEach((table, index) => (table.seats = planted[index].length));
+  draft.separateAcross(planted, guests / 10);
   for (const guest of doc.guests) if (!random.oneIn(3)) guest.status = 'confirmed';
   while (doc.guests.length < guests) addRelative(draft, random.pick(doc.guests)).status = 'pending';
 }
@@ -94,29 +85,29 @@ function overbooked(draft: Draft, guests: number): void {
 /** Colleagues are kept apart, as are those who have met. A perfect plan is planted. */
 function networking(draft: Draft, guests: number): void {
   const { random } = draft;
-  const circles = plant(draft, guests, [8], [1]);
-  const largest = Math.min(circles.length, Math.floor(16_000 / guests));
+  const planted = plant(draft, guests, [8], [1]);
+  const largest = Math.min(planted.length, Math.floor(16_000 / guests));
   for (let place = 0; place < 8; place++) {
-    const line = random.shuffle(circles.flatMap((circle) => circle[place] ?? []));
+    const line = random.shuffle(planted.flatMap((table) => table[place] ?? []));
     while (line.length > 0) {
       const company = line.splice(0, random.oneIn(2) ? largest : 1 + random.below(largest));
       company.forEach((a, index) => company.slice(index + 1).forEach((b) => draft.separate(a, b)));
     }
   }
-  draft.separateAcross(circles, 2 * guests);
+  draft.separateAcross(planted, 2 * guests);
 }
 
 /** Single guests with dense separations, in cliques, as in graph colouring. A perfect plan is planted. */
 function graph(draft: Draft, guests: number): void {
   const { random, doc } = draft;
-  const circles = plant(draft, guests, [guests < 200 ? 10 : 18], [1]);
-  const wanted = Math.min(9000, 0.7 * guests * circles.length);
+  const planted = plant(draft, guests, [guests < 200 ? 10 : 18], [1]);
+  const wanted = Math.min(9000, 0.7 * guests * planted.length);
   for (let tries = 0; tries < wanted && doc.separations.length < wanted; tries++) {
-    const size = tries < 3 ? Math.min(30, circles.length) : 2 + random.below(6);
+    const size = tries < 3 ? Math.min(30, planted.length) : 2 + random.below(6);
     const clique = random
-      .shuffle(circles)
+      .shuffle(planted)
       .slice(0, size)
-      .map((circle) => random.pick(circle));
+      .map((table) => random.pick(table));
     clique.forEach((a, index) => clique.slice(index + 1).forEach((b) => draft.separate(a, b)));
   }
 }
@@ -129,6 +120,13 @@ const KINDS = {
   overbooked,
   networking,
   graph,
+  circles,
+  'late-circles': lateCircles,
+  sponsors,
+  mix,
+  'long-tables': longTables,
+  horseshoe,
+  friends,
 };
 
 export type EventKind = keyof typeof KINDS;

@@ -1,7 +1,9 @@
 import { LIMITS } from '@/constants/limits';
 import { createEvent } from '@/domain/event/create';
-import type { EventDocument, Guest, Meal, Table } from '@/domain/event/schema';
+import type { Circle, EventDocument, Guest, Meal, RoomElement, Table } from '@/domain/event/schema';
+import { tableSize } from '@/domain/floorPlan/tableLayout';
 import { Random } from '@/domain/seating/solver/random';
+import type { WishDraft } from '@/domain/wishes/edits';
 
 const FIRST_NAMES = (
   'Ana Luis Mei Théo Chloé Omar Priya Jonas Sofía Mateo Hana Noah Amara Élodie Kenji Inès Tomás Freya ' +
@@ -15,6 +17,7 @@ const LAST_NAMES = (
   'Hughes Adeyemi Vargas Lindqvist Marchand Reyes Bennett Khan Delgado Girard Murphy Bianchi Ortega ' +
   'Chen Wang Li Zhang Liu'
 ).split(' ');
+export const HOUSEHOLDS = [1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 2, 2, 3, 3, 3, 4, 4, 4, 5, 6];
 const SPECIAL_MEALS: Meal[] = ['vegetarian', 'vegetarian', 'vegan', 'glutenFree', 'halal', 'kosher'];
 const STAMP = '2027-01-01T00:00:00.000Z';
 
@@ -22,6 +25,7 @@ const STAMP = '2027-01-01T00:00:00.000Z';
 export class Draft {
   readonly random: Random;
   readonly doc: EventDocument;
+  private readonly walls: number[] = [];
   private readonly pairs = new Set<string>();
 
   constructor(name: string, seed: number) {
@@ -54,6 +58,37 @@ export class Draft {
     };
     tables.push(table);
     return table;
+  }
+
+  /** Tables of the given sizes, drawn at random, for `total` seats or just over. */
+  addTables(total: number, sizes: readonly number[]): Table[] {
+    const drawn: number[] = [];
+    for (let left = total; left > 0; left -= drawn[drawn.length - 1])
+      drawn.push(sizes.filter((size) => size >= left).sort((a, b) => a - b)[0] ?? this.random.pick(sizes));
+    return drawn.map((seats) => this.addTable(seats));
+  }
+
+  addCircle(name = `Circle ${this.doc.circles.length + 1}`): Circle {
+    const circle = { ...this.owned('c', this.doc.circles), name, mix: false, nameTyped: true };
+    this.doc.circles.push(circle);
+    return circle;
+  }
+
+  join(guests: readonly Guest[], { id }: Circle): void {
+    for (const guest of guests) guest.circleIds = [...guest.circleIds, id];
+  }
+
+  addWish(wish: Required<WishDraft>): void {
+    this.doc.wishes.push({ ...this.owned('w', this.doc.wishes), ...wish });
+  }
+
+  /** An element at the middle of the room's front wall, or at 1 its back wall. */
+  addElement(kind: RoomElement['kind'], wall: 0 | 1): RoomElement {
+    const { roomElements } = this.doc;
+    const place = { x: 0, y: 0, rotation: 0, width: 200, height: 60, pinned: false };
+    roomElements.push({ ...this.owned('e', roomElements), kind, name: null, ...place });
+    this.walls.push(wall);
+    return roomElements[roomElements.length - 1];
   }
 
   /** One guest, or a keep-together group. A large one has several last names. */
@@ -109,28 +144,49 @@ export class Draft {
     separations.push({ ...this.owned('s', separations), guestAId: a.id, guestBId: b.id });
   }
 
-  /** About `count` separations, each between two of the circles and never inside one. */
-  separateAcross(circles: readonly Guest[][], count: number): void {
+  /** About `count` separations, each between two of the sets and never inside one. */
+  separateAcross(sets: readonly Guest[][], count: number): void {
     const { random } = this;
-    for (let made = 0; made < count && circles.length > 1; made++) {
-      const first = random.below(circles.length);
-      const second = (first + 1 + random.below(circles.length - 1)) % circles.length;
-      this.separate(random.pick(circles[first]), random.pick(circles[second]));
+    for (let made = 0; made < count && sets.length > 1; made++) {
+      const first = random.below(sets.length);
+      const second = (first + 1 + random.below(sets.length - 1)) % sets.length;
+      this.separate(random.pick(sets[first]), random.pick(sets[second]));
     }
   }
 
-  /** The event, with its tables in a grid and nothing left in the order that it was made. */
-  finish(): EventDocument {
-    const { tables, guests, groups } = this.doc;
+  /** The event, with its tables in a grid. */
+  arranged(): EventDocument {
+    const { tables, roomElements } = this.doc;
     const columns = Math.ceil(Math.sqrt(tables.length * 1.3));
-    const pitch = 170 + 19 * Math.max(10, ...tables.map((table) => table.seats));
+    const reachOf = (table: Table): number =>
+      table.shape === 'round' || table.seats <= 10
+        ? 19 * table.seats
+        : Math.max(...Object.values(tableSize(table)));
+    const pitch = 170 + Math.max(190, ...tables.map(reachOf));
     tables.forEach((table, index) => {
       table.x = pitch * ((index % columns) + 0.75);
       table.y = pitch * (Math.floor(index / columns) + 0.75);
     });
-    this.random.shuffle(guests);
-    this.random.shuffle(groups);
     const rows = Math.ceil(tables.length / columns) || 1;
-    return { ...this.doc, room: { width: pitch * (columns + 0.5), depth: pitch * (rows + 0.5) } };
+    const room = { width: pitch * (columns + 0.5), depth: pitch * (rows + 0.5) };
+    roomElements.forEach((element, index) => {
+      element.x = room.width / 2;
+      element.y = this.walls[index] ? room.depth - element.height / 2 : element.height / 2;
+    });
+    // Copies, since whatever is worked out from a list is kept for as long as that list lasts.
+    return {
+      ...this.doc,
+      room,
+      guests: [...this.doc.guests],
+      tables: [...tables],
+      wishes: [...this.doc.wishes],
+    };
+  }
+
+  /** The event, with nothing left in the order that it was made. */
+  finish(): EventDocument {
+    this.random.shuffle(this.doc.guests);
+    this.random.shuffle(this.doc.groups);
+    return this.arranged();
   }
 }

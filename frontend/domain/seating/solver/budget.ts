@@ -1,7 +1,9 @@
 import { neighboursOf } from '../rules/chairs';
 import { NONE } from '../rules/facts';
 import { separatedPairs } from '../rules/list/separation';
+import type { Effort } from './effort';
 import { sum } from './lists';
+import type { Random } from './random';
 import type { Situation } from './situation';
 import { P } from './tune';
 
@@ -15,10 +17,21 @@ export interface Budget {
   packingForSeats: number;
   company: number;
   polish: number;
-  chairs: { small: number; long: number };
+  lines: number;
+  chairs: number;
+  longChairs: number;
 }
 
-const SMALL_EVENT = 300;
+/** What every stage works with. */
+export interface Search {
+  situation: Situation;
+  budget: Budget;
+  random: Random;
+  effort: Effort;
+}
+
+const SMALL_EVENT = 400;
+const SMALL_WITH_CIRCLES = 300;
 /** Separations a guest, past which even a small event is a graph to colour. */
 const DENSE = 4.5;
 /** The share of the usual search that a plan on screen needs to be mended. */
@@ -32,22 +45,24 @@ const FROM_SHOWN = 0.4;
 export function budgetFor({ facts, heldAt, near, terms, openTables }: Situation, effort = 1): Budget {
   const share = near ? effort * FROM_SHOWN : effort;
   const movable = heldAt.filter((table) => table === NONE).length;
-  const isSmall = facts.guests.length <= SMALL_EVENT || near !== undefined;
-  const isDense = 2 * separatedPairs(facts).length > DENSE * facts.guests.length;
-  const packing = Math.min(400_000 + 50_000 * movable, isSmall ? 3_500_000 : 20_000_000);
   const hasPairs = terms.some((term) => term.shape === 'pairs');
+  const isSmall = facts.guests.length <= (hasPairs ? SMALL_WITH_CIRCLES : SMALL_EVENT) || near !== undefined;
+  const isDense = 2 * separatedPairs(facts).length > DENSE * facts.guests.length;
+  const packing = Math.min(400_000 + 50_000 * movable, isSmall ? 4_000_000 : 20_000_000);
   const comfort =
-    P.steps * share * (hasPairs ? (isSmall ? 7_000_000 : 27_000_000) : isSmall ? 500_000 : 2_000_000);
+    P.steps * share * (hasPairs ? (isSmall ? 10_000_000 : 31_000_000) : isSmall ? 500_000 : 2_000_000);
 
   const seatsAt = (tables: number[]): number => sum(tables.map((table) => facts.tables[table].seats));
   const long = seatsAt(openTables.filter((table) => neighboursOf(facts.tables)[table].isLong));
-  const onLongChairs = (0.9 * comfort * long) / Math.max(1, seatsAt(openTables));
+  const onLongChairs = (P.lshare * comfort * long) / Math.max(1, seatsAt(openTables));
   return {
     bound: (share * packing) / 4,
     packing: share * packing,
     packingForSeats: share * (isDense ? Math.min(12 * packing, 35_000_000) : packing),
     company: comfort - onLongChairs,
-    polish: share * (isSmall ? 700_000 : 4_000_000),
-    chairs: { small: isSmall ? 600_000 : 2_500_000, long: onLongChairs },
+    polish: share * (isSmall ? (hasPairs ? 450_000 : 700_000) : 2_500_000),
+    lines: near ? 0 : P.lines * onLongChairs,
+    chairs: share === 0 ? 0 : isSmall ? 500_000 : 2_000_000,
+    longChairs: P.lx * (1 - P.lines) * onLongChairs,
   };
 }

@@ -2,5 +2,6 @@ export { compareScores, type Score, scoreSeats, type Seat, type Seats } from '..
 export { type Mend, mendInSlices, type MendOptions } from './mend';
 export { isProven } from './proof';
 export { applySeats, arrangeChairs, newCompanions } from './seats';
-export { finish, solve, solveInSlices } from './solve';
+export { finish } from '../../work';
+export { solve, solveInSlices } from './solve';
 export type { Proposal, SeatingMode, SeatingRequest, Sliced } from './types';

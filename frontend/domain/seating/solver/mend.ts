@@ -98,6 +98,9 @@ function narrowed(situation: Situation, findings: readonly Finding[], isAlone: b
   return {
     ...situation,
     heldAt,
+    isBolted: situation.isBolted.map(
+      (isBolted, guest) => isBolted || (stays.has(guest) && !own.has(guest) && heldAt[guest] === home[guest]),
+    ),
     terms: [...situation.terms, ...insisted.map((term) => ({ ...term, level: 'unmet' as const }))],
   };
 }

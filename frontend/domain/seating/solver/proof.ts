@@ -1,12 +1,11 @@
 import { type Figure, FIGURES, type Score } from '../rules';
-import { NONE } from '../rules/facts';
 import type { Situation } from './situation';
 import type { Proposal } from './types';
 
 /** The last figure up to which a score is at its bound. A figure with no bound of its own has that of 0. */
 export function lastProven(score: Score, bound: Partial<Score>, situation: Situation): Proposal['proven'] {
-  const { terms, heldAt, home } = situation;
-  if (heldAt.every((table, guest) => table !== NONE && table === home[guest])) return 'all';
+  const { terms, heldAt, isBolted, facts } = situation;
+  if (heldAt.every((table, guest) => isBolted[guest] || table === facts.nowhere)) return 'all';
   let proven: Proposal['proven'] = null;
   for (const figure of FIGURES) {
     if (figure === 'comfort') break;

@@ -1,12 +1,12 @@
 import { groupBy, withoutSeat } from '../../event/lookup';
 import type { EventDocument } from '../../event/schema';
+import { finish } from '../../work';
 import { type Seats, seatsFrom } from '../rules/facts';
 import { budgetFor } from './budget';
 import { seatOnChairs } from './chairs';
 import { Effort } from './effort';
 import { Random } from './random';
 import { readSituation } from './situation';
-import { finish } from './solve';
 import type { SeatingRequest } from './types';
 
 /** The edit that applies a proposal. Anyone who is not in `seats` ends with no seat. */
@@ -30,16 +30,15 @@ export function arrangeChairs(
 ): Seats {
   const effort = new Effort();
   const situation = finish(readSituation(doc, request, effort));
-  const { facts, heldAt, home } = situation;
+  const { facts } = situation;
   const tables = facts.guests.map(({ id }) => facts.tableIndex.get(tableOf.get(id) ?? null) ?? facts.nowhere);
-  const { chairs } = budgetFor(situation, 0.1);
-  // Everyone is held at their table, but only those who were held at home before are held to their chair.
-  const isHome = (guest: number): boolean => heldAt[guest] === home[guest];
-  const settled = {
-    ...situation,
-    heldAt: tables.map((_, guest) => (isHome(guest) ? heldAt[guest] : facts.nowhere + 1)),
+  const stage = {
+    situation: { ...situation, heldAt: tables },
+    budget: budgetFor(situation, 0.1),
+    random: new Random(request.seed),
+    effort,
   };
-  return seatsFrom(facts, finish(seatOnChairs(settled, tables, chairs, new Random(request.seed), effort)));
+  return seatsFrom(facts, finish(seatOnChairs(stage, tables)));
 }
 
 /** How many guests have somebody at their table in `b` whom they had not in `a`. Renumbered tables give 0. */

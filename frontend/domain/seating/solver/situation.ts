@@ -14,6 +14,10 @@ export interface Situation extends Setting {
   isOpen: boolean[];
   /** Where a lock, the scope, the mode or a choice holds a guest (perhaps nowhere), or NONE. */
   heldAt: number[];
+  /** The guests who keep their chair too. A choice holds only the table. */
+  isBolted: boolean[];
+  /** When given, a table that nobody joins or leaves is left alone unless one of these sits there. */
+  concerned?: ReadonlySet<string>;
   terms: Term[];
 }
 
@@ -34,6 +38,7 @@ export function* readSituation(
     keepsSplit: (groupId) => request.mode === 'fewestChanges' && !request.mend?.has(groupId),
     near: request.near && seatingFrom(facts, request.near),
     unlike: request.unlike?.map((seats) => seatingFrom(facts, seats)),
+    concerned: request.joining,
     terms: [],
   };
   for (const rule of RULES) {
@@ -49,11 +54,12 @@ function findHolds(
   facts: Facts,
   isOpen: readonly boolean[],
   { mode, choices, joining }: SeatingRequest,
-): { home: number[]; heldAt: number[] } {
+): Pick<Situation, 'home' | 'heldAt' | 'isBolted'> {
   const { guests, tables, nowhere, tableIndex } = facts;
   const heads = headTables(tables);
   const home = [...seatingOf(facts).tableOf];
   const heldAt = filled(guests.length, NONE);
+  const isBolted = guests.map(() => false);
   const room = [...tables.map((table) => table.seats), guests.length];
   const hold = (guest: number, table: number): void => {
     heldAt[guest] = table;
@@ -66,7 +72,9 @@ function findHolds(
     const isSeated = present !== nowhere;
     const choice = choices?.get(id);
     const chosen = choice === undefined ? undefined : choice === null ? nowhere : tableIndex.get(choice);
-    if (chosen === present || (isSeated && (locked || !isOpen[present]))) return hold(guest, present);
+    const isLocked = isSeated && (locked || !isOpen[present]);
+    isBolted[guest] = isLocked || (isSeated && mode === 'fillEmpty' && choice === undefined);
+    if (chosen === present || isLocked) return hold(guest, present);
     if (chosen !== undefined && (chosen === nowhere || isOpen[chosen])) sent.push([guest, chosen]);
     if (isSeated ? mode === 'fillEmpty' : joining && !joining.has(id)) hold(guest, present);
     if (mode === 'startOver' && !heads.has(tables[present])) home[guest] = nowhere;
@@ -79,7 +87,7 @@ function findHolds(
   // Taking back one choice that does not fit may crowd out another, hence the repeat.
   for (;;) {
     const refused = [...sent].reverse().find(([, table]) => room[table] < 0);
-    if (!refused) return { home, heldAt };
+    if (!refused) return { home, heldAt, isBolted };
     const [guest, table] = refused;
     sent.splice(sent.indexOf(refused), 1);
     room[table]++;

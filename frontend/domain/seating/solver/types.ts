@@ -1,3 +1,4 @@
+import type { Work } from '../../work';
 import type { Figure, Score, Seats } from '../rules';
 
 export type SeatingMode = 'fewestChanges' | 'fillEmpty' | 'startOver';
@@ -34,4 +35,4 @@ export interface Proposal {
 }
 
 /** Work that pauses every few milliseconds, yielding its progress from 0 to 1. */
-export type Sliced<Result = void> = Generator<number, Result, void>;
+export type Sliced<Result = void> = Work<Result>;

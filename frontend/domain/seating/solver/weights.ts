@@ -20,6 +20,7 @@ export const RANK_WEIGHTS: Partial<Record<Level, number>> = Object.fromEntries(
 );
 
 export const ONE_MOVE = BASE;
+export const ONE_WISH = BASE * BASE;
 
 /** What a point at each level below the rank weighs in one search. A level that is left out is not seen. */
 export type Weights = Partial<Record<'comfort' | 'steering' | 'polish', number>>;

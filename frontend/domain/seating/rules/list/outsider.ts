@@ -1,7 +1,7 @@
 import { byId, groupBy } from '../../../event/lookup';
+import { guestNames } from '../../../event/naming';
 import type { Circle, Table } from '../../../event/schema';
 import { guestsAmong, sittingOf } from '../facts';
-import { naming } from '../names';
 import { reservationsOf } from '../people';
 import type { Found, Term, ToldRule } from '../rule';
 
@@ -41,5 +41,10 @@ export const outsider: ToldRule<Outsiders> = {
     }),
 
   describe: ({ guests, table, circle }, _, t) =>
-    t('rules.outsider', { ...naming(guests, t), table: table.name, circle: circle.name }),
+    t('rules.outsider', {
+      names: guestNames(guests, t),
+      count: guests.length,
+      table: table.name,
+      circle: circle.name,
+    }),
 };

@@ -1,7 +1,7 @@
 import { byId, groupBy } from '../../../event/lookup';
+import { guestNames } from '../../../event/naming';
 import type { Circle } from '../../../event/schema';
 import { guestsAmong, seatingOf, tablesOf } from '../facts';
-import { naming } from '../names';
 import { reservationsOf } from '../people';
 import type { Found, Term, ToldRule } from '../rule';
 
@@ -50,5 +50,5 @@ export const reservation: ToldRule<Astray> = {
   },
 
   describe: ({ guests, circle }, _, t) =>
-    t('rules.reservation', { ...naming(guests, t), circle: circle.name }),
+    t('rules.reservation', { names: guestNames(guests, t), count: guests.length, circle: circle.name }),
 };

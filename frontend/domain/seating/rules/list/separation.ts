@@ -1,7 +1,7 @@
 import { cachedBy } from '../../../event/lookup';
+import { guestNames } from '../../../event/naming';
 import type { Separation, Table } from '../../../event/schema';
 import { type Facts, guestsAmong, seatingOf } from '../facts';
-import { naming } from '../names';
 import type { Found, Subject, Term, ToldRule } from '../rule';
 
 interface Together extends Found {
@@ -64,5 +64,5 @@ export const separation: ToldRule<Together> = {
   },
 
   describe: ({ guests, table }, _, t) =>
-    t('rules.separation', { names: naming(guests, t).names, table: table.name }),
+    t('rules.separation', { names: guestNames(guests, t), table: table.name }),
 };

@@ -2,7 +2,7 @@ import { byTable } from '../facts';
 import type { Rule, Term } from '../rule';
 
 /** In points of comfort: a plan on screen is reshuffled only for more than this a guest. */
-const PER_GUEST_RESEATED = 5;
+const PER_GUEST_RESEATED = 2;
 
 /** A plan stays close to the one on screen. */
 export const steadiness: Rule = {

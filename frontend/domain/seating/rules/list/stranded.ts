@@ -88,6 +88,7 @@ export const stranded: ToldRule<Stranded> = {
       level: 'comfort',
       guests: [index, ...known],
       reads: 'both',
+      gathers: known.length === 1,
       cost: (seating) => (known.some((other) => isCompanion(facts, seating, index, other)) ? 0 : 1),
     };
   },

@@ -1,12 +1,12 @@
 import { byId, cachedBy } from '../../../event/lookup';
+import { guestNames } from '../../../event/naming';
 import type { EventDocument, PairWish, PlaceWish, RoomElement, Table, Wish } from '../../../event/schema';
 import { distance } from '../../../floorPlan/geometry';
-import { itemName } from '../../../floorPlan/items';
 import { fullName } from '../../../guests/names';
 import { isPairWish } from '../../../wishes/schema';
+import { placeName } from '../../../wishes/wording';
 import { neighboursOf } from '../chairs';
 import { type Facts, guestsAmong, NONE, type Seating, seatingOf, tablesOf } from '../facts';
-import { naming } from '../names';
 import { circleMembersOf, groupsOf } from '../people';
 import type { Found, Term, ToldRule } from '../rule';
 
@@ -133,6 +133,10 @@ export const wish: ToldRule<Unmet> = {
 
   describe({ wish: one, guests }, doc, t) {
     if (isPairWish(one)) return t(`rules.${one.kind}`, { a: fullName(guests[0]), b: fullName(guests[1]) });
-    return t(`rules.${one.kind}`, { ...naming(guests, t), place: itemName(placeOf(doc, one.placeId), t) });
+    return t(`rules.${one.kind}`, {
+      names: guestNames(guests, t),
+      count: guests.length,
+      place: placeName(doc, one.placeId, t),
+    });
   },
 };

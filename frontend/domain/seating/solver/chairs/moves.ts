@@ -35,9 +35,8 @@ interface Block {
 }
 
 export function createChairMoves(
-  { facts }: Situation,
+  { facts, isBolted }: Situation,
   { seating: { tableOf, chairOf }, occupants, moving, toTables, toChairs, attempt }: ChairEvaluator,
-  isFixed: readonly boolean[],
   random: Random,
   effort: Effort,
 ): ChairMoves {
@@ -62,7 +61,7 @@ export function createChairMoves(
   function include(block: Block, chair: number, mark: number): boolean {
     const { table, chairs } = block;
     const guest = occupants[table][chair];
-    if (marks[table][chair] >= stamp || (guest !== NONE && isFixed[guest])) return false;
+    if (marks[table][chair] >= stamp || (guest !== NONE && isBolted[guest])) return false;
     block.starts[block.parties++] = block.size;
     marks[table][(chairs[block.size++] = chair)] = mark;
     effort.spent += 8;
@@ -70,7 +69,7 @@ export function createChairMoves(
     const party = sets[setOf[guest]];
     for (let index = 0; index < party.length; index++) {
       const member = party[index];
-      if (tableOf[member] === table && !isFixed[member] && marks[table][chairOf[member]] < stamp)
+      if (tableOf[member] === table && !isBolted[member] && marks[table][chairOf[member]] < stamp)
         marks[table][(chairs[block.size++] = chairOf[member])] = mark;
     }
     effort.spent += 2 * party.length;
@@ -125,6 +124,9 @@ export function createChairMoves(
       const party = (first + turn * stride) % parties;
       const size = starts[party + 1] - starts[party];
       draw = (draw * 5 + 7919) & 0xfffff;
+      const before = count;
+      const own = setOf[occupants[from.table][chairs[starts[party]]]];
+      let isSame = from === to && size > 1;
       for (let member = 0; member < size; member++) {
         let chair = NONE;
         for (let back = member - 1; back >= 0 && chair === NONE; back--) {
@@ -133,8 +135,11 @@ export function createChairMoves(
         }
         if (chair === NONE) chair = tightest(table, to.chairs, to.size, mark, draw >> 4);
         marks[table][(given[member] = chair)] = 0;
+        if (isSame && setOf[occupants[table][chair]] !== own) isSame = false;
         send(occupants[from.table][chairs[starts[party] + ((member + (draw >> 9)) % size)]], table, chair);
       }
+      // A party that lands on its own chairs mostly keeps its order, which seldom matters.
+      if (isSame && (draw & 0x30000) > 0) count = before;
     }
     effort.spent += 6 * from.size;
   }
@@ -147,7 +152,7 @@ export function createChairMoves(
 
   function swap(a: number, chairA: number, b: number, chairB: number, allowance: number): boolean {
     begin();
-    if (isFixed[occupants[a][chairA]] || isFixed[occupants[b][chairB]]) return false;
+    if (isBolted[occupants[a][chairA]] || isBolted[occupants[b][chairB]]) return false;
     send(occupants[a][chairA], b, chairB);
     send(occupants[b][chairB], a, chairA);
     return count > 0 && attempt(count, allowance);
@@ -177,7 +182,7 @@ export function createChairMoves(
   function slide(table: number, allowance: number): boolean {
     begin();
     const here = occupants[table];
-    const walk = walkOf(neighbours[table]).filter((chair) => !isFixed[here[chair]]);
+    const walk = walkOf(neighbours[table]).filter((chair) => !isBolted[here[chair]]);
     if (walk.length < 2) return false;
     const first = random.below(walk.length);
     const size = Math.min(walk.length, 2 + random.below(Math.min(14, walk.length + 2)));

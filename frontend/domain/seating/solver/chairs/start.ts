@@ -10,7 +10,10 @@ import { walkOf } from './walks';
 export type Settled = NonNullable<Setting['settled']>;
 
 /** The chair that each guest had at their new table, in the event or on screen, and which tables are untouched. */
-export function findOwnChairs({ facts, home, near, heldAt }: Situation, tableOf: readonly number[]): Settled {
+export function findOwnChairs(
+  { facts, home, near, isBolted }: Situation,
+  tableOf: readonly number[],
+): Settled {
   const untouchedSince = (earlier: readonly number[]): boolean[] => {
     const isUntouched = facts.tables.map(() => true);
     tableOf.forEach((table, guest) => {
@@ -24,49 +27,34 @@ export function findOwnChairs({ facts, home, near, heldAt }: Situation, tableOf:
   const chairOf = tableOf.map((table, guest) => {
     if (table === facts.nowhere) return NONE;
     const isHome = table === home[guest];
-    if (isHome && (heldAt[guest] !== NONE || (sinceEvent[table] && !sinceShown[table]))) return own[guest];
+    if (isHome && (isBolted[guest] || (sinceEvent[table] && !sinceShown[table]))) return own[guest];
     return near?.tableOf[guest] === table ? near.chairOf[guest] : isHome ? own[guest] : NONE;
   });
   const isUntouched = sinceEvent.map((untouched, table) => untouched || sinceShown[table] === true);
   return { before: { tableOf: tableOf.slice(), chairOf }, isUntouched };
 }
 
-/** Whether the guest may not leave their chair. A chair past the table's last is one only while it is overfull. */
-export const isBolted = ({ home, heldAt }: Situation, guest: number): boolean =>
-  heldAt[guest] !== NONE && heldAt[guest] === home[guest];
-
-/** Parties in a line, each next to the one that it shares most circles with, and namesakes side by side. */
-function lineUp({ facts }: Situation, guests: readonly number[]): number[][] {
+/** Circle by circle and party by party, with namesakes side by side. */
+function inParties({ facts }: Situation, guests: readonly number[]): number[] {
   const { setOf } = partiesOf(facts);
-  const known = acquaintancesOf(facts);
-  const waiting = [
-    ...groupBy(guests, (guest) => (setOf[guest] === NONE ? -2 - guest : setOf[guest])).values(),
-  ];
-  const line: number[][] = [];
-  while (waiting.length > 0) {
-    const own = line.length > 0 ? known[line[line.length - 1][0]] : [];
-    let best = 0;
-    let most = 0;
-    for (let index = 0; index < waiting.length && own.length > 0; index++) {
-      const sets = known[waiting[index][0]];
-      // Those with no further circle go first, so that the ones who have one lead on to it.
-      let bond = 0;
-      for (let set = 0; set < sets.length; set++)
-        bond += own.includes(sets[set]) ? 100 : sets[set].length > 5 ? -1 : 0;
-      if (bond > most) [best, most] = [index, bond];
-    }
-    const [party] = waiting.splice(best, 1);
-    const nameOf = (guest: number): string => facts.guests[guest].lastName ?? '';
-    line.push(party.length < 3 ? party : [...groupBy(party, nameOf).values()].flat());
-  }
-  return line;
+  const nameOf = (guest: number): string => facts.guests[guest].lastName ?? '';
+  const circleOf = (guest: number): unknown => acquaintancesOf(facts)[guest].slice(-1)[0] ?? guest;
+  const parties = groupBy(guests, (guest) => (setOf[guest] === NONE ? -2 - guest : setOf[guest])).values();
+  return [...groupBy(parties, ([guest]) => circleOf(guest)).values()]
+    .flat()
+    .flatMap((party) => (party.length < 3 ? party : [...groupBy(party, nameOf).values()].flat()));
 }
 
 /** Chairs to start from: guests keep their own, and the others take the free ones along the table, party by party. */
-export function* layOutChairs(situation: Situation, { before }: Settled): Generator<number, Seating, void> {
+export function* layOutChairs(
+  situation: Situation,
+  { before }: Settled,
+  order: readonly number[],
+): Generator<number, Seating, void> {
   const { facts } = situation;
   const { setOf } = partiesOf(facts);
   const chairOf = filled(before.tableOf.length, NONE);
+  const lines = groupBy(order, (guest) => before.tableOf[guest]);
   const sitting = byTable(facts, before.tableOf);
   for (let table = 0; table < facts.nowhere; table++) {
     const guests = sitting[table];
@@ -75,20 +63,23 @@ export function* layOutChairs(situation: Situation, { before }: Settled): Genera
     const keep = (guest: number): void => {
       const chair = before.chairOf[guest];
       if (chairOf[guest] !== NONE || chair === NONE) return;
-      if (chair >= size ? !isBolted(situation, guest) : occupants[chair] !== NONE) return;
+      if (chair >= size ? !situation.isBolted[guest] : occupants[chair] !== NONE) return;
       occupants[(chairOf[guest] = chair)] = guest;
     };
-    for (const guest of guests) if (isBolted(situation, guest)) keep(guest);
+    for (const guest of guests) if (situation.isBolted[guest]) keep(guest);
     guests.forEach(keep);
 
     const arriving = guests.filter((guest) => chairOf[guest] === NONE);
     if (arriving.length > 0) {
       const neighbours = neighboursOf(facts.tables)[table];
       const walk = walkOf(neighbours);
+      const inLine = [...new Set([...(lines.get(table) ?? []), ...arriving])].filter(
+        (guest) => lines.has(table) && chairOf[guest] === NONE,
+      );
       const empty = [...walk, ...[...occupants.keys()].slice(walk.length)].filter(
         (chair) => occupants[chair] === NONE,
       );
-      for (const guest of lineUp(situation, arriving).flat()) {
+      for (const guest of inLine.length > 0 ? inLine : inParties(situation, arriving)) {
         const isByRelative = (chair: number): boolean =>
           adjacentChairs(neighbours)[chair]?.some((next) => setOf[occupants[next]] === setOf[guest]);
         const hasRelatives = arriving.length < guests.length && setOf[guest] !== NONE;
@@ -96,7 +87,7 @@ export function* layOutChairs(situation: Situation, { before }: Settled): Genera
         occupants[(chairOf[guest] = chair)] = guest;
       }
     }
-    yield 8 * guests.length + arriving.length * (25 + guests.length);
+    yield 8 * guests.length + 40 * arriving.length;
   }
   return { tableOf: before.tableOf.slice(), chairOf };
 }

@@ -1,3 +1,4 @@
+import { P } from '../tune';
 import type { Plan } from './plan';
 import type { Random } from '../random';
 import type { Sliced } from '../types';
@@ -13,7 +14,7 @@ const MOST_AT_ONCE = 60;
  */
 export function* construct(plan: Plan, random: Random, start?: readonly number[]): Sliced {
   const { effort, model } = plan;
-  const { movable, movableMembers, openTables, home, confirmed, wished, nowhere } = model;
+  const { movable, movableMembers, openTables, home, confirmed, wished, circleOf, nowhere } = model;
   const isWaiting = (guest: number): boolean => plan.tableOf[guest] === nowhere;
   const isDue = (guest: number): boolean => isWaiting(guest) && (confirmed[guest] || home[guest] !== nowhere);
   if (start) {
@@ -39,7 +40,9 @@ export function* construct(plan: Plan, random: Random, start?: readonly number[]
     const choices = ([guest]: number[]): number => wished[guest]?.size ?? nowhere + 1;
     for (const party of random
       .shuffle(parties)
-      .sort((a, b) => choices(a) - choices(b) || b.length - a.length)) {
+      .sort(
+        (a, b) => choices(a) - choices(b) || P.cc * (circleOf[a[0]] - circleOf[b[0]]) || b.length - a.length,
+      )) {
       const liked = [...(wished[party[0]]?.keys() ?? [])].filter(
         (table) => model.isOpen[table] && plan.free[table] >= party.length && plan.admits(party[0], table),
       );

@@ -1,7 +1,6 @@
-import type { Budget } from '../budget';
+import type { Budget, Search } from '../budget';
 import type { Effort } from '../effort';
 import type { Random } from '../random';
-import type { Situation } from '../situation';
 import type { Sliced } from '../types';
 import { boundByCount, boundBySize } from './bounds';
 import { construct } from './construction';
@@ -15,15 +14,22 @@ export interface Packing {
   tableOf: number[];
   /** What no plan can beat, in the figures for which that is known. */
   bound: Partial<PackingScore>;
+  /** It has moves, and old splits that leave room for fewer. */
+  mayBeMended: boolean;
 }
 
 /** Fits everyone in: the most seats, the least harm and the fewest moves, whoever their companions are. */
-export function* pack(situation: Situation, budget: Budget, random: Random, effort: Effort): Sliced<Packing> {
+export function* pack({ situation, budget, random, effort }: Search): Sliced<Packing> {
   const model = yield* buildModel(situation, effort);
   const start =
     situation.near && (yield* search(asShown(model, situation.near.tableOf), budget, random, effort)).tableOf;
   const { tableOf, bound } = yield* search(model, budget, random, effort, start);
-  return { tableOf, bound: model.hasOldSplits ? { ...bound, harm: undefined, moves: undefined } : bound };
+  const mayBeMended = model.hasOldSplits && tableOf.some((table, guest) => table !== model.home[guest]);
+  return {
+    tableOf,
+    mayBeMended,
+    bound: model.hasOldSplits ? { ...bound, harm: undefined, moves: undefined } : bound,
+  };
 }
 
 /** The model as if the plan on screen had been applied, so that fewest moves means staying close to it. */

@@ -31,6 +31,8 @@ export interface Model {
   barredFrom: (readonly number[])[];
   /** The tables that meet a guest's first wish about a place, or are reserved for them. */
   wished: (PlaceTerm['at'] | undefined)[];
+  /** A number that guests share with their closest circle, higher for a closer one; 0 with no circle. */
+  circleOf: number[];
 
   /** Anyone without a party is a group of one, and so is each part of an old split that may stay. */
   groupOf: number[];
@@ -57,6 +59,11 @@ export function* buildModel(situation: Situation, effort: Effort): Sliced<Model>
     // A reservation comes after the wishes, and so takes their place.
     if (term.level === 'unmet') for (const guest of term.guests) wished[guest] = term.at;
   }
+  const circleOf = filled(guests.length, 0);
+  const circles = terms.flatMap((term) => (term.shape === 'pairs' && term.weight < 0 ? term : []));
+  circles
+    .sort((a, b) => b.weight - a.weight)
+    .forEach((circle, index) => circle.guests.forEach((guest) => (circleOf[guest] = index + 1)));
   yield effort.pause();
 
   const { members, hasOldSplits } = findGroups(situation);
@@ -66,7 +73,7 @@ export function* buildModel(situation: Situation, effort: Effort): Sliced<Model>
     if (groupOf[guest] === NONE) groupOf[guest] = members.push([guest]) - 1;
   const isMovable = (guest: number): boolean => heldAt[guest] === NONE;
   return {
-    ...{ tables, nowhere, openTables, isOpen, home, heldAt, separated, barredFrom, wished },
+    ...{ tables, nowhere, openTables, isOpen, home, heldAt, separated, barredFrom, wished, circleOf },
     ...{ groupOf, members, hasOldSplits },
     confirmed: guests.map((guest) => guest.status === 'confirmed'),
     movable: range(guests.length).filter(isMovable),

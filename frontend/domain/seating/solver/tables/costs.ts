@@ -1,6 +1,6 @@
 import { groupBy } from '../../../event/lookup';
 import { NONE, type Seating, sittingOf } from '../../rules/facts';
-import { householdsOf } from '../../rules/people';
+import { householdsOf, shareASet } from '../../rules/people';
 import type { CustomTerm, FillTerm, NeedTerm, PlaceTerm } from '../../rules/rule';
 import type { Effort } from '../effort';
 import { lawfulCost } from '../lawful';
@@ -24,6 +24,10 @@ export interface Link {
   units: number[];
   size: number;
   gathers: boolean;
+  /** It bears on who is next to whom. */
+  readsChairs: boolean;
+  /** It forbids its units to share a table. */
+  repels: boolean;
   /** Its weight in the rank, or else in the cost. One of the two is 0. */
   rankWeight: number;
   weight: number;
@@ -45,9 +49,13 @@ export class Costs {
   readonly fillCost: number[][] = [];
   /** By unit, triples of a set, the unit's guests in it, and that times the cost of a pair. */
   readonly entries: number[][];
-  /** By set: its units, and the cost of two of its guests at one table. */
+  /** By set: its units, their guests in it, all its guests, and the cost of two of its guests at one table. */
   readonly setUnits: number[][] = [];
+  readonly setCounts: number[][] = [];
+  readonly setSizes: number[] = [];
   readonly pairCost: number[] = [];
+  /** By unit, whether its companions matter to it. */
+  readonly hasPairs: boolean[];
   readonly needs: Need[][];
   needSets: NeedTerm['sets'] = [];
   readonly links: Link[] = [];
@@ -62,6 +70,7 @@ export class Costs {
     private readonly units: Units,
   ) {
     const count = units.members.length;
+    this.hasPairs = units.members.map(() => false);
     this.baseRank = filled(count, 0);
     this.entries = emptyLists(count);
     this.needs = emptyLists(count);
@@ -127,9 +136,7 @@ export class Costs {
     this.pairCost[this.setOf(guests)] += cost;
     // Pairs inside a unit never change. Those of a household in several units are taken off again.
     const { setOf, sets } = householdsOf(this.situation.facts);
-    const { members, unitOf } = this.units;
-    const isParted = (guest: number): boolean =>
-      setOf[guest] !== NONE && members[unitOf[guest]].length < sets[setOf[guest]].length;
+    const isParted = (guest: number): boolean => setOf[guest] !== NONE && !this.isOneUnit(sets[setOf[guest]]);
     for (const relatives of groupBy(guests.filter(isParted), (guest) => setOf[guest]).values())
       if (!this.isOneUnit(relatives)) this.pairCost[this.setOf(relatives)] -= cost;
   }
@@ -147,6 +154,9 @@ export class Costs {
       entries[entries.length - 1] += this.pairCost[set];
     }
     this.setUnits[set] = units;
+    this.setSizes[set] = guests.length;
+    if (this.pairCost[set] !== 0) for (const unit of units) this.hasPairs[unit] = true;
+    this.setCounts[set] = units.map((unit) => this.entries[unit][this.entries[unit].length - 2]);
   }
 
   private addSpread(guests: readonly number[], weight: number): void {
@@ -172,7 +182,16 @@ export class Costs {
     }
     const rankWeight = RANK_WEIGHTS[term.level] ?? 0;
     const cost = lawfulCost(term, this.situation);
-    this.links.push({ units, size: term.guests.length, gathers: !!term.gathers, rankWeight, weight, cost });
+    this.links.push({
+      units,
+      size: term.guests.length,
+      gathers: !!term.gathers,
+      readsChairs: term.reads === 'both' || term.level === 'harm',
+      repels: term.level === 'broken',
+      rankWeight,
+      weight,
+      cost,
+    });
   }
 
   /** Only the differences between tables matter, so what a guest pays elsewhere is left out. Returns its steps. */
@@ -203,17 +222,18 @@ export class Costs {
     this.needSets = sets;
     let last: Need | undefined;
     for (const guest of guests) {
-      // The others in a unit are of one household, and so are known.
-      const short = wants[guest] - (guests.length - 1);
-      if (short <= 0) continue;
       const own = sets[guest];
+      let short = wants[guest];
+      for (let index = 0; index < guests.length && short > 0; index++)
+        if (guests[index] !== guest && shareASet(own, sets[guests[index]])) short--;
+      if (short <= 0) continue;
       const pairs: number[] = [];
       for (const set of own) {
         const inUnit = guests.length === 1 ? 1 : guests.filter((other) => sets[other].includes(set)).length;
         if (inUnit < set.length) pairs.push(this.setOf(set), inUnit);
       }
       if (
-        last &&
+        last?.short === short &&
         last.sets.length === pairs.length &&
         last.sets.every((value, index) => value === pairs[index])
       )

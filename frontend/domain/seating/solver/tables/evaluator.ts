@@ -3,6 +3,7 @@ import { shareASet } from '../../rules/people';
 import type { Effort } from '../effort';
 import { emptyLists, filled } from '../lists';
 import type { Situation } from '../situation';
+import { ONE_MOVE, ONE_WISH } from '../weights';
 import type { Costs, Need } from './costs';
 import { Spreads } from './spreads';
 import type { Units } from './units';
@@ -16,6 +17,11 @@ export interface Evaluator {
   /** By table, nowhere included: the units that may leave it, in no order, and its empty seats. */
   movable: number[][];
   free: number[];
+  held: number[][];
+  /** By table, then by set: how many of the set's guests sit there. */
+  counts: Int16Array[];
+  /** By table, a number that changes whenever its guests do. */
+  versions: number[];
   /** By table, what it pays for its number of guests and for their needs. */
   tableRank: number[];
   tableCost: number[];
@@ -23,15 +29,18 @@ export interface Evaluator {
   linkValues: number[];
   /** The changes so far. */
   totals: { rank: number; cost: number };
-  /** The move to try: these units, each to its target. */
+  /** The move to try: these units, each to its target. Trying it fills in their origins. */
   moving: number[];
+  origins: number[];
   targets: number[];
   /** How many units the last move that was made had. */
   moved(): number;
+  /** What a point of rank is taken to cost, and how many moves an unmet wish. Both are infinite at first. */
+  prices: { rank: number; wish: number };
   /** A quick test for a move between two tables: false when it could not be within the allowance. */
-  mayPay(count: number, a: number, b: number, allowance: number, perRank: number): boolean;
-  /** Makes the move of the first `count` units if its cost, with its rank times `perRank`, is within the allowance. */
-  attempt(count: number, allowance: number, perRank: number): boolean;
+  mayPay(count: number, a: number, b: number, allowance: number): boolean;
+  /** Makes the move of the first `count` units, if its cost and the price of its rank are within the allowance. */
+  attempt(count: number, allowance: number): boolean;
 }
 
 // The state is in a closure, whose variables an interpreter reads faster than an object's fields.
@@ -64,6 +73,8 @@ export function createEvaluator(
   const tableRank = seats.map((_, table) => fillRank[table]?.[seats[table] - free[table]] ?? 0);
   const tableCost = seats.map((_, table) => (table === nowhere ? 0 : costOfTable(table)));
   const linkValues = links.map((link) => link.cost(seating));
+  const prices = { rank: Infinity, wish: Infinity };
+  const versions = filled(nowhere + 1, 0);
   const totals = { rank: 0, cost: 0 };
   effort.spent += 25 * members.length + 8 * links.length;
 
@@ -125,7 +136,13 @@ export function createEvaluator(
     return held[table].length > 0 ? cost + costOfNeeds(held[table], table) : cost;
   }
 
-  function mayPay(count: number, a: number, b: number, allowance: number, perRank: number): boolean {
+  function priceOf(rank: number): number {
+    const wishes = Math.round(rank / ONE_WISH);
+    const isSoft = prices.wish < Infinity && Math.abs(wishes) < 10;
+    return prices.rank * (isSoft ? rank + wishes * (prices.wish * ONE_MOVE - ONE_WISH) : rank);
+  }
+
+  function mayPay(count: number, a: number, b: number, allowance: number): boolean {
     const countA = counts[a];
     const countB = counts[b];
     const now = ++stamp;
@@ -160,7 +177,7 @@ export function createEvaluator(
     }
     effort.spent += steps;
     if (spreads !== null) cost += spreads.priceExchange(spreadsOf, moving, targets, count, a, b, effort);
-    return (rank === 0 ? cost : cost + rank * perRank) <= allowance;
+    return (rank === 0 ? cost : cost + priceOf(rank)) <= allowance;
   }
 
   /** Moves one unit, and returns the change in the cost of pairs. */
@@ -191,7 +208,7 @@ export function createEvaluator(
     return cost + spreads.move(spreadsOf[unit], from, to);
   }
 
-  function attempt(count: number, allowance: number, perRank: number): boolean {
+  function attempt(count: number, allowance: number): boolean {
     const now = ++stamp;
     let cost = 0;
     let rank = 0;
@@ -233,7 +250,7 @@ export function createEvaluator(
       effort.spent += 6 + 4 * movable[table].length;
     }
 
-    if (rank === Infinity || (rank === 0 ? cost : cost + rank * perRank) > allowance) {
+    if (rank === Infinity || (rank === 0 ? cost : cost + priceOf(rank)) > allowance) {
       for (let index = count - 1; index >= 0; index--) shift(moving[index], targets[index], origins[index]);
       return false;
     }
@@ -242,6 +259,7 @@ export function createEvaluator(
       const table = touched[index];
       tableRank[table] = fillRank[table][seats[table] - free[table]];
       tableCost[table] = touchedCosts[index];
+      versions[table]++;
     }
     lastCount = count;
     totals.rank += rank;
@@ -254,14 +272,19 @@ export function createEvaluator(
     tableOf,
     sizes,
     movable,
+    held,
+    counts,
     free,
     tableRank,
     tableCost,
     linkValues,
     totals,
     moving,
+    origins,
     targets,
     moved: () => lastCount,
+    prices,
+    versions,
     mayPay,
     attempt,
   };

@@ -1,38 +1,5 @@
-import { NONE as NO_INDEX } from '../../rules/facts';
-import { P } from '../tune';
+import { NONE } from '../../rules/facts';
 import type { Annealer, Step } from './annealer';
-
-const NONE = NO_INDEX;
-
-/** For company: mostly sends a unit to somebody whom it knows. */
-export function mingling({ situation, costs, evaluator, moves, targets, random, effort }: Annealer): Step {
-  const { openTables, isOpen, facts } = situation;
-  const { setUnits } = costs;
-  const { tableOf, tableCost } = evaluator;
-  const { circles, exchange, displace, swapTables, empty } = moves;
-  return (unit, allowance, perRank) => {
-    const from = tableOf[unit];
-    const own = circles[unit];
-    const draw = random.below(1 << 29);
-    const kind = draw & 127;
-    const circle = own.length > 0 ? own[(draw >> 7) % own.length] : NONE;
-    let to = from;
-    if (circle !== NONE && kind >= P.swap + P.any) {
-      const friends = setUnits[circle];
-      let place = (draw >> 14) % friends.length;
-      for (let tries = 0; tries < 4 && to === from; tries++)
-        to = tableOf[friends[(place += 7) % friends.length]];
-    }
-    if (to === from) to = kind & 3 ? openTables[(draw >> 14) % openTables.length] : targets.withRoom();
-    effort.spent += 8;
-    if (to === from || isOpen[to] !== true) return false;
-    if (from === facts.nowhere) return exchange(unit, to, NONE, allowance, perRank);
-    if (kind === 0 && tableCost[from] > 0) return empty(from, allowance, perRank);
-    if (kind < P.swap && circle !== NONE) return swapTables(from, to, allowance, perRank);
-    if (kind >= 128 - P.disp) return displace(unit, to, allowance, perRank);
-    return exchange(unit, to, circle, allowance, perRank);
-  };
-}
 
 /** For the figures above comfort: sends a unit where it would cost less, or there is room. */
 export function mending(annealer: Annealer): Step {
@@ -48,7 +15,7 @@ export function mending(annealer: Annealer): Step {
       ? tableOf[random.pick(costs.setUnits[random.pick(own)])]
       : targets.wishedBy(unit);
   }
-  return (unit, allowance, perRank) => {
+  return (unit, allowance) => {
     let to = targetOf(unit);
     if (!annealer.isElsewhere(unit, to)) to = targetOf(unit);
     if (!annealer.isElsewhere(unit, to)) to = random.pick(situation.openTables);
@@ -56,9 +23,9 @@ export function mending(annealer: Annealer): Step {
     effort.spent += 25;
     if (to === from) return false;
     const kind = random.below(32);
-    if (kind === 0 && from !== situation.facts.nowhere) return moves.swapTables(from, to, allowance, perRank);
-    if (kind < 14) return moves.displace(unit, to, allowance, perRank);
-    return moves.exchange(unit, to, NONE, allowance, perRank);
+    if (kind === 0 && from !== situation.facts.nowhere) return moves.swapTables(from, to, allowance);
+    if (kind < 14) return moves.displace(unit, to, allowance);
+    return moves.exchange(unit, to, allowance, kind > 27);
   };
 }
 
@@ -77,14 +44,23 @@ export function arranging(annealer: Annealer): Step {
     }
     return kind < 10 || kind === 15 ? random.pick(situation.openTables) : targets.withRoom();
   }
-  return (unit, allowance, perRank) => {
+  return (unit, allowance) => {
     const from = tableOf[unit];
     const kind = random.below(16);
     const to = targetOf(unit, kind);
     effort.spent += 15;
     if (!annealer.isElsewhere(unit, to) || from === situation.facts.nowhere) return false;
-    if (kind < 9) return moves.swapTables(from, to, allowance, perRank);
-    if (kind === 10) return moves.empty(from, allowance, perRank);
-    return moves.exchange(unit, to, NONE, allowance, perRank);
+    if (kind < 9) return moves.swapTables(from, to, allowance);
+    if (kind === 10) return moves.empty(from, allowance);
+    return moves.exchange(unit, to, allowance);
+  };
+}
+
+/** For who sits in which part of a split group: sends one member to another's table. */
+export function regrouping({ moves, targets, effort, isElsewhere }: Annealer): Step {
+  return (unit, allowance) => {
+    const to = targets.linkedTo(unit);
+    effort.spent += 15;
+    return isElsewhere(unit, to) && moves.exchange(unit, to, allowance, true);
   };
 }

@@ -59,8 +59,12 @@ export class Targets {
     return NONE;
   }
 
-  /** One of those where the unit's own rank is least, moves aside. */
   wishedBy(unit: number): number {
+    return this.random.pick(this.allWishedBy(unit));
+  }
+
+  /** The tables where the unit's own rank is least, moves aside. */
+  allWishedBy(unit: number): number[] {
     let tables = this.wished[unit];
     if (!tables) {
       const { openTables } = this.situation;
@@ -70,7 +74,7 @@ export class Targets {
       tables = this.wished[unit] = openTables.filter((table) => ranks[table] <= most);
       this.effort.spent += 5 * openTables.length;
     }
-    return this.random.pick(tables);
+    return tables;
   }
 
   /** That of another unit in one of this one's links. */

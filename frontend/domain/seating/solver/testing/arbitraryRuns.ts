@@ -8,7 +8,7 @@ const rarely = (odds) => fc.nat(odds - 1).map((draw) => draw === odds - 1);
 const sometimes = (odds, value) =>
   fc.tuple(rarely(odds), value).map(([has, drawn]) => (has ? drawn : undefined));
 
-/** A random event and request. Guests arrive seated at random, so tables overflow and rivals meet. */
+/** A random event and request. Guests arrive seated at random, so tables overflow and separated guests meet. */
 export function arbitraryRuns(most) {
   const list = (item, minLength, maxLength) => fc.array(item, { minLength, maxLength, size: 'max' });
   const table = fc.nat(most.tables - 1);
@@ -25,6 +25,7 @@ export function arbitraryRuns(most) {
     ),
     meal: fc.constantFrom('standard', 'standard', 'kids'),
     lastName: fc.constantFrom('Ruiz', 'Chen', null),
+    circleIds: fc.subarray(['c1', 'c2', 'c3'], { maxLength: 2 }),
     table,
     /** Seated if this is below the event's `seatedShare`. */
     lateness: fc.nat(9),
@@ -40,6 +41,7 @@ export function arbitraryRuns(most) {
         fc.record({
           seats: fc.integer({ min: 1, max: most.seats }),
           locked: rarely(10),
+          reservedFor: sometimes(6, fc.constantFrom('c1', 'c2')),
           shape: fc.constantFrom('round', 'rect', 'square'),
           sides: fc.constantFrom('both', 'one'),
         }),
@@ -48,6 +50,11 @@ export function arbitraryRuns(most) {
       ),
       groups: list(fc.record({ keepTogether: rarely(5).map((loose) => !loose) }), most.groups, most.groups),
       pairs: list(fc.tuple(fc.nat(most.guests), fc.nat(most.guests)), 0, most.guests),
+      wishes: list(
+        fc.tuple(fc.constantFrom('sameTable', 'near', 'far'), fc.nat(most.guests), fc.nat(most.guests)),
+        0,
+        3,
+      ),
       seatedShare: fc.constantFrom(0, 4, 8, 10),
       mode: fc.constantFrom('fewestChanges', 'fewestChanges', 'fewestChanges', 'fillEmpty', 'startOver'),
       scope: sometimes(4, list(table, 0, most.tables)),
@@ -58,7 +65,19 @@ export function arbitraryRuns(most) {
     .map(toRun);
 }
 
-function toRun({ guests, tables, groups, pairs, seatedShare, mode, scope, hasChoices, hasJoining, seed }) {
+function toRun({
+  guests,
+  tables,
+  groups,
+  pairs,
+  wishes,
+  seatedShare,
+  mode,
+  scope,
+  hasChoices,
+  hasJoining,
+  seed,
+}) {
   const tableId = (index) => `t${(index % tables.length) + 1}`;
   const guestId = (index) => `g${(index % guests.length) + 1}`;
   const nextChair = new Map();
@@ -69,10 +88,24 @@ function toRun({ guests, tables, groups, pairs, seatedShare, mode, scope, hasCho
     return { tableId: tableId(table), seatIndex, locked };
   };
   const separations = pairs.map((pair) => pair.map(guestId).sort()).filter(([a, b]) => a !== b);
+  const wishOf = ([kind, a, b]) => {
+    if (kind !== 'sameTable') return { kind, guestId: guestId(a), placeId: 'e1' };
+    return guestId(a) === guestId(b) ? [] : { kind, guestAId: guestId(a), guestBId: guestId(b) };
+  };
   const doc = buildEvent({
     tables,
     groups,
-    guests: guests.map(({ group, status, meal, lastName, ...seating }) => ({
+    circles: [{}, {}, { mix: true }],
+    roomElements: [{ x: 0 }],
+    wishes: [
+      ...new Map(
+        wishes
+          .flatMap(wishOf)
+          .map((wish) => [wish.guestId ?? [wish.guestAId, wish.guestBId].sort().join(), wish]),
+      ).values(),
+    ],
+    guests: guests.map(({ group, status, meal, lastName, circleIds, ...seating }) => ({
+      circleIds,
       status,
       meal,
       lastName,
