@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { EventDocument, Guest } from '@/domain/event/schema';
 import type { PeopleMarks } from '@/domain/floorPlan/drawing/drawPeople';
@@ -30,8 +30,7 @@ export function usePeopleMarks(
   carried: readonly Guest[] | null,
   matches: readonly Guest[] | undefined,
 ): PeopleMarks {
-  // The guest leaves the chair at once, and the tables answer in the next frame.
-  const inHand = useDeferredValue(carried) ?? subject?.guests;
+  const inHand = carried ?? subject?.guests;
   const suitability = useMemo(
     () => (inHand?.length ? suitabilityFor(doc, inHand) : undefined),
     [doc, inHand],

@@ -21,7 +21,7 @@ import { describeLanding } from './describeLanding';
 import type { Carry } from './useCarry';
 import { useEdgeScroll } from './useEdgeScroll';
 
-const LOOK_EVERY_MS = 60;
+const LOOK_EVERY_MS = 90;
 /** The card floats this far above the finger, where the hand does not hide it. */
 const CARD = { width: 240, rise: 36, tallest: 96 };
 const RING_GAP = 5;
@@ -37,19 +37,26 @@ interface CarryLayerProps {
 const keyOf = (landing: Landing | null): string =>
   landing && landing.kind !== 'unseat' ? `${landing.table.id} ${landing.seatIndex}` : `${landing?.kind}`;
 
-/** What lies under the finger. It is asked for by the clock, since the plan can scroll under a finger that is still. */
-function useLanding({ finger, landingAt }: Carry): Landing | null {
-  const [landing, setLanding] = useState<Landing | null>(null);
+interface UnderFinger {
+  landing: Landing | null;
+  /** False for a swap that the finger may only be passing over, which is not worth weighing yet. */
+  lingers: boolean;
+}
+
+/** It is asked for by the clock, since the plan can scroll under a finger that is still. */
+function useLanding({ finger, landingAt }: Carry): UnderFinger {
+  const [under, setUnder] = useState<UnderFinger>({ landing: null, lingers: true });
   const look = useEffectEvent(() => {
     const at = finger.get();
-    const now = at && landingAt(at);
-    if (keyOf(now) !== keyOf(landing)) setLanding(now);
+    const landing = at && landingAt(at);
+    if (keyOf(landing) !== keyOf(under.landing)) setUnder({ landing, lingers: landing?.kind !== 'swap' });
+    else if (!under.lingers) setUnder({ ...under, lingers: true });
   });
   useEffect(() => {
     const timer = setInterval(() => look(), LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, []);
-  return landing;
+  return under;
 }
 
 /** A ring round the chair or table that would take the guests. */
@@ -88,12 +95,12 @@ export function CarryLayer({ doc, guests, suitability, camera, carry }: CarryLay
   const { finger } = carry;
   const { frame } = camera.limits;
   const [origin] = useState(() => carry.origin.get());
-  const landing = useLanding(carry);
+  const { landing, lingers } = useLanding(carry);
   useEdgeScroll(camera, finger);
   const aim = useMemo(() => aimOf(doc, landing), [doc, landing]);
   const { action, remark } = useMemo(
-    () => describeLanding(doc, guests, landing, suitability, t),
-    [doc, guests, landing, suitability, t],
+    () => describeLanding(doc, guests, landing, lingers ? suitability : undefined, t),
+    [doc, guests, landing, lingers, suitability, t],
   );
 
   const followFinger = useAnimatedStyle(() => {
@@ -113,7 +120,7 @@ export function CarryLayer({ doc, guests, suitability, camera, carry }: CarryLay
   return (
     <View style={[styles.layer, { left: origin.left, top: origin.top, width: frame.width }]}>
       <View style={[styles.canvas, { height: frame.height }]}>
-        {aim && <Aim key={keyOf(landing)} shape={aim} camera={camera} />}
+        {aim && <Aim shape={aim} camera={camera} />}
       </View>
       {guests[0].tableId !== null && (
         <View style={styles.tray}>

@@ -23,6 +23,7 @@ function reasonFor(doc: EventDocument, fit: Suitability, t: Translate): string |
   return against.at(0) ?? inFavour.at(0);
 }
 
+/** Without `suitability` it says only what happens. */
 export function describeLanding(
   doc: EventDocument,
   guests: readonly Guest[],
@@ -39,10 +40,11 @@ export function describeLanding(
 
   if (landing.kind === 'swap') {
     const action = t('roomPlan.carry.swap', { name: fullName(landing.partner) });
+    if (!fit) return { action };
     // A swap moves the other guest too, so it is judged by what it leaves.
     const after = swapGuests(doc, guests[0].id, landing.partner.id);
     const issue = issuesCaused(doc, after).at(0);
-    if (!issue) return { action, remark: fit?.verdict === 'suits' ? remark : undefined };
+    if (!issue) return { action, remark: fit.verdict === 'suits' ? remark : undefined };
     return {
       action,
       remark: { text: describeFinding(issue, after, t), tone: isClash(issue) ? 'danger' : 'warning' },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { EventDocument, Guest } from '@/domain/event/schema';
@@ -30,26 +30,32 @@ export function useCarry(
   onLand: (guests: readonly Guest[], landing: Landing) => unknown,
 ): Carry {
   const [guests, setGuests] = useState<readonly Guest[] | null>(null);
+  // A quick drop can come before the render that shows the guests in hand.
+  const held = useRef(guests);
   const finger = useSharedValue<ScreenPoint | null>(null);
   const origin = useSharedValue<ScreenPoint>({ left: 0, top: 0 });
 
   function landingAt(at: ScreenPoint): Landing | null {
     const { frame } = camera.limits;
     const onPlan = isInFrame(at, frame) ? hitTest(doc, camera.live.get(), at) : null;
-    return guests && landingOf(doc, guests, at.top > frame.height ? 'tray' : onPlan);
+    return held.current && landingOf(doc, held.current, at.top > frame.height ? 'tray' : onPlan);
   }
 
   const lift = useLatest((lifted: readonly Guest[]) => {
     // The news of the last move would cover tables that this one may want.
     hideToast();
-    setGuests(lifted);
+    held.current = lifted;
+    // Weighing every table takes a while, and the finger is already moving.
+    startTransition(() => setGuests(lifted));
   });
   const letGo = useLatest((at: ScreenPoint | null) => {
     const landing = at && landingAt(at);
+    const dropped = held.current;
+    held.current = null;
     finger.set(null);
     setGuests(null);
     camera.rest();
-    if (guests && landing) onLand(guests, landing);
+    if (dropped && landing) onLand(dropped, landing);
   });
   return { guests, finger, origin, landingAt, lift, letGo };
 }
