@@ -88,12 +88,12 @@ export function TableSheet({ table, state, colouring, position }: TableSheetProp
         {tab === 'guests' && (
           <TableSeating table={table} onPressGuest={(guest) => setFocus(focusOnGuest(guest))} />
         )}
+        {tab === 'guests' && offersCircles(doc) && <ReserveTableButton table={table} />}
         {tab === 'position' && position}
         {tab === 'details' && (
           <>
             <TableNameField table={table} />
             <TableFormFields table={table} />
-            {offersCircles(doc) && <ReserveTableButton table={table} />}
             {mode === 'room' && <ItemMeasures item={table} />}
           </>
         )}
