@@ -247,3 +247,13 @@ test('a family dinner meets no circle and no wish', async ({ page }) => {
   await expect(field(page, 'Allergies')).toBeVisible();
   await expect(mentions).toHaveCount(0);
 });
+
+test('one tap mixes every department but the one with a table of its own', async ({ page }) => {
+  const circles = ['Sales', 'Legal', 'Board'].map((name) => ({ name }));
+  await openEvent(page, buildEvent({ circles, tables: [{ reservedFor: 'c3' }] }), 'guests/circles');
+  await button(page, 'Mix them all').click();
+  await expect(button(page, 'Seat each together')).toBeVisible();
+  await expect
+    .poll(async () => (await storedEvent(page)).circles.map(({ mix }) => mix))
+    .toEqual([true, true, false]);
+});

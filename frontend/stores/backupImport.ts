@@ -118,10 +118,16 @@ async function importRows(rows: readonly ImportRow[]): Promise<void> {
   for (const { before, after } of replaced) noteNewLink(before.doc, after);
   useImport.setState((state) => ({ rows: null, replaced: [...replaced, ...state.replaced] }));
 
-  const imported = t('backup.imported', { count: events.length });
-  if (replaced.length === 0) return showToast(imported, { tone: 'success' });
-  const action = { label: t('common.undo'), onPress: () => undoReplace(replaced) };
-  showToast(t('backup.importedReplacing', { imported, count: replaced.length }), { tone: 'success', action });
+  const added = events.length - replaced.length;
+  const counts = [
+    added > 0 && t('backup.imported', { count: added }),
+    replaced.length > 0 && t('backup.replacedCount', { count: replaced.length }),
+  ];
+  const undo = { label: t('common.undo'), onPress: () => undoReplace(replaced) };
+  showToast(counts.filter(Boolean).join(t('common.list.comma')), {
+    tone: 'success',
+    action: replaced.length > 0 ? undo : undefined,
+  });
 }
 
 function noteNewLink(before: EventDocument, after: EventDocument): void {

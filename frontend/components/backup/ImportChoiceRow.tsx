@@ -80,8 +80,10 @@ function Version({
   const lines = [
     other && other.event.name !== name ? name : null,
     date && t.day(date),
-    `${t('common.guests', { count: doc.guests.length })} · ${t('events.card.seated', { count: countGuests(doc).seated })}`,
-    `${t('common.tables', { count: doc.tables.length })} · ${t('backup.review.gifts', { count: doc.gifts.length })}`,
+    t('common.guests', { count: doc.guests.length }),
+    t('events.card.seated', { count: countGuests(doc).seated }),
+    t('common.tables', { count: doc.tables.length }),
+    t('backup.review.gifts', { count: doc.gifts.length }),
   ];
   const moment = new Date(updatedAt);
   const clock = moment.toLocaleTimeString(t.language, { hour: 'numeric', minute: '2-digit' });

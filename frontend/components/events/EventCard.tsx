@@ -27,13 +27,13 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
     t('common.guests', { count: attending }),
     t('events.card.seated', { count: seated }),
     ...(absent > 0 ? [t('events.card.absent', { count: absent })] : []),
-  ].join(' · ');
+  ];
   const spoken = (action: string): string => t('events.card.action', { action, name });
 
   return (
     <Card style={styles.card}>
       <Touchable
-        label={[name, day, counts].join(', ')}
+        label={[name, day, counts.join(' · ')].join(', ')}
         onPress={() => router.push(hubRoute(id))}
         style={styles.summary}
       >
@@ -47,7 +47,7 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
           </Row>
         </Stack>
         <ProgressBar label={t('common.seated')} fraction={seated / attending} />
-        <Text variant="small">{counts}</Text>
+        <Text variant="small">{counts.map((count) => count.replace(/ /g, '\u00a0')).join(' · ')}</Text>
       </Touchable>
       {step && (
         <Row style={styles.next}>
@@ -69,14 +69,12 @@ export function EventCard({ doc }: { doc: EventDocument }): ReactElement {
         <Row wrap style={styles.pills}>
           <Button
             compact
-            icon="create-outline"
             label={t('common.edit')}
             spokenLabel={spoken(t('common.edit'))}
             onPress={() => setEditing(true)}
           />
           <Button
             compact
-            icon="copy-outline"
             label={t('common.duplicate')}
             spokenLabel={spoken(t('common.duplicate'))}
             onPress={() => duplicate(doc)}

@@ -238,3 +238,29 @@ describe('an exported list', () => {
     );
   });
 });
+
+describe('a column of both dishes and meal types', () => {
+  const sheet = (ola, per) => `Name,Main course\nOla Berg,${ola}\nPer Dahl,${per}\nUna Falk,Beef`;
+  const doc = importText(buildEvent(), sheet('Beef', 'Vegan'));
+
+  test('whoever turns vegan is no longer served beef', () =>
+    expect(importText(doc, sheet('Vegan', 'Vegan')).guests[0]).toMatchObject({ meal: 'vegan', dish: null }));
+
+  test('a dish that the planner entered stays', () => {
+    const edited = updateGuest(doc, doc.guests[0].id, { dish: 'Risotto' });
+    expect(importText(edited, sheet('Vegan', 'Vegan')).guests[0].dish).toBe('Risotto');
+  });
+
+  test('a vegan who turns to beef is offered the standard meal', () => {
+    const text = sheet('Beef', 'Beef');
+    expect(importText(doc, text).guests[1]).toMatchObject({ meal: 'vegan', dish: 'Beef' });
+    const ticks = new Map([['3.0 meal', true]]);
+    expect(importText(doc, text, { ticks }).guests[1]).toMatchObject({ meal: 'standard', dish: 'Beef' });
+  });
+});
+
+test('a column that was set to Circles by hand is known the next time by its values', () => {
+  const doc = importText(buildEvent(), 'Name,Circle\nOla Berg,Oslo\nPer Dahl,Bergen');
+  const { guests, circles } = importText(doc, 'Name,Office\nOla Berg,Oslo\nPer Dahl,Oslo');
+  expect(guests[1].circleIds).toEqual(expect.arrayContaining([circles[0].id]));
+});

@@ -63,7 +63,7 @@ export function applyImport(doc: EventDocument, plan: ImportPlan, t: Translate):
       Object.assign(changes, { firstName: listed.firstName, lastName: listed.lastName });
     if (gets(entry, 'group')) changes.groupId = group && (group.id ?? groupNamed(ready, group.name)?.id);
     if (gets(entry, 'circles')) changes.circleIds = entry.circles.map(circleId);
-    if (gets(entry, 'meal')) changes.meal = listed.meal ?? undefined;
+    if (gets(entry, 'meal')) changes.meal = listed.meal ?? 'standard';
     for (const field of ['dish', 'allergies', 'notes'] as const)
       if (gets(entry, field)) changes[field] = listed[field];
 

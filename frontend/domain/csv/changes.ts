@@ -29,6 +29,8 @@ export interface Change {
 export interface Wanted {
   circles: string[];
   seat: Seat | null;
+  /** Every dish that the file gives anyone. */
+  menu: ReadonlySet<string | null>;
 }
 
 const plain = (text: string | null): string =>
@@ -83,8 +85,14 @@ export function changesFor(
       t(`common.status.${status}`),
       person.reply !== 'pending',
     );
-  if (person.meal && person.meal !== guest.meal)
-    add('meal', t(`common.meal.${guest.meal}`), t(`common.meal.${person.meal}`));
+  // One column often holds either a dish or a meal type, so the new choice may end the old one.
+  const meal = t(`common.meal.${guest.meal}`);
+  if (person.meal && person.meal !== guest.meal) {
+    add('meal', meal, t(`common.meal.${person.meal}`));
+    if (guest.dish && !person.dish && person.meal !== 'standard')
+      add('dish', guest.dish, t('csvImport.none'), wanted.menu.has(guest.dish));
+  } else if (!person.meal && person.dish && !guest.dish && guest.meal !== 'standard')
+    add('meal', meal, t('common.meal.standard'), false);
   for (const field of ['dish', 'allergies', 'notes'] as const) {
     const text = person[field];
     if (text && text !== guest[field] && plain(text) !== plain(guest[field])) add(field, guest[field], text);

@@ -61,7 +61,7 @@ function byValues(column: Sampled, title: string): Heading | undefined {
 function checked(heading: Heading, column: Sampled, title: string): Heading {
   if (column.sample.length === 0) return heading;
   if (isNameHeading(heading) && mostly(column, cannotBeName))
-    return (heading === 'guest' || heading === 'name') && holdsHeadCounts(column) ? 'headCount' : 'ignore';
+    return (heading === 'guest' || /nombre/i.test(title)) && holdsHeadCounts(column) ? 'headCount' : 'ignore';
   switch (heading) {
     case 'guest':
       if (!mostly(column, isTick)) return heading;

@@ -46,7 +46,7 @@ const HEADINGS = dictionary<Exclude<Heading, `companion${Capitalize<string>}` | 
   lastName: [
     'last name, last, surname, family name, lname',
     'nom de famille',
-    'apellido, apellidos, primer apellido, segundo apellido, apellido paterno, apellido materno',
+    'apellido, apellidos, apellido 1, apellido 2, 1er apellido, 2º apellido, primer apellido, segundo apellido, apellido paterno, apellido materno',
     '姓, 姓氏',
   ],
   fullName: [
@@ -76,9 +76,10 @@ const HEADINGS = dictionary<Exclude<Heading, `companion${Capitalize<string>}` | 
   ],
   circles: [
     'circle, circles, side, category, department, dept, team, company, tags, relationship, vip',
-    'cercle, cercles, côté, catégorie, service, département, équipe, société, entreprise, lien',
-    'círculo, círculos, lado, parte, categoría, departamento, equipo, empresa, relación',
-    '圈子, 类别, 分类, 部门, 公司, 单位, 关系, 标签',
+    'area, division, unit, business unit, section, connection',
+    'cercle, cercles, côté, catégorie, service, département, équipe, société, entreprise, lien, direction, pôle',
+    'círculo, círculos, lado, parte, categoría, departamento, equipo, empresa, relación, vínculo, unidad, sección',
+    '圈子, 类别, 分类, 部门, 公司, 单位, 关系, 标签, 团队, 科室, 事业部',
   ],
   status: [
     'status, rsvp, rsvp status, response, reply, attending, attendance, confirmed, coming',
@@ -174,7 +175,8 @@ const HINTS: [Heading, RegExp][] = [
   [
     'dish',
     words(
-      'dish|entree|mains?(?! (?:guest|contact))|starter|dessert|plats?|platos?|postre|(?:meal|menu|food|dinner) (?:choice|selection|option|preference)s?|choix d[eu] (?:menu|repas)|(?:menu|repas) (?:choisi|elegido)|(?:eleccion|opcion) del? (?:menu|comida)',
+      'dish|entree|mains?(?! (?:guest|contact))|starter|dessert|plats?|platos?|postre|(?:meal|menu|food|dinner) (?:choice|selection|option|preference)s?|choix d[eu] (?:menu|repas)|(?:menu|repas) (?:choisi|elegido)|(?:eleccion|opcion) del? (?:menu|comida)|' +
+        '(?:choose|pick|select|choice of|choisis\\w*|elige|elija|escoge) (?:\\w+ )?(?:meal|menu|repas|comida)',
       '菜品|主菜|选餐|餐食选择|菜单选择',
     ),
   ],
@@ -195,23 +197,28 @@ const HINTS: [Heading, RegExp][] = [
   [
     'status',
     words(
-      'rsvp|attend(?:ing|ance)?|status|response|reply|answer|coming|statut|reponse|presence|presente?|estado|respuesta|asist(?:encia|e|iras?)|confirm\\w+',
+      'rsvp|attend(?:ing|ance)?|status|response|reply|answer|coming|statut|reponse|presence|presente?|participation|joining|estado|respuesta|asist(?:encia|e|iras?)|confirm\\w+',
       '出席|回复|参加|状态',
     ),
   ],
-  ['circles', words('(?:wedding|bridal) party|invited by|invite par|invitado por')],
+  [
+    'circles',
+    words(
+      '(?:wedding|bridal) party|invited by|invite par|invitado por|how (?:do |did )?(?:we|you|i) (?:know|meet|met)',
+    ),
+  ],
   ['household', words('household|party|foyer|hogar', '家庭')],
   [
     'circles',
     words(
-      'side|circles?|category|department|team|company|organi[sz]ation|tags?|relation\\w*|cote|cercles?|categorie|departement|lado|de parte|circulos?|categoria|departamento|relacion',
+      'side|circles?|category|department|dept|division|team|company|organi[sz]ation|tags?|relation\\w*|cote|cercles?|categorie|departement|lado|de parte|circulos?|categoria|departamento|depto|dpto|area de trabajo|relacion',
       '男方|女方|哪方|圈|部门|类别|关系',
     ),
   ],
   ['group', words('group|groupe|grupo', '分组')],
   [
     'name',
-    /(^(guest|attendee|participant|invitee|employee|staff|member|student|delegate|(main|primary) guest)|\b(your|votre|tu|su))('?s| ?1)? (full )?(name|nom|nombre)\b|^(full )?(names?|noms?|nombres?) ?(\(|1$|of |d[eu]s? |del |d')|^guest ?1$|姓名/,
+    /(^(guest|attendee|participant|invitee|employee|staff|member|student|delegate|(main|primary) guest)|\b(your|votre|tu|su))('?s| ?1)? (full )?(name|nom|nombre)\b|^(full )?(names?|noms?|nombres?) ?(\(|1$|of |d[eu]s? |del |d')|^(guest ?1|employee|staff member|empleado|trabajador|collaborateur|salarie|员工)$|姓名/,
   ],
 ];
 

@@ -1,8 +1,10 @@
 import { groupBy } from '../event/lookup';
+import type { Circle } from '../event/schema';
 import { foldText, isChinese } from '../guests/names';
 import { type Column, columnsOf, mostly, shareOf } from './columns';
 import { exportLanguageOf, EXPORTED } from './exportFormat';
 import { type Heading, isNameHeading, type Target } from './headings';
+import { circlesIn } from './rowDetails';
 import { bodyOf, cannotBeName, headerOf, type Sheet } from './sheet';
 import { countIn, replyIn, yesOrNo } from './vocabulary';
 
@@ -120,8 +122,8 @@ function countsWholeGroups(sheet: Sheet, count: Column, group: Column): boolean 
   return counted.length * 2 > several.length;
 }
 
-/** The mapping that the import starts from. */
-export function guessMapping(sheet: Sheet): Mapping {
+/** The mapping that the import starts from. Under any heading, the event's own circles are circles. */
+export function guessMapping(sheet: Sheet, circles: readonly Pick<Circle, 'name'>[] = []): Mapping {
   const columns = columnsOf(sheet);
   const guess: Guess = new Map();
   if (columns.some(({ heading }) => isNameHeading(heading))) guessNames(sheet, columns, guess);
@@ -152,6 +154,11 @@ export function guessMapping(sheet: Sheet): Mapping {
     if (heading && /^(circles|dish|allergies|notes|age|adults|child.*|companion.*)$/.test(heading))
       guess.set(column, heading as Target);
   }
+  const circleNames = new Set(circles.map(({ name }) => foldText(name)));
+  const namesCircle = (cell: string): boolean =>
+    !cannotBeName(cell) && circlesIn(cell).names.some((name) => circleNames.has(foldText(name)));
+  for (const column of columns)
+    if (!guess.has(column) && mostly(column, namesCircle)) guess.set(column, 'circles');
   pairCompanionNames(columns, guess);
   return {
     ...Object.fromEntries([...guess].map(([{ index }, target]) => [index, target])),

@@ -121,6 +121,7 @@ export function planImport(
   const everyone = rows.flatMap(({ people }) => people);
   const matching = matchGuests(doc, everyone, decisions.answers);
   const circlesFor = circleMerger(doc, everyone, matching, t);
+  const menu = new Set(everyone.map(({ dish }) => dish));
   const tableFor = remembered((text) => tableCalled(doc, text, t));
   const isTicked = (listed: ListedGuest, field: Field, byDefault: boolean): boolean =>
     decisions.ticks.get(tickKey(listed, field)) ?? byDefault;
@@ -134,7 +135,7 @@ export function planImport(
       const isUnsure = !guest && candidates.length > 0 && decisions.answers.get(listed.key) !== null;
       const circles = circlesFor(listed, guest);
       const seat = listed.table && !isUnsure ? { at: tableFor(listed.table), chair: listed.chair } : null;
-      const changes = guest ? changesFor(doc, listed, guest, { circles, seat }, t) : [];
+      const changes = guest ? changesFor(doc, listed, guest, { circles, seat, menu }, t) : [];
       for (const change of changes)
         change.isTicked = !change.isLocked && isTicked(listed, change.field, change.isTicked);
       const keepsStatus = guest && !changes.some((change) => change.field === 'status' && change.isTicked);

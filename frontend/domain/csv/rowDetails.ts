@@ -92,7 +92,7 @@ function exportedList(cell: string): string[] {
 }
 
 /** The circles of a cell, and any age class among them, which is about the guest and not their companions. */
-const circlesIn = remembered((cell) => {
+export const circlesIn = remembered((cell) => {
   const names = saysNothing(cell)
     ? []
     : cell

@@ -24,9 +24,9 @@ const REPLY_WORDS = dictionary<Reply | 'silent'>({
   confirmed: [
     'confirmed, confirm, yes, y, attending, attend, will attend, accepted, accept, accepts, coming, going',
     'joyfully accepts, accepts with pleasure, registered, approved, checked in, true, 1, ok, ✓, ✔, ✅',
-    'confirmé, confirmée, confirmés, oui, présent, présente, présents, accepté, acceptée, vient, participe, inscrit, inscrite, vrai',
+    'confirmé, confirmée, confirmés, oui, présent, présente, présents, accepté, acceptée, vient, participe, participera, viendra, inscrit, inscrite, vrai',
     'confirmado, confirmada, confirmados, sí, asiste, asistirá, asistiré, aceptado, aceptada, viene, inscrito, inscrita, verdadero',
-    '已确认, 确认, 是, 参加, 出席, 确认出席, 确认参加, 已接受, 接受, 来, 已报名, 已签到',
+    '已确认, 确认, 是, 参加, 出席, 确认出席, 确认参加, 已接受, 接受, 来, 能, 可以, 已报名, 已签到',
   ],
   maybe: [
     'maybe, tentative, undecided, not sure, unsure, not sure yet, don’t know, probably',
@@ -45,10 +45,10 @@ const REPLY_WORDS = dictionary<Reply | 'silent'>({
   absent: [
     'absent, no, n, regret, regrets, declined, decline, declines, not attending, will not attend, not coming, not going',
     "regretfully declines, declines with regret, can't attend, cannot attend, can't come, can't make it, can't go",
-    'unable to attend, cancelled, canceled, refunded, false, 0, ✗, ❌',
+    'sadly not, unfortunately not, afraid not, apologies, unable to attend, cancelled, canceled, refunded, false, 0, ✗, ❌',
     'absente, absents, non, décliné, déclinée, refusé, refusée, excusé, excusée, ne vient pas, annulé, faux',
     'ausente, ausentes, no asiste, no asistirá, no asistiré, no viene, no puedo, rechazado, rechazada, cancelado, cancelada, falso',
-    '缺席, 否, 不参加, 不出席, 不来, 无法出席, 无法参加, 已拒绝, 拒绝, 婉拒, 已取消',
+    '缺席, 否, 不参加, 不出席, 不来, 不能, 请假, 无法出席, 无法参加, 已拒绝, 拒绝, 婉拒, 已取消',
   ],
 });
 
@@ -56,11 +56,15 @@ const REPLY_WORDS = dictionary<Reply | 'silent'>({
 const REPLY_PHRASES: [Reply, RegExp][] = [
   [
     'absent',
-    /^(\w+ly )?declines?\b|\b(can ?not|can't|won't|will not|unable to)( be able to)? (attend|come|make it|be there|join)|\bne (pourr|ser|viendr)\w+ (\w+ )?pas|\bno (podr|asistir)\w+|^(不能|无法|没法|不)(来|参加|出席|到场)/,
+    /^(\w+ly )?declines?\b|\b(can ?not|can't|won't|will not|unable to)( be able to)? (attend|come|make it|be there|join)|\bne (pourr|ser|viendr|particip)\w+ (\w+ )?pas|\bno (podr|asistir)\w+|^(不能|无法|没法|不)(来|参加|出席|到场)/,
   ],
   [
     'confirmed',
     /^(\w+ly )?accepts?\b|^(i|we)('ll| will) (attend|come|be there)|^count (me|us) in|^avec plaisir|^(je|nous) (ser|vien|ven)\w+|^a(ll|h)i estar\w+|^(会|能|准时)?(来|参加|出席|到场)$/,
+  ],
+  [
+    'maybe',
+    /\b((don't|do not) know|not sure|ne sa(is|it|vons) pas|pas (encore )?sure?|no (lo )?(se|sabemos)$|no estoy segur[oa])\b|不确定|不知道/,
   ],
 ];
 
@@ -83,7 +87,9 @@ export const isReplyWord = (cell: string): boolean => REPLY_WORDS.has(wordKey(ce
 export const yesOrNo = remembered((cell): boolean | undefined => {
   const key = wordKey(cell);
   if (/^(yes|y|x|true|1|oui|vrai|si|verdadero|是|有|[✓✔✅√])$/.test(key)) return true;
-  return /^(no|n|false|0|non|faux|falso|否|[✗❌])$/.test(key) ? false : undefined;
+  return /^(non?(thanks|thankyou|merci|gracias)?|n|false|0|faux|falso|否|[✗❌])$/.test(key)
+    ? false
+    : undefined;
 });
 
 const NOTHING_WORDS = dictionary({
@@ -96,8 +102,13 @@ const NOTHING_WORDS = dictionary({
   ],
 });
 
+const POLITE_NOTHING = /^(none|nothing|aucune?|rien|ningun[oa]|nada)(thanks|thankyou|merci|gracias)$/;
+
 /** True for a blank, a dash, "n/a" and "None". */
-export const saysNothing = (cell: string): boolean => NOTHING_WORDS.has(wordKey(cell));
+export const saysNothing = (cell: string): boolean => {
+  const key = wordKey(cell);
+  return NOTHING_WORDS.has(key) || POLITE_NOTHING.test(key);
+};
 
 const AGE_WORDS = dictionary({
   child: [

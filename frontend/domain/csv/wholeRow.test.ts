@@ -233,3 +233,42 @@ describe('headings that vary', () => {
     ['Guest,Name,RSVP', '101,Ola Berg,Yes', '102,Per Dahl,No'],
   ])('%s', (...lines) => expect(imported(...lines)).toEqual(['Ola Berg | confirmed', 'Per Dahl | absent']));
 });
+
+describe('a company’s sheet', () => {
+  test.each(['Área', 'Business unit', 'Direction', 'Dpto. / sección', '科室', 'How we know them'])(
+    '%s holds circles',
+    (heading) => expect(imported(`Name,${heading}`, 'Ola Berg,Sales')).toEqual(['Ola Berg | with Sales']),
+  );
+
+  test.each(['Elige tu menú', 'Choose your meal', 'Choisissez votre menu'])('%s holds dishes', (heading) =>
+    expect(imported(`Name,${heading}`, 'Ola Berg,Cod')).toEqual(['Ola Berg | eats Cod']),
+  );
+
+  test.each(['Todavía no lo sé', 'I don’t know yet', 'Je ne sais pas encore', '还不确定'])(
+    '%s is pending',
+    (reply) => expect(imported('Name,RSVP', `Ola Berg,${reply}`)).toEqual(['Ola Berg']),
+  );
+
+  test.each([
+    ['Participation', 'Participera', 'Ne participera pas'],
+    ['能否参加年会', '能', '请假'],
+    ['Will you be joining us?', 'Yes', 'Sadly not'],
+  ])('%s holds replies', (heading, yes, no) =>
+    expect(imported(`Name,${heading}`, `Ola,${yes}`, `Per,${no}`)).toEqual([
+      'Ola | confirmed',
+      'Per | absent',
+    ]),
+  );
+
+  test('Empleado is the first name beside numbered surnames, and its numbers are no head count', () => {
+    expect(imported('Empleado;Apellido 1;Apellido 2', 'Ana;Ruiz;Gil')).toEqual(['Ana Ruiz Gil']);
+    expect(imported('Empleado;Nombre', '7;Ana', '3;Eva')).toEqual(['Ana', 'Eva']);
+  });
+
+  test.each(['No thanks', 'Nothing, thanks!', 'Ninguna, gracias'])('“%s” is no allergy', (cell) =>
+    expect(imported('Name,Dietary needs', `Ola Berg,"${cell}"`)).toEqual(['Ola Berg']),
+  );
+
+  test('a Chinese household is named after its host', () =>
+    expect(imported('姓名,人数', '赵敏一家,3')[0]).toBe('赵敏 | in 赵敏 +2'));
+});

@@ -28,6 +28,12 @@ test.each([
   ['table', 'g3 g1 g2 g4'],
 ])('sorts by %s', (sort, order) => expect(ids(listGuests(doc, sort, 'fr'))).toBe(order));
 
+test('an unnamed companion follows their host', () => {
+  const names = ['Kim Parker', 'Guest of Kim Park', 'Hal', 'Kim Park', 'Kim Park Lee'];
+  const event = buildEvent({ guests: names.map((firstName) => ({ firstName })) });
+  expect(ids(listGuests(event, 'name', 'en'))).toBe('g3 g4 g2 g5 g1');
+});
+
 test('Chinese names sort by pinyin', () => {
   const guests = ['张伟', '王芳', '陈静'].map((firstName) => ({ firstName }));
   expect(ids(listGuests(buildEvent({ guests }), 'name', 'zh-Hans'))).toBe('g3 g2 g1');

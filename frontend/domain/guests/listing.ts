@@ -11,6 +11,7 @@ import {
   STATUSES,
 } from '../event/schema';
 import { seatStateOf } from './counts';
+import { hostNameIn } from './companions';
 import { nameKey, namesakesOf } from './duplicates';
 import { foldedName, foldText, fullName, searchFor } from './names';
 import { createRanker } from './ranking';
@@ -42,6 +43,11 @@ export interface ListEntry {
 }
 
 const shownName = cachedBy((guest: Guest) => fullName(guest));
+/** An unnamed companion follows their host. */
+const sortedName = cachedBy((guest: Guest) => {
+  const host = hostNameIn(shownName(guest));
+  return host === null ? shownName(guest) : `${host} + ${shownName(guest)}`;
+});
 const foldedFood = cachedBy(({ dish, allergies }: Guest) =>
   dish || allergies ? foldText(`${dish ?? ''} ${allergies ?? ''}`) : '',
 );
@@ -66,7 +72,7 @@ type ListedParts = Pick<EventDocument, 'guests' | 'groups' | 'circles' | 'tables
 export function listGuests(doc: ListedParts, sort: Sort, language: Language): ListEntry[] {
   const groups = byId(doc.groups);
   const tables = byId(doc.tables);
-  const nameRanks = rankNames(doc.guests.map(shownName), language);
+  const nameRanks = rankNames(doc.guests.map(sortedName), language);
   const sectionRank = sectionRanker(doc, sort, language);
 
   return doc.guests
@@ -90,7 +96,7 @@ export function listGuests(doc: ListedParts, sort: Sort, language: Language): Li
         duplicate: namesakesOf(doc.guests, guest).length > 1,
         searchText: searched.filter(Boolean).join(' '),
       };
-      return { entry, place: sectionRank(entry) * nameRanks.size + (nameRanks.get(entry.name) ?? 0) };
+      return { entry, place: sectionRank(entry) * nameRanks.size + (nameRanks.get(sortedName(guest)) ?? 0) };
     })
     .sort((a, b) => a.place - b.place)
     .map(({ entry }) => entry);

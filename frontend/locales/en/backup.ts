@@ -32,7 +32,7 @@ export const backup = {
   },
   working: { import: 'Reading the backup', export: 'Writing the backup' },
   allHere: 'Everything in this backup is already on this device.',
-  importedReplacing: { one: '%{imported}, %{count} replaced', other: '%{imported}, %{count} replaced' },
+  replacedCount: { one: '%{count} event replaced', other: '%{count} events replaced' },
   review: {
     about: 'Nothing changes until you import.',
     inFile: 'In the file',

@@ -34,6 +34,15 @@ export const circles = {
   togetherHint: 'Auto-seat puts them with each other, at as many tables as it takes.',
   mix: 'Mix',
   mixHint: 'Auto-seat spreads them over the tables, to meet other people.',
+  all: {
+    mix: 'Mix them all',
+    together: 'Seat each together',
+    mixed: { one: '%{count} circle will be mixed.', other: '%{count} circles will be mixed.' },
+    gathered: {
+      one: '%{count} circle will sit together.',
+      other: '%{count} circles will each sit together.',
+    },
+  },
   deleteEffect:
     'Its wishes go too, and its tables open to everyone. Its guests stay on the list, and in their seats.',
   picker: {

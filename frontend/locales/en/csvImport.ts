@@ -9,8 +9,10 @@ export const csvImport = {
   chooseAnother: 'Choose another file',
   cannotImport: 'This file cannot be imported',
   hasHeader: 'The first row is a header',
-  headerRow: 'The header is row %{row}. Anything above it is left out.',
+  headerRow: 'Row %{row} is the header',
+  aboveHeader: 'Anything above it is left out.',
   columns: 'Columns',
+  showColumns: 'Check the columns',
   column: 'Column %{number}',
   words: {
     dish: 'Keep as a dish',
@@ -22,7 +24,8 @@ export const csvImport = {
   },
   preview: 'Preview',
   previewOf: 'First %{shown} of %{total} rows',
-  laterChanges: 'Changes further down',
+  changes: 'What changes',
+  errors: 'Rows left out',
   laterErrors: 'Errors further down',
   row: 'Row %{row}',
   outcome: {
@@ -43,8 +46,9 @@ export const csvImport = {
     },
   },
   confirm: { one: 'Import %{count} guest', other: 'Import %{count} guests' },
+  apply: { one: 'Apply %{count} change', other: 'Apply %{count} changes' },
   nothing: 'Nothing to import',
-  done: 'Imported: %{added}, %{updated}',
+  done: 'Imported: %{counts}',
   fault: {
     count: '“%{value}” is not a number of people.',
     notAName: '“%{value}” is not a name.',
@@ -157,5 +161,5 @@ export const csvImport = {
     fileName: '%{event} - guests',
     failed: 'The guest list could not be exported.',
   },
-  nowAbsent: 'Now absent: %{names}',
+  nowAbsent: 'Will be marked absent: %{names}',
 } as const;

@@ -32,11 +32,11 @@ export const backup: Messages<'backup'> = {
   },
   working: { import: 'Leyendo la copia', export: 'Creando la copia' },
   allHere: 'Todo lo que hay en esta copia ya está en este dispositivo.',
-  importedReplacing: { one: '%{imported}, %{count} sustituido', other: '%{imported}, %{count} sustituidos' },
+  replacedCount: { one: '%{count} evento sustituido', other: '%{count} eventos sustituidos' },
   review: {
     about: 'Nada cambia hasta que importes.',
     inFile: 'En el archivo',
-    onDevice: 'En este dispositivo',
+    onDevice: 'Aquí',
     changed: 'Modificado el %{time}',
     newer: 'Más reciente',
     gifts: { one: '%{count} regalo', other: '%{count} regalos' },

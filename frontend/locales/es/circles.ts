@@ -36,6 +36,12 @@ export const circles: Messages<'circles'> = {
   togetherHint: 'La asignación automática los junta en tantas mesas como haga falta.',
   mix: 'Mezclar',
   mixHint: 'La asignación automática los reparte por las mesas para que conozcan a otros.',
+  all: {
+    mix: 'Mezclarlos todos',
+    together: 'Juntar cada círculo',
+    mixed: { one: 'Se mezclará %{count} círculo.', other: 'Se mezclarán %{count} círculos.' },
+    gathered: { one: 'Se juntará %{count} círculo.', other: 'Se juntará cada uno de los %{count} círculos.' },
+  },
   deleteEffect:
     'También se quitan sus deseos y sus mesas se abren a todos. Sus invitados siguen en la lista y en sus asientos.',
   picker: {

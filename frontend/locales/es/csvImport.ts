@@ -11,8 +11,10 @@ export const csvImport: Messages<'csvImport'> = {
   chooseAnother: 'Elegir otro archivo',
   cannotImport: 'No se puede importar este archivo',
   hasHeader: 'La primera fila es un encabezado',
-  headerRow: 'El encabezado es la fila %{row}. Lo anterior se omite.',
+  headerRow: 'La fila %{row} es el encabezado',
+  aboveHeader: 'Lo anterior se omite.',
   columns: 'Columnas',
+  showColumns: 'Revisar las columnas',
   column: 'Columna %{number}',
   words: {
     dish: 'Guardar como plato',
@@ -24,7 +26,8 @@ export const csvImport: Messages<'csvImport'> = {
   },
   preview: 'Vista previa',
   previewOf: 'Primeras %{shown} filas de %{total}',
-  laterChanges: 'Cambios más abajo',
+  changes: 'Qué cambia',
+  errors: 'Filas que no se importan',
   laterErrors: 'Errores más abajo',
   row: 'Fila %{row}',
   outcome: {
@@ -42,8 +45,9 @@ export const csvImport: Messages<'csvImport'> = {
     errors: { one: 'Se omite %{count} fila con error', other: 'Se omiten %{count} filas con errores' },
   },
   confirm: { one: 'Importar %{count} invitado', other: 'Importar %{count} invitados' },
+  apply: { one: 'Aplicar %{count} cambio', other: 'Aplicar %{count} cambios' },
   nothing: 'Nada que importar',
-  done: 'Importación: %{added}, %{updated}',
+  done: 'Importación: %{counts}',
   fault: {
     count: '«%{value}» no es un número de personas.',
     notAName: '«%{value}» no es un nombre.',
@@ -160,5 +164,5 @@ export const csvImport: Messages<'csvImport'> = {
     fileName: '%{event} - invitados',
     failed: 'No se pudo exportar la lista de invitados.',
   },
-  nowAbsent: 'Ahora ausentes: %{names}',
+  nowAbsent: 'Se marcará la ausencia de %{names}',
 };

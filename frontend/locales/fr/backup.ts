@@ -34,11 +34,11 @@ export const backup: Messages<'backup'> = {
   },
   working: { import: 'Lecture de la sauvegarde', export: 'Écriture de la sauvegarde' },
   allHere: 'Tout le contenu de cette sauvegarde est déjà sur cet appareil.',
-  importedReplacing: { one: '%{imported}, %{count} remplacé', other: '%{imported}, %{count} remplacés' },
+  replacedCount: { one: '%{count} événement remplacé', other: '%{count} événements remplacés' },
   review: {
     about: 'Rien ne change avant l’importation.',
     inFile: 'Dans le fichier',
-    onDevice: 'Sur cet appareil',
+    onDevice: 'Ici',
     changed: 'Modifié le %{time}',
     newer: 'Plus récent',
     gifts: { one: '%{count} cadeau', other: '%{count} cadeaux' },

@@ -36,6 +36,12 @@ export const circles: Messages<'circles'> = {
   togetherHint: 'Le placement auto les réunit, sur autant de tables qu’il faut.',
   mix: 'Mélanger',
   mixHint: 'Le placement auto les répartit entre les tables, pour qu’ils rencontrent d’autres gens.',
+  all: {
+    mix: 'Tous les mélanger',
+    together: 'Regrouper chacun',
+    mixed: { one: '%{count} cercle sera mélangé.', other: '%{count} cercles seront mélangés.' },
+    gathered: { one: '%{count} cercle sera regroupé.', other: '%{count} cercles seront regroupés.' },
+  },
   deleteEffect:
     'Ses souhaits sont aussi supprimés et ses tables s’ouvrent à tous. Ses invités restent sur la liste, et à leur place.',
   picker: {

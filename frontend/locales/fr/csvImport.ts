@@ -11,8 +11,10 @@ export const csvImport: Messages<'csvImport'> = {
   chooseAnother: 'Choisir un autre fichier',
   cannotImport: 'Impossible d’importer ce fichier',
   hasHeader: 'La première ligne est un en-tête',
-  headerRow: 'L’en-tête est à la ligne %{row}. Ce qui précède est ignoré.',
+  headerRow: 'La ligne %{row} est l’en-tête',
+  aboveHeader: 'Ce qui précède est ignoré.',
   columns: 'Colonnes',
+  showColumns: 'Vérifier les colonnes',
   column: 'Colonne %{number}',
   words: {
     dish: 'Garder comme plat',
@@ -24,7 +26,8 @@ export const csvImport: Messages<'csvImport'> = {
   },
   preview: 'Aperçu',
   previewOf: '%{shown} premières lignes sur %{total}',
-  laterChanges: 'Changements plus bas',
+  changes: 'Ce qui change',
+  errors: 'Lignes écartées',
   laterErrors: 'Erreurs plus bas',
   row: 'Ligne %{row}',
   outcome: {
@@ -42,8 +45,9 @@ export const csvImport: Messages<'csvImport'> = {
     errors: { one: '%{count} ligne en erreur est ignorée', other: '%{count} lignes en erreur sont ignorées' },
   },
   confirm: { one: 'Importer %{count} invité', other: 'Importer %{count} invités' },
+  apply: { one: 'Appliquer %{count} changement', other: 'Appliquer %{count} changements' },
   nothing: 'Rien à importer',
-  done: 'Import : %{added}, %{updated}',
+  done: 'Import : %{counts}',
   fault: {
     count: '« %{value} » n’est pas un nombre de personnes.',
     notAName: '« %{value} » n’est pas un nom.',
@@ -163,5 +167,5 @@ export const csvImport: Messages<'csvImport'> = {
     fileName: '%{event} - invités',
     failed: 'Impossible d’exporter la liste des invités.',
   },
-  nowAbsent: 'Désormais absents : %{names}',
+  nowAbsent: 'Absence à noter : %{names}',
 };

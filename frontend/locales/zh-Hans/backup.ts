@@ -28,7 +28,7 @@ export const backup: Messages<'backup'> = {
   },
   working: { import: '正在读取备份', export: '正在生成备份' },
   allHere: '这份备份中的内容都已在本设备上。',
-  importedReplacing: { other: '%{imported}，替换了 %{count} 个' },
+  replacedCount: { other: '已替换 %{count} 个活动' },
   review: {
     about: '导入之前不会有任何改动。',
     inFile: '文件中',

@@ -35,6 +35,12 @@ export const circles: Messages<'circles'> = {
   togetherHint: '自动排座会让他们坐在一起，需要几桌就排几桌。',
   mix: '分散混坐',
   mixHint: '自动排座会把他们分散到各桌，以便认识其他人。',
+  all: {
+    mix: '全部分散混坐',
+    together: '各自坐在一起',
+    mixed: { other: '%{count} 个圈子将混坐。' },
+    gathered: { other: '%{count} 个圈子将各自坐在一起。' },
+  },
   deleteEffect: '相关意愿会一并删除，预留的桌子将向所有人开放。圈内宾客仍会留在名单中，座位不变。',
   picker: {
     search: '搜索或新建圈子',

@@ -10,8 +10,10 @@ export const csvImport: Messages<'csvImport'> = {
   chooseAnother: '选择其他文件',
   cannotImport: '无法导入此文件',
   hasHeader: '第一行是表头',
-  headerRow: '表头在第 %{row} 行，其上方的内容不会导入。',
+  headerRow: '第 %{row} 行是表头',
+  aboveHeader: '其上方的内容不会导入。',
   columns: '列',
+  showColumns: '核对各列',
   column: '第 %{number} 列',
   words: {
     dish: '保留为菜品',
@@ -23,7 +25,8 @@ export const csvImport: Messages<'csvImport'> = {
   },
   preview: '预览',
   previewOf: '前 %{shown} 行，共 %{total} 行',
-  laterChanges: '后面的更改',
+  changes: '变更内容',
+  errors: '不会导入的行',
   laterErrors: '后面的错误',
   row: '第 %{row} 行',
   outcome: {
@@ -31,7 +34,7 @@ export const csvImport: Messages<'csvImport'> = {
     updated: '更新',
     unchanged: '不变',
     error: '错误',
-    unsure: '待确认',
+    unsure: '需回答',
     skipped: '已跳过',
   },
   count: {
@@ -41,8 +44,9 @@ export const csvImport: Messages<'csvImport'> = {
     errors: { other: '%{count} 行有错误，不会导入' },
   },
   confirm: { other: '导入 %{count} 位宾客' },
+  apply: { other: '应用 %{count} 项更改' },
   nothing: '没有可导入的内容',
-  done: '已导入：%{added}，%{updated}',
+  done: '已导入：%{counts}',
   fault: {
     count: '“%{value}”不是人数。',
     notAName: '“%{value}”不是姓名。',
@@ -111,7 +115,7 @@ export const csvImport: Messages<'csvImport'> = {
     forms: '“王芳和李明”“陈强 +1”会各自成组。所有人起初都是待定。',
   },
   ask: {
-    title: '待确认',
+    title: '需要回答的问题',
     first: { other: '请先回答 %{count} 个问题' },
     howMany: '“%{text}”是一位还是两位宾客？',
     one: '一位',
@@ -151,5 +155,5 @@ export const csvImport: Messages<'csvImport'> = {
     fileName: '%{event} - 宾客',
     failed: '无法导出宾客名单。',
   },
-  nowAbsent: '改为缺席：%{names}',
+  nowAbsent: '将改为缺席：%{names}',
 };

@@ -16,7 +16,7 @@ import { mayMarkAbsent } from '../questions';
 import { useFinish } from '../useFinish';
 import { ImportNotices } from './ImportNotices';
 import { columnItems, wordItems } from './mappingItems';
-import { missingItems, offerItems, rowItems } from './previewItems';
+import { isUpdate, missingItems, offerItems, rowItems } from './previewItems';
 import { questionItems, unsureTexts } from './questionItems';
 import { useImportDraft } from './useImportDraft';
 
@@ -46,15 +46,21 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
   const refusal = outcome instanceof Refusal ? outcome.explain(t) : null;
   const review = outcome instanceof Refusal ? null : outcome;
   useAnnouncement(refusal);
+  // An updated list is opened for its changes, which its columns would push off the screen.
+  const [showsColumns, setShowsColumns] = useState(!review || !isUpdate(review.plan));
   const texts = review ? unsureTexts(review.rows, draft) : [];
   const questions = texts.length + (review?.plan.counts.unsure ?? 0);
-  const changes = review ? review.plan.counts.added + updatedCount(review.plan) : 0;
+  const added = review?.plan.counts.added ?? 0;
+  const updated = review ? updatedCount(review.plan) : 0;
+  const changes = added + updated;
 
   async function confirm(): Promise<void> {
     if (!review || !(await mayMarkAbsent(doc, review.plan.losingSeats, t))) return;
-    const added = t('csvImport.count.added', { count: review.plan.counts.added });
-    const updated = t('csvImport.count.updated', { count: updatedCount(review.plan) });
-    finish(t('csvImport.done', { added, updated }), (now) =>
+    const counts = [
+      added > 0 && t('csvImport.count.added', { count: added }),
+      updated > 0 && t('csvImport.count.updated', { count: updated }),
+    ];
+    finish(t('csvImport.done', { counts: counts.filter(Boolean).join(t('common.list.comma')) }), (now) =>
       applyImport(now, now === doc ? review.plan : planImport(now, review.rows, decisions, t), t),
     );
   }
@@ -63,13 +69,16 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
     ? [
         ...questionItems(doc, texts, review.plan, draft, t),
         ...wordItems(draft, review.unknownWords, t),
-        ...columnItems(draft, t),
+        ...columnItems(draft, showsColumns ? null : () => setShowsColumns(true), t),
         ...offerItems(review.plan, draft, t),
         ...rowItems(review.rows, review.plan, draft, showsAll ? null : () => setShowsAll(true), t),
         ...missingItems(doc, review.plan, draft, t),
       ]
-    : columnItems(draft, t);
-  const ready = changes > 0 ? t('csvImport.confirm', { count: changes }) : t('csvImport.nothing');
+    : columnItems(draft, null, t);
+  const ready =
+    changes > 0
+      ? t(updated > 0 ? 'csvImport.apply' : 'csvImport.confirm', { count: changes })
+      : t('csvImport.nothing');
 
   return (
     <Screen
@@ -108,12 +117,12 @@ export function ImportReview({ fileName, opened, onChooseAnother }: ImportReview
         ListHeaderComponent={
           <Stack gap="sm">
             <Toggle
-              label={t('csvImport.hasHeader')}
-              hint={
-                sheet.hasHeader && sheet.headerIndex > 0
+              label={
+                sheet.headerIndex > 0
                   ? t('csvImport.headerRow', { row: `${sheet.rows[sheet.headerIndex].number}` })
-                  : undefined
+                  : t('csvImport.hasHeader')
               }
+              hint={sheet.hasHeader && sheet.headerIndex > 0 ? t('csvImport.aboveHeader') : undefined}
               value={sheet.hasHeader}
               onChange={draft.setHasHeader}
             />

@@ -24,7 +24,7 @@ test("the phone's components review a picked file and import it", async () => {
   expect(await screen.findByText('Row 3 · No first name.')).toBeTruthy();
 
   fireEvent.press(screen.getByRole('button', { name: 'Import 1 guest' }));
-  await screen.findByText('Imported: 1 new, 0 updated');
+  await screen.findByText('Imported: 1 new');
   await waitFor(() =>
     expect(getEvent(doc.event.id).guests).toMatchObject([{ firstName: 'Inès', status: 'confirmed' }]),
   );

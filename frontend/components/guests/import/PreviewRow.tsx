@@ -34,10 +34,11 @@ function detailsOf(
     t(`common.status.${status}`),
     meal && t(`common.meal.${meal}`),
     dish,
-    allergies && t('csvImport.detail', { label: t('csvImport.target.allergies'), value: allergies }),
     circles.join(', '),
     seat?.at.name,
     notes,
+    // Last, or what follows would read as more allergies.
+    allergies && t('csvImport.detail', { label: t('csvImport.target.allergies'), value: allergies }),
   ];
 }
 

@@ -45,7 +45,7 @@ export function SectionTitle({ title, hint }: { title: string; hint?: string }):
 export const buttonsItem = (buttons: readonly ButtonProps[]): ReviewItem => ({
   key: buttons[0].label,
   draw: () => (
-    <Row wrap style={styles.choice}>
+    <Row wrap style={styles.buttons}>
       {buttons.map((button) => (
         <Button key={button.label} {...button} compact />
       ))}
@@ -121,6 +121,7 @@ export function TickRow({ label, spokenLabel, value, onChange, isLocked }: TickR
 const styles = StyleSheet.create({
   title: { paddingTop: space.lg, paddingBottom: space.xs },
   choice: { paddingVertical: space.xs },
+  buttons: { paddingVertical: space.sm },
   dropdown: { flex: 1, minWidth: 170 },
   tick: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
 });

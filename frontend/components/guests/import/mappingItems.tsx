@@ -19,7 +19,12 @@ const targetOptions = cachedBy((t: Translate) =>
 );
 const topRows = cachedBy((sheet: ImportDraft['sheet']) => bodyOf(sheet).slice(0, SAMPLED_ROWS));
 
-export function columnItems({ sheet, mapping, setTarget }: ImportDraft, t: Translate): ReviewItem[] {
+/** With `unfold`, only the columns left out are named, above a button that shows them all. */
+export function columnItems(
+  { sheet, mapping, setTarget }: ImportDraft,
+  unfold: (() => void) | null,
+  t: Translate,
+): ReviewItem[] {
   const titleOf = (column: number): string =>
     headerOf(sheet)?.cells[column] || t('csvImport.column', { number: column + 1 });
   const items = sheet.columns.map((column) => ({
@@ -40,7 +45,8 @@ export function columnItems({ sheet, mapping, setTarget }: ImportDraft, t: Trans
   const leftOut = sheet.columns.filter((column) => targetOf(mapping, column) === 'ignore').map(titleOf);
   const hint =
     leftOut.length > 0 ? t('csvImport.leftOut', { columns: t.list(leftOut, MOST_COLUMNS_NAMED) }) : undefined;
-  return section(t('csvImport.columns'), items, hint);
+  const folded = unfold && [buttonsItem([{ label: t('csvImport.showColumns'), onPress: unfold }])];
+  return section(t('csvImport.columns'), folded ?? items, hint);
 }
 
 export function wordItems(

@@ -1,7 +1,7 @@
 // The lines of the review that show what the import would do.
 import { Toggle } from '@/components/ui';
 import { type ImportPlan, tickKey } from '@/domain/csv/plan';
-import type { ReadRow } from '@/domain/csv/readRows';
+import type { ListedGuest, ReadRow } from '@/domain/csv/readRows';
 import { byId } from '@/domain/event/lookup';
 import type { EventDocument } from '@/domain/event/schema';
 import { fullName } from '@/domain/guests/names';
@@ -42,9 +42,13 @@ export function offerItems(plan: ImportPlan, draft: ImportDraft, t: Translate): 
   return section(t('csvImport.offers.title'), items);
 }
 
+/** True when the event already has some of the file's people. */
+export const isUpdate = ({ counts }: ImportPlan): boolean =>
+  counts.updated + counts.unchanged + counts.unsure > 0;
+
 /**
- * The first rows, then every bad row past them and, for an updated list, every difference.
- * With no `showAll`, every row is shown in its place.
+ * The first rows and every bad row past them or, for an updated list, only the bad rows and the
+ * differences. With no `showAll`, every row is shown in its place.
  */
 export function rowItems(
   rows: readonly ReadRow[],
@@ -53,36 +57,41 @@ export function rowItems(
   showAll: (() => void) | null,
   t: Translate,
 ): ReviewItem[] {
-  const item = (row: ReadRow): ReviewItem => ({
-    key: `row ${row.number}`,
-    draw: () => <PreviewRow row={row} plan={plan} draft={draft} />,
-  });
-  const first = showAll ? rows.slice(0, PREVIEW_ROWS) : rows;
-  const later = rows.slice(first.length);
-  const title =
-    later.length > 0
-      ? t('csvImport.previewOf', { shown: PREVIEW_ROWS, total: rows.length })
-      : t('csvImport.preview');
-  const hasSplits = first.some(({ people }) =>
-    people.some(
-      (person) =>
-        person.naming === 'split' && plan.entries.get(person)?.outcome === 'added' && canResplit(person),
-    ),
-  );
-  const isUpdate = plan.counts.updated + plan.counts.unchanged + plan.counts.unsure > 0;
-  const differs = ({ people, faults }: ReadRow): boolean =>
-    faults.length === 0 &&
-    people.some((person) => {
-      const entry = plan.entries.get(person);
-      return !entry?.guest || entry.changes.length > 0;
-    });
+  const isSplit = (person: ListedGuest): boolean =>
+    person.naming === 'split' && plan.entries.get(person)?.outcome === 'added' && canResplit(person);
+  const list = (title: string, listed: readonly ReadRow[]): ReviewItem[] =>
+    section(
+      title,
+      listed.map((row) => ({
+        key: `row ${row.number}`,
+        draw: () => <PreviewRow row={row} plan={plan} draft={draft} />,
+      })),
+      listed.some(({ people }) => people.some(isSplit)) ? t('csvImport.names.hint') : undefined,
+    );
+  if (!showAll || (!isUpdate(plan) && rows.length <= PREVIEW_ROWS)) return list(t('csvImport.preview'), rows);
+
+  const isBad = ({ faults }: ReadRow): boolean => faults.length > 0;
+  const more = buttonsItem([{ label: t('csvImport.showAll', { total: rows.length }), onPress: showAll }]);
+  if (!isUpdate(plan)) {
+    return [
+      ...list(
+        t('csvImport.previewOf', { shown: PREVIEW_ROWS, total: rows.length }),
+        rows.slice(0, PREVIEW_ROWS),
+      ),
+      more,
+      ...list(t('csvImport.laterErrors'), rows.slice(PREVIEW_ROWS).filter(isBad)),
+    ];
+  }
+  const differs = (person: ListedGuest): boolean => {
+    const entry = plan.entries.get(person);
+    return !entry?.guest || entry.changes.length > 0;
+  };
+  const bad = rows.filter(isBad);
+  const changed = rows.filter((row) => !isBad(row) && row.people.some(differs));
   return [
-    ...section(title, first.map(item), hasSplits ? t('csvImport.names.hint') : undefined),
-    ...(showAll && later.length > 0
-      ? [buttonsItem([{ label: t('csvImport.showAll', { total: rows.length }), onPress: showAll }])]
-      : []),
-    ...section(t('csvImport.laterErrors'), later.filter(({ faults }) => faults.length > 0).map(item)),
-    ...section(t('csvImport.laterChanges'), isUpdate ? later.filter(differs).map(item) : []),
+    ...list(t('csvImport.errors'), bad),
+    ...list(t('csvImport.changes'), changed),
+    ...(bad.length + changed.length < rows.length ? [more] : []),
   ];
 }
 
@@ -98,7 +107,6 @@ export function missingItems(
     draw: () => (
       <Toggle
         label={t('csvImport.missing.all')}
-        hint={t('csvImport.missing.hint')}
         value={markedAbsent.length === missing.length}
         onChange={(isAbsent) =>
           draft.setAbsent(
@@ -120,5 +128,9 @@ export function missingItems(
       />
     ),
   }));
-  return section(t('csvImport.missing.title'), [all, ...items]);
+  return section(
+    t('csvImport.missing.title'),
+    missing.length > 1 ? [all, ...items] : items,
+    t('csvImport.missing.hint'),
+  );
 }

@@ -10,6 +10,7 @@ import { isSameData } from '@/domain/event/history';
 import type { Refusal } from '@/domain/event/refusal';
 import type { Meal, Status } from '@/domain/event/schema';
 import { NO_NAME_CHOICES } from '@/domain/guests/party';
+import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
 import { attempt } from '../attempt';
@@ -44,7 +45,9 @@ function including<Item>(set: ReadonlySet<Item>, items: readonly Item[], isIn: b
 /** How the planner wants a file read and merged, and the rows that this gives. */
 export function useImportDraft(opened: Sheet): ImportDraft {
   const t = useT();
-  const [initial] = useState(() => ({ sheet: opened, mapping: guessMapping(opened), meanings: NO_MEANINGS }));
+  const { circles } = useEvent();
+  const guess = (sheet: Sheet): Mapping => guessMapping(sheet, circles);
+  const [initial] = useState(() => ({ sheet: opened, mapping: guess(opened), meanings: NO_MEANINGS }));
   const [choices, setChoices] = useState(initial);
   const [decisions, setDecisions] = useState(NO_DECISIONS);
   const names = useNameControls();
@@ -64,8 +67,8 @@ export function useImportDraft(opened: Sheet): ImportDraft {
     setHasHeader: (hasHeader) => {
       const next = { ...sheet, hasHeader };
       // The planner's own mapping outlasts the switch; a guess is made again.
-      const isGuess = isSameData(mapping, guessMapping(sheet));
-      setChoices({ ...choices, sheet: next, mapping: isGuess ? guessMapping(next) : mapping });
+      const isGuess = isSameData(mapping, guess(sheet));
+      setChoices({ ...choices, sheet: next, mapping: isGuess ? guess(next) : mapping });
     },
     setTarget: (column, target) => setChoices({ ...choices, mapping: mapColumn(mapping, column, target) }),
     setMeaning: (kind, wordKeys, meaning) => {

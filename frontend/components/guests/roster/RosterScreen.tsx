@@ -1,7 +1,18 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, Divider, EmptyState, HistoryButtons, ListRow, Screen, Text } from '@/components/ui';
+import {
+  Button,
+  type ButtonProps,
+  Row,
+  Stack,
+  Divider,
+  EmptyState,
+  HistoryButtons,
+  ListRow,
+  Screen,
+  Text,
+} from '@/components/ui';
 import { space } from '@/theme';
 
 import { LIST_LAYOUT } from '../listLayout';
@@ -10,6 +21,8 @@ interface RosterScreenProps<Item> {
   title: string;
   /** A sentence above the list. */
   intro?: string;
+  /** Under that sentence, a button about the whole list. */
+  actionOnAll?: ButtonProps;
   newLabel: string;
   empty: Omit<ComponentProps<typeof EmptyState>, 'action'>;
   items: readonly Item[];
@@ -22,7 +35,7 @@ interface RosterScreenProps<Item> {
 export function RosterScreen<Item extends { id: string; name: string }>(
   props: RosterScreenProps<Item>,
 ): ReactElement {
-  const { title, intro, newLabel, empty, items, lookOf, renderSheet } = props;
+  const { title, intro, actionOnAll, newLabel, empty, items, lookOf, renderSheet } = props;
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
   const edited = items.find(({ id }) => id === editing?.id);
   if (editing?.id && !edited) setEditing(null);
@@ -50,9 +63,16 @@ export function RosterScreen<Item extends { id: string; name: string }>(
         )}
         ListHeaderComponent={
           intro && items.length > 0 ? (
-            <Text variant="small" tone="quiet" style={styles.intro}>
-              {intro}
-            </Text>
+            <Stack gap="sm" style={styles.intro}>
+              <Text variant="small" tone="quiet">
+                {intro}
+              </Text>
+              {actionOnAll && (
+                <Row>
+                  <Button compact {...actionOnAll} />
+                </Row>
+              )}
+            </Stack>
           ) : null
         }
         ListEmptyComponent={<EmptyState {...empty} action={create} />}

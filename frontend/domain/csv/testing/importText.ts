@@ -12,13 +12,13 @@ import { openSheet } from '../sheet';
 
 export const t = translator('en');
 
-export function read(content, choices = {}) {
+export function read(content, choices = {}, circles = []) {
   const sheet = openSheet(typeof content === 'string' ? Buffer.from(content) : content);
-  return readRows(sheet, guessMapping(sheet), t, { ...NO_CHOICES, ...choices });
+  return readRows(sheet, guessMapping(sheet, circles), t, { ...NO_CHOICES, ...choices });
 }
 
 export const planText = (doc, text, decisions = {}) =>
-  planImport(doc, read(text).rows, { ...NO_DECISIONS, ...decisions }, t);
+  planImport(doc, read(text, {}, doc.circles).rows, { ...NO_DECISIONS, ...decisions }, t);
 
 export const importText = (doc, text, decisions) => applyImport(doc, planText(doc, text, decisions), t);
 
