@@ -5,7 +5,6 @@ import type { Effort } from './effort';
 import { sum } from './lists';
 import type { Random } from './random';
 import type { Situation } from './situation';
-import { P } from './tune';
 
 /** The most steps of effort that each stage may take. */
 export interface Budget {
@@ -36,6 +35,10 @@ const SMALL_WITH_CIRCLES = 300;
 const DENSE = 4.5;
 /** The share of the usual search that a plan on screen needs to be mended. */
 const FROM_SHOWN = 0.4;
+/** At long tables, the share of the search for comfort that goes to their chairs, and the part of that for lining up. */
+const [ON_LONG_CHAIRS, IN_LINES] = [0.92, 0.25];
+/** A step among chairs takes less time than one among tables. */
+const LIGHTER_STEPS = 1.35;
 
 /**
  * Sized so that an interpreter ends within a second for a small event and four for a large one, and in
@@ -49,20 +52,19 @@ export function budgetFor({ facts, heldAt, near, terms, openTables }: Situation,
   const isSmall = facts.guests.length <= (hasPairs ? SMALL_WITH_CIRCLES : SMALL_EVENT) || near !== undefined;
   const isDense = 2 * separatedPairs(facts).length > DENSE * facts.guests.length;
   const packing = Math.min(400_000 + 50_000 * movable, isSmall ? 4_000_000 : 20_000_000);
-  const comfort =
-    P.steps * share * (hasPairs ? (isSmall ? 10_000_000 : 31_000_000) : isSmall ? 500_000 : 2_000_000);
+  const comfort = share * (hasPairs ? (isSmall ? 10_000_000 : 31_000_000) : isSmall ? 500_000 : 2_000_000);
 
   const seatsAt = (tables: number[]): number => sum(tables.map((table) => facts.tables[table].seats));
   const long = seatsAt(openTables.filter((table) => neighboursOf(facts.tables)[table].isLong));
-  const onLongChairs = (P.lshare * comfort * long) / Math.max(1, seatsAt(openTables));
+  const onLongChairs = (ON_LONG_CHAIRS * comfort * long) / Math.max(1, seatsAt(openTables));
   return {
     bound: (share * packing) / 4,
     packing: share * packing,
     packingForSeats: share * (isDense ? Math.min(12 * packing, 35_000_000) : packing),
     company: comfort - onLongChairs,
     polish: share * (isSmall ? (hasPairs ? 450_000 : 700_000) : 2_500_000),
-    lines: near ? 0 : P.lines * onLongChairs,
+    lines: near ? 0 : IN_LINES * onLongChairs,
     chairs: share === 0 ? 0 : isSmall ? 500_000 : 2_000_000,
-    longChairs: P.lx * (1 - P.lines) * onLongChairs,
+    longChairs: (1 - IN_LINES) * onLongChairs * LIGHTER_STEPS,
   };
 }

@@ -1,7 +1,7 @@
 import { generateEvent } from '@/scripts/generateEvent';
 import { buildEvent, times } from '@/testing/buildEvent';
 
-import { findAdvice, findIssues } from '../rules';
+import { findAdvice, findIssues, rankTables } from '../rules';
 import { applySeats, finish, isProven, mendInSlices, solve } from '.';
 import { family, forEachSeed, seatedAt, tablesSeating } from './testing/helpers';
 import { brokenChairRule, brokenRule, readRequest, tablesOf } from './testing/reference';
@@ -90,16 +90,18 @@ it('leaves out whole pending families when seats are short', () => {
 describe('a choice in the preview', () => {
   const doc = generateEvent({ kind: 'circles', guests: 150, seed: 2 });
 
-  it('reseats few guests, and three leave the plan about as good as a fresh one', () => {
-    const ordinary = doc.tables.filter(({ reservedFor }) => reservedFor === null);
-    const named = new Set(JSON.stringify([doc.wishes, doc.separations]).match(/g\d+/g));
-    const singles = doc.guests.filter(
-      ({ id, groupId, circleIds }) => !groupId && !named.has(id) && circleIds.length === 2,
-    );
+  it('reseats few guests, and three among friends leave the plan about as good as a fresh one', () => {
     const choices = new Map();
     let shown = solve(doc, FEWEST);
-    for (const index of [0, 1, 2]) {
-      choices.set(singles[index].id, ordinary[4 * index].id);
+    const friendsTable = ({ id }) =>
+      rankTables(applySeats(doc, shown.seats), [id]).find(
+        (fit) => !fit.isPresent && fit.breaks.length === 0 && fit.known.length > 1,
+      );
+    while (choices.size < 3) {
+      const guest = doc.guests.find(
+        (one) => one.groupId === null && !choices.has(one.id) && friendsTable(one),
+      );
+      choices.set(guest.id, friendsTable(guest).table.id);
       const next = solve(doc, { ...FEWEST, choices, near: shown.seats });
       expect(reseated(shown.seats, next.seats)).toBeLessThanOrEqual(15);
       shown = next;

@@ -2,12 +2,13 @@ import { neighboursOf } from '../../rules/chairs';
 import { cool, drawAllowance } from '../cooling';
 import { sum } from '../lists';
 import type { Annealer } from '../tables/annealer';
-import { P } from '../tune';
 import type { Sliced } from '../types';
 import { createLineCost } from './lineCost';
 
 /** A table is lined up afresh when at least this share of its guests are new to it. */
 const MOSTLY_NEW = 0.75;
+/** In tenths of a point: the temperatures, and by how much the cut edges alone may overstate what a move costs. */
+const [HOT, COLD, MARGIN] = [150, 9, 40];
 const STEPS_PER_UNIT = 100_000;
 /** The lines have their own measure of comfort, so the evaluator is asked only about the graver figures. */
 const ANY_COST = 1e12;
@@ -69,7 +70,7 @@ export function* lineUp(annealer: Annealer, steps: number): Sliced<number[]> {
       edge(line[from - 1], line[from]) -
       edge(line[to - 1], line[to]);
     effort.spent += 25;
-    if (to - from < 2 || change - rated[table].owed > allowance + P.lslack) return;
+    if (to - from < 2 || change - rated[table].owed > allowance + MARGIN) return;
     const turned = [...line.slice(0, from), ...line.slice(from, to).reverse(), ...line.slice(to)];
     adopt(table, turned, table, turned, allowance);
   }
@@ -131,7 +132,7 @@ export function* lineUp(annealer: Annealer, steps: number): Sliced<number[]> {
       change += Math.min(forwards, backwards) - edge(other[end - 1], other[end]);
     }
     effort.spent += 60;
-    if (change - rated[a].owed - (a === b ? 0 : rated[b].owed) > allowance + P.lslack) return;
+    if (change - rated[a].owed - (a === b ? 0 : rated[b].owed) > allowance + MARGIN) return;
 
     const going = runsOn === isAfter ? one.slice(from, to) : one.slice(from, to).reverse();
     const coming = turnsBack ? other.slice(start, end).reverse() : other.slice(start, end);
@@ -149,7 +150,7 @@ export function* lineUp(annealer: Annealer, steps: number): Sliced<number[]> {
   const begun = effort.spent;
   const length = Math.min(steps, STEPS_PER_UNIT * everyone.length);
   while (effort.spent < begun + length) {
-    step(drawAllowance(cool(P.lhot, P.lcold, (effort.spent - begun) / length), random));
+    step(drawAllowance(cool(HOT, COLD, (effort.spent - begun) / length), random));
     if (effort.sliceIsOver) yield effort.pause();
   }
   return lines.flatMap((line) => line ?? []).flatMap((unit) => units.members[unit]);

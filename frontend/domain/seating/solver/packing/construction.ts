@@ -1,4 +1,3 @@
-import { P } from '../tune';
 import type { Plan } from './plan';
 import type { Random } from '../random';
 import type { Sliced } from '../types';
@@ -36,13 +35,11 @@ export function* construct(plan: Plan, random: Random, start?: readonly number[]
   for (const hasTurn of turns) {
     const parties = movableMembers.map((group) => group.filter(hasTurn)).filter((party) => party.length > 0);
     yield effort.pause();
-    // Those with the fewest tables to their liking choose first.
+    // Those with the fewest tables to their liking choose first, and a circle's parties come in a row.
     const choices = ([guest]: number[]): number => wished[guest]?.size ?? nowhere + 1;
     for (const party of random
       .shuffle(parties)
-      .sort(
-        (a, b) => choices(a) - choices(b) || P.cc * (circleOf[a[0]] - circleOf[b[0]]) || b.length - a.length,
-      )) {
+      .sort((a, b) => choices(a) - choices(b) || circleOf[a[0]] - circleOf[b[0]] || b.length - a.length)) {
       const liked = [...(wished[party[0]]?.keys() ?? [])].filter(
         (table) => model.isOpen[table] && plan.free[table] >= party.length && plan.admits(party[0], table),
       );

@@ -1,4 +1,5 @@
 import { NONE } from '../../rules/facts';
+import type { Search } from '../budget';
 import { drawAllowance } from '../cooling';
 import type { Effort } from '../effort';
 import { range } from '../lists';
@@ -22,14 +23,14 @@ export interface Round {
   isFocus: (unit: number) => boolean;
   /** Which of two units in focus to move; the first when left out. */
   prefer?: (a: number, b: number) => number;
-  /** Whether the plan has strayed too far to be worth any comfort, in which case it goes back to the best. */
-  isTooFar?: () => boolean;
   /** The steps of effort to take, given the number of units in focus at the start. */
   steps: (units: number) => number;
   /** The temperature, as the round goes from 0 to 1. It may set the evaluator's prices too. */
   heat: (done: number) => number;
 }
 
+/** For comfort alone, no more guests than this are reseated in a plan on screen. */
+const MOST_RESEATED = 15;
 const MOVES_PER_BATCH = 24;
 /** A survey looks at every unit, so there is one for this many steps a unit. */
 const STEPS_PER_SURVEY = 150;
@@ -58,11 +59,9 @@ export class Annealer {
   }
 
   static *of(
-    situation: Situation,
+    { situation, random, effort }: Search,
     tableOf: readonly number[],
     { joinsWishes, ...weights }: Weights & { joinsWishes: boolean },
-    random: Random,
-    effort: Effort,
   ): Sliced<Annealer> {
     const units = formUnits(situation, tableOf, joinsWishes);
     effort.spent += 20 * tableOf.length;
@@ -92,16 +91,19 @@ export class Annealer {
   isElsewhere = (unit: number, table: number): boolean =>
     table !== NONE && table !== this.evaluator.tableOf[unit] && this.situation.isOpen[table] === true;
 
-  *run({ step, isFocus, prefer, isTooFar, steps, heat }: Round): Sliced {
+  /** Returns whether any unit was in focus. */
+  *run({ step, isFocus, prefer, steps, heat }: Round): Sliced<boolean> {
     const { effort, random, evaluator, targets, movable } = this;
     const { totals, tableOf, moving } = evaluator;
     let focus = movable.filter(isFocus);
     const start = (effort.spent += 8 * movable.length);
+    if (focus.length === 0) return false;
     const length = steps(focus.length);
     const hasSurveys = focus.length < 0.8 * movable.length;
     let surveyed = start;
     let best = tableOf.slice();
     let { rank, cost } = totals;
+    let excess = this.excess();
     while (effort.spent < start + length && focus.length > 0) {
       const temperature = Math.round(heat((effort.spent - start) / length));
       for (let move = 0; move < MOVES_PER_BATCH && !effort.sliceIsOver; move++) {
@@ -110,15 +112,17 @@ export class Annealer {
         const from = tableOf[unit];
         effort.spent += 14;
         if (!step(unit, drawAllowance(temperature, random))) continue;
-        if (totals.rank >= rank && isTooFar?.()) {
+        const now = this.excess();
+        if (totals.rank >= rank && now > excess) {
           yield* this.restore(best);
           continue;
         }
         targets.note(from);
         for (let index = 0; hasSurveys && index < evaluator.moved(); index++)
           if (!focus.includes(moving[index])) focus.push(moving[index]);
-        if (totals.rank > rank || (totals.rank === rank && totals.cost >= cost)) continue;
+        if (totals.rank > rank || (totals.rank === rank && now === excess && totals.cost >= cost)) continue;
         ({ rank, cost } = totals);
+        excess = now;
         best = tableOf.slice();
       }
       if (effort.spent > surveyed + STEPS_PER_SURVEY * tableOf.length) {
@@ -131,6 +135,18 @@ export class Annealer {
     // An equal plan would do, but one that has not drifted is the smaller change.
     yield* this.restore(best);
     targets.survey();
+    return true;
+  }
+
+  /** How many more guests than comfort may reseat are at another table than on screen. */
+  private excess(): number {
+    const shown = this.situation.near?.tableOf;
+    if (!shown) return 0;
+    const { tableOf } = this.evaluator.seating;
+    let reseated = 0;
+    for (let guest = 0; guest < shown.length; guest++) if (tableOf[guest] !== shown[guest]) reseated++;
+    this.effort.spent += shown.length;
+    return Math.max(0, reseated - MOST_RESEATED);
   }
 
   private *restore(best: readonly number[]): Sliced {

@@ -2,7 +2,6 @@ import { groupBy } from '../../../event/lookup';
 import { NONE } from '../../rules/facts';
 import type { Effort } from '../effort';
 import { filled, range } from '../lists';
-import { P } from '../tune';
 import { ONE_WISH } from '../weights';
 import type { Costs } from './costs';
 import type { Evaluator } from './evaluator';
@@ -46,7 +45,7 @@ export function createBonds(
 
   /** The units whose wishes about places leave no table to share with this one. */
   function clashesOf(unit: number): number[] {
-    if (!P.clash || !wishing.includes(unit) || wishing.length > MOST_WISHING) return [];
+    if (!wishing.includes(unit) || wishing.length > MOST_WISHING) return [];
     kinds ??= groupBy(wishing, (one) => targets.allWishedBy(one).join());
     const own = new Set(targets.allWishedBy(unit));
     effort.spent += own.size * (2 + kinds.size);

@@ -1,5 +1,6 @@
 import type { Annealer } from './annealer';
-import { P } from '../tune';
+
+const TABLES_TRIED = 6;
 
 /**
  * A wish about a place need not keep a guest from good company, since the whole company can go elsewhere. This
@@ -46,7 +47,7 @@ export function createReroute({
     const load = sizeOf(company);
     const room = free[table] + sizeOf(movable[table]);
     effort.spent += 50 + 4 * count;
-    for (let tries = 0; tries < P.rr; tries++) {
+    for (let tries = 0; tries < TABLES_TRIED; tries++) {
       const other = aims.wishedBy(unit);
       const theirs = sizeOf(movable[other]);
       effort.spent += 25;

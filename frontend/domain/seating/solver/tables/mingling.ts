@@ -1,9 +1,16 @@
 import { NONE as NO_INDEX } from '../../rules/facts';
-import { P } from '../tune';
 import type { Annealer, Step } from './annealer';
 import { createTrade } from './trade';
 
+/** The app's bundler makes each use of an import a call, hence the copy. */
 const NONE = NO_INDEX;
+/** Out of so many steps, these go to any table and not a friend's, and these are of the plainer moves. The rest are trades. */
+const KINDS = 128;
+const [ANY_TABLE, SWAPS, DISPLACEMENTS, EXCHANGES] = [6, 2, 2, 8];
+/** In tenths of a point: what a chain's first step may cost beyond its allowance, and what each later one may. */
+const [BOLDNESS, ALLOWED_IN_CHAIN] = [800, 30];
+/** A chain is given up after this many tries, half of which are forgiven at each gain. */
+const PATIENCE = 40;
 
 /** A step that may also be given `boldness`: what it may cost beyond its allowance. */
 type BoldStep = (unit: number, allowance: number, boldness?: number) => boolean;
@@ -32,13 +39,13 @@ export function mingling(annealer: Annealer): BoldStep {
 
   return (unit, allowance, boldness = 0) => {
     const from = tableOf[unit];
-    if (tableCost[from] > 0 && random.below(16) < P.inv) return invite(from, allowance, boldness);
+    if (tableCost[from] > 0 && random.oneIn(3)) return invite(from, allowance, boldness);
     const own = circles[unit];
     const draw = random.below(1 << 29);
-    const kind = draw & 127;
+    const kind = draw & (KINDS - 1);
     const circle = own.length > 0 ? own[(draw >> 7) % own.length] : NONE;
     let to = kind >= 32 && kind < 64 && anchors[unit] !== NONE ? anchors[unit] : from;
-    if (circle !== NONE && kind >= P.any) {
+    if (circle !== NONE && kind >= ANY_TABLE) {
       const friends = setUnits[circle];
       for (let tries = 0, place = draw >> 14; tries < 3 && to === from; tries++)
         to = tableOf[friends[(place += 7) % friends.length]];
@@ -49,9 +56,9 @@ export function mingling(annealer: Annealer): BoldStep {
     const most = allowance + boldness;
     if (from === facts.nowhere) return exchange(unit, to, most);
     if (kind === 0 && tableCost[from] > 0) return empty(from, most);
-    if (kind <= P.swap) return swapTables(from, to, most);
-    if (kind >= 128 - P.disp) return displace(unit, to, most);
-    if (circle === NONE || kind >= 128 - P.disp - P.plain) return exchange(unit, to, most);
+    if (kind < SWAPS) return swapTables(from, to, most);
+    if (kind >= KINDS - DISPLACEMENTS) return displace(unit, to, most);
+    if (circle === NONE || kind >= KINDS - DISPLACEMENTS - EXCHANGES) return exchange(unit, to, most);
     return trade(unit, to, circle, (allowance >> 1) + (boldness >> 4), most);
   };
 }
@@ -92,12 +99,12 @@ export function chaining(annealer: Annealer, step: BoldStep): Step {
 
   return (unit, allowance) => {
     const { rank, cost } = totals;
-    if (!step(unit, allowance, P.K)) return false;
+    if (!step(unit, allowance, BOLDNESS)) return false;
     stamp++;
     count = 0;
     record();
     for (let tries = 0; totals.cost - cost > allowance && totals.rank === rank; tries++) {
-      if (tries === P.D) {
+      if (tries === PATIENCE) {
         let size = 0;
         for (let index = 0; index < count; index++) {
           if (tableOf[units[index]] === starts[index]) continue;
@@ -110,7 +117,7 @@ export function chaining(annealer: Annealer, step: BoldStep): Step {
       const draw = random.below(1 << 28);
       const before = totals.cost;
       effort.spent += 12;
-      if (!step(needier(nearby(draw & 0x3fff), nearby(draw >> 14)), P.inner)) continue;
+      if (!step(needier(nearby(draw & 0x3fff), nearby(draw >> 14)), ALLOWED_IN_CHAIN)) continue;
       record();
       if (totals.cost < before) tries >>= 1;
     }
