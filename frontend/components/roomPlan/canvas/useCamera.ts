@@ -24,7 +24,7 @@ import {
 import { type Box, centreOf, type Size } from '@/domain/floorPlan/geometry';
 
 /** The picture of the plan reaches this many points past the canvas, so that a pan has something to show. */
-export const PICTURE_MARGIN = 120;
+export const PICTURE_MARGIN = 170;
 /** The strip at the top of the canvas where its buttons float. */
 export const CONTROLS_HEIGHT = 44;
 /** A name may stand above the highest item, or below the lowest. */
