@@ -200,7 +200,6 @@ test('a table is reserved from its sheet, with a word when it is too small, and 
   const doc = buildEvent({ guests, circles: [{ name: 'Sponsors' }], tables: [{ seats: 4 }] });
   await openEvent(page, doc, 'plan');
   await tapFloor(page, doc.tables[0]);
-  await page.getByRole('radio', { name: 'Details' }).click();
   await button(page, 'Reserve').click();
   await tick(dialog(page), 'Sponsors');
   await expect(dialog(page)).toContainText('The circle has 5 guests and only 4 reserved seats.');
