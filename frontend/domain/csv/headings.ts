@@ -160,7 +160,7 @@ const HINTS: [Heading, RegExp][] = [
   [
     'allergies',
     words(
-      'allerg\\w+|alerg\\w+|intoleran\\w+|diet|dietary|dieta|dietetic\\w+|regimes?|restric\\w+',
+      'allerg\\w+|alerg\\w+|intoleran\\w+|diet|dietary|dieta|dietetic\\w+|regimes?|restric\\w+|special meals?|(?:menu|repas) e?special',
       '过敏|忌口|饮食',
     ),
   ],

@@ -269,6 +269,9 @@ describe('a company’s sheet', () => {
     expect(imported('Name,Dietary needs', `Ola Berg,"${cell}"`)).toEqual(['Ola Berg']),
   );
 
+  test('a special menu is a diet', () =>
+    expect(imported('Nombre,Menú especial', 'Eva,Sin lactosa')).toEqual(['Eva | avoids Sin lactosa']));
+
   test('a Chinese household is named after its host', () =>
     expect(imported('姓名,人数', '赵敏一家,3')[0]).toBe('赵敏 | in 赵敏 +2'));
 });

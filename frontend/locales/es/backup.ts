@@ -21,7 +21,7 @@ export const backup: Messages<'backup'> = {
     title: 'Esta copia ocupa %{total} archivos',
     message:
       'Un solo archivo sería demasiado grande para importarlo. Guárdalos todos e impórtalos uno a uno.',
-    export: 'Exportar el archivo %{number} de %{total}',
+    export: 'Exportar %{number} de %{total}',
   },
   key: {
     title: '¿Incluir la clave de la lista de regalos?',

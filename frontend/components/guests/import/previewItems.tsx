@@ -3,7 +3,8 @@ import { Toggle } from '@/components/ui';
 import { type ImportPlan, tickKey } from '@/domain/csv/plan';
 import type { ListedGuest, ReadRow } from '@/domain/csv/readRows';
 import { byId } from '@/domain/event/lookup';
-import type { EventDocument } from '@/domain/event/schema';
+import type { EventDocument, Guest } from '@/domain/event/schema';
+import { namesakesOf } from '@/domain/guests/duplicates';
 import { fullName } from '@/domain/guests/names';
 import type { Translate } from '@/locales';
 
@@ -117,11 +118,13 @@ export function missingItems(
       />
     ),
   };
+  const groupOfNamesake = (guest: Guest): string | false | undefined =>
+    namesakesOf(doc.guests, guest).length > 1 && byId(doc.groups).get(guest.groupId ?? '')?.name;
   const items = missing.map((guest) => ({
     key: `missing ${guest.id}`,
     draw: () => (
       <TickRow
-        label={[fullName(guest), byId(doc.groups).get(guest.groupId ?? '')?.name].filter(Boolean).join(' · ')}
+        label={[fullName(guest), groupOfNamesake(guest)].filter(Boolean).join(' · ')}
         spokenLabel={t('csvImport.missing.one', { name: fullName(guest) })}
         value={draft.decisions.absent.has(guest.id)}
         onChange={(isAbsent) => draft.setAbsent([guest.id], isAbsent)}
