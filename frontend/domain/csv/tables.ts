@@ -27,7 +27,7 @@ const byNumber = cachedBy((tables: readonly Table[]) => groupBy(tables, ({ name 
 
 /** The table of that name. "2" is Table 2, as is "Mesa 2" where the app gave the name. */
 export function tableCalled(doc: EventDocument, text: string, t: Translate): TableRef {
-  const bare = Number(/^#?([1-9]\d{0,3})(\.0+)?$/.exec(text)?.[1]);
+  const bare = Number(/^#?([1-9]\d{0,3})(\.0+)?$/.exec(text.normalize('NFKC'))?.[1]);
   const numbered = byNumber(doc.tables).get(bare || (tableNumber(text) ?? 0));
   const table = tableNamed(doc, text) ?? numbered?.find((other) => bare || numberOf(other) !== null) ?? null;
   return { name: table?.name ?? (bare ? numberedName(bare, t) : text), nameTyped: !bare, table };

@@ -133,7 +133,7 @@ export const ageClassIn = (cell: string): 'child' | 'adult' | undefined =>
 export function countIn(cell: string): number | undefined {
   const found =
     /^\+? ?(\d+(?:[.,]\d+)?(?:e\+\d+)?) ?(?:人|位|people|persons?|guests?|pax|pers\.?|personnes?|personas?)?$/i.exec(
-      cell,
+      cell.normalize('NFKC'),
     );
   const count = Number(found?.[1].replace(',', '.'));
   return Number.isInteger(count) ? count : undefined;

@@ -272,6 +272,9 @@ describe('a company’s sheet', () => {
   test('a special menu is a diet', () =>
     expect(imported('Nombre,Menú especial', 'Eva,Sin lactosa')).toEqual(['Eva | avoids Sin lactosa']));
 
+  test('full-width digits are numbers', () =>
+    expect(imported('姓名,人数,桌号', '赵敏,２,３')[0]).toBe('赵敏 | in 赵敏 +1 | at Table 3'));
+
   test('a Chinese household is named after its host', () =>
     expect(imported('姓名,人数', '赵敏一家,3')[0]).toBe('赵敏 | in 赵敏 +2'));
 });

@@ -131,7 +131,9 @@ describe('the lists', () => {
 
   test('meals: dishes add up to the guests, however they were spelt', () => {
     const text = textOf(html(plated, 'meals'));
-    expect(text).toContain('Risotto 1 1 2 Beef 1 0 1 No dish chosen 1 0 1 Total 3 1 4');
+    expect(text).toContain('Risotto 1 1 2 Beef 1 0 1 Kosher 1 0 1 Total 3 1 4');
+    const plain = { ...plated, guests: plated.guests.map((guest) => ({ ...guest, meal: 'standard' })) };
+    expect(textOf(html(plain, 'meals'))).toContain('Beef 1 0 1 No dish chosen 1 0 1 Total 3 1 4');
     expect(text).toContain('1 Standard · 1 Vegan 1 Beef · 1 risotto 2 Mei Beef ! Nuts');
   });
 

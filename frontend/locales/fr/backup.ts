@@ -23,7 +23,7 @@ export const backup: Messages<'backup'> = {
   parts: {
     title: 'Cette sauvegarde tient en %{total} fichiers',
     message: 'Un seul fichier serait trop gros pour être importé. Gardez-les tous et importez-les un par un.',
-    export: 'Exporter le fichier %{number} sur %{total}',
+    export: 'Exporter %{number} sur %{total}',
   },
   key: {
     title: 'Inclure la clé de la liste de cadeaux ?',

@@ -17,12 +17,22 @@ const mealsOf = ({ t }: PrintJob, guests: readonly Guest[]): Tally[] =>
     guests: guests.filter((guest) => guest.meal === meal),
   }));
 
-/** With those who chose none, so that the dishes add up to the guests. Empty where nobody chose one. */
-function dishTallies({ t }: PrintJob, guests: readonly Guest[]): Tally[] {
+/**
+ * What the kitchen plates, so it adds up to the guests: a special meal is the choice of whoever has
+ * one and no dish. Empty where nobody chose a dish.
+ */
+function dishTallies(job: PrintJob, guests: readonly Guest[]): Tally[] {
   const dishes = dishesOf(guests);
+  if (dishes.length === 0) return [];
   const without = guests.filter(({ dish }) => !dish);
-  if (dishes.length === 0 || without.length === 0) return dishes;
-  return [...dishes, { name: t('documents.paper.noDish'), guests: without }];
+  return [
+    ...dishes,
+    ...mealsOf(
+      job,
+      without.filter(({ meal }) => meal !== 'standard'),
+    ),
+    { name: job.t('documents.paper.noDish'), guests: without.filter(({ meal }) => meal === 'standard') },
+  ].filter((tally) => tally.guests.length > 0);
 }
 
 /** A table's count of each meal and dish, then the guests who are not served the plain meal. */
