@@ -142,7 +142,7 @@ test('a company dinner mixes its departments', async ({ page }) => {
   }
   await back(page);
   await back(page);
-  await seatEveryone(page, 'At most 2 from one mixed circle share a table.');
+  await seatEveryone(page, 'Every table mixes at least 3 circles.');
   await expect.poll(async () => guestsByTable((await storedEvent(page)).guests).size).toBe(4);
 
   await page.reload();
