@@ -1,7 +1,8 @@
 import { memo, type ReactElement, useCallback } from 'react';
 
+import { FINDING_LOOKS } from '@/components/autoSeat/findingLooks';
 import { useBackgroundWork } from '@/components/autoSeat/useBackgroundWork';
-import { AlertCard, type ButtonProps, type IconName, Text } from '@/components/ui';
+import { AlertCard, type ButtonProps, Text } from '@/components/ui';
 import { type Fix, fixInSlices } from '@/domain/checks/fixes';
 import { describeFix, explainIssue } from '@/domain/checks/wording';
 import type { EventDocument } from '@/domain/event/schema';
@@ -15,25 +16,11 @@ import {
   seatShortage,
 } from '@/domain/seating/remedies';
 import { describeFinding, type Finding } from '@/domain/seating/rules';
-import type { Sliced } from '@/domain/seating/solver';
+import type { Work } from '@/domain/work';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
-import type { Tone } from '@/theme';
 
 import type { Fixes } from './useFixer';
-
-const LOOKS: Record<Finding['kind'], { icon: IconName; tone: Tone }> = {
-  overfull: { icon: 'alert-circle', tone: 'danger' },
-  separation: { icon: 'flash', tone: 'danger' },
-  outsider: { icon: 'ribbon', tone: 'danger' },
-  unseated: { icon: 'person', tone: 'warning' },
-  split: { icon: 'git-branch', tone: 'warning' },
-  wish: { icon: 'heart-dislike', tone: 'warning' },
-  reservation: { icon: 'ribbon', tone: 'warning' },
-  child: { icon: 'balloon-outline', tone: 'action' },
-  stranded: { icon: 'person-outline', tone: 'action' },
-  thin: { icon: 'ellipse-outline', tone: 'action' },
-};
 
 type Action = Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'busy'>;
 
@@ -54,7 +41,7 @@ function CheckCard({ kind, title, message, detail, isGrave, actions }: CardProps
     spokenLabel: t('seating.about', { action: action.label, subject: title }),
   }));
   return (
-    <AlertCard {...LOOKS[kind]} title={title} message={message} actions={spoken}>
+    <AlertCard {...FINDING_LOOKS[kind]} title={title} message={message} actions={spoken}>
       {detail !== '' && (
         <Text variant="small" tone={isGrave ? 'danger' : 'quiet'}>
           {detail}
@@ -68,7 +55,7 @@ const actionsFor = (remedies: readonly Remedy[], fixes: Fixes): Action[] =>
   remedies.map((remedy) => ({ label: remedy.label, onPress: () => fixes.take(remedy) }));
 
 /** Wrapped, so that "no fix" differs from "not known yet". */
-function* lookForFix(doc: EventDocument, finding: Finding): Sliced<{ fix: Fix | null }> {
+function* lookForFix(doc: EventDocument, finding: Finding): Work<{ fix: Fix | null }> {
   return { fix: finding.isAdvice ? null : yield* fixInSlices(doc, finding) };
 }
 
@@ -87,8 +74,8 @@ export const IssueCard = memo(function IssueCard({
   const remedies = useBackgroundWork(
     useCallback(
       // Every card's fix comes before any card's remedies.
-      function* (): Sliced<Remedy[]> {
-        return search ? yield* remediesInEvent(doc, finding, t) : [];
+      function* (): Work<Remedy[] | null> {
+        return search ? yield* remediesInEvent(doc, finding, t) : null;
       },
       [doc, finding, search, t],
     ),
@@ -109,7 +96,8 @@ export const IssueCard = memo(function IssueCard({
       message={explainIssue(doc, finding, t)}
       detail={fix ? describeFix(doc, fix, t) : cause ? describeCause(cause, doc, t) : ''}
       isGrave={Boolean(fix?.losing.length)}
-      actions={[...(fix || (!search && !finding.isAdvice) ? [fixAction] : []), ...actionsFor(others, fixes)]}
+      // The busy action holds the row until the remedies come, so that the cards below stay under the finger.
+      actions={[...(fix || !remedies ? [fixAction] : []), ...actionsFor(others, fixes)]}
     />
   );
 });
@@ -128,7 +116,7 @@ export function UnseatedCard({ findings, fixes, isExpanded, onToggle }: Unseated
   const shortage = seatShortage(doc);
   const remedies = useBackgroundWork(
     useCallback(
-      function* (): Sliced<Remedy[]> {
+      function* (): Work<Remedy[]> {
         return seatShortage(doc) ? yield* remediesInEvent(doc, findings, t) : [];
       },
       [doc, findings, t],

@@ -46,7 +46,7 @@ export function GuestPicker(
       searchLabel={t('guests.list.search')}
       emptyMessage={t('seating.picker.nobody')}
       find={useSearch(props, 'name')}
-      renderItem={(entry) => <GuestRow entry={entry} onPress={onPick} />}
+      renderItem={(entry) => <GuestRow hidesReply entry={entry} onPress={onPick} />}
     />
   );
 }
@@ -112,6 +112,12 @@ export function GuestsPicker(props: GuestsPickerProps): ReactElement {
           />
         )
       }
+      aboveMatches={(matches) => {
+        const guestIds = matches.flatMap((item) => ('guest' in item ? item.key : []));
+        if (guestIds.length < 2) return null;
+        const label = guestIds.every((id) => ticked.has(id)) ? 'selectNone' : 'selectAll';
+        return <Button compact label={t(`guests.list.${label}`)} onPress={() => toggle(...guestIds)} />;
+      }}
       footer={<Button variant="primary" label={t('common.done')} onPress={close} />}
       onClose={close}
     />

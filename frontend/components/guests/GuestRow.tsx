@@ -8,13 +8,15 @@ interface GuestRowProps {
   entry: ListEntry;
   /** Given while guests are being chosen. */
   checked?: boolean;
+  /** In a picker, where the tick of a confirmed guest would read as chosen. */
+  hidesReply?: boolean;
   onPress: (guestId: string) => void;
   onLongPress?: (guestId: string) => void;
 }
 
 export const GuestRow = memo(function GuestRow(props: GuestRowProps): ReactElement {
-  const { entry, checked, onPress, onLongPress } = props;
-  const { guest, name, groupName, circleNames, tableName, seat, duplicate } = entry;
+  const { entry, checked, hidesReply = checked !== undefined, onPress, onLongPress } = props;
+  const { guest, name, groupName, circleName, tableName, seat, duplicate } = entry;
   const t = useT();
   const isAbsent = guest.status === 'absent';
   const look = STATUS_LOOKS[guest.status];
@@ -22,9 +24,10 @@ export const GuestRow = memo(function GuestRow(props: GuestRowProps): ReactEleme
   const details = [
     !isAbsent && (tableName ?? t('common.unseated')),
     seat === 'noChair' && t('seating.noChair'),
-    groupName ?? circleNames.find((circle) => circle !== tableName),
-    guest.meal !== 'standard' && t(`common.meal.${guest.meal}`),
+    // The line is cut short on a phone, and an allergy must not be the part that goes.
     guest.allergies && t('guests.allergic', { allergies: guest.allergies }),
+    groupName ?? circleName,
+    guest.meal !== 'standard' && t(`common.meal.${guest.meal}`),
     guest.dish,
   ];
   const marks = [guest.locked && t('common.locked'), duplicate && t('guests.duplicate')];
@@ -41,7 +44,7 @@ export const GuestRow = memo(function GuestRow(props: GuestRowProps): ReactEleme
         <>
           {duplicate && <Pill tone="warning" label={t('guests.duplicate')} />}
           {guest.locked && <Icon name="lock-closed" size={16} tone="quiet" />}
-          {checked === undefined && <Icon name={look.icon} tone={look.tone} />}
+          {!hidesReply && <Icon name={look.icon} tone={look.tone} />}
         </>
       }
     />

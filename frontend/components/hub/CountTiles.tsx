@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Row, StatTile } from '@/components/ui';
 import { eventRoute } from '@/constants/routes';
+import { seatsLacking } from '@/domain/circles/reservations';
 import { seatCount } from '@/domain/event/lookup';
 import { awaitsSeating, nextStep } from '@/domain/event/nextStep';
 import { STATUSES } from '@/domain/event/schema';
@@ -18,7 +19,7 @@ export function CountTiles(): ReactElement {
   const doc = useEvent();
   const counts = countGuests(doc);
   const seats = seatCount(doc);
-  const missing = counts.attending - seats;
+  const missing = seatsLacking(doc);
   const shortage =
     missing > 0
       ? t('events.hub.missingSeats', { count: missing })

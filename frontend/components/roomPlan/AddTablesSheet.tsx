@@ -37,6 +37,8 @@ const QUICK_COUNTS = [5, 10, 20];
 /** One such table often seats the whole party. */
 const isLarge = (table: Pick<Table, 'shape'>): boolean => shapeUnit(table).mostSeats > LIMITS.seatsAtTable;
 
+const isReserved = ({ reservedFor }: Table): boolean => reservedFor !== null;
+
 function TablePreview({ table }: { table: Table }): ReactElement {
   const t = useT();
   const camera = fitCamera(itemBounds(table), PREVIEW, 2, 0.45);
@@ -74,10 +76,13 @@ export function AddTablesSheet({
   const edit = useEdit();
   const [form, setForm] = useState<Required<Omit<TableOrder, 'count'>>>(() => {
     // The next table is most often like the last, unless that was one of a kind.
-    const last = doc.tables.filter((table) => table.sides !== 'one' && !isLarge(table)).pop();
+    const last = doc.tables
+      .filter((table) => table.sides !== 'one' && !isLarge(table) && !isReserved(table))
+      .pop();
     return { shape: last?.shape ?? 'round', seats: last?.seats ?? 8, sides: last?.sides ?? 'both' };
   });
-  const [wanted, setWanted] = useState<number | 'enough'>(forEveryone ? 'enough' : 1);
+  const hasOnlyReserved = doc.tables.length > 0 && doc.tables.every(isReserved);
+  const [wanted, setWanted] = useState<number | 'enough'>(forEveryone || hasOnlyReserved ? 'enough' : 1);
   const [ownKind, setOwnKind] = useState<OwnTableKind | null>(null);
   const needed = tablesNeeded(doc, form.seats);
   const count = wanted === 'enough' ? Math.max(1, needed) : wanted;

@@ -7,8 +7,9 @@ import { deviceUnits } from '@/services/measurement';
 
 import type { Marks } from './usePlanMarks';
 
-function reservation({ reservedFor }: Table, doc: EventDocument, t: Translate): string | undefined {
+function reservation({ name, reservedFor }: Table, doc: EventDocument, t: Translate): string | undefined {
   const circle = byId(doc.circles).get(reservedFor ?? '');
+  if (circle?.name === name) return t('circles.reserve.reserved');
   return circle && t('roomPlan.reservedFor', { name: circle.name });
 }
 

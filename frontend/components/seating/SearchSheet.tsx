@@ -12,13 +12,15 @@ interface SearchSheetProps<Item> {
   emptyMessage: string;
   find: (query: string) => readonly Item[];
   renderItem: (item: Item) => ReactElement;
+  /** What can be done with all that a search has found. */
+  aboveMatches?: (matches: readonly Item[]) => ReactElement | null;
   footer?: ReactElement;
   onClose: () => void;
 }
 
 /** A sheet in which one of many things is searched for and chosen. */
 export function SearchSheet<Item extends { key: string }>(props: SearchSheetProps<Item>): ReactElement {
-  const { searchLabel, emptyMessage, find, renderItem, ...sheet } = props;
+  const { searchLabel, emptyMessage, find, renderItem, aboveMatches, ...sheet } = props;
   const t = useT();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
@@ -31,6 +33,7 @@ export function SearchSheet<Item extends { key: string }>(props: SearchSheetProp
       keyboardShouldPersistTaps="handled"
       initialNumToRender={12}
       windowSize={5}
+      ListHeaderComponent={query.trim() === '' ? null : aboveMatches?.(items)}
       ListEmptyComponent={<Text tone="quiet">{query === '' ? emptyMessage : t('common.noMatches')}</Text>}
     />,
   );

@@ -1,9 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { CIRCLE_ICON } from '@/components/circles/looks';
 import { Button, Pill, Row, Stack, STATUS_LOOKS, Text } from '@/components/ui';
+import { closestCircle } from '@/domain/circles/closest';
 import { seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
-import { attendingMembers, groupOf, partiesAt } from '@/domain/seating/byHand';
+import { groupOf, partiesAt, partyAround } from '@/domain/seating/byHand';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 
@@ -44,7 +46,7 @@ export function SeatDetails(props: Handlers & { table: Table; seatIndex: number 
   );
 }
 
-/** A guest's group, reply and meal, and the actions on their seat. `children` are further actions. */
+/** A guest's group, circle, reply and meal, and the actions on their seat. `children` are further actions. */
 export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactNode }): ReactElement {
   const { guest, onLeft, children } = props;
   const t = useT();
@@ -55,7 +57,9 @@ export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactN
   const { onMove = setMoving, onSwap = () => setSwapping('guest') } = props;
 
   const group = groupOf(doc, guest);
-  const memberIds = group ? attendingMembers(doc, group.id).map((member) => member.id) : [];
+  const memberIds = partyAround(doc, guest).map((member) => member.id);
+  const circle = closestCircle(doc, guest);
+  const food = [(guest.meal !== 'standard' || !guest.dish) && t(`common.meal.${guest.meal}`), guest.dish];
   const isSeated = guest.tableId !== null;
   const party = partiesAt(doc, guest.tableId ?? '').find((at) => at.group && at.group === group);
   const unseat = async (): Promise<void> => {
@@ -66,12 +70,9 @@ export function GuestSeating(props: Handlers & { guest: Guest; children?: ReactN
     <Stack gap="sm">
       <Row wrap>
         {group && <Pill tone="accent" icon="people" label={group.name} />}
+        {circle && <Pill tone="accent" icon={CIRCLE_ICON} label={circle.name} />}
         <Pill {...STATUS_LOOKS[guest.status]} label={t(`common.status.${guest.status}`)} />
-        <Pill
-          tone="quiet"
-          icon="restaurant-outline"
-          label={[t(`common.meal.${guest.meal}`), guest.dish].filter(Boolean).join(' · ')}
-        />
+        <Pill tone="quiet" icon="restaurant-outline" label={food.filter(Boolean).join(' · ')} />
         {guest.allergies !== null && <Pill tone="danger" icon="warning" label={guest.allergies} />}
         {guest.locked && <Pill tone="accent" icon="lock-closed" label={t('common.locked')} />}
       </Row>

@@ -71,11 +71,11 @@ function ChoiceRow({
     missing > 0
       ? t('seating.picker.short', { count: missing })
       : t('seating.free', { count: table.seats - seated.length });
-  const reasons = [...against, ...inFavour];
   const meta = [
     isPresent ? t('seating.picker.present') : room,
     table.locked && t('common.locked'),
-    ...(reasons.length > 0 ? reasons : [whoSits(doc, seated)]),
+    ...against,
+    ...(inFavour.length > 0 ? inFavour : [whoSits(doc, seated)]),
   ];
   const tone =
     isPresent || missing > 0 ? 'quiet' : against.length > 0 || table.locked ? 'warning' : 'success';

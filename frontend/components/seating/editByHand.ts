@@ -13,6 +13,10 @@ import { showToast } from '@/stores/toast';
 
 type Told = (before: EventDocument, after: EventDocument, t: Translate) => string;
 
+/** Some edits are told by a label, which needs a full stop before anything follows it. */
+const asSentence = (text: string, t: Translate): string =>
+  /(^|[.!?。])$/.test(text) ? text : t('seating.harm.issue', { title: text });
+
 /** Applies an edit, and says what it did and what it broke, with Undo. False when it was refused. */
 export function editAndTell(eventId: string, label: string, edit: Edit, told: Told = describeMoves): boolean {
   const t = currentT();
@@ -21,7 +25,8 @@ export function editAndTell(eventId: string, label: string, edit: Edit, told: To
   const after = getEvent(eventId);
   if (outcome === 'changed' && before && after) {
     const harm = describeHarm(before, after, t);
-    const message = sentences([told(before, after, t), harm ?? ''].filter(Boolean), t);
+    const did = told(before, after, t);
+    const message = harm ? sentences([asSentence(did, t), harm].filter(Boolean), t) : did;
     announceEdit(eventId, message, harm ? 'warning' : 'success');
   }
   return outcome !== 'refused';

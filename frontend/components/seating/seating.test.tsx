@@ -6,6 +6,7 @@ import { buildEvent, times } from '@/testing/buildEvent';
 import { renderInApp } from '@/testing/renderInApp';
 
 import { SeatDetails, TablePickerSheet } from '.';
+import { editAndTell } from './editByHand';
 
 // The handler's own promise is dropped: it may be waiting for the next press.
 const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
@@ -43,4 +44,13 @@ test('a table at the limit of chairs offers only to seat anyway', async () => {
   await press('Seat anyway');
   expect(onClose).toHaveBeenCalled();
   expect(seats().at(-1)).toEqual(['t1', 30]);
+});
+
+test('what an edit broke follows its label as a sentence of its own', async () => {
+  const guests = times(2, (seatIndex) => ({ tableId: 't1', seatIndex, groupId: 'f1' }));
+  const doc = buildEvent({ tables: times(2), groups: [{ name: 'Ruiz' }], guests });
+  renderInApp(<SeatDetails table={doc.tables[0]} seatIndex={5} />, doc);
+  const split = (now) => ({ ...now, guests: [now.guests[0], { ...now.guests[1], tableId: 't2' }] });
+  await act(async () => void editAndTell('event', 'Import', split, () => 'Imported: 1 updated'));
+  expect(told()).toBe('Imported: 1 updated. “Ruiz” is split.');
 });

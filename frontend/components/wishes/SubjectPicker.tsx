@@ -47,7 +47,7 @@ export function SubjectPicker({ doc, onPick, onClose }: SubjectPickerProps): Rea
       find={find}
       renderItem={(item) =>
         'guest' in item ? (
-          <GuestRow entry={item} onPress={(guestId) => onPick({ guestId })} />
+          <GuestRow hidesReply entry={item} onPress={(guestId) => onPick({ guestId })} />
         ) : (
           <ListRow
             icon={item.subject.circleId ? CIRCLE_ICON : 'people'}

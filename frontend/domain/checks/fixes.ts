@@ -15,7 +15,8 @@ import {
   rankTables,
   scoreEvent,
 } from '../seating/rules';
-import { applySeats, mendInSlices, type Sliced, solveInSlices } from '../seating/solver';
+import { applySeats, mendInSlices, solveInSlices } from '../seating/solver';
+import type { Work } from '../work';
 
 /** What one tap would do about an issue. */
 export interface Fix {
@@ -25,7 +26,7 @@ export interface Fix {
 }
 
 /** Seats as many of the unseated guests as the free chairs and the rules allow. Nobody else moves. */
-export function* seatAllInSlices(doc: EventDocument): Sliced<EventDocument> {
+export function* seatAllInSlices(doc: EventDocument): Work<EventDocument> {
   // Full tables could take nobody, and leaving them out of scope spares the solver most of a large room.
   const tableIds = doc.tables.flatMap(({ id, seats }) => (seatedAt(doc, id).length < seats ? id : []));
   return applySeats(doc, (yield* solveInSlices(doc, { mode: 'fillEmpty', seed: 1, tableIds })).seats);
@@ -80,7 +81,7 @@ function* smallMend(
   doc: EventDocument,
   issue: Finding,
   staying: readonly Guest[] = [],
-): Sliced<EventDocument | null> {
+): Work<EventDocument | null> {
   const mend = yield* mendInSlices(doc, withHousehold(doc, issue), {
     mostMoves: smallNumberOfMoves(doc, issue),
     choices: new Map(staying.map(({ id, tableId }) => [id, tableId])),
@@ -93,7 +94,7 @@ function* byMovingExtras(
   doc: EventDocument,
   issue: FindingOf<'overfull'>,
   other: EventDocument,
-): Sliced<EventDocument | null> {
+): Work<EventDocument | null> {
   const chaired = seatedAt(doc, issue.table.id).filter((guest) => !hasNoChair(guest, issue.table));
   const after = yield* smallMend(doc, issue, chaired);
   return after && compareAbove('comfort', scoreEvent(doc, after), scoreEvent(doc, other)) <= 0 ? after : null;
@@ -119,7 +120,7 @@ function cleared(doc: EventDocument, { table }: FindingOf<'overfull'>): EventDoc
  * The one-tap fix: a few moves that end the issue and leave the whole score better, or null where there
  * are none. It moves no locked guest, and breaks no separation or capacity.
  */
-export function* fixInSlices(doc: EventDocument, issue: Finding): Sliced<Fix | null> {
+export function* fixInSlices(doc: EventDocument, issue: Finding): Work<Fix | null> {
   const whole = issue.kind === 'split' ? regrouped(doc, issue) : null;
   if (whole) return { after: whole, losing: [] };
 

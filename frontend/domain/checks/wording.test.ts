@@ -62,3 +62,12 @@ test('an edit is told with what it broke, and not with what was broken before', 
   expect(describeHarm(doc, moved, t)).toMatch(/^Guest 1 and Guest 3 share Table 2.* “Ruiz” is split\.$/);
   expect(describeHarm(moved, seatParty(moved, ['g1'], { tableId: 't3' }), t)).toBeNull();
 });
+
+test('an unmet wish says where its guests sit', () => {
+  const doc = buildEvent({
+    tables: times(2),
+    guests: [at(1, 0, { firstName: 'Ana' }), at(2, 0, { firstName: 'Luis' })],
+    wishes: [{ kind: 'beside', guestAId: 'g1', guestBId: 'g2' }],
+  });
+  expect(told(doc)).toEqual(['Ana is not beside Luis | Ana sits at Table 1. Luis sits at Table 2.']);
+});

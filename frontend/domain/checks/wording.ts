@@ -8,11 +8,25 @@ import { guestNames, sentences, tableNames } from '../event/naming';
 import { chairAfterwards } from '../seating/preview/diff';
 import type { Remedy } from '../seating/remedies';
 import { describeFinding, type Finding, issuesCaused } from '../seating/rules';
+import { isPairWish } from '../wishes/schema';
 import { describeWish } from '../wishes/wording';
 import type { Fix } from './fixes';
 
 const MOST_PARTS_NAMED = 4;
 const MOST_MOVES_TOLD = 3;
+
+const who = (guests: readonly Guest[], t: Translate): { names: string; count: number } => ({
+  names: guestNames(guests, t),
+  count: guests.length,
+});
+
+function whereTheySit(parts: readonly { table: Table; guests: readonly Guest[] }[], t: Translate): string[] {
+  const told = parts
+    .slice(0, MOST_PARTS_NAMED)
+    .map(({ table, guests }) => t('finalCheck.explain.part', { ...who(guests, t), table: table.name }));
+  const count = parts.length - MOST_PARTS_NAMED;
+  return count > 0 ? [...told, t('finalCheck.explain.moreParts', { count })] : told;
+}
 
 /** What a finding's title leaves unsaid, by name; nothing where it says all. */
 export function explainIssue(doc: EventDocument, issue: Finding, t: Translate): string {
@@ -32,17 +46,18 @@ export function explainIssue(doc: EventDocument, issue: Finding, t: Translate): 
     case 'separation':
       return t('finalCheck.explain.separation');
     case 'split': {
-      const who = (guests: readonly Guest[]) => ({ names: guestNames(guests, t), count: guests.length });
-      const parts = issue.parts
-        .slice(0, MOST_PARTS_NAMED)
-        .map(({ table, guests }) => t('finalCheck.explain.part', { ...who(guests), table: table.name }));
-      const count = issue.parts.length - MOST_PARTS_NAMED;
-      if (count > 0) parts.push(t('finalCheck.explain.moreParts', { count }));
-      if (issue.waiting.length > 0) parts.push(t('finalCheck.explain.waiting', who(issue.waiting)));
-      return sentences(parts, t);
+      const waiting =
+        issue.waiting.length > 0 ? [t('finalCheck.explain.waiting', who(issue.waiting, t))] : [];
+      return sentences([...whereTheySit(issue.parts, t), ...waiting], t);
     }
-    case 'wish':
-      return t('finalCheck.explain.wish', { wish: describeWish(doc, issue.wish, t) });
+    case 'wish': {
+      const at = (table: Table): Guest[] => issue.guests.filter(({ tableId }) => tableId === table.id);
+      const parts = issue.tables.map((table) => ({ table, guests: at(table) }));
+      const asked = t('finalCheck.explain.wish', { wish: describeWish(doc, issue.wish, t) });
+      // The title of a wish about a guest already says what was asked.
+      const isPlain = isPairWish(issue.wish) || issue.wish.guestId !== null;
+      return sentences([...(isPlain ? [] : [asked]), ...whereTheySit(parts, t)], t);
+    }
     default:
       return '';
   }

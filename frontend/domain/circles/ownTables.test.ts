@@ -3,6 +3,7 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { withGivenNames } from '../event/givenNames';
 import { findBrokenInvariant } from '../event/invariants';
+import { addTables, tablesNeeded } from '../floorPlan/tableEdits';
 import { addOwnTable, likelyGuests } from './ownTables';
 
 const t = translator('en');
@@ -40,7 +41,22 @@ test("children's tables take the circle that an import made, in any language, an
   const doc = addOwnTable(before, { kind: 'children', guestIds: ids(9), hostIds: [], seats: 5 }, t);
   expect(doc.circles).toHaveLength(1);
   expect(doc.tables).toMatchObject(
-    ['Children’s table', 'Table 1'].map((name) => ({ name, reservedFor: 'c1' })),
+    ['Children’s table', 'Children’s table 2'].map((name) => ({ name, reservedFor: 'c1' })),
   );
+  expect(withGivenNames(doc, translator('fr')).tables[1].name).toBe('Table des enfants 2');
   expect(likelyGuests(doc, 'children', t).map(({ id }) => id)).toEqual(ids(9));
+});
+
+test('with no walls, the tables that follow a head table stand in front of it', () => {
+  const order = { guestIds: [], hostIds: [], seats: 8 };
+  const first = addOwnTable(buildEvent({}), { ...order, kind: 'head' }, t);
+  const [head] = first.tables;
+  const second = addOwnTable(first, { ...order, kind: 'children' }, t, head);
+  const { tables } = addTables(second, { shape: 'round', seats: 8, count: 17 }, t, head);
+  expect(tables.filter(({ y }) => y <= head.y)).toEqual([head]);
+});
+
+test('spare chairs at a reserved table do not count as seats for the others', () => {
+  const order = { kind: 'head', guestIds: ids(2), hostIds: [], seats: 10 } as const;
+  expect(tablesNeeded(addOwnTable(buildEvent({ guests: times(18) }), order, t), 8)).toBe(2);
 });

@@ -63,6 +63,13 @@ function spotFor(doc: EventDocument, kind: OwnTableKind): RoomPoint | undefined 
   return { x: (minX + maxX) / 2, y: minY - HEAD_ROOM };
 }
 
+/** "Children’s table", then "Children’s table 2". */
+function freeName(doc: EventDocument, name: string): string {
+  let free = name;
+  for (let number = 2; tableNamed(doc, free); number++) free = `${name} ${number}`;
+  return free;
+}
+
 /** Seats the hosts side by side in the middle of an empty table, and locks them there. */
 export function seatHosts(doc: EventDocument, table: Table, hostIds: readonly string[]): EventDocument {
   const hosts = partyOf(doc, hostIds).slice(0, table.seats);
@@ -92,12 +99,10 @@ export function addOwnTable(
   const filled = addToCircle(removeFromCircle(named, leaving, circleId), guestIds, circleId);
 
   const form = kind === 'head' ? ({ shape: 'rect', sides: 'one' } as const) : ({ shape: 'round' } as const);
-  const name = t(NAMES[kind].table);
   let next = filled;
-  // One at a time, so that the first, which has a name, takes no number away from the others.
   for (let left = ownTableCount(doc, order, t); left > 0; left--) {
     const { tables } = addTables(next, { ...form, seats, count: 1 }, t, spotFor(doc, kind) ?? near);
-    const added = { ...tables[tables.length - 1], ...(tableNamed(next, name) ? {} : { name }) };
+    const added = { ...tables[tables.length - 1], name: freeName(next, t(NAMES[kind].table)) };
     next = { ...next, tables: [...next.tables, { ...added, reservedFor: circleId }] };
   }
   return seatHosts(next, next.tables[doc.tables.length], hostIds);

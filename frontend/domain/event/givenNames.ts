@@ -19,8 +19,9 @@ const KEYS = new Map(
 
 function translated({ name, nameTyped }: Named, t: Translate): string {
   if (nameTyped) return name;
-  const [key, number] = [KEYS.get(name), tableNumber(name)];
-  if (key) return t(`circles.given.${key}`);
+  const stem = name.replace(/ \d+$/, '');
+  const [key, number] = [KEYS.get(stem), tableNumber(name)];
+  if (key) return t(`circles.given.${key}`) + name.slice(stem.length);
   return number === null ? name : numberedName(number, t);
 }
 

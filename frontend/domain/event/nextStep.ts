@@ -1,6 +1,6 @@
+import { seatsLacking } from '../circles/reservations';
 import { countGuests } from '../guests/counts';
 import { findIssues } from '../seating/rules';
-import { seatCount } from './lookup';
 import type { EventDocument } from './schema';
 
 export type NextStep = 'addGuests' | 'addTables' | 'autoSeat' | 'check' | 'print';
@@ -9,7 +9,7 @@ export type NextStep = 'addGuests' | 'addTables' | 'autoSeat' | 'check' | 'print
 export function stepToSeating(doc: EventDocument): NextStep | null {
   const { attending, unseated } = countGuests(doc);
   if (attending === 0) return 'addGuests';
-  if (seatCount(doc) < attending) return 'addTables';
+  if (seatsLacking(doc) > 0) return 'addTables';
   return unseated > 0 ? 'autoSeat' : null;
 }
 

@@ -1,20 +1,23 @@
 import type { Translate } from '@/locales';
 
+import { seatsLacking } from '../circles/reservations';
 import { newId } from '../event/ids';
 import { checkCount, requiredName } from '../event/limits';
-import { attendingGuests, byId, seatCount, withoutSeat } from '../event/lookup';
+import { byId, withoutSeat } from '../event/lookup';
 import { Refusal } from '../event/refusal';
 import type { EventDocument, SeatingSides, Table, TableShape } from '../event/schema';
 import { byFoldedName } from '../guests/groups';
 import { foldText } from '../guests/names';
+import { COMFORTABLE } from './clearance';
 import { freeSpot, middleOfFloor } from './freeFloor';
 import type { RoomPoint } from './geometry';
 import { patchItem, storedPose } from './itemEdits';
-import { bodyOf } from './items';
+import { bodyOf, itemBounds } from './items';
 import { type Anchor, layRows } from './rows';
 import { planSeatChange } from './seatChange';
 import { shapeUnit } from './tableLayout';
 import { nextTableNames } from './tableNames';
+import { isHeadTable } from './tableOrder';
 
 export interface TableOrder {
   count: number;
@@ -53,6 +56,18 @@ export function blankTable(
   };
 }
 
+/** With no walls to stop them, tables would gather round a head table, so they go in front of it instead. */
+function spotsFor(doc: EventDocument, model: Table, count: number, near: RoomPoint): RoomPoint[] {
+  const bodies = Array.from({ length: count }, () => bodyOf(model));
+  const inRows = (anchor: Anchor): RoomPoint[] => layRows(doc, bodies, anchor).spots;
+  const spots = count === 1 ? [freeSpot(doc, model, near)] : inRows({ ...near, from: 'centre' });
+  const head = doc.tables.find((table) => isHeadTable(table) && table.rotation === 0);
+  if (doc.room || !head || isHeadTable(model)) return spots;
+  const front = itemBounds(head).maxY;
+  if (spots.every(({ y }) => y > front)) return spots;
+  return inRows({ x: head.x, y: front + COMFORTABLE.tables, from: 'top' });
+}
+
 /** The new tables stand on free floor, several in rows, and are the last of the event's. */
 export function addTables(
   doc: EventDocument,
@@ -65,16 +80,7 @@ export function addTables(
   checkCount('tables', doc.tables.length + count);
   const model = blankTable(doc.event.id, order);
   const names = nextTableNames(doc.tables, count, t);
-  const anchor: Anchor = { ...(near ?? middleOfFloor(doc)), from: 'centre' };
-  const spots =
-    count === 1
-      ? [freeSpot(doc, model, anchor)]
-      : layRows(
-          doc,
-          names.map(() => bodyOf(model)),
-          anchor,
-        ).spots;
-  const added = spots.map((spot, index) => ({
+  const added = spotsFor(doc, model, count, near ?? middleOfFloor(doc)).map((spot, index) => ({
     ...model,
     ...storedPose({ ...spot, rotation: 0 }),
     id: newId(),
@@ -85,7 +91,7 @@ export function addTables(
 
 /** How many more tables of this size it takes for everyone who is coming to have a chair. */
 export function tablesNeeded(doc: EventDocument, seats: number): number {
-  return Math.max(0, Math.ceil((attendingGuests(doc).length - seatCount(doc)) / seats));
+  return Math.ceil(seatsLacking(doc) / seats);
 }
 
 /** The table of this name, give or take case, accents and spaces. */
@@ -95,7 +101,7 @@ export const tableNamed = (doc: EventDocument, name: string): Table | undefined 
 /** The seats for one large table: as many as are lacking, where that suits its shape. */
 export function suggestedSeats(doc: EventDocument, shape: TableShape): number {
   const { usualSeats, mostSeats } = shapeUnit({ shape });
-  const lacking = attendingGuests(doc).length - seatCount(doc);
+  const lacking = seatsLacking(doc);
   return lacking >= usualSeats / 2 && lacking <= mostSeats ? lacking : usualSeats;
 }
 

@@ -1,5 +1,6 @@
 import type { Language } from '@/constants/languages';
 
+import { closestCircle } from '../circles/closest';
 import { byId, cachedBy, groupBy } from '../event/lookup';
 import {
   type Circle,
@@ -36,7 +37,8 @@ export interface ListEntry {
   name: string;
   groupName: string | null;
   tableName: string | null;
-  circleNames: readonly string[];
+  /** The circle that stands in for a group that the guest lacks. */
+  circleName: string | null;
   seat: ReturnType<typeof seatStateOf>;
   duplicate: boolean;
   searchText: string;
@@ -91,7 +93,7 @@ export function listGuests(doc: ListedParts, sort: Sort, language: Language): Li
         name: shownName(guest),
         groupName: group?.name ?? null,
         tableName: tables.get(guest.tableId ?? '')?.name ?? null,
-        circleNames: circles.map(({ name }) => name),
+        circleName: (group ? null : closestCircle(doc, guest)?.name) ?? null,
         seat: seatStateOf(guest, doc.tables),
         duplicate: namesakesOf(doc.guests, guest).length > 1,
         searchText: searched.filter(Boolean).join(' '),

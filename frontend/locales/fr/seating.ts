@@ -94,7 +94,11 @@ export const seating: Messages<'seating'> = {
     reservation: 'Ce n’est pas leur table réservée',
     child: 'Un enfant serait sans adulte de son groupe',
   },
-  meets: { wish: 'Exauce un souhait : %{wish}', reservation: 'Leur table réservée', known: 'Avec %{names}' },
+  meets: {
+    wish: 'Respecte un souhait : %{wish}',
+    reservation: 'Leur table réservée',
+    known: 'Avec %{names}',
+  },
   noChair: 'Sans chaise',
   free: { one: '%{count} place libre', other: '%{count} places libres' },
   occupancy: '%{taken} places prises sur %{seats}',

@@ -67,6 +67,11 @@ describe('a name in a column', () => {
     expect(indent).toBeGreaterThan(8);
   });
 
+  test('gives up its indent before a word is broken', () => {
+    const width = textWidth('Featherstonehaugh', 'serif', 7.2);
+    expect(inColumn('Patrick Featherstonehaugh', width).lines).toEqual(['Patrick', 'Featherstonehaugh']);
+  });
+
   test('shrinks as far as 7 pt before a word is broken', () => {
     expect(inColumn('Ольга Колесникова', 50).lines).toEqual(['Ольга', 'Колесникова']);
     const tight = inColumn('Ольга Колесникова', 30);

@@ -72,8 +72,11 @@ export function setName(
   const whole = oneLine(name);
   const single = width / textWidth(whole, face);
   if (single >= least) return { lines: [whole], size: Math.min(usual, single) };
-  const hang = centred ? 0 : HANGING_EMS;
-  const ems = partsOf(whole).map((part, index) => widest([part], face) + (index > 0 ? hang : 0));
+  const parts = partsOf(whole);
+  // The indent gives way before a word does.
+  const spare = width / SMALLEST_NAME - widest(parts.slice(1), face);
+  const hang = centred ? 0 : spare >= 0 ? Math.min(HANGING_EMS, spare) : HANGING_EMS;
+  const ems = parts.map((part, index) => widest([part], face) + (index > 0 ? hang : 0));
   const size = Math.max(SMALLEST_NAME, Math.min(centred ? least : usual, width / Math.max(...ems)));
   const indent = hang * size;
   const lines = centred ? wrapEvenly(whole, face, size, width) : wrap(whole, face, size, width, indent);

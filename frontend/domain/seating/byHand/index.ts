@@ -14,6 +14,7 @@ export {
   groupOf,
   type Party,
   partiesAmong,
+  partyAround,
   partyName,
   swapPartners,
   whoSits,

@@ -1,6 +1,6 @@
 import { buildEvent } from '@/testing/buildEvent';
 
-import { candidatesFor, swapPartners } from './parties';
+import { candidatesFor, partyAround, swapPartners } from './parties';
 import { tableRows } from './tableRows';
 
 const doc = buildEvent({
@@ -41,4 +41,23 @@ test('its search finds guests, groups and tables, blind to accents', () => {
   expect(lines('muller')).toBe('[] Eva Tom [Lilies] Max');
   expect(lines('rose')).toBe('[Roses] Ana Zoé');
   expect(lines('nobody')).toBe('');
+});
+
+test('a family goes to a table without its children, who have one reserved', () => {
+  const family = (...seats) =>
+    buildEvent({
+      circles: [{ name: 'Children' }],
+      tables: [{}, { reservedFor: 'c1' }],
+      groups: [{}],
+      guests: ['Ana', 'Luis', 'Mia'].map((firstName, index) => ({
+        firstName,
+        groupId: 'f1',
+        circleIds: firstName === 'Mia' ? ['c1'] : [],
+        ...(seats[index] && { tableId: seats[index], seatIndex: index }),
+      })),
+    });
+  const withAna = (event) => names([{ guests: partyAround(event, event.guests[0]) }]);
+  expect(names(candidatesFor(family(), 't1', ''))).toEqual(['Ana+Luis', 'Ana', 'Luis', 'Mia']);
+  expect(withAna(family('t1', 't1', 't2'))).toEqual(['Ana+Luis']);
+  expect(withAna(family('t1', 't1', 't1'))).toEqual(['Ana+Luis+Mia']);
 });

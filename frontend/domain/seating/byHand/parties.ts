@@ -1,6 +1,8 @@
+import { reservedTables } from '../../circles/reservations';
 import { byId, groupBy, needsSeat } from '../../event/lookup';
 import type { EventDocument, Group, Guest } from '../../event/schema';
 import { foldedName, fullName, searchFor } from '../../guests/names';
+import { attendingMembers } from './room';
 
 /** Guests who are seated in one go: several of a group, or one guest. */
 export interface Party {
@@ -12,6 +14,21 @@ export interface Party {
 
 export const groupOf = (doc: EventDocument, guest: Guest): Group | null =>
   guest.groupId === null ? null : (byId(doc.groups).get(guest.groupId) ?? null);
+
+/** The same for those of a group who belong at one table: its children differ once they have a table of their own. */
+function partyKey(doc: EventDocument, guest: Guest): string | Guest {
+  const reserved = guest.circleIds.filter((id) => reservedTables(doc.tables).has(id));
+  return guest.groupId === null ? guest : [guest.groupId, ...reserved.sort()].join('\n');
+}
+
+/** The guest and those of their group who go along: all but the ones who belong at another reserved table. */
+export function partyAround(doc: EventDocument, guest: Guest): Guest[] {
+  if (guest.groupId === null) return [guest];
+  const key = partyKey(doc, guest);
+  return attendingMembers(doc, guest.groupId).filter(
+    (member) => partyKey(doc, member) === key || (guest.tableId !== null && member.tableId === guest.tableId),
+  );
+}
 
 /** A test for guests: true when their name and their group's hold every word of the query. */
 export function guestSearch(doc: EventDocument, query: string): (guest: Guest) => boolean {
@@ -40,7 +57,7 @@ export const partyName = ({ group, guests }: Party): string =>
 /** The guests that a search finds among `guests`, those of a group after a party that holds them all. */
 export function partiesAmong(doc: EventDocument, guests: readonly Guest[], query: string): Party[] {
   const matches = guestSearch(doc, query);
-  return [...groupBy(guests, (guest) => groupOf(doc, guest) ?? guest)].flatMap(([, members]) => {
+  return [...groupBy(guests, (guest) => partyKey(doc, guest))].flatMap(([, members]) => {
     const found = members.filter(matches).map(alone);
     return members.length < 2 || found.length === 0 ? found : [partyFrom(doc, members), ...found];
   });
