@@ -29,6 +29,7 @@ test('a preview of an event that has since changed must be run again before it i
 
   fireEvent.press(screen.getByLabelText('Run again'));
   fireEvent.press(await screen.findByLabelText('Apply'));
+  await screen.findByText('Applied: 3 guests get a seat.');
   expect(seated()).toBe(3);
 });
 
@@ -39,6 +40,7 @@ test('a second tap on Add a table adds no second table', async () => {
   fireEvent.press(remedy);
   await screen.findByLabelText('1 choice of yours');
   fireEvent.press(screen.getByLabelText('Apply'));
+  await screen.findByText('Applied: 9 guests get a seat.');
   expect([getEvent('event').tables.length, seated()]).toEqual([2, 9]);
 });
 
