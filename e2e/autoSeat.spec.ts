@@ -29,8 +29,7 @@ const card = (page, table) => row(page, new RegExp(`^${table}, \\d+ of \\d+ seat
 const cards = (page) => row(page, /^Table \d+, \d+ of \d+ seats/);
 const namesOn = async (page, table) =>
   (await card(page, table).getAttribute('aria-label')).split(', ').slice(2);
-const allNames = (page) =>
-  cards(page).evaluateAll((nodes) => nodes.map((node) => node.getAttribute('aria-label')));
+const allNames = (page) => Promise.all(['Table 1', 'Table 2'].map((table) => namesOn(page, table)));
 
 /** The table on whose card a guest's name stands. */
 const tableInPreview = async (page, name) =>
@@ -125,7 +124,7 @@ test('a kept row stays, the screen says who moves instead, and Take back restore
   await button(page, '1 choice of yours').click();
   await button(dialog(page), `Take back, ${kept} at Table 1`).click();
   await expect(button(page, '1 choice of yours')).toBeHidden();
-  expect(await allNames(page)).toEqual(first);
+  await expect.poll(() => allNames(page)).toEqual(first);
 });
 
 test('two tables swap in three taps, and two parties too, and both are there after a restart', async ({
@@ -222,7 +221,7 @@ test('Try another gives other company that scores as well, and steps back to the
   const first = await allNames(page);
   await button(page, 'Try another').click();
   await expect(page.getByText('Plan 2 of 2')).toBeVisible();
-  expect(await allNames(page)).not.toEqual(first);
+  await expect.poll(() => allNames(page)).not.toEqual(first);
   await expect(page.getByText('2 guests get a seat · 1 guest changes table')).toBeVisible();
   await button(page, 'Previous plan').click();
   await expect.poll(() => allNames(page)).toEqual(first);

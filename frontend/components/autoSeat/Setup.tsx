@@ -7,7 +7,6 @@ import { byId, seatCount, seatedAt } from '@/domain/event/lookup';
 import type { EventDocument, Table } from '@/domain/event/schema';
 import { tablesInOrder } from '@/domain/floorPlan/tableOrder';
 import { countGuests } from '@/domain/guests/counts';
-import { hasNoPlan } from '@/domain/seating/preview/preview';
 import type { RunOptions } from '@/domain/seating/preview/request';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
@@ -35,6 +34,10 @@ function Outlook({ doc }: { doc: EventDocument }): ReactElement {
     </Card>
   );
 }
+
+/** Hosts locked at their reserved table come before any seating, and leave no mode to choose. */
+const hasSeatedBeyondHosts = (doc: EventDocument): boolean =>
+  doc.tables.some(({ id, reservedFor }) => seatedAt(doc, id).some((guest) => !guest.locked || !reservedFor));
 
 interface SetupProps {
   options: RunOptions;
@@ -73,7 +76,7 @@ export function Setup({ options, onChange, onRun }: SetupProps): ReactElement {
   const header = (
     <Stack>
       <Outlook doc={doc} />
-      {!hasNoPlan(doc) && (
+      {hasSeatedBeyondHosts(doc) && (
         <ModePicker value={mode} onChange={(chosen) => onChange({ ...options, mode: chosen })} />
       )}
       <Stack gap="sm">

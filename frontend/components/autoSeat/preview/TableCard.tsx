@@ -19,8 +19,13 @@ const MOST_CIRCLES = 3;
 /** A longer name or couple may break across lines. */
 const LONGEST_UNBROKEN = 34;
 
+/** Chinese may break between any two characters, unless a word joiner stands there. */
+const BETWEEN_IDEOGRAPHS = /\p{Script=Han}(?=\p{Script=Han})/gu;
+
 const unbroken = (name: string): string =>
-  name.length > LONGEST_UNBROKEN ? name : name.replaceAll(' ', '\u00a0');
+  name.length > LONGEST_UNBROKEN
+    ? name
+    : name.replaceAll(' ', '\u00a0').replace(BETWEEN_IDEOGRAPHS, '$&\u2060');
 
 /** "Kofi, Abena & Yaw Mensah". A couple stays on one line where it fits. */
 function separator(household: readonly CardName[], index: number, t: Translate): string {

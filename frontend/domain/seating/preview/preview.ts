@@ -36,7 +36,7 @@ export interface Preview {
 export const changesEvent = cachedBy(({ before, after }: Preview): boolean => !isSamePlan(before, after));
 
 /** Hosts locked at the head table do not make a plan. Guests locked after a seating do. */
-export const hasNoPlan = cachedBy((doc: EventDocument): boolean => {
+export const isFirstSeating = cachedBy(({ before: doc }: Preview): boolean => {
   const tables = byId(doc.tables);
   const seated = doc.guests.filter((guest) => guest.tableId !== null);
   const waiting = doc.guests.filter((guest) => guest.tableId === null && guest.status !== 'absent');
@@ -44,8 +44,6 @@ export const hasNoPlan = cachedBy((doc: EventDocument): boolean => {
     guest.locked || Boolean(tables.get(guest.tableId ?? '')?.locked);
   return seated.length < waiting.length && seated.every(isLocked);
 });
-
-export const isFirstSeating = ({ before }: Preview): boolean => hasNoPlan(before);
 
 /** Whether a guest has a saved seat that the run means to keep. */
 export const isSettledIn =
