@@ -79,10 +79,10 @@ export const autoSeat: Messages<'autoSeat'> = {
       one: 'Chaque table mêle au moins %{count} cercles.',
       other: 'Chaque table mêle au moins %{count} cercles.',
     },
-    allWishes: { one: 'Votre souhait est exaucé.', other: 'Les %{count} souhaits sont exaucés.' },
+    allWishes: { one: 'Votre souhait est respecté.', other: 'Les %{count} souhaits sont respectés.' },
     wishes: {
-      one: 'Souhait exaucé : %{met} sur %{count}.',
-      other: 'Souhaits exaucés : %{met} sur %{count}.',
+      one: 'Souhait respecté : %{met} sur %{count}.',
+      other: 'Souhaits respectés : %{met} sur %{count}.',
     },
   },
   proof: {
@@ -167,11 +167,11 @@ export const autoSeat: Messages<'autoSeat'> = {
     heldWithoutRoom: '%{table} ne peut pas accueillir les autres.',
   },
   remedy: {
-    place: 'Placer %{names} à %{table}',
+    place: 'Placer %{names} (%{table})',
     seatAnyway: 'Placer quand même',
     addTables: { one: 'Ajouter une table', other: 'Ajouter %{count} tables' },
     ownTable: 'Ajouter une table de %{size}',
-    addChairs: { one: 'Ajouter une chaise à %{table}', other: 'Ajouter %{count} chaises à %{table}' },
+    addChairs: { one: 'Ajouter une chaise (%{table})', other: 'Ajouter %{count} chaises (%{table})' },
     unlock: 'Déverrouiller %{names}',
     allTables: 'Utiliser toutes les tables',
     allowMoves: 'Autoriser les déplacements',
@@ -208,15 +208,15 @@ export const autoSeat: Messages<'autoSeat'> = {
     show: 'Voir qui',
   },
   outcome: {
-    seated: { one: 'Prend place à %{to}', other: 'Prennent place à %{to}' },
-    moved: { one: 'Passe de %{from} à %{to}', other: 'Passent de %{from} à %{to}' },
-    newChair: { one: 'Change de chaise à %{to}', other: 'Changent de chaise à %{to}' },
+    seated: { one: 'Prend place (%{to})', other: 'Prennent place (%{to})' },
+    moved: { one: 'Change de table : %{from} → %{to}', other: 'Changent de table : %{from} → %{to}' },
+    newChair: { one: 'Change de chaise (%{to})', other: 'Changent de chaise (%{to})' },
     lostSeat: { one: 'Perd sa place (%{from})', other: 'Perdent leur place (%{from})' },
     stays: { one: 'Garde sa place (%{to})', other: 'Gardent leur place (%{to})' },
     stillUnseated: { one: 'Sans place', other: 'Sans place' },
     newNumber: {
-      one: 'Même place à %{to}, désormais chaise %{chairs}',
-      other: 'Mêmes places à %{to}, désormais chaises %{chairs}',
+      one: 'Même place (%{to}), désormais chaise %{chairs}',
+      other: 'Mêmes places (%{to}), désormais chaises %{chairs}',
     },
   },
   motive: {
@@ -258,7 +258,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     list: 'Liste',
   },
   party: {
-    keep: 'Garder à %{table}',
+    keep: 'Garder sa place (%{table})',
     table: 'Choisir une table',
     leaveOut: 'Sans place',
     who: 'Qui déplacer',
@@ -285,7 +285,7 @@ export const autoSeat: Messages<'autoSeat'> = {
   },
   swap: {
     action: 'Échanger',
-    at: 'Échanger avec quelqu’un de %{table}',
+    at: 'Échanger avec quelqu’un (%{table})',
     party: 'Échanger %{names} avec…',
     partyHint: 'Ils échangent leurs places. Personne d’autre ne change de table.',
     table: 'Échanger toute la table',
@@ -293,9 +293,9 @@ export const autoSeat: Messages<'autoSeat'> = {
     nobody: 'Personne avec qui échanger.',
   },
   choice: {
-    at: '%{names} à %{table}',
+    at: '%{names} (%{table})',
     out: 'Pas de place pour %{names}',
-    anyway: '%{name} à %{table}, malgré %{names}',
+    anyway: '%{name} (%{table}), malgré %{names}',
     tables: 'Ajouter %{tables} (pour %{size})',
     split: 'Laisser %{groups} se répartir',
     swap: 'Échange : %{first} avec %{second}',
@@ -305,7 +305,7 @@ export const autoSeat: Messages<'autoSeat'> = {
     drop: 'Renoncer à « %{what} »',
   },
   moves: {
-    to: 'À %{table} : %{names}.',
+    to: '%{table} accueille %{names}.',
     out: 'Sans place : %{names}.',
     nobody: 'Personne n’a changé de table.',
     nobodyElse: 'Personne d’autre n’a changé de table.',
