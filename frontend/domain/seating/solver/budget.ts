@@ -16,6 +16,8 @@ export interface Budget {
   packingForSeats: number;
   company: number;
   polish: number;
+  /** How often the chairs are given out afresh, the best result being kept. The steps below are for each time. */
+  chairStarts: number;
   lines: number;
   chairs: number;
   longChairs: number;
@@ -37,7 +39,10 @@ const DENSE = 4.5;
 const FROM_SHOWN = 0.4;
 /** At long tables, the share of the search for comfort that goes to their chairs, and the part of that for lining up. */
 const [ON_LONG_CHAIRS, IN_LINES] = [0.92, 0.25];
-/** A step among chairs takes less time than one among tables. */
+/** With more than this for each guest, several short searches of long tables beat one long one. */
+const STEPS_TO_SETTLE_A_GUEST = 30_000;
+const MOST_STARTS = 6;
+/** A step among chairs takes less time than one among tables, at least in a small event. */
 const LIGHTER_STEPS = 1.35;
 
 /**
@@ -57,14 +62,18 @@ export function budgetFor({ facts, heldAt, near, terms, openTables }: Situation,
   const seatsAt = (tables: number[]): number => sum(tables.map((table) => facts.tables[table].seats));
   const long = seatsAt(openTables.filter((table) => neighboursOf(facts.tables)[table].isLong));
   const onLongChairs = (ON_LONG_CHAIRS * comfort * long) / Math.max(1, seatsAt(openTables));
+  const fitting = Math.floor(onLongChairs / (STEPS_TO_SETTLE_A_GUEST * facts.guests.length));
+  const chairStarts = near ? 1 : Math.max(1, Math.min(MOST_STARTS, fitting || 1));
+  const perStart = onLongChairs / chairStarts;
   return {
     bound: (share * packing) / 4,
     packing: share * packing,
     packingForSeats: share * (isDense ? Math.min(12 * packing, 35_000_000) : packing),
     company: comfort - onLongChairs,
     polish: share * (isSmall ? (hasPairs ? 450_000 : 700_000) : 2_500_000),
-    lines: near ? 0 : IN_LINES * onLongChairs,
-    chairs: share === 0 ? 0 : isSmall ? 500_000 : 2_000_000,
-    longChairs: (1 - IN_LINES) * onLongChairs * LIGHTER_STEPS,
+    chairStarts,
+    lines: near ? 0 : IN_LINES * perStart,
+    chairs: share === 0 ? 0 : (isSmall ? 500_000 : 2_000_000) / chairStarts,
+    longChairs: (1 - IN_LINES) * perStart * (isSmall ? LIGHTER_STEPS : 1),
   };
 }

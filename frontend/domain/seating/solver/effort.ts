@@ -3,6 +3,9 @@ import type { Sliced } from './types';
 /** A step is about one turn of a simple loop; this many take a few milliseconds on an interpreter. */
 const STEPS_PER_SLICE = 60_000;
 
+/** The steps that a custom term of so many guests takes. Those of a vast group compare its members pair by pair. */
+export const stepsToRead = (guests: number): number => 3 + 2 * guests + ((guests * guests) >> 4);
+
 /** Counts work in steps, never in time, so that a seed gives the same plan on every device. */
 export class Effort {
   spent = 0;

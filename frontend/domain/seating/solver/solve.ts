@@ -1,6 +1,7 @@
 import type { EventDocument } from '../../event/schema';
 import { finish } from '../../work';
-import { NONE, seatsFrom } from '../rules/facts';
+import { compareScores, type Score } from '../rules';
+import { NONE, type Seating, seatsFrom } from '../rules/facts';
 import { scoring } from '../rules/score';
 import { budgetFor } from './budget';
 import { seatOnChairs } from './chairs';
@@ -26,28 +27,40 @@ export function* search(situation: Situation, request: SeatingRequest, effort: E
   const budget = budgetFor(situation, request.effort);
   const planned = budget.company;
   const stage = { situation, budget, random, effort };
-  const onChairs = budget.chairs / 2 + budget.longChairs;
-  const total = budget.packing / 2 + budget.company + budget.polish + budget.lines + onChairs || 1;
+  const onChairs = budget.chairStarts * (budget.lines + budget.chairs / 2 + budget.longChairs);
+  const total = budget.packing / 2 + budget.company + budget.polish + onChairs || 1;
   let done = 0;
   const begin = (steps: number, weight = steps): void => effort.beginStage((done += weight) / total, steps);
 
   begin(budget.packingForSeats, budget.packing / 2);
   const packing = yield* pack(stage);
   let { tableOf } = packing;
-  let order: number[] = [];
-  if (situation.openTables.length > 0 && situation.heldAt.includes(NONE) && budget.company > 0) {
+  const hasChoice = situation.openTables.length > 0 && situation.heldAt.includes(NONE) && budget.company > 0;
+  if (hasChoice) {
     // Where packing could not show that its moves are the fewest, mending takes up some of the steps that it left.
     if (packing.mayBeMended) budget.company += Math.max(0, budget.packing - effort.spent) / 3;
     begin(budget.company, planned);
     tableOf = yield* chooseCompany(stage, tableOf);
     begin(budget.polish);
     tableOf = yield* polishTables(stage, tableOf);
-    begin(budget.lines);
-    if (budget.lines > 0) ({ tableOf, order } = yield* orderLongTables(stage, tableOf));
+  }
+
+  function* giveChairs(): Sliced<{ seating: Seating; score: Score }> {
+    const lined =
+      hasChoice && budget.lines > 0 ? yield* orderLongTables(stage, tableOf) : { tableOf, order: [] };
+    const chairs = yield* seatOnChairs(stage, lined.tableOf, lined.order);
+    return {
+      seating: chairs,
+      score: yield* effort.counting(scoring(situation, chairs), STEPS_TO_SCORE_A_GUEST),
+    };
   }
   effort.beginStage(1, onChairs);
-  const seating = yield* seatOnChairs(stage, tableOf, order);
-  const score = yield* effort.counting(scoring(situation, seating), STEPS_TO_SCORE_A_GUEST);
+  let best = yield* giveChairs();
+  for (let start = 1; start < budget.chairStarts; start++) {
+    const other = yield* giveChairs();
+    if (compareScores(other.score, best.score) < 0) best = other;
+  }
+  const { seating, score } = best;
   return {
     seats: seatsFrom(situation.facts, seating),
     score,

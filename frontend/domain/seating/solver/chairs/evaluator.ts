@@ -8,7 +8,7 @@ import {
   type PlaceTerm,
   type Term,
 } from '../../rules/rule';
-import type { Effort } from '../effort';
+import { type Effort, stepsToRead } from '../effort';
 import { lawfulCost } from '../lawful';
 import { emptyLists, filled } from '../lists';
 import type { Situation } from '../situation';
@@ -93,6 +93,7 @@ export function* createChairEvaluator(
     if (effort.sliceIsOver) yield effort.pause();
   }
   const readers = customs.map((term) => lawfulCost(term, situation));
+  const steps = customs.map(({ guests }) => 2 * stepsToRead(guests.length) - 1);
   const rankWeights = customs.map(({ level }) => RANK_WEIGHTS[level] ?? 0);
   const costWeights = customs.map(({ level }) => weightOf(level, weights));
   const chairCustomsOf = customsOf.map((ids) => ids.filter((id) => customs[id].reads !== 'tables'));
@@ -167,7 +168,7 @@ export function* createChairEvaluator(
         if (stamps[id] === now) continue;
         stamps[id] = now;
         const value = readers[id](seating);
-        effort.spent += 5 + 4 * customs[id].guests.length;
+        effort.spent += steps[id];
         if (value === values[id]) continue;
         if (rankWeights[id] > 0) rank += rankWeights[id] * (value - values[id]);
         else cost += Math.round(costWeights[id] * value) - Math.round(costWeights[id] * values[id]);

@@ -14,6 +14,7 @@ const WEIGHTS = { comfort: 100, steering: 100, polish: 4 };
 const TO_MEND = [1500, 300];
 const TO_BREAK_TIES = [10, 2];
 const AT_LONG_TABLES = [260, 80];
+const FOR_A_LAST_WISH = [600, 100];
 const STEPS_PER_CHAIR_SQUARED = 4000;
 const STEPS_PER_LONG_CHAIR = 300_000;
 const TABLES_FOR_A_WISH = 5;
@@ -76,5 +77,7 @@ export function* seatOnChairs(
       Math.min(budget.longChairs, STEPS_PER_LONG_CHAIR * sum(long.map(seatsAt))),
       AT_LONG_TABLES,
     );
+  const stubborn = long.filter(isUnmet);
+  for (const table of stubborn) yield* search.run([table], budget.chairs / stubborn.length, FOR_A_LAST_WISH);
   return seating;
 }

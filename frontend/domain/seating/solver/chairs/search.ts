@@ -43,20 +43,23 @@ export class ChairSearch {
     let best = tables.map((table) => occupants[table].slice());
     let { rank, cost } = totals;
     let surveyAt = start;
+    const done = (): number => (effort.spent - start) / steps;
     let isOver = isDone();
     while (!isOver && effort.spent < start + steps) {
       if (effort.spent >= surveyAt) {
         const everyone = tables.flatMap((table) => occupants[table]);
         this.troubled = everyone.filter((guest) => guest !== NONE && evaluator.isTroubled(guest));
+        // Among many, the few with an unmet wish would seldom be drawn.
+        const unmet = this.troubled.filter(evaluator.isUnmet);
+        if (done() > WISHES_FIXED / 2 && unmet.length > 0) this.troubled = unmet;
         effort.spent += 8 * everyone.length;
         surveyAt = effort.spent + STEPS_PER_SURVEY * everyone.length;
       }
-      const done = (effort.spent - start) / steps;
       prices.wish =
-        done > WISHES_FIXED
+        done() > WISHES_FIXED
           ? Infinity
-          : WISH_PRICES[0] + ((WISH_PRICES[1] - WISH_PRICES[0]) * done) / WISHES_FIXED;
-      const isMade = this.step(tables, drawAllowance(cool(hot, cold, done), random));
+          : WISH_PRICES[0] + ((WISH_PRICES[1] - WISH_PRICES[0]) * done()) / WISHES_FIXED;
+      const isMade = this.step(tables, drawAllowance(cool(hot, cold, done()), random));
       if (isMade && (totals.rank < rank || (totals.rank === rank && totals.cost < cost))) {
         ({ rank, cost } = totals);
         best = tables.map((table) => occupants[table].slice());

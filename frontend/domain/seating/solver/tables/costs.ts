@@ -2,7 +2,7 @@ import { groupBy } from '../../../event/lookup';
 import { NONE, type Seating, sittingOf } from '../../rules/facts';
 import { householdsOf, shareASet } from '../../rules/people';
 import type { CustomTerm, FillTerm, NeedTerm, PlaceTerm } from '../../rules/rule';
-import type { Effort } from '../effort';
+import { type Effort, stepsToRead } from '../effort';
 import { lawfulCost } from '../lawful';
 import { emptyLists, filled } from '../lists';
 import type { Situation } from '../situation';
@@ -22,7 +22,8 @@ export interface Need {
 /** A custom term whose cost can change. */
 export interface Link {
   units: number[];
-  size: number;
+  /** What it takes to work out. */
+  steps: number;
   gathers: boolean;
   /** It bears on who is next to whom. */
   readsChairs: boolean;
@@ -184,7 +185,7 @@ export class Costs {
     const cost = lawfulCost(term, this.situation);
     this.links.push({
       units,
-      size: term.guests.length,
+      steps: stepsToRead(term.guests.length),
       gathers: !!term.gathers,
       readsChairs: term.reads === 'both' || term.level === 'harm',
       repels: term.level === 'broken',

@@ -235,7 +235,7 @@ export function createEvaluator(
         linkStamps[id] = now;
         const link = links[id];
         const value = link.cost(seating);
-        effort.spent += 3 + 2 * link.size;
+        effort.spent += link.steps;
         if (value === linkValues[id]) continue;
         if (link.rankWeight > 0) rank += link.rankWeight * (value - linkValues[id]);
         else cost += Math.round(link.weight * value) - Math.round(link.weight * linkValues[id]);

@@ -22,7 +22,11 @@ export function* chooseCompany(search: Search, start: readonly number[]): Sliced
   let annealer = yield* Annealer.of(search, start, { ...FOR_COMPANY, joinsWishes: !isLateChange });
   const { costs, evaluator } = annealer;
   const hasMoreToJoin = costs.links.some(({ gathers }, id) => gathers && evaluator.linkValues[id] > 0);
-  yield* mend(annealer, isLateChange, budget.company * (isLateChange ? LATE_MENDING : MENDING));
+  yield* mend(
+    annealer,
+    isLateChange,
+    isLateChange ? LATE_MENDING * budget.company : MENDING * (budget.company + budget.lines),
+  );
   if (hasMoreToJoin && !isLateChange && facts.doc.wishes.length > 0)
     annealer = yield* Annealer.of(search, evaluator.seating.tableOf, FOR_COMPANY);
   yield* mingle(annealer, Math.max(end - effort.spent, budget.company / 10));
