@@ -16,7 +16,7 @@ export type Choice =
 export type Receipts = ReadonlyMap<string, string>;
 
 /** The chosen gift's anchor, so that a long list opens where the guest was. */
-export const CHOSEN = 'chosen';
+const CHOSEN = 'chosen';
 
 // Outside the templates, where the formatter would change the text that the security policy hashes.
 const STYLE_ELEMENT = raw(`<style>${STYLE}</style>`);

@@ -1,5 +1,5 @@
 /** Work that pauses now and then, yielding its progress from 0 to 1. */
-export type Work<Result> = Generator<number, Result, void>;
+export type Work<Result = void> = Generator<number, Result, void>;
 
 /** Runs `work` as the stretch from `start` to `end` of a longer job. */
 export function* stretch<Result>(work: Work<Result>, start: number, end: number): Work<Result> {

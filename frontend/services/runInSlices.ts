@@ -1,3 +1,5 @@
+import type { Work } from '@/domain/work';
+
 import { nextTurn } from './nextTurn';
 
 /** Leaves part of a 60 Hz frame for drawing. */
@@ -8,7 +10,7 @@ const SLICE_MS = 10;
  * Resolves to null once `signal` is aborted. The clock decides only when to pause, never the result.
  */
 export async function runInSlices<Result>(
-  work: Generator<number, Result>,
+  work: Work<Result>,
   signal: AbortSignal,
   onProgress: (progress: number) => void,
 ): Promise<Result | null> {

@@ -4,10 +4,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AlertCard, type ButtonProps, type IconName, Text } from '@/components/ui';
 import type { Remedy } from '@/domain/seating/remedies';
 import type { Work } from '@/domain/work';
+import { useBackgroundWork } from '@/hooks/useBackgroundWork';
 import { useT } from '@/hooks/useT';
 import { size, type Tone, useTheme } from '@/theme';
-
-import { useBackgroundWork } from './useBackgroundWork';
 
 interface FindingCardProps {
   title: string;

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useBackgroundWork } from '@/components/autoSeat/useBackgroundWork';
 import { type Proof, proofOf } from '@/domain/documents';
 import type { ExportSettings } from '@/domain/documents/settings';
+import { useBackgroundWork } from '@/hooks/useBackgroundWork';
 import { useEvent } from '@/hooks/useEvent';
 import { loadPaperFonts } from '@/services/printing';
 

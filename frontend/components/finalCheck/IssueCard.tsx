@@ -1,7 +1,6 @@
 import { memo, type ReactElement, useCallback } from 'react';
 
 import { FINDING_LOOKS } from '@/components/autoSeat/findingLooks';
-import { useBackgroundWork } from '@/components/autoSeat/useBackgroundWork';
 import { AlertCard, type ButtonProps, Text } from '@/components/ui';
 import { type Fix, fixInSlices } from '@/domain/checks/fixes';
 import { describeFix, explainIssue } from '@/domain/checks/wording';
@@ -17,6 +16,7 @@ import {
 } from '@/domain/seating/remedies';
 import { describeFinding, type Finding } from '@/domain/seating/rules';
 import type { Work } from '@/domain/work';
+import { useBackgroundWork } from '@/hooks/useBackgroundWork';
 import { useEvent } from '@/hooks/useEvent';
 import { useT } from '@/hooks/useT';
 

@@ -50,7 +50,7 @@ function Picker({ onPick, onPicked, ...sheet }: PickerProps): ReactElement {
 }
 
 /** A guest or a group, with where they sit. */
-export function PartyRow({ party, onPress }: { party: Party; onPress: () => void }): ReactElement {
+function PartyRow({ party, onPress }: { party: Party; onPress: () => void }): ReactElement {
   const t = useT();
   const doc = useEvent();
   const { group, guests } = party;

@@ -1,4 +1,3 @@
-export { PartyPickerSheet, PartyRow } from './PartyPickerSheet';
 export { SeatDetails } from './SeatDetails';
 export { chairName } from './SeatRow';
 export { SwapTablesSheet } from './SwapTablesSheet';

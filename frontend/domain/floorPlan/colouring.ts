@@ -1,6 +1,7 @@
 import type { Translate } from '@/locales';
 
-import { byId, groupBy, guestsByCircle, guestsByGroup, guestsByTable } from '../event/lookup';
+import { breadthOf } from '../circles/closest';
+import { byId, groupBy, guestsByGroup, guestsByTable } from '../event/lookup';
 import { type EventDocument, type Guest, MEALS } from '../event/schema';
 import { type Look, nthLook, PLAIN_LOOK, replyLook } from './drawing/looks';
 
@@ -39,10 +40,7 @@ const namedKinds = (named: readonly { id: string; name: string }[], rest: string
 function byCircle(doc: EventDocument, t: Translate): Scheme {
   const loose = doc.groups.filter((group) => !group.keepTogether);
   const ranks = new Map([
-    ...doc.circles.map(({ id, mix }): [string, number] => [
-      id,
-      (guestsByCircle(doc.guests).get(id)?.length ?? 0) + (mix ? doc.guests.length : 0),
-    ]),
+    ...doc.circles.map((circle): [string, number] => [circle.id, breadthOf(doc, circle)]),
     ...loose.map(({ id }): [string, number] => [id, guestsByGroup(doc.guests).get(id)?.length ?? 0]),
   ]);
   const rankOf = (key: string): number => ranks.get(key) ?? Infinity;

@@ -17,7 +17,7 @@ import { type Anchor, layRows } from './rows';
 import { planSeatChange } from './seatChange';
 import { shapeUnit } from './tableLayout';
 import { nextTableNames } from './tableNames';
-import { isHeadTable } from './tableOrder';
+import { isOneSided } from './tableOrder';
 
 export interface TableOrder {
   count: number;
@@ -61,8 +61,8 @@ function spotsFor(doc: EventDocument, model: Table, count: number, near: RoomPoi
   const bodies = Array.from({ length: count }, () => bodyOf(model));
   const inRows = (anchor: Anchor): RoomPoint[] => layRows(doc, bodies, anchor).spots;
   const spots = count === 1 ? [freeSpot(doc, model, near)] : inRows({ ...near, from: 'centre' });
-  const head = doc.tables.find((table) => isHeadTable(table) && table.rotation === 0);
-  if (doc.room || !head || isHeadTable(model)) return spots;
+  const head = doc.tables.find((table) => isOneSided(table) && table.rotation === 0);
+  if (doc.room || !head || isOneSided(model)) return spots;
   const front = itemBounds(head).maxY;
   if (spots.every(({ y }) => y > front)) return spots;
   return inRows({ x: head.x, y: front + COMFORTABLE.tables, from: 'top' });

@@ -53,10 +53,6 @@ export function chairEdges(table: TableForm): number[][] {
   return edgesOf(table).map(({ chairs }) => chairs.map(() => next++));
 }
 
-/** Whether the last chair stands next to the first. */
-export const chairsWrap = (table: Pick<Table, 'shape' | 'sides'>): boolean =>
-  table.sides !== 'one' || shapeUnit(table).sides.length === 0;
-
 /** Chairs past a table's seats stand off its corners, further out at each turn. */
 function cornerChairs(table: TableForm, count: number): ChairPose[] {
   const { width, height } = tableSize(table);

@@ -4,11 +4,11 @@ import { cachedBy } from '../event/lookup';
 import type { EventDocument, Table } from '../event/schema';
 import { sortedByName } from '../guests/names';
 
-export const isHeadTable = ({ shape, sides }: Table): boolean => shape === 'rect' && sides === 'one';
+export const isOneSided = ({ shape, sides }: Table): boolean => shape === 'rect' && sides === 'one';
 
 /** The one-sided rectangles, unless most of the room's tables are such, as in a classroom. */
 export const headTables = cachedBy((tables: readonly Table[]): ReadonlySet<Table> => {
-  const oneSided = tables.filter(isHeadTable);
+  const oneSided = tables.filter(isOneSided);
   return new Set(2 * oneSided.length > tables.length ? [] : oneSided);
 });
 

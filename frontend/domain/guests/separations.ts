@@ -60,9 +60,9 @@ export function separatedPair(
   others: readonly Guest[],
 ): [Guest, Guest] | null {
   for (const guest of some) {
-    const rivals = separatedFrom(doc.separations).get(guest.id);
-    const rival = rivals && others.find(({ id }) => rivals.has(id));
-    if (rival) return [guest, rival];
+    const separated = separatedFrom(doc.separations).get(guest.id);
+    const other = separated && others.find(({ id }) => separated.has(id));
+    if (other) return [guest, other];
   }
   return null;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idField, ownedFields, withDefault } from '../event/fields';
 
-export const PAIR_KINDS = ['sameTable', 'beside', 'notBeside'] as const;
+const PAIR_KINDS = ['sameTable', 'beside', 'notBeside'] as const;
 export const PLACE_KINDS = ['near', 'far'] as const;
 
 const pairWishSchema = z.object({

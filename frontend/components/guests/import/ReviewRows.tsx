@@ -26,7 +26,7 @@ export const section = (title: string, items: ReviewItem[], hint?: string): Revi
     ? []
     : [{ key: title, draw: () => <SectionTitle title={title} hint={hint} /> }, ...items];
 
-export function SectionTitle({ title, hint }: { title: string; hint?: string }): ReactElement {
+function SectionTitle({ title, hint }: { title: string; hint?: string }): ReactElement {
   return (
     <Stack gap="xs" style={styles.title}>
       <Text role="heading" variant="label" tone="quiet">

@@ -67,7 +67,7 @@ export function FindSheet({ search, shown, height, actions, setFocus }: FindShee
   }
 
   const tableCount = new Set(matches?.flatMap((guest) => guest.tableId ?? [])).size;
-  const tally = [
+  const counts = [
     t('common.guests', { count: found.length }),
     tableCount > 0 && t('common.tables', { count: tableCount }),
   ];
@@ -75,7 +75,7 @@ export function FindSheet({ search, shown, height, actions, setFocus }: FindShee
     <SheetSurface
       holdsList
       title={t('roomPlan.find.title')}
-      subtitle={tally.filter(Boolean).join(' · ')}
+      subtitle={counts.filter(Boolean).join(' · ')}
       actions={
         <>
           {shown && (

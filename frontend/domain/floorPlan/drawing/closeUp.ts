@@ -5,7 +5,7 @@ import { type Chair, chairsAt } from '../chairs';
 import { type Box, boxOf, disc, grow, type Size, unite } from '../geometry';
 import { itemBounds, topsOf } from '../items';
 import { CHAIR } from '../tableLayout';
-import { type NameTag, placeName, rowAt, spellingsOf, wholeSpelling } from './nameTags';
+import { type NameTag, placeTag, rowAt, spellingsOf, wholeSpelling } from './nameTags';
 import { Obstacles } from './obstacles';
 
 /** How to show one table so that every name can be read whole. */
@@ -46,7 +46,7 @@ export function* closeUpTags(
   for (const { chair, row } of rows) {
     if (!chair.guest) continue;
     const request = { table, chair, row, isSlanted, spellings: spell(chair.guest), mayLieOnTop: isSlanted };
-    yield placeName(request, taken, scale);
+    yield placeTag(request, taken, scale);
   }
 }
 

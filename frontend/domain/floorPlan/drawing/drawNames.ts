@@ -2,7 +2,7 @@ import type { Guest, Table } from '../../event/schema';
 import { chairsAt } from '../chairs';
 import { type Box, fromFrame, shapeOf } from '../geometry';
 import { takeTable } from './closeUp';
-import { nameSize, type NameTag, placeName, rowAt, spellingsOf } from './nameTags';
+import { nameSize, type NameTag, placeTag, rowAt, spellingsOf } from './nameTags';
 import { Obstacles } from './obstacles';
 import type { Sketch } from './sketch';
 import { LINE_HEIGHT } from './textWidth';
@@ -60,7 +60,7 @@ export function drawNames(
         if (!guest) return [];
         const row = rowAt(chairs, index);
         const place = (isSlanted: boolean): NameTag | null =>
-          placeName({ table, chair, row, isSlanted, spellings: spellingsOf(guest) }, taken, camera.scale);
+          placeTag({ table, chair, row, isSlanted, spellings: spellingsOf(guest) }, taken, camera.scale);
         return (row?.isLevel && row.pitch < narrowest ? place(true) : null) ?? place(false) ?? [];
       }),
     );

@@ -8,7 +8,7 @@ import type { Tie } from '../people/ties';
 import { CHAIR } from '../tableLayout';
 import { badgePainter, badgeSize, drawOutlines, shoulderOf } from './drawMarks';
 import { drawNameTags } from './drawNames';
-import { placeName, wholeSpelling } from './nameTags';
+import { placeTag, wholeSpelling } from './nameTags';
 import { Obstacles } from './obstacles';
 import type { Paint, PlanColours, Primitive } from './primitives';
 import { Sketch } from './sketch';
@@ -54,7 +54,7 @@ function drawMatches(sketch: Sketch, doc: EventDocument, matches: readonly Guest
   for (const { chair } of seated) taken.add(disc(chair, CHAIR));
   const tags = seated.flatMap(({ table, chair }) => {
     const spellings = chair.guest ? wholeSpelling(chair.guest) : [];
-    return placeName({ table, chair, spellings }, taken, view.camera.scale) ?? [];
+    return placeTag({ table, chair, spellings }, taken, view.camera.scale) ?? [];
   });
   drawNameTags(sketch, tags, view, true);
 }

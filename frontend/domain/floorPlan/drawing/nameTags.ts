@@ -133,7 +133,7 @@ function spotsFor({ row, isSlanted }: NameRequest): Spot[] {
 }
 
 /** Finds a name the first clear place by its chair, in the fullest spelling that has one, and takes that floor. */
-export function placeName(request: NameRequest, taken: Obstacles, scale: number): NameTag | null {
+export function placeTag(request: NameRequest, taken: Obstacles, scale: number): NameTag | null {
   const { table, chair, spellings, row, mayLieOnTop } = request;
   const em = nameSize(scale) / scale;
   const rim = Math.max(CHAIR / 2, 5 / scale) + PADDING_EMS * em;

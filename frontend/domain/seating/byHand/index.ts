@@ -1,14 +1,7 @@
 export { hasNoChair, keepsChair } from './chairs';
 export { closeUpTables, seatParty, type SeatTarget, unseatGuests } from './edits';
 export { lockConfirmedGuests, setGuestsLocked, setTableLocked, unlockedConfirmedGuests } from './locks';
-export {
-  attendingMembers,
-  firstTableWithRoom,
-  partyOf,
-  roomiestFor,
-  tablesWithRoomFor,
-  seatsMissing,
-} from './room';
+export { firstTableWithRoom, partyOf, roomiestFor, tablesWithRoomFor, seatsMissing } from './room';
 export {
   candidatesFor,
   groupOf,

@@ -1,4 +1,4 @@
-import type { Sliced } from './types';
+import type { Work } from '../../work';
 
 /** A step is about one turn of a simple loop; this many take a few milliseconds on an interpreter. */
 const STEPS_PER_SLICE = 60_000;
@@ -22,7 +22,7 @@ export class Effort {
   }
 
   /** Runs work that yields the steps of each of its pieces. */
-  *counting<Result>(work: Generator<number, Result, void>, stepsEach = 1): Sliced<Result> {
+  *counting<Result>(work: Work<Result>, stepsEach = 1): Work<Result> {
     for (;;) {
       const piece = work.next();
       if (piece.done) return piece.value;

@@ -1,4 +1,5 @@
 import type { EventDocument } from '../../event/schema';
+import type { Work } from '../../work';
 import {
   compareAbove,
   compareScores,
@@ -15,7 +16,7 @@ import { Effort } from './effort';
 import { applySeats } from './seats';
 import { readSituation, type Situation } from './situation';
 import { search } from './solve';
-import type { SeatingRequest, Sliced } from './types';
+import type { SeatingRequest } from './types';
 
 export interface Mend {
   doc: EventDocument;
@@ -41,7 +42,7 @@ export function* mendInSlices(
   doc: EventDocument,
   finding: Finding | readonly Finding[],
   { mostMoves = Infinity, ...limits }: MendOptions = {},
-): Sliced<Mend | null> {
+): Work<Mend | null> {
   const findings = [finding].flat();
   const request: SeatingRequest = {
     ...limits,

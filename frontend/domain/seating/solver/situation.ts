@@ -1,11 +1,12 @@
 import type { EventDocument } from '../../event/schema';
 import { headTables } from '../../floorPlan/tableOrder';
+import type { Work } from '../../work';
 import { type Facts, factsOf, NONE, seatingFrom, seatingOf } from '../rules/facts';
 import { RULES } from '../rules/list';
 import type { Setting, Term } from '../rules/rule';
 import type { Effort } from './effort';
 import { filled, range } from './lists';
-import type { SeatingRequest, Sliced } from './types';
+import type { SeatingRequest } from './types';
 
 /** An event and a request: who may go where, and what every seating would cost. */
 export interface Situation extends Setting {
@@ -21,11 +22,7 @@ export interface Situation extends Setting {
   terms: Term[];
 }
 
-export function* readSituation(
-  doc: EventDocument,
-  request: SeatingRequest,
-  effort: Effort,
-): Sliced<Situation> {
+export function* readSituation(doc: EventDocument, request: SeatingRequest, effort: Effort): Work<Situation> {
   const facts = factsOf(doc);
   yield effort.pause();
   const scope = request.tableIds && new Set(request.tableIds);

@@ -1,5 +1,5 @@
 import type { EventDocument } from '../../event/schema';
-import { finish } from '../../work';
+import { finish, type Work } from '../../work';
 import { compareScores, type Score } from '../rules';
 import { NONE, type Seating, seatsFrom } from '../rules/facts';
 import { scoring } from '../rules/score';
@@ -11,18 +11,18 @@ import { lastProven } from './proof';
 import { Random } from './random';
 import { readSituation, type Situation } from './situation';
 import { chooseCompany, orderLongTables, polishTables } from './tables';
-import type { Proposal, SeatingRequest, Sliced } from './types';
+import type { Proposal, SeatingRequest } from './types';
 
 const STEPS_TO_SCORE_A_GUEST = 10;
 
 /** The same event and request always give the same proposal. */
-export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Sliced<Proposal> {
+export function* solveInSlices(doc: EventDocument, request: SeatingRequest): Work<Proposal> {
   const effort = new Effort();
   return yield* search(yield* readSituation(doc, request, effort), request, effort);
 }
 
 /** The whole run, stage by stage. */
-export function* search(situation: Situation, request: SeatingRequest, effort: Effort): Sliced<Proposal> {
+export function* search(situation: Situation, request: SeatingRequest, effort: Effort): Work<Proposal> {
   const random = new Random(request.seed);
   const budget = budgetFor(situation, request.effort);
   const planned = budget.company;
@@ -45,7 +45,7 @@ export function* search(situation: Situation, request: SeatingRequest, effort: E
     tableOf = yield* polishTables(stage, tableOf);
   }
 
-  function* giveChairs(): Sliced<{ seating: Seating; score: Score }> {
+  function* giveChairs(): Work<{ seating: Seating; score: Score }> {
     const lined =
       hasChoice && budget.lines > 0 ? yield* orderLongTables(stage, tableOf) : { tableOf, order: [] };
     const chairs = yield* seatOnChairs(stage, lined.tableOf, lined.order);

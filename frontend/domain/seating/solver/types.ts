@@ -1,4 +1,3 @@
-import type { Work } from '../../work';
 import type { Figure, Score, Seats } from '../rules';
 
 export type SeatingMode = 'fewestChanges' | 'fillEmpty' | 'startOver';
@@ -33,6 +32,3 @@ export interface Proposal {
   /** The last figure up to which no plan for this request is better; `all` when that includes comfort. */
   proven: Exclude<Figure, 'comfort'> | 'all' | null;
 }
-
-/** Work that pauses every few milliseconds, yielding its progress from 0 to 1. */
-export type Sliced<Result = void> = Work<Result>;

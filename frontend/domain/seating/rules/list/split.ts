@@ -14,7 +14,7 @@ interface Split extends Found {
 }
 
 /** A split that the plan already had is mended only where that takes this many moves or fewer. */
-export const MOST_MOVES_TO_MEND = 3;
+const MOST_MOVES_TO_MEND = 3;
 const SUBJECT: Subject = { kind: 'split' };
 
 /** The members who count. Pending ones are left out while none of them has a seat. */

@@ -1,3 +1,4 @@
+import type { Work } from '../../../work';
 import { NONE as NO_INDEX, type Seating } from '../../rules/facts';
 import {
   costAt,
@@ -12,7 +13,6 @@ import { type Effort, stepsToRead } from '../effort';
 import { lawfulCost } from '../lawful';
 import { emptyLists, filled } from '../lists';
 import type { Situation } from '../situation';
-import type { Sliced } from '../types';
 import { ONE_WISH, RANK_WEIGHTS, weightOf, type Weights } from '../weights';
 import { createCompanions } from './companions';
 
@@ -58,7 +58,7 @@ export function* createChairEvaluator(
   seating: Seating,
   weights: Weights,
   effort: Effort,
-): Sliced<ChairEvaluator> {
+): Work<ChairEvaluator> {
   const { facts, home, heldAt } = situation;
   const { tableOf, chairOf } = seating;
   const total = tableOf.length;

@@ -1,9 +1,9 @@
+import type { Work } from '../../../work';
 import { neighboursOf } from '../../rules/chairs';
 import { byTable, type Seating } from '../../rules/facts';
 import { ownChair } from '../../rules/list/ownChair';
 import type { Search } from '../budget';
 import { range, sum } from '../lists';
-import type { Sliced } from '../types';
 import { createChairEvaluator } from './evaluator';
 import { ChairSearch } from './search';
 import { findOwnChairs, layOutChairs } from './start';
@@ -27,7 +27,7 @@ export function* seatOnChairs(
   { situation, budget, random, effort }: Search,
   tableOf: readonly number[],
   order: readonly number[] = [],
-): Sliced<Seating> {
+): Work<Seating> {
   const { facts, isBolted, isOpen, openTables, concerned } = situation;
   const settled = findOwnChairs(situation, tableOf);
   yield effort.pause();

@@ -1,10 +1,10 @@
+import type { Work } from '../../../work';
 import { neighboursOf } from '../../rules/chairs';
 import { NONE } from '../../rules/facts';
 import { cool, drawAllowance } from '../cooling';
 import type { Effort } from '../effort';
 import type { Random } from '../random';
 import type { Situation } from '../situation';
-import type { Sliced } from '../types';
 import type { ChairEvaluator } from './evaluator';
 import { type ChairMoves, createChairMoves } from './moves';
 
@@ -31,12 +31,7 @@ export class ChairSearch {
   }
 
   /** Guests may change chairs among all of these tables. */
-  *run(
-    tables: number[],
-    steps: number,
-    [hot, cold]: readonly number[],
-    isDone = (): boolean => false,
-  ): Sliced {
+  *run(tables: number[], steps: number, [hot, cold]: readonly number[], isDone = (): boolean => false): Work {
     const { effort, evaluator, random } = this;
     const { totals, occupants, prices } = evaluator;
     const start = effort.spent;

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../event/lookup';
+import type { Work } from '../../../work';
 import { adjacentChairs, neighboursOf } from '../../rules/chairs';
 import { byTable, NONE, type Seating, seatingOf } from '../../rules/facts';
 import { acquaintancesOf, partiesOf } from '../../rules/people';
@@ -50,7 +51,7 @@ export function* layOutChairs(
   situation: Situation,
   { before }: Settled,
   order: readonly number[],
-): Generator<number, Seating, void> {
+): Work<Seating> {
   const { facts } = situation;
   const { setOf } = partiesOf(facts);
   const chairOf = filled(before.tableOf.length, NONE);

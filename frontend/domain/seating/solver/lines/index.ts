@@ -1,8 +1,8 @@
+import type { Work } from '../../../work';
 import { neighboursOf } from '../../rules/chairs';
 import { cool, drawAllowance } from '../cooling';
 import { sum } from '../lists';
 import type { Annealer } from '../tables/annealer';
-import type { Sliced } from '../types';
 import { createLineCost } from './lineCost';
 
 /** A table is lined up afresh when at least this share of its guests are new to it. */
@@ -17,7 +17,7 @@ const ANY_COST = 1e12;
  * Puts the parties of the long tables in order along them, by annealing with the moves of a travelling
  * salesman: whole stretches turn round or change places, between tables too. Returns the guests in that order.
  */
-export function* lineUp(annealer: Annealer, steps: number): Sliced<number[]> {
+export function* lineUp(annealer: Annealer, steps: number): Work<number[]> {
   const { situation, evaluator, costs, moves, units, random, effort, isLoose } = annealer;
   const { tableOf, sizes, free, movable, moving, targets } = evaluator;
   const { tables } = situation.facts;

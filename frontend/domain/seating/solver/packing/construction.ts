@@ -1,6 +1,6 @@
+import type { Work } from '../../../work';
 import type { Plan } from './plan';
 import type { Random } from '../random';
-import type { Sliced } from '../types';
 
 /** A vast group is seated in batches, to keep each slice of work short. */
 const MOST_AT_ONCE = 60;
@@ -11,7 +11,7 @@ const MOST_AT_ONCE = 60;
  * clear of separations (3); and a group that fits at no one table is split (4). Guests begin at their
  * own tables or, as far as the rules allow, at those in `start`.
  */
-export function* construct(plan: Plan, random: Random, start?: readonly number[]): Sliced {
+export function* construct(plan: Plan, random: Random, start?: readonly number[]): Work {
   const { effort, model } = plan;
   const { movable, movableMembers, openTables, home, confirmed, wished, circleOf, nowhere } = model;
   const isWaiting = (guest: number): boolean => plan.tableOf[guest] === nowhere;

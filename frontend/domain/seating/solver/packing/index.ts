@@ -1,7 +1,7 @@
+import type { Work } from '../../../work';
 import type { Budget, Search } from '../budget';
 import type { Effort } from '../effort';
 import type { Random } from '../random';
-import type { Sliced } from '../types';
 import { boundByCount, boundBySize } from './bounds';
 import { construct } from './construction';
 import { buildModel, type Model, NONE } from './model';
@@ -19,7 +19,7 @@ export interface Packing {
 }
 
 /** Fits everyone in: the most seats, the least harm and the fewest moves, whoever their companions are. */
-export function* pack({ situation, budget, random, effort }: Search): Sliced<Packing> {
+export function* pack({ situation, budget, random, effort }: Search): Work<Packing> {
   const model = yield* buildModel(situation, effort);
   const start =
     situation.near && (yield* search(asShown(model, situation.near.tableOf), budget, random, effort)).tableOf;
@@ -46,7 +46,7 @@ function* search(
   random: Random,
   effort: Effort,
   start?: readonly number[],
-): Sliced<{ tableOf: number[]; bound: PackingScore }> {
+): Work<{ tableOf: number[]; bound: PackingScore }> {
   const plan = yield* Plan.ofHeldGuests(model, effort);
   const venue = surveyVenue(plan);
   let bound = yield* boundByCount(venue, plan);

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../event/lookup';
 import type { Table } from '../../../event/schema';
+import type { Work } from '../../../work';
 import { NONE } from '../../rules/facts';
 import { separatedPairs } from '../../rules/list/separation';
 import { partiesOf } from '../../rules/people';
@@ -7,7 +8,6 @@ import type { PlaceTerm } from '../../rules/rule';
 import type { Effort } from '../effort';
 import { emptyLists, filled, range } from '../lists';
 import type { Situation } from '../situation';
-import type { Sliced } from '../types';
 
 export { NONE };
 
@@ -42,7 +42,7 @@ export interface Model {
   hasOldSplits: boolean;
 }
 
-export function* buildModel(situation: Situation, effort: Effort): Sliced<Model> {
+export function* buildModel(situation: Situation, effort: Effort): Work<Model> {
   const { facts, home, heldAt, openTables, isOpen, terms } = situation;
   const { guests, tables, nowhere } = facts;
   const separated = emptyLists(guests.length);

@@ -1,8 +1,8 @@
+import type { Work } from '../../../work';
 import type { Effort } from '../effort';
 import { emptyLists, filled } from '../lists';
 import { type Model, NONE } from './model';
 import type { PackingScore } from './score';
-import type { Sliced } from '../types';
 
 const STEPS_PER_MOVE = 14;
 
@@ -69,7 +69,7 @@ export class Plan implements PackingScore {
   }
 
   /** A plan in which only the held guests are seated. */
-  static *ofHeldGuests(model: Model, effort: Effort): Sliced<Plan> {
+  static *ofHeldGuests(model: Model, effort: Effort): Work<Plan> {
     const plan = new Plan(model, effort);
     yield* plan.adopt(model.heldAt.map((table) => (table === NONE ? model.nowhere : table)));
     return plan;
@@ -185,7 +185,7 @@ export class Plan implements PackingScore {
   }
 
   /** Puts everyone where `tableOf` says. */
-  *adopt(tableOf: readonly number[]): Sliced {
+  *adopt(tableOf: readonly number[]): Work {
     for (let guest = 0; guest < tableOf.length; guest++) {
       if (this.tableOf[guest] === tableOf[guest]) continue;
       this.move(guest, tableOf[guest]);

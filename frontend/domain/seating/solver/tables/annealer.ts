@@ -1,3 +1,4 @@
+import type { Work } from '../../../work';
 import { NONE } from '../../rules/facts';
 import type { Search } from '../budget';
 import { drawAllowance } from '../cooling';
@@ -5,7 +6,6 @@ import type { Effort } from '../effort';
 import { range } from '../lists';
 import type { Random } from '../random';
 import type { Situation } from '../situation';
-import type { Sliced } from '../types';
 import type { Weights } from '../weights';
 import { type Bonds, createBonds } from './bonds';
 import { Costs } from './costs';
@@ -62,7 +62,7 @@ export class Annealer {
     { situation, random, effort }: Search,
     tableOf: readonly number[],
     { joinsWishes, ...weights }: Weights & { joinsWishes: boolean },
-  ): Sliced<Annealer> {
+  ): Work<Annealer> {
     const units = formUnits(situation, tableOf, joinsWishes);
     effort.spent += 20 * tableOf.length;
     const costs = yield* Costs.compile(situation, units, weights, effort);
@@ -92,7 +92,7 @@ export class Annealer {
     table !== NONE && table !== this.evaluator.tableOf[unit] && this.situation.isOpen[table] === true;
 
   /** Returns whether any unit was in focus. */
-  *run({ step, isFocus, prefer, steps, heat }: Round): Sliced<boolean> {
+  *run({ step, isFocus, prefer, steps, heat }: Round): Work<boolean> {
     const { effort, random, evaluator, targets, movable } = this;
     const { totals, tableOf, moving } = evaluator;
     let focus = movable.filter(isFocus);
@@ -149,7 +149,7 @@ export class Annealer {
     return Math.max(0, reseated - MOST_RESEATED);
   }
 
-  private *restore(best: readonly number[]): Sliced {
+  private *restore(best: readonly number[]): Work {
     const { tableOf, moving, targets } = this.evaluator;
     const away = this.movable.filter((unit) => tableOf[unit] !== best[unit]);
     if (away.length > 100) yield this.effort.pause();

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../event/lookup';
+import type { Work } from '../../../work';
 import { NONE, type Seating, sittingOf } from '../../rules/facts';
 import { householdsOf, shareASet } from '../../rules/people';
 import type { CustomTerm, FillTerm, NeedTerm, PlaceTerm } from '../../rules/rule';
@@ -6,7 +7,6 @@ import { type Effort, stepsToRead } from '../effort';
 import { lawfulCost } from '../lawful';
 import { emptyLists, filled } from '../lists';
 import type { Situation } from '../situation';
-import type { Sliced } from '../types';
 import { RANK_WEIGHTS, weightOf, type Weights } from '../weights';
 import type { Units } from './units';
 
@@ -79,7 +79,7 @@ export class Costs {
     this.spreadsOf = emptyLists(count);
   }
 
-  static *compile(situation: Situation, units: Units, weights: Weights, effort: Effort): Sliced<Costs> {
+  static *compile(situation: Situation, units: Units, weights: Weights, effort: Effort): Work<Costs> {
     const costs = new Costs(situation, units);
     const columns = situation.facts.nowhere + 1;
     const places = emptyLists<PlaceTerm>(situation.home.length);

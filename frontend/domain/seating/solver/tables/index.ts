@@ -1,7 +1,7 @@
+import type { Work } from '../../../work';
 import { NONE } from '../../rules/facts';
 import type { Search } from '../budget';
 import { lineUp } from '../lines';
-import type { Sliced } from '../types';
 import { Annealer } from './annealer';
 import { mend, mingle, polish } from './rounds';
 
@@ -11,7 +11,7 @@ const FOR_POLISH = { comfort: 2_000_000, steering: 2_000_000, polish: 100, joins
 const [LATE_MENDING, MENDING] = [0.9, 0.2];
 
 /** Improves who sits at which table: first by the figures above comfort, then by comfort. */
-export function* chooseCompany(search: Search, start: readonly number[]): Sliced<number[]> {
+export function* chooseCompany(search: Search, start: readonly number[]): Work<number[]> {
   const { situation, budget, effort } = search;
   const { home, heldAt, facts } = situation;
   const end = effort.spent + budget.company;
@@ -34,7 +34,7 @@ export function* chooseCompany(search: Search, start: readonly number[]): Sliced
 }
 
 /** Breaks the ties between plans of one score. */
-export function* polishTables(search: Search, start: readonly number[]): Sliced<number[]> {
+export function* polishTables(search: Search, start: readonly number[]): Work<number[]> {
   const annealer = yield* Annealer.of(search, start, FOR_POLISH);
   yield* polish(annealer, search.budget.polish);
   return annealer.evaluator.seating.tableOf;
@@ -44,7 +44,7 @@ export function* polishTables(search: Search, start: readonly number[]): Sliced<
 export function* orderLongTables(
   search: Search,
   start: readonly number[],
-): Sliced<{ tableOf: number[]; order: number[] }> {
+): Work<{ tableOf: number[]; order: number[] }> {
   const annealer = yield* Annealer.of(search, start, { ...FOR_COMPANY, joinsWishes: false });
   const order = yield* lineUp(annealer, search.budget.lines);
   return { tableOf: annealer.evaluator.seating.tableOf, order };

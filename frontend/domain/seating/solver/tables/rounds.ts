@@ -1,7 +1,7 @@
 // The schedules: which moves are tried, on whom, for how long and how hot. Costs and temperatures are in
 // tenths of a point of comfort, or for polish in hundredths of its points. Lengths are in steps of effort.
+import type { Work } from '../../../work';
 import { cool } from '../cooling';
-import type { Sliced } from '../types';
 import { ONE_MOVE, ONE_WISH } from '../weights';
 import type { Annealer, Round } from './annealer';
 import { byRegret, chaining, mingling } from './mingling';
@@ -22,7 +22,7 @@ const MEND = {
 };
 
 /** Many short rounds, each hot enough for a move or two more, or for a wish to go unmet on the way. */
-export function* mend(annealer: Annealer, isLateChange: boolean, steps: number): Sliced {
+export function* mend(annealer: Annealer, isLateChange: boolean, steps: number): Work {
   const { rankOf, isLoose, evaluator, effort, situation, movable } = annealer;
   const { prices, totals } = evaluator;
   const step = mending(annealer);
@@ -66,7 +66,7 @@ const MINGLE = {
 };
 
 /** The closest circles settle first, then everyone. Chains then reach what single moves cannot. */
-export function* mingle(annealer: Annealer, steps: number): Sliced {
+export function* mingle(annealer: Annealer, steps: number): Work {
   const { situation, costs, evaluator, moves, effort, isLoose } = annealer;
   const { tableOf, tableCost, seating } = evaluator;
   const { heat } = MINGLE;
@@ -132,7 +132,7 @@ export function* mingle(annealer: Annealer, steps: number): Sliced {
 const POLISH = { perUnit: 20_000, heat: [3000, 100], heatInGroups: [1500, 200], heatAtEnd: [30, 1] };
 
 /** First where the tables stand, then who is in which part of a split group, and last how full the tables are. */
-export function* polish(annealer: Annealer, steps: number): Sliced {
+export function* polish(annealer: Annealer, steps: number): Work {
   const { costs, evaluator, isLoose } = annealer;
   const round = (share: number, [hot, cold]: number[]): Round => ({
     step: arranging(annealer),

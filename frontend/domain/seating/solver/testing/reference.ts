@@ -124,7 +124,7 @@ export const compareTiers = (a, b, tiers = TIERS) =>
   tiers.map((tier) => a[tier] - b[tier]).find((gap) => gap !== 0) ?? 0;
 
 /** Every lawful way to give the free guests a table, or none. */
-export function* lawfulPlans(situation, tableOf = new Map(situation.held), index = 0) {
+function* lawfulPlans(situation, tableOf = new Map(situation.held), index = 0) {
   if (index === situation.free.length) {
     if (!brokenRule(situation, tableOf)) yield tableOf;
     return;

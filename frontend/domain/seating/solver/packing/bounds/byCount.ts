@@ -1,8 +1,8 @@
+import type { Work } from '../../../../work';
 import { sum } from '../../lists';
 import type { Venue } from '../parties';
 import type { Plan } from '../plan';
 import type { PackingScore } from '../score';
-import type { Sliced } from '../../types';
 import { leastHarm, leastLeftOut } from './counting';
 
 /**
@@ -18,7 +18,7 @@ export interface LowerBound {
 }
 
 /** The lower bound that counting gives. `held` seats the held guests and nobody else. */
-export function* boundByCount(venue: Venue, held: Plan): Sliced<LowerBound> {
+export function* boundByCount(venue: Venue, held: Plan): Work<LowerBound> {
   const { model, effort, totalRoom } = venue;
   const { movable, movableMembers, confirmed, home, nowhere } = model;
   const isSeated = (guest: number): boolean => home[guest] !== nowhere;

@@ -1,14 +1,14 @@
+import type { Work } from '../../../../work';
 import { sum } from '../../lists';
 import { NONE } from '../model';
 import { formParty, type Party, type Venue } from '../parties';
 import { Random } from '../../random';
 import { describeBySize, LARGEST_PARTY } from '../sizes/problem';
 import { Relaxation } from '../sizes/relaxation';
-import type { Sliced } from '../../types';
 import type { LowerBound } from './byCount';
 
 /** Raises the harm and the moves to what the sizes of the groups and the tables force. */
-export function* boundBySize(venue: Venue, bound: LowerBound, limit: number): Sliced<LowerBound> {
+export function* boundBySize(venue: Venue, bound: LowerBound, limit: number): Work<LowerBound> {
   if (!bound.seatsEveryone) return bound;
   const { score, groupHarm } = bound;
   const harm = Math.max(score.harm, yield* leastHarmBySize(venue, groupHarm, limit));
@@ -18,7 +18,7 @@ export function* boundBySize(venue: Venue, bound: LowerBound, limit: number): Sl
   return { ...bound, score: { ...score, harm, moves } };
 }
 
-function* leastHarmBySize(venue: Venue, groupHarm: readonly number[], limit: number): Sliced<number> {
+function* leastHarmBySize(venue: Venue, groupHarm: readonly number[], limit: number): Work<number> {
   const isPlain = (group: number): boolean =>
     !venue.anchors[group] &&
     !venue.hasSeparation[group] &&
@@ -32,7 +32,7 @@ function* leastMovesBySize(
   venue: Venue,
   staysWhole: (group: number) => boolean,
   limit: number,
-): Sliced<number> {
+): Work<number> {
   const { movable, home, nowhere } = venue.model;
   const seated = movable.filter((guest) => home[guest] !== nowhere).length;
   if (seated === 0) return 0;
@@ -44,7 +44,7 @@ function* leastMovesBySize(
 }
 
 /** The chosen groups whole. The others become single guests, which can only be easier to seat. */
-function* partiesKeeping(venue: Venue, isWhole: (group: number) => boolean): Sliced<Party[]> {
+function* partiesKeeping(venue: Venue, isWhole: (group: number) => boolean): Work<Party[]> {
   const { model, effort, anchors } = venue;
   const parties: Party[] = [];
   for (let group = 0; group < model.movableMembers.length; group++) {
@@ -57,7 +57,7 @@ function* partiesKeeping(venue: Venue, isWhole: (group: number) => boolean): Sli
   return parties;
 }
 
-function* boundOf(venue: Venue, parties: Party[], harmCost: number | null, limit: number): Sliced<number> {
+function* boundOf(venue: Venue, parties: Party[], harmCost: number | null, limit: number): Work<number> {
   const problem = describeBySize(venue, parties, harmCost);
   const relaxation = new Relaxation(problem, venue.effort);
   const { prices } = yield* relaxation.solve(relaxation.targets, new Random(0), limit);

@@ -1,5 +1,5 @@
+import type { Work } from '../../../../work';
 import { hasAnyTable, mayJoin, type Venue } from '../parties';
-import type { Sliced } from '../../types';
 
 /** Some of the candidates who are all separated from one another, found greedily from the first. */
 function findClique(separated: readonly number[][], candidates: readonly number[]): number[] {
@@ -66,7 +66,7 @@ function largestClique({ model: { separated, groupOf }, effort }: Venue, due: re
 const CLIQUE_STARTS = 60;
 
 /** How many of these guests must go without a seat because of separations alone. */
-export function* leastLeftOut(venue: Venue, guests: readonly number[]): Sliced<number> {
+export function* leastLeftOut(venue: Venue, guests: readonly number[]): Work<number> {
   const { model, effort } = venue;
   const { separated } = model;
   const tables = model.openTables.filter((table) => venue.room[table] > 0).length;

@@ -1,11 +1,11 @@
 import { groupBy } from '../../../../event/lookup';
+import type { Work } from '../../../../work';
 import type { LowerBound } from '../bounds';
 import { NONE } from '../model';
 import { formParty, hasAnyTable, mayJoin, type Party, type Venue } from '../parties';
 import type { Plan } from '../plan';
 import type { Random } from '../../random';
 import { LARGEST_PARTY } from '../sizes/problem';
-import type { Sliced } from '../../types';
 
 /** How much of the present plan a repack builds on: nothing, who is left out, or also the groups' parts. */
 export type Reuse = 'nothing' | 'leftOut' | 'parts';
@@ -17,7 +17,7 @@ export function* cutIntoParties(
   bound: LowerBound,
   reuse: Reuse,
   random: Random,
-): Sliced<Party[]> {
+): Work<Party[]> {
   const { model, effort } = venue;
   const { home, nowhere } = model;
   const { tableOf } = plan;

@@ -1,8 +1,8 @@
+import type { Work } from '../../../../work';
 import { emptyLists, filled, remove } from '../../lists';
 import { NONE } from '../model';
 import type { Party, Venue } from '../parties';
 import type { Random } from '../../random';
-import type { Sliced } from '../../types';
 
 /** The table of a party that waits. The app's bundler makes each use of an import a call, hence the copy. */
 const WAITING = NONE;
@@ -67,7 +67,7 @@ export class EjectionSearch {
   }
 
   /** Seats each party at its suggested table if it can sit there, and has the others wait. */
-  *start(suggested: readonly number[]): Sliced {
+  *start(suggested: readonly number[]): Work {
     const { model, effort } = this.venue;
     const partyOf = filled(model.home.length, NONE);
     this.parties.forEach((party, index) => party.guests.forEach((guest) => (partyOf[guest] = index)));
@@ -101,7 +101,7 @@ export class EjectionSearch {
    * Searches until nobody waits, `patience` steps pass without progress or the effort reaches `limit`.
    * Returns the tables that left least at stake.
    */
-  *run(patience: number, limit: number): Sliced<number[]> {
+  *run(patience: number, limit: number): Work<number[]> {
     const { effort } = this.venue;
     let best = this.tableOf.slice();
     let least = this.atStake;

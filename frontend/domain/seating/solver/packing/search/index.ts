@@ -1,9 +1,9 @@
+import type { Work } from '../../../../work';
 import type { LowerBound } from '../bounds';
 import type { Venue } from '../parties';
 import type { Plan } from '../plan';
 import type { Random } from '../../random';
 import { comparePackings, type PackingScore } from '../score';
-import type { Sliced } from '../../types';
 import type { Reuse } from './cutting';
 import { Rebuilder } from './rebuild';
 import { repack } from './repack';
@@ -30,7 +30,7 @@ class Best {
     this.tableOf = this.plan.tableOf.slice();
   }
 
-  *restore(): Sliced {
+  *restore(): Work {
     if (comparePackings(this.plan, this.score) > 0) yield* this.plan.adopt(this.tableOf);
   }
 }
@@ -46,7 +46,7 @@ export function* improve(
   random: Random,
   steps: number,
   stepsForSeats: number = steps,
-): Sliced {
+): Work {
   const { effort, model } = venue;
   const start = effort.spent;
   const best = new Best(plan);

@@ -1,3 +1,4 @@
+import type { Work } from '../../../../work';
 import type { LowerBound } from '../bounds';
 import { seatAtBestTables } from '../construction';
 import { emptyLists } from '../../lists';
@@ -8,7 +9,6 @@ import type { Random } from '../../random';
 import { dive } from '../sizes/dive';
 import { describeBySize, type SizeProblem } from '../sizes/problem';
 import { type Decision, Relaxation } from '../sizes/relaxation';
-import type { Sliced } from '../../types';
 import { cutIntoParties, type Reuse } from './cutting';
 import { EjectionSearch } from './ejection';
 
@@ -40,7 +40,7 @@ export function* repack(
   bound: LowerBound,
   random: Random,
   { reuse, blursCuts, keepsReserved, patience, limit }: RepackOptions,
-): Sliced {
+): Work {
   const { model, effort } = venue;
   const whole = yield* cutIntoParties(venue, plan, bound, reuse, random);
   const isKept = (table: number): boolean => keepsReserved && !!model.tables[table]?.reservedFor;

@@ -1,6 +1,6 @@
+import type { Work } from '../../../../work';
 import type { Effort } from '../../effort';
 import type { Random } from '../../random';
-import type { Sliced } from '../../types';
 import type { Decision, Relaxation } from './relaxation';
 
 const NEARLY = 1e-3;
@@ -11,7 +11,7 @@ export function* dive(
   random: Random,
   effort: Effort,
   limit: number,
-): Sliced<Decision[]> {
+): Work<Decision[]> {
   const taken: Decision[] = [];
   const targets = [...relaxation.targets];
   const take = (decision: Decision): void => {

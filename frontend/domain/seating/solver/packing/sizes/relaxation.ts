@@ -1,7 +1,7 @@
+import type { Work } from '../../../../work';
 import type { Effort } from '../../effort';
 import { range } from '../../lists';
 import type { Random } from '../../random';
-import type { Sliced } from '../../types';
 import { type Pattern, PatternFinder } from './patterns';
 import type { SizeProblem } from './problem';
 import { type Column, Simplex, TOLERANCE } from './simplex';
@@ -56,7 +56,7 @@ export class Relaxation {
   }
 
   /** The cheapest fractional way to meet the targets, as far as `limit` steps of effort allow. */
-  *solve(targets: readonly number[], random: Random, limit: number): Sliced<Simplex<Decision>> {
+  *solve(targets: readonly number[], random: Random, limit: number): Work<Simplex<Decision>> {
     const { effort, finder, sizes } = this;
     const unhoused = range(sizes).map((size) => ({ cost: NO_SEAT * size, rows: [size], amounts: [1] }));
     const unused = range(sizes).map((size) => ({ cost: 0, rows: [size], amounts: [-1] }));
