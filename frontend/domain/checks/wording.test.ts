@@ -3,7 +3,7 @@ import { describeFinding, findIssues, tablesWithIssues } from '@/domain/seating/
 import { translator } from '@/locales';
 import { buildEvent, times } from '@/testing/buildEvent';
 
-import { describeHarm, describeMoves, explainIssue } from './wording';
+import { describeFix, describeHarm, describeMoves, explainIssue } from './wording';
 
 const t = translator('en');
 const at = (table, seatIndex, rest) => ({ tableId: `t${table}`, seatIndex, ...rest });
@@ -70,4 +70,16 @@ test('an unmet wish says where its guests sit', () => {
     wishes: [{ kind: 'beside', guestAId: 'g1', guestBId: 'g2' }],
   });
   expect(told(doc)).toEqual(['Ana is not beside Luis | Ana sits at Table 1. Luis sits at Table 2.']);
+});
+
+test('a fix says beforehand whom it would leave knowing nobody', () => {
+  const friend = { circleIds: ['c1'] };
+  const doc = buildEvent({
+    tables: [{ seats: 2 }, {}],
+    circles: [{}],
+    guests: [at(1, 0, friend), at(1, 1, friend), at(1, 2, friend), at(2, 0)],
+  });
+  expect(describeFix(doc, { after: seatParty(doc, ['g3'], { tableId: 't2' }) }, t)).toBe(
+    'Guest 3 will move to Table 2. The price: Guest 3 knows nobody at Table 2.',
+  );
 });

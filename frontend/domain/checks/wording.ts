@@ -7,7 +7,7 @@ import { fullName } from '../guests/names';
 import { guestNames, sentences, tableNames } from '../event/naming';
 import { chairAfterwards } from '../seating/preview/diff';
 import type { Remedy } from '../seating/remedies';
-import { describeFinding, type Finding, issuesCaused } from '../seating/rules';
+import { describeFinding, type Finding, issuesCaused, newlyAlone } from '../seating/rules';
 import { isPairWish } from '../wishes/schema';
 import { describeWish } from '../wishes/wording';
 import type { Fix } from './fixes';
@@ -112,7 +112,9 @@ export function describeSeatAll(before: EventDocument, after: EventDocument, t: 
 
 /** What a fix will do, and what it will cost, before it is taken. */
 export function describeFix(doc: EventDocument, { after }: Fix, t: Translate): string {
-  const costs = issuesCaused(doc, after).map((issue) => describeFinding(issue, after, t));
+  const costs = [...issuesCaused(doc, after), ...newlyAlone(doc, after)].map((finding) =>
+    describeFinding(finding, after, t),
+  );
   const cost = costs.length > 0 ? t('finalCheck.cost', { issues: t.list(costs, 1) }) : '';
   return sentences([describeMoves(doc, after, t, 'will'), cost].filter(Boolean), t);
 }

@@ -12,11 +12,11 @@ import type { Block } from './rows';
 
 /** Where each column starts and ends, as shares of the width. */
 const COLUMNS = {
-  allergy: [0, 0.32],
-  guest: [0.32, 0.58],
-  table: [0.58, 0.74],
-  chair: [0.74, 0.82],
-  meal: [0.82, 1],
+  allergy: [0, 0.27],
+  guest: [0.27, 0.52],
+  table: [0.52, 0.67],
+  chair: [0.67, 0.75],
+  meal: [0.75, 1],
 };
 type ColumnName = keyof typeof COLUMNS;
 const NAMES = Object.keys(COLUMNS) as ColumnName[];

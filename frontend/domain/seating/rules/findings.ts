@@ -42,13 +42,18 @@ export const tablesWithIssues = cachedBy(
     new Set(findIssues(doc).flatMap(({ tables }) => tables.map((table) => table.id))),
 );
 
-/** The issues that an edit brought about or made worse, other than guests whom it left with no seat. */
-export function issuesCaused(before: EventDocument, after: EventDocument): Finding[] {
-  const earlier = new Map(findIssues(before).map(({ key, extent }) => [key, extent]));
-  return findIssues(after).filter(
-    ({ kind, key, extent }) => kind !== 'unseated' && extent > (earlier.get(key) ?? 0),
-  );
+function newOrWorse(before: readonly Finding[], after: readonly Finding[]): Finding[] {
+  const earlier = new Map(before.map(({ key, extent }) => [key, extent]));
+  return after.filter(({ key, extent }) => extent > (earlier.get(key) ?? 0));
 }
+
+/** The issues that an edit brought about or made worse, other than guests whom it left with no seat. */
+export const issuesCaused = (before: EventDocument, after: EventDocument): Finding[] =>
+  newOrWorse(findIssues(before), findIssues(after)).filter(({ kind }) => kind !== 'unseated');
+
+/** Those whom an edit left knowing nobody, or with no adult. */
+export const newlyAlone = (before: EventDocument, after: EventDocument): Finding[] =>
+  newOrWorse(findAdvice(before), findAdvice(after)).filter(({ kind }) => kind !== 'thin');
 
 /** `waiting`: nothing is broken, but somebody whom it names has no seat, or is not coming. */
 export type WishStatus = 'met' | 'unmet' | 'waiting';

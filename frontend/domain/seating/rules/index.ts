@@ -7,6 +7,7 @@ export {
   type FindingOf,
   findIssues,
   issuesCaused,
+  newlyAlone,
   tablesWithIssues,
   type WishStatus,
   wishStatus,
