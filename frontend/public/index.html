@@ -35,6 +35,10 @@
       #root {
         display: flex;
       }
+      svg {
+        /* Otherwise every label of the plan is laid out again at each step of a zoom. */
+        text-rendering: geometricPrecision;
+      }
     </style>
   </head>
   <body>

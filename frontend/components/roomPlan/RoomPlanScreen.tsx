@@ -81,7 +81,7 @@ export function RoomPlanScreen(): ReactElement {
   const search = useFind(doc, focus?.on === 'find');
   const matches = hasLegend ? colouring.categories.find(({ key }) => key === litKey)?.guests : search.matches;
   const marks = useItemMarks(doc);
-  const people = usePeopleMarks(doc, subject, carry.guests, matches);
+  const people = usePeopleMarks(doc, mode, subject, carry.guests, matches);
 
   function showAll(): void {
     state.setMode('room');

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { EventDocument, Guest } from '@/domain/event/schema';
 import type { PeopleMarks } from '@/domain/floorPlan/drawing/drawPeople';
@@ -7,9 +7,11 @@ import { isTable } from '@/domain/floorPlan/items';
 import { findMisplaced } from '@/domain/floorPlan/misplaced';
 import { suitabilityFor } from '@/domain/floorPlan/people/suitability';
 import { tiesOf } from '@/domain/floorPlan/people/ties';
-import { tablesWithIssues } from '@/domain/seating/rules';
+import { prepareToRank, tablesWithIssues } from '@/domain/seating/rules';
+import { runInSlices } from '@/services/runInSlices';
 
 import type { Subject } from './focus';
+import type { PlanMode } from './usePlanState';
 
 /** What is wrong with the items, which their sheets and the list say in words too. */
 export type Marks = Pick<PlanView, 'issueTableIds' | 'misplaced'>;
@@ -26,10 +28,18 @@ export function useItemMarks(doc: EventDocument): Marks {
 /** `carried` are the guests under a finger, and `matches` those whom Find or the legend has lit up. */
 export function usePeopleMarks(
   doc: EventDocument,
+  mode: PlanMode,
   subject: Subject | null,
   carried: readonly Guest[] | null,
   matches: readonly Guest[] | undefined,
 ): PeopleMarks {
+  // Otherwise the first guest to be lifted after each change would stall under the finger.
+  useEffect(() => {
+    const job = new AbortController();
+    if (mode === 'people') void runInSlices(prepareToRank(doc), job.signal, () => {});
+    return () => job.abort();
+  }, [doc, mode]);
+
   const inHand = carried ?? subject?.guests;
   const suitability = useMemo(
     () => (inHand?.length ? suitabilityFor(doc, inHand) : undefined),

@@ -15,4 +15,4 @@ export {
 export { tablesMeeting } from './list/wish';
 export type { RemedyKind } from './rule';
 export { scoreEvent, scoreSeats } from './score';
-export { type Effect, knownAtTable, rankTables, type TableFit } from './tableFit';
+export { type Effect, knownAtTable, prepareToRank, rankTables, type TableFit } from './tableFit';

@@ -1,11 +1,12 @@
 import { cachedBy } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
+import type { Work } from '../../work';
 import { type Facts, factsOf, guestsAmong, NONE, type Seating, seatingOf, sittingOf } from './facts';
 import { FIGURES } from './figures';
 import { SCORED_RULES } from './list';
 import { knownCompanions } from './list/stranded';
 import { acquaintancesOf, householdsOf, shareASet } from './people';
-import { costAt, type Subject, type Term } from './rule';
+import { costAt, type Rule, type Subject, type Term } from './rule';
 
 /** A rule as it bears on some guests. For a separation, its guests are the others. */
 export interface Effect extends Subject {
@@ -27,9 +28,17 @@ export interface TableFit {
   known: Guest[];
 }
 
-const termsOf = cachedBy((facts: Facts): Term[] =>
-  SCORED_RULES.flatMap((rule) => rule.terms({ facts, home: seatingOf(facts).tableOf })),
+const termsOf = cachedBy((facts: Facts) =>
+  cachedBy((rule: Rule) => rule.terms({ facts, home: seatingOf(facts).tableOf })),
 );
+
+/** Does ahead of time, rule by rule, what the first `rankTables` of an event would do in one go. */
+export function* prepareToRank(doc: EventDocument): Work {
+  for (const rule of SCORED_RULES) {
+    termsOf(factsOf(doc))(rule);
+    yield 0;
+  }
+}
 
 function relativesFirst(facts: Facts, party: readonly number[], known: readonly number[]): Guest[] {
   const { setOf } = householdsOf(facts);
@@ -58,7 +67,7 @@ interface Bearing {
 function bearingsOn(facts: Facts, party: readonly number[]): Bearing[] {
   const members = new Set(party);
   const isMember = (guest: number): boolean => members.has(guest);
-  return termsOf(facts).flatMap((term): Bearing | [] => {
+  return SCORED_RULES.flatMap(termsOf(facts)).flatMap((term): Bearing | [] => {
     if (!('guests' in term)) return { term, own: [...party], others: new Set() };
     if (!term.guests.some(isMember)) return [];
     const others = term.shape === 'place' ? [] : term.guests.filter((guest) => !isMember(guest));
