@@ -3,9 +3,9 @@ import { FlatList } from 'react-native';
 
 import { Button, IconButton, Sheet, Stack, Text } from '@/components/ui';
 import { byId, seatedAt } from '@/domain/event/lookup';
-import { closureOf } from '@/domain/seating/constraints';
 import type { PartyRow } from '@/domain/seating/preview/diff';
 import { rowsAt } from '@/domain/seating/preview/listing';
+import { prospectOfTableSwap } from '@/domain/seating/preview/prospects';
 import { locksOn } from '@/domain/seating/preview/request';
 import { rowTitle } from '@/domain/seating/preview/rowWording';
 import { useT } from '@/hooks/useT';
@@ -53,7 +53,8 @@ export function TableSheet({
     />
   );
 
-  const canSwap = table && after.tables.length > 1 && !closureOf(table, request.constraints);
+  const canSwap =
+    table && after.tables.some((other) => other !== table && !prospectOfTableSwap(preview, table, other).bar);
   const holdsList = rows.length > MOST_WITHOUT_A_LIST;
   return (
     <Sheet
@@ -62,8 +63,7 @@ export function TableSheet({
       holdsList={holdsList}
       onClose={onClose}
       footer={
-        canSwap &&
-        locksOn(request, seatedAt(after, table.id)).length === 0 && (
+        canSwap && (
           <Button
             icon="repeat"
             label={t('autoSeat.swap.table')}
