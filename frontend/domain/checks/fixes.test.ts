@@ -4,7 +4,7 @@ import { findBrokenInvariant } from '@/domain/event/invariants';
 import { locksOverridden } from '@/domain/seating/byHand/overrides';
 import { causeOf, describeCause, remediesInEvent } from '@/domain/seating/remedies';
 import { compareAbove, findIssues, issuesCaused, scoreEvent } from '@/domain/seating/rules';
-import { finish } from '@/domain/seating/solver';
+import { finish } from '@/domain/work';
 import { translator } from '@/locales';
 import { buildEvent, times } from '@/testing/buildEvent';
 

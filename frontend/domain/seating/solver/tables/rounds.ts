@@ -56,7 +56,7 @@ const MINGLE = {
   closest: -40,
   /** A small event needs no more than this times its units, times twenty more than its units. */
   perUnitSquared: 4000,
-  perUnitSquaredOnScreen: 2500,
+  perUnitSquaredOnScreen: 6000,
   roundsOnScreen: 6,
   /** The most for each unit, and the largest share, of each of the shorter rounds. */
   close: { perUnit: 4000, share: 0.15 },
