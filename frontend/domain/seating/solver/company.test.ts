@@ -2,7 +2,8 @@ import { generateEvent } from '@/scripts/generateEvent';
 import { buildEvent, times } from '@/testing/buildEvent';
 
 import { findAdvice, findIssues, rankTables } from '../rules';
-import { applySeats, finish, isProven, mendInSlices, solve } from '.';
+import { finish } from '../../work';
+import { applySeats, isProven, mendInSlices, solve } from '.';
 import { family, forEachSeed, seatedAt, tablesSeating } from './testing/helpers';
 import { brokenChairRule, brokenRule, readRequest, tablesOf } from './testing/reference';
 

@@ -4,7 +4,8 @@ import { buildEvent, times } from '@/testing/buildEvent';
 
 import { findBrokenInvariant } from '../../event/invariants';
 import { compareAbove, compareScores, findIssues, scoreEvent } from '../rules';
-import { applySeats, finish, isProven, mendInSlices, scoreSeats, solve } from '.';
+import { finish } from '../../work';
+import { applySeats, isProven, mendInSlices, scoreSeats, solve } from '.';
 import { arbitraryRuns } from './testing/arbitraryRuns';
 import {
   brokenChairRule,
