@@ -55,6 +55,8 @@ function isFacing(a: Place, b: Place): boolean {
 const isBackToBack = (a: Pose, b: Pose): boolean =>
   Math.abs(a.rotation - b.rotation) === 180 && intoFrame(a, b).y < 0;
 
+const isInEarshot = (a: Pose, b: Pose): boolean => distance(a, b) <= EARSHOT && !isBackToBack(a, b);
+
 /** Who is beside, facing and within earshot of whom, from where the chairs stand. */
 export const chairNeighbours = cachedByForm((table): Neighbours => {
   const edges = edgesOf(table);
@@ -62,19 +64,21 @@ export const chairNeighbours = cachedByForm((table): Neighbours => {
     const pitch = chairs.length > 1 ? distance(chairs[0], chairs[1]) : Infinity;
     return chairs.map((chair) => ({ chair, across, pitch: Math.max(pitch, EDGE_PER_CHAIR) }));
   });
-  const related = (test: (a: Place, b: Place, chairs: [number, number]) => boolean): number[][] =>
-    places.map((a, i) => places.flatMap((b, j) => (i !== j && test(a, b, [i, j]) ? [j] : [])));
+  const chairs = [...places.keys()];
+  const related = (test: (chair: number, other: number) => boolean): number[][] =>
+    chairs.map((chair) => chairs.filter((other) => other !== chair && test(chair, other)));
+  const facing = related((i, j) => isFacing(places[i], places[j]));
   const beside = chairsBeside(edges, chairEdges(table), table.seats);
   const isLong = table.seats > MOST_IN_ONE_CONVERSATION;
   return {
     beside,
-    facing: related(isFacing),
+    facing,
     companions: related(
-      (a, b, [i, j]) =>
+      (i, j) =>
         !isLong ||
+        isInEarshot(places[i].chair, places[j].chair) ||
         beside[i].includes(j) ||
-        isFacing(a, b) ||
-        (distance(a.chair, b.chair) <= EARSHOT && !isBackToBack(a.chair, b.chair)),
+        facing[i].includes(j),
     ),
     isLong,
   };
