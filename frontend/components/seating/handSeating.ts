@@ -1,5 +1,5 @@
 import { describeMoves } from '@/domain/checks/wording';
-import { byId, seatedAt, separatedFrom } from '@/domain/event/lookup';
+import { byId, idsOf, seatedAt, separatedFrom } from '@/domain/event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '@/domain/event/schema';
 import { chairAfterChange } from '@/domain/floorPlan/seatChange';
 import { setSeatCount } from '@/domain/floorPlan/tableEdits';
@@ -7,8 +7,6 @@ import { shapeUnit } from '@/domain/floorPlan/tableLayout';
 import {
   firstTableWithRoom,
   bestSwapsAt,
-  type Party,
-  partyName,
   partyOf,
   roomiestFor,
   seatParty,
@@ -17,6 +15,7 @@ import {
   seatsMissing,
 } from '@/domain/seating/byHand';
 import { withGuests } from '@/domain/seating/byHand/edits';
+import { partyNames } from '@/domain/seating/households';
 import { guestNames, sentences } from '@/domain/event/naming';
 import type { Translate } from '@/locales';
 import { ask, confirm } from '@/stores/dialog';
@@ -63,7 +62,7 @@ async function askAboutRoom(
   guestIds: readonly string[],
   table: Table,
   count: number,
-): Promise<'chairs' | 'anyway' | Party | null> {
+): Promise<'chairs' | 'anyway' | Guest[] | null> {
   const t = currentT();
   const swaps = bestSwapsAt(doc, guestIds, table).slice(0, MOST_SWAPS_OFFERED);
   const canGrow = table.seats + count <= shapeUnit(table).mostSeats;
@@ -71,17 +70,15 @@ async function askAboutRoom(
     title: t('seating.small.title'),
     message: t('seating.refusal.tooSmall', { table: table.name, count }),
     answers: [
-      ...swaps.map((party) => ({
-        value: party.key,
-        label: t('seating.small.swap', { name: partyName(party) }),
+      ...swaps.map((guests, index) => ({
+        value: `${index}`,
+        label: t('seating.small.swap', { name: partyNames(doc, guests, t) }),
       })),
       ...(canGrow ? [{ value: 'chairs', label: t('seating.small.addChairs', { count }) }] : []),
       { value: 'anyway', label: t('seating.small.anyway') },
     ],
   });
-  return answer === 'chairs' || answer === 'anyway'
-    ? answer
-    : (swaps.find(({ key }) => key === answer) ?? null);
+  return answer === null || answer === 'chairs' || answer === 'anyway' ? answer : swaps[Number(answer)];
 }
 
 /** Asks before guests who are separated from each other are put at one table. */
@@ -127,12 +124,7 @@ export async function seatByHand(
   const missing = party.every(isThere) ? 0 : seatsMissing(doc, party, table);
   const answer = missing > 0 ? await askAboutRoom(doc, guestIds, table, missing) : 'fits';
   if (answer === null) return false;
-  if (typeof answer === 'object')
-    return swapPartiesByHand(
-      doc,
-      guestIds,
-      answer.guests.map(({ id }) => id),
-    );
+  if (typeof answer === 'object') return swapPartiesByHand(doc, guestIds, idsOf(answer));
 
   // More chairs can renumber the others, so locks and moves are judged against the longer table.
   const seats = table.seats + (answer === 'chairs' ? missing : 0);

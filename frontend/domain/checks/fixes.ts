@@ -1,9 +1,8 @@
-import { needsSeat, seatedAt } from '../event/lookup';
+import { idsOf, needsSeat, seatedAt } from '../event/lookup';
 import type { EventDocument, Guest } from '../event/schema';
 import { headTables } from '../floorPlan/tableOrder';
 import { closeUpTables, groupOf, hasNoChair, keepsChair, seatParty, unseatGuests } from '../seating/byHand';
 import { locksOverridden } from '../seating/byHand/overrides';
-import { idsOf } from '../seating/constraints';
 import { membersOf, partiesIn } from '../seating/remedies/parties';
 import {
   compareAbove,

@@ -82,3 +82,5 @@ export const withoutSeat = (guest: Guest): Guest => ({
   seatIndex: null,
   locked: false,
 });
+
+export const idsOf = (items: readonly { id: string }[]): string[] => items.map(({ id }) => id);

@@ -69,8 +69,6 @@ export function separatedAmong(
 export const admits = ({ reservedFor }: Table, party: readonly Guest[]): boolean =>
   reservedFor === null || party.every((guest) => guest.circleIds.includes(reservedFor));
 
-export const idsOf = (items: readonly { id: string }[]): string[] => items.map((item) => item.id);
-
 /** The constraints with these guests held at a table, without a seat for null, and free for undefined. */
 export function holding(
   constraints: Constraints,

@@ -1,7 +1,7 @@
 import type { Translate } from '@/locales';
 
 import { reservedTables } from '../circles/reservations';
-import { attendingGuests, byId, groupBy } from '../event/lookup';
+import { attendingGuests, byId, groupBy, idsOf } from '../event/lookup';
 import type { EventDocument, Guest, Table } from '../event/schema';
 import { fullName } from '../guests/names';
 import { separatedPair } from '../guests/separations';
@@ -20,8 +20,6 @@ export interface Bond {
   ties: readonly Tie[];
   tables: readonly Table[];
 }
-
-const idsOf = (items: readonly { id: string }[]): Set<string> => new Set(items.map(({ id }) => id));
 
 export const mostSeats = (tables: readonly Table[]): number =>
   Math.max(0, ...tables.map(({ seats }) => seats));
@@ -45,14 +43,14 @@ export function joined(a: Bond, b: Bond): Bond {
 export function startingBonds(doc: EventDocument): Map<string, Bond> {
   const reserved = reservedTables(doc.tables);
   const open = doc.tables.filter(({ reservedFor, locked }) => !reservedFor && !locked);
-  const openIds = idsOf(open);
+  const openIds = new Set(idsOf(open));
   const reservationsOf = (guest: Guest): string[] => guest.circleIds.filter((id) => reserved.has(id)).sort();
 
   function alone(guest: Guest): Bond {
     const bond = (tables: readonly Table[], explain: Explain): Bond => ({
       guests: [guest],
       tables,
-      ties: [{ tableIds: tables === open ? openIds : idsOf(tables), explain }],
+      ties: [{ tableIds: tables === open ? openIds : new Set(idsOf(tables)), explain }],
     });
     const name = fullName(guest);
     const held = lockedAt(doc, guest);

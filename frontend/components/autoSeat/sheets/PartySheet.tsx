@@ -13,9 +13,8 @@ import {
   Text,
 } from '@/components/ui';
 import { offersCircles } from '@/domain/circles/relevance';
-import { byId } from '@/domain/event/lookup';
+import { byId, idsOf } from '@/domain/event/lookup';
 import type { EventDocument, Guest } from '@/domain/event/schema';
-import { idsOf } from '@/domain/seating/constraints';
 import { describeHolds } from '@/domain/seating/holdWording';
 import { partyNames } from '@/domain/seating/households';
 import { describeProspect } from '@/domain/seating/preview/choiceWording';

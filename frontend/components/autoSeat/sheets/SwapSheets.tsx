@@ -2,10 +2,9 @@ import { type ReactElement, useCallback } from 'react';
 
 import { SearchSheet } from '@/components/seating/SearchSheet';
 import { ListRow, PersonRow, Text } from '@/components/ui';
-import { seatedAt } from '@/domain/event/lookup';
+import { idsOf, seatedAt } from '@/domain/event/lookup';
 import type { Guest, Table } from '@/domain/event/schema';
 import { tablesMatching } from '@/domain/seating/byHand';
-import { idsOf } from '@/domain/seating/constraints';
 import { partyNames } from '@/domain/seating/households';
 import { describeWarning } from '@/domain/seating/preview/choiceWording';
 import type { PartyRow } from '@/domain/seating/preview/diff';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Button, type IconName, ListRow, Text } from '@/components/ui';
-import { seatedAt } from '@/domain/event/lookup';
+import { idsOf, seatedAt } from '@/domain/event/lookup';
 import type { Guest } from '@/domain/event/schema';
 import { describeFit } from '@/domain/seating/byHand';
-import { idsOf } from '@/domain/seating/constraints';
 import { partyNames } from '@/domain/seating/households';
 import { describeProspect } from '@/domain/seating/preview/choiceWording';
-import { type Prospect, prospectAt } from '@/domain/seating/preview/prospects';
+import { rowsAt } from '@/domain/seating/preview/listing';
+import { type Prospect, prospectAt, prospectOfSwap } from '@/domain/seating/preview/prospects';
 import type { TableFit } from '@/domain/seating/rules';
 import { useT } from '@/hooks/useT';
 import type { Tone } from '@/theme';
@@ -41,6 +41,9 @@ export function TableOption({ preview, party, fit, onChoose, onOpen }: TableOpti
   const effects = against.join(' · ');
   const company = seatedAt(after, table.id).filter((guest) => !party.includes(guest));
   const people = inFavour.length > 0 ? inFavour.join(' · ') : partyNames(after, company, t);
+  const canSwap =
+    prospect.leaving.length > 0 &&
+    rowsAt(preview, table.id).some(({ guests }) => !prospectOfSwap(preview, party, guests).bar);
   return (
     <ListRow
       {...look}
@@ -49,7 +52,7 @@ export function TableOption({ preview, party, fit, onChoose, onOpen }: TableOpti
       disabled={prospect.bar !== null}
       onPress={() => onChoose({ kind: 'place', guestIds: idsOf(party), tableId: table.id })}
       actions={
-        prospect.leaving.length > 0 && (
+        canSwap && (
           <Button
             compact
             label={t('autoSeat.swap.action')}

@@ -4,10 +4,11 @@ import { arbitraryEvent } from '@/domain/checks/testing/arbitraryEvent';
 import { findBrokenInvariant } from '@/domain/event/invariants';
 import { buildEvent, times } from '@/testing/buildEvent';
 
-import { seatedAt } from '../../event/lookup';
+import { idsOf, seatedAt } from '../../event/lookup';
 import {
   firstTableWithRoom,
   lockConfirmedGuests,
+  bestSwapsAt,
   partiesToSwapAt,
   roomiestFor,
   seatParty,
@@ -194,6 +195,12 @@ describe('swaps', () => {
     const doc = sketch(['abcd', 'efgh'], { kin: 'gh' });
     expect(() => swapParties(doc, ['b', 'c'], ['f'])).toThrow('seating.refusal.tooSmall');
     expect(partiesToSwapAt(doc, ['b', 'c'], doc.tables[1]).map(({ guests }) => guests.length)).toEqual([2]);
+  });
+
+  test('a party is offered several smaller ones where none is large enough', () => {
+    const doc = sketch(['abcd', 'efgh'], { kin: 'gh' });
+    const offered = bestSwapsAt(doc, ['a', 'b', 'c'], doc.tables[1]);
+    expect(offered.map((guests) => idsOf(guests).sort().join('')).sort()).toEqual(['egh', 'fgh']);
   });
 
   test('two tables change guests in their order, if both have the seats', () => {

@@ -1,4 +1,4 @@
-import { byId, groupBy, seatedAt, withoutSeat } from '../../event/lookup';
+import { byId, groupBy, idsOf, seatedAt, withoutSeat } from '../../event/lookup';
 import { Refusal } from '../../event/refusal';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { compareScores, scoreEvent } from '../rules';
@@ -49,11 +49,7 @@ export function swapParties(
   ): EventDocument =>
     tableId === null
       ? withGuests(current, party.map(withoutSeat))
-      : seatParty(
-          current,
-          party.map(({ id }) => id),
-          { tableId, seatIndex: seatIndex ?? 0 },
-        );
+      : seatParty(current, idsOf(party), { tableId, seatIndex: seatIndex ?? 0 });
   return closeUpAfter(seatInPlaceOf(seatInPlaceOf(lifted, a, b), b, a), [...a, ...b]);
 }
 
@@ -81,28 +77,50 @@ export const partiesAt = (doc: EventDocument, tableId: string): Party[] =>
     partyFrom(doc, guests),
   );
 
-/** The parties at `table` that could change tables with these guests, with a chair for everyone on both sides. */
-export function partiesToSwapAt(doc: EventDocument, guestIds: readonly string[], table: Table): Party[] {
+/** How many must, and may, come back from `table` for everyone to keep a chair. Null where the guests cannot swap. */
+function sizesToSwap(
+  doc: EventDocument,
+  guestIds: readonly string[],
+  table: Table,
+): { least: number; most: number } | null {
   const party = partyOf(doc, guestIds);
   const home = byId(doc.tables).get(party[0]?.tableId ?? '');
-  if (!home || home === table || party.some((guest) => guest.tableId !== home.id)) return [];
+  if (!home || home === table || party.some((guest) => guest.tableId !== home.id)) return null;
   const freeAt = ({ id, seats }: Table): number => Math.max(0, seats - seatedAt(doc, id).length);
+  return { least: party.length - freeAt(table), most: party.length + freeAt(home) };
+}
+
+/** The parties at `table` that could change tables with these guests. */
+export function partiesToSwapAt(doc: EventDocument, guestIds: readonly string[], table: Table): Party[] {
+  const sizes = sizesToSwap(doc, guestIds, table);
+  if (!sizes) return [];
   return partiesAt(doc, table.id).filter(
-    ({ guests }) =>
-      guests.length - party.length <= freeAt(home) && party.length - guests.length <= freeAt(table),
+    ({ guests }) => guests.length >= sizes.least && guests.length <= sizes.most,
   );
 }
 
-/** The same parties, the one whose swap leaves the best seating first. */
-export const bestSwapsAt = (doc: EventDocument, guestIds: readonly string[], table: Table): Party[] =>
-  partiesToSwapAt(doc, guestIds, table)
-    .map((party) => {
-      const after = swapParties(
-        doc,
-        guestIds,
-        party.guests.map(({ id }) => id),
-      );
-      return { party, isLocked: party.guests.some(({ locked }) => locked), score: scoreEvent(doc, after) };
-    })
+/**
+ * Who at `table` could change tables with these guests, those whose swap leaves the best seating first.
+ * A party that is too small by itself takes its neighbours along.
+ */
+export function bestSwapsAt(doc: EventDocument, guestIds: readonly string[], table: Table): Guest[][] {
+  const sizes = sizesToSwap(doc, guestIds, table);
+  if (!sizes) return [];
+  const parties = partiesAt(doc, table.id);
+  const swaps = new Map<string, Guest[]>();
+  parties.forEach((first, place) => {
+    const guests = [...first.guests];
+    for (const next of [...parties.slice(place + 1), ...parties.slice(0, place)])
+      if (guests.length < sizes.least && guests.length + next.guests.length <= sizes.most)
+        guests.push(...next.guests);
+    if (guests.length >= sizes.least) swaps.set(idsOf(guests).sort().join(), guests);
+  });
+  return [...swaps.values()]
+    .map((guests) => ({
+      guests,
+      isLocked: guests.some(({ locked }) => locked),
+      score: scoreEvent(doc, swapParties(doc, guestIds, idsOf(guests))),
+    }))
     .sort((a, b) => +a.isLocked - +b.isLocked || compareScores(a.score, b.score))
-    .map(({ party }) => party);
+    .map(({ guests }) => guests);
+}

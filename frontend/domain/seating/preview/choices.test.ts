@@ -4,10 +4,11 @@ import { LANGUAGES } from '@/constants/languages';
 import { translator } from '@/locales';
 import { buildEvent, times } from '@/testing/buildEvent';
 
+import { idsOf } from '../../event/lookup';
 import { findBrokenInvariant } from '../../event/invariants';
 import { editFor } from '../../wishes/requests';
 import { finish } from '../../work';
-import { holdingInPlace, idsOf } from '../constraints';
+import { holdingInPlace } from '../constraints';
 import { movedGuests } from '../remedies/outcome';
 import { findAdvice, findIssues, scoreEvent } from '../rules';
 import { applySeats, solve } from '../solver';

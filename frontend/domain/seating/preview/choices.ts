@@ -1,8 +1,8 @@
-import { byId, seatedAt } from '../../event/lookup';
+import { byId, idsOf, seatedAt } from '../../event/lookup';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import { stretch, type Work } from '../../work';
 import { partyOf, swapParties, swapTableGuests, unseatGuests } from '../byHand';
-import { type Constraints, holding, holdingInPlace, idsOf, separatedAmong } from '../constraints';
+import { type Constraints, holding, holdingInPlace, separatedAmong } from '../constraints';
 import { householdsAmong } from '../households';
 import type { Remedy } from '../remedies';
 import { seatsOf } from '../seats';

@@ -1,11 +1,11 @@
 import type { Language } from '@/constants/languages';
 
-import { byId, needsSeat } from '../../event/lookup';
+import { byId, idsOf, needsSeat } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { tablesInOrder } from '../../floorPlan/tableOrder';
 import { foldedName, searchFor } from '../../guests/names';
 import { groupOf, type TableChoice, tableChoices } from '../byHand';
-import { idsOf, tableOf } from '../constraints';
+import { tableOf } from '../constraints';
 import { householdsAt } from '../households';
 import { type PartyRow, partyRows } from './diff';
 import type { Preview } from './preview';

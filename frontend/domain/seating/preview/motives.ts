@@ -1,7 +1,7 @@
-import { byId, cachedBy, groupBy, guestsByGroup, seatedAt } from '../../event/lookup';
+import { byId, cachedBy, groupBy, guestsByGroup, idsOf, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { chairNeighbours } from '../../floorPlan/neighbours';
-import { idsOf, seatsLacking, separatedAmong } from '../constraints';
+import { seatsLacking, separatedAmong } from '../constraints';
 import { type Finding, type FindingOf, findIssues } from '../rules';
 import { chairAfterwards, changesOf, type PartyRow } from './diff';
 import type { Preview } from './preview';

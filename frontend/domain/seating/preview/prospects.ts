@@ -1,4 +1,4 @@
-import { byId, cachedBy, seatedAt } from '../../event/lookup';
+import { byId, cachedBy, idsOf, seatedAt } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
 import { idsIn } from '../../wishes/schema';
 import {
@@ -7,7 +7,6 @@ import {
   closureOf,
   freeSeats,
   type Hold,
-  idsOf,
   seatsLacking,
   separatedAmong,
 } from '../constraints';

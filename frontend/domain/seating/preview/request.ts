@@ -1,6 +1,6 @@
-import { byId, cachedBy, guestsByGroup } from '../../event/lookup';
+import { byId, cachedBy, guestsByGroup, idsOf } from '../../event/lookup';
 import type { EventDocument, Guest, Table } from '../../event/schema';
-import { admits, closureOf, type Constraints, holdsOn, idsOf } from '../constraints';
+import { admits, closureOf, type Constraints, holdsOn } from '../constraints';
 import type { SeatingMode, SeatingRequest } from '../solver';
 
 export interface RunOptions {

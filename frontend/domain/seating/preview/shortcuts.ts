@@ -1,10 +1,9 @@
 import type { Translate } from '@/locales';
 
-import { byId } from '../../event/lookup';
+import { byId, idsOf } from '../../event/lookup';
 import { tableNames } from '../../event/naming';
 import type { EventDocument } from '../../event/schema';
 import type { Work } from '../../work';
-import { idsOf } from '../constraints';
 import type { Remedy, Situation } from '../remedies';
 import { byAddingChairs } from '../remedies/furniture';
 import { movedGuests } from '../remedies/outcome';

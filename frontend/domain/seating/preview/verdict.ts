@@ -1,11 +1,11 @@
 import type { Translate } from '@/locales';
 
-import { byId, cachedBy, guestsByGroup, guestsByTable } from '../../event/lookup';
+import { byId, cachedBy, guestsByGroup, guestsByTable, idsOf } from '../../event/lookup';
 import { sentences, tableNames } from '../../event/naming';
 import type { EventDocument, Guest } from '../../event/schema';
 import { countGuests } from '../../guests/counts';
 import { listWishes } from '../../wishes/listing';
-import { closureOf, idsOf } from '../constraints';
+import { closureOf } from '../constraints';
 import { countUnseated } from '../remedies/outcome';
 import { findAdvice, findIssues, knownAtTable } from '../rules';
 import { isProven } from '../solver';

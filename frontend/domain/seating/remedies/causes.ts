@@ -1,4 +1,4 @@
-import { byId, needsSeat, seatedAt } from '../../event/lookup';
+import { byId, idsOf, needsSeat, seatedAt } from '../../event/lookup';
 import type { EventDocument, Group, Guest, Table } from '../../event/schema';
 import { findObstacles, type Obstacle } from '../../wishes/obstacles';
 import { isPairWish, type Wish } from '../../wishes/schema';
@@ -9,7 +9,6 @@ import {
   freeSeats,
   type Hold,
   holdsOn,
-  idsOf,
   separatedAmong,
 } from '../constraints';
 import { type Finding, type FindingOf, rankTables, type TableFit, tablesMeeting } from '../rules';

@@ -1,13 +1,13 @@
 import { LIMITS } from '@/constants/limits';
 
-import { groupBy, seatedAt } from '../../event/lookup';
+import { groupBy, idsOf, seatedAt } from '../../event/lookup';
 import { tableNames } from '../../event/naming';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import { findMisplaced } from '../../floorPlan/misplaced';
 import { addTables, setSeatCount, type TableOrder } from '../../floorPlan/tableEdits';
 import { shapeUnit } from '../../floorPlan/tableLayout';
 import type { Work } from '../../work';
-import { closureOf, type Constraints, holdsOn, idsOf } from '../constraints';
+import { closureOf, type Constraints, holdsOn } from '../constraints';
 import { seatShortage, waitingGuests } from './causes';
 import { openTablesFor, seatedWell } from './moves';
 import { isMended, mended } from './outcome';

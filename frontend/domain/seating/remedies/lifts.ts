@@ -1,9 +1,9 @@
-import { byId, seatedAt } from '../../event/lookup';
+import { byId, idsOf, seatedAt } from '../../event/lookup';
 import { guestNames, tableNames } from '../../event/naming';
 import type { Edit, EventDocument, Guest, Table } from '../../event/schema';
 import type { Work } from '../../work';
 import { setGuestsLocked, setTableLocked } from '../byHand';
-import { type Constraints, freeSeats, holding, idsOf } from '../constraints';
+import { type Constraints, freeSeats, holding } from '../constraints';
 import { seatsOf } from '../seats';
 import { applySeats } from '../solver';
 import { mended } from './outcome';

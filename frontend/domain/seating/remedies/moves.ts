@@ -1,10 +1,10 @@
-import { byId, seatedAt, withoutSeat } from '../../event/lookup';
+import { byId, idsOf, seatedAt, withoutSeat } from '../../event/lookup';
 import { guestNames } from '../../event/naming';
 import type { EventDocument, Guest, Separation } from '../../event/schema';
 import { isPairWish } from '../../wishes/schema';
 import type { Work } from '../../work';
 import { partyOf, seatParty } from '../byHand';
-import { closureOf, holding, holdingInPlace, holdsOn, idsOf, separatedAmong } from '../constraints';
+import { closureOf, holding, holdingInPlace, holdsOn, separatedAmong } from '../constraints';
 import { partyNames } from '../households';
 import { rankTables, type TableFit } from '../rules';
 import { seatsOf } from '../seats';

@@ -1,5 +1,6 @@
 import type { Translate } from '@/locales';
 
+import { idsOf } from '../../event/lookup';
 import { addToCircle, reserveTable } from '../../circles/edits';
 import { makeCircleOfGroup, outgrowsTables } from '../../circles/fromGroup';
 import { groupNames, guestNames, tableNames } from '../../event/naming';
@@ -9,7 +10,6 @@ import { setKeepTogether } from '../../guests/groups';
 import { deleteSeparation } from '../../guests/separations';
 import { deleteWishes } from '../../wishes/edits';
 import { describeSeparation, describeWish } from '../../wishes/wording';
-import { idsOf } from '../constraints';
 import type { Finding } from '../rules';
 import { whyNeverWhole } from './causes';
 import type { Attempt, Remedy, Situation } from './types';
