@@ -96,9 +96,10 @@ const capacity = (design: Design, form: Form, size: Size, pitch: number): number
 
 /** The shortest legs that seat `count`, each with `pitch` of edge. */
 function shallowest(design: Design, form: Form, width: number, count: number, pitch: number): Size {
-  const size = { width, height: SHALLOWEST };
-  while (capacity(design, form, size, pitch) < count) size.height += pitch;
-  return size;
+  const longer = (places: number): Size => ({ width, height: SHALLOWEST + places * pitch });
+  // Each place more along the legs adds as many chairs as the first did.
+  const [least, next] = [0, 1].map((places) => capacity(design, form, longer(places), pitch));
+  return longer(Math.max(0, Math.ceil((count - least) / (next - least))));
 }
 
 /** Of the sizes in whole places, the one nearest to the design's proportion with few places to spare. */
