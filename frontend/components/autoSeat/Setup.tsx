@@ -91,7 +91,7 @@ export function Setup({ options, onChange, onRun }: SetupProps): ReactElement {
         />
         <MiniPlan
           doc={doc}
-          height={220}
+          height={300}
           label={t('autoSeat.scope.plan', { count: tableIds?.length ?? tables.length })}
           markedTableIds={tableIds ?? undefined}
           onPressTable={tableIds ? toggle : undefined}

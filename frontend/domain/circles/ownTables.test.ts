@@ -56,6 +56,13 @@ test('with no walls, the tables that follow a head table stand in front of it', 
   expect(tables.filter(({ y }) => y <= head.y)).toEqual([head]);
 });
 
+test("with no play area, a children's table stands at the back", () => {
+  const order = { kind: 'children', guestIds: [], hostIds: [], seats: 8 };
+  const depthOf = (parts) => addOwnTable(buildEvent(parts), order, t, { x: 900, y: 400 }).tables.at(-1).y;
+  expect(depthOf({ room: { width: 1800, depth: 2000 } })).toBeGreaterThan(1600);
+  expect(depthOf({ tables: [{ y: 400 }, { y: 1500 }] })).toBeGreaterThanOrEqual(1500);
+});
+
 test('spare chairs at a reserved table do not count as seats for the others', () => {
   const order = { kind: 'head', guestIds: ids(2), hostIds: [], seats: 10 } as const;
   expect(tablesNeeded(addOwnTable(buildEvent({ guests: times(18) }), order, t), 8)).toBe(2);

@@ -55,9 +55,17 @@ export function ownTableCount(doc: EventDocument, order: OwnTableOrder, t: Trans
   return order.kind === 'head' ? 1 : Math.max(1, Math.ceil(wanted / order.seats));
 }
 
-/** A head table faces the room from its far end, and children sit by their play area. */
+/** By their play area, or else at the back, which leaves the places near the head table to others. */
+function childrensSpot({ room, roomElements, tables }: EventDocument): RoomPoint | undefined {
+  const back = room
+    ? { x: room.width, y: room.depth }
+    : [...tables].sort((a, b) => b.y - a.y || b.x - a.x)[0];
+  return roomElements.find((element) => element.kind === 'kidsArea') ?? back;
+}
+
+/** A head table faces the room from its far end. */
 function spotFor(doc: EventDocument, kind: OwnTableKind): RoomPoint | undefined {
-  if (kind === 'children') return doc.roomElements.find((element) => element.kind === 'kidsArea');
+  if (kind === 'children') return childrensSpot(doc);
   if (doc.room) return { x: doc.room.width / 2, y: HEAD_ROOM };
   const { minX, maxX, minY } = planBounds(doc);
   return { x: (minX + maxX) / 2, y: minY - HEAD_ROOM };
