@@ -35,16 +35,24 @@ const NOBODY: People = { named: [], adults: 0, children: 0, isUnsure: false };
 const NOT_A_NAME = /[\d#@]|^(NaN|-?inf)$/;
 const LEADING_YES = /^(yes|oui|s[ií]|是)\s*[-–:,，(（]\s*([^)）]+)[)）]?$/i;
 
+/** After a child's name: "Tom (5)", "Mia, 4", "Léo 18 mois". */
+const AGE =
+  /(\p{L}+)[\s,，:(（–-]*(?:(?:aged?|[âÂ]ge) )?\d{1,2} ?(?:y(?:ea)?rs?(?: old)?|y\/?o|mo(?:nths?)?|ans?|mois|años?|meses|岁)?[)）]?(?=\s*$|\s*[,，;、&+/\n]| (?:and|et|y) )/gu;
+
+/** A children's cell with no ages, which would be read as more children. "Yes, 2" and "Mia and 2" are counts. */
+const withoutAges = (cell: string): string =>
+  cell.replace(AGE, (whole, word: string) => (/^\p{Ll}/u.test(word) || yesOrNo(word) ? whole : word));
+
 /** A companions cell holds names, a count, or yes and no. */
 function companionsIn(cell: string, language: Language, choices: NameChoices): People {
   const reply = replyIn(cell);
   const isYes =
     yesOrNo(cell) ??
     (isReplyWord(cell) ? reply !== 'absent' && !/^(no|not|sans|pas|sin) /i.test(cell) : undefined);
-  const count = countIn(cell) ?? (isYes === undefined ? undefined : Number(isYes));
+  const text = LEADING_YES.exec(cell)?.[2] ?? cell;
+  const count = countIn(text) ?? (isYes === undefined ? undefined : Number(isYes));
   if (count !== undefined) return { ...NOBODY, adults: count };
   if (saysNothing(cell) || reply === 'absent') return NOBODY;
-  const text = LEADING_YES.exec(cell)?.[2] ?? cell;
   // "Yes, please" names nobody.
   if (text !== cell && !/^\P{Ll}/u.test(text)) return { ...NOBODY, adults: 1 };
   return namesInText(text, language, { plurality: choices.pluralities.get(cell), isAboutCompanions: true });
@@ -92,8 +100,9 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
   });
   const companions = cells.all('companions').map(read);
   const childLastNames = cells.each('childLastName');
-  const children = cells.each('children').map((cell, index) => {
-    const people = read(cell.replace(/^([^\s,]+), ?([^\s,]+)$/, '$1 & $2'));
+  const children = cells.each('children').map((written, index) => {
+    const cell = withoutAges(written);
+    const people = read(LEADING_YES.test(cell) ? cell : cell.replace(/^([^\s,]+), ?([^\s,]+)$/, '$1 & $2'));
     const lastName = childLastNames[index];
     return lastName && people.named.length > 0 ? { ...namesInColumns(cell, lastName), cell } : people;
   });

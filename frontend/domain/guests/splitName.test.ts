@@ -37,6 +37,7 @@ describe.each(['en', 'fr', 'es', 'zh-Hans'])('in %s', (language) => {
 
 test('a middle name that could be either is a family name in Spanish only', () => {
   expect(shown(splitName('Dr. Martin Luther King Jr.', 'en'))).toBe('Dr. Martin Luther|King Jr.');
+  expect(shown(splitName('The Okafor Family', 'en'))).toBe('The|Okafor Family');
   expect(shown(splitName('Jordi Puig Ferran', 'es'))).toBe('Jordi|Puig Ferran');
 });
 

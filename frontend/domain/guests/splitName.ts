@@ -63,6 +63,8 @@ export const lastWord = (text: string): string => text.slice(text.lastIndexOf(' 
 /** How many of the names are first names. Spanish has two family names, and they give themselves away elsewhere. */
 function givenCount({ titles, names }: NameParts, language: Language): number {
   const last = names.length - 1;
+  // "The Okafor Family" is filed under O.
+  if (last > 0 && /^family$/i.test(names[last])) return last - 1;
   if (last < 2) return last;
   const middle = lastWord(names[last - 1]);
   if (isOnlyGivenName(middle) || isInitial(middle) || /^["“(]/.test(middle)) return last;
