@@ -13,7 +13,6 @@ import {
   seatsWanted,
 } from '@/domain/circles/ownTables';
 import type { Edit, Guest } from '@/domain/event/schema';
-import type { RoomPoint } from '@/domain/floorPlan/geometry';
 import { fullName } from '@/domain/guests/names';
 import { partyOf } from '@/domain/seating/byHand';
 import { useEdit } from '@/hooks/useEdit';
@@ -39,19 +38,12 @@ function seatsFor(kind: OwnTableKind, guests: number): number {
 
 interface AddReservedTableSheetProps {
   kind: OwnTableKind;
-  /** Where it stands, unless the room has a better place. */
-  near?: () => RoomPoint;
   onAdded?: (tableId: string) => void;
   onClose: () => void;
 }
 
 /** Adds a head table or a children's table with its circle, in one step. */
-export function AddReservedTableSheet({
-  kind,
-  near,
-  onAdded,
-  onClose,
-}: AddReservedTableSheetProps): ReactElement {
+export function AddReservedTableSheet({ kind, onAdded, onClose }: AddReservedTableSheetProps): ReactElement {
   const t = useT();
   const doc = useEvent();
   const store = useEdit();
@@ -69,8 +61,7 @@ export function AddReservedTableSheet({
   const label = kind === 'head' ? t('circles.own.addHead') : t('circles.own.addChildren', { count });
 
   async function add(): Promise<void> {
-    const spot = near?.();
-    const edit: Edit = (now) => addOwnTable(now, order, t, spot);
+    const edit: Edit = (now) => addOwnTable(now, order, t);
     const said = t(guests.length > hostIds.length ? 'circles.own.addedToSeat' : 'circles.own.added');
     if (!(await mayAsk(doc, edit, t)) || !(await mayOverrideLocks(doc, edit))) return;
     onClose();

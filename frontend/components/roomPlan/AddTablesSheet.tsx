@@ -101,10 +101,7 @@ export function AddTablesSheet({
     onAdded?.(count);
   }
 
-  if (ownKind)
-    return (
-      <AddReservedTableSheet kind={ownKind} near={near} onClose={onClose} onAdded={() => onAdded?.(1)} />
-    );
+  if (ownKind) return <AddReservedTableSheet kind={ownKind} onClose={onClose} onAdded={() => onAdded?.(1)} />;
 
   return (
     <Sheet

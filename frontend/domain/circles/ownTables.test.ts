@@ -40,6 +40,7 @@ test("children's tables take the circle that an import made, in any language, an
   expect(likelyGuests(before, 'children', t).map(({ id }) => id)).toEqual(ids(10));
   const doc = addOwnTable(before, { kind: 'children', guestIds: ids(9), hostIds: [], seats: 5 }, t);
   expect(doc.circles).toHaveLength(1);
+  expect(doc.tables[1].y).toBe(doc.tables[0].y);
   expect(doc.tables).toMatchObject(
     ['Children’s table', 'Children’s table 2'].map((name) => ({ name, reservedFor: 'c1' })),
   );
@@ -51,14 +52,14 @@ test('with no walls, the tables that follow a head table stand in front of it', 
   const order = { guestIds: [], hostIds: [], seats: 8 };
   const first = addOwnTable(buildEvent({}), { ...order, kind: 'head' }, t);
   const [head] = first.tables;
-  const second = addOwnTable(first, { ...order, kind: 'children' }, t, head);
+  const second = addOwnTable(first, { ...order, kind: 'children' }, t);
   const { tables } = addTables(second, { shape: 'round', seats: 8, count: 17 }, t, head);
   expect(tables.filter(({ y }) => y <= head.y)).toEqual([head]);
 });
 
 test("with no play area, a children's table stands at the back", () => {
   const order = { kind: 'children', guestIds: [], hostIds: [], seats: 8 };
-  const depthOf = (parts) => addOwnTable(buildEvent(parts), order, t, { x: 900, y: 400 }).tables.at(-1).y;
+  const depthOf = (parts) => addOwnTable(buildEvent(parts), order, t).tables.at(-1).y;
   expect(depthOf({ room: { width: 1800, depth: 2000 } })).toBeGreaterThan(1600);
   expect(depthOf({ tables: [{ y: 400 }, { y: 1500 }] })).toBeGreaterThanOrEqual(1500);
 });

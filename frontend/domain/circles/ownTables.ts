@@ -1,9 +1,11 @@
 import type { Translate } from '@/locales';
 
 import type { Circle, EventDocument, Guest, Table } from '../event/schema';
+import { COMFORTABLE } from '../floorPlan/clearance';
 import type { RoomPoint } from '../floorPlan/geometry';
 import { planBounds } from '../floorPlan/items';
 import { addTables, tableNamed } from '../floorPlan/tableEdits';
+import { tableSize } from '../floorPlan/tableLayout';
 import { closeUpTables, withGuests } from '../seating/byHand/edits';
 import { partyOf } from '../seating/byHand/room';
 import { attendingOf } from '../wishes/subjects';
@@ -27,8 +29,8 @@ const NAMES = {
   children: { table: 'circles.given.childrensTable', circle: 'circles.given.children' },
 } as const;
 
-/** Centimetres from the far wall to the middle of a head table. */
-const HEAD_ROOM = 200;
+/** Centimetres from a wall, or from the edge of the plan, to the middle of the new table. */
+const SET_BACK = 200;
 
 function circleFor(doc: EventDocument, kind: OwnTableKind, t: Translate): Circle | undefined {
   const children = kind === 'children' && doc.circles.find(({ id }) => childrenCircles(doc.circles).has(id));
@@ -56,19 +58,20 @@ export function ownTableCount(doc: EventDocument, order: OwnTableOrder, t: Trans
 }
 
 /** By their play area, or else at the back, which leaves the places near the head table to others. */
-function childrensSpot({ room, roomElements, tables }: EventDocument): RoomPoint | undefined {
-  const back = room
-    ? { x: room.width, y: room.depth }
-    : [...tables].sort((a, b) => b.y - a.y || b.x - a.x)[0];
-  return roomElements.find((element) => element.kind === 'kidsArea') ?? back;
+function childrensSpot(doc: EventDocument): RoomPoint {
+  const kidsArea = doc.roomElements.find((element) => element.kind === 'kidsArea');
+  if (kidsArea) return kidsArea;
+  if (doc.room) return { x: 0, y: doc.room.depth };
+  const { minX, maxY } = planBounds(doc);
+  return { x: minX + SET_BACK, y: maxY + SET_BACK };
 }
 
 /** A head table faces the room from its far end. */
-function spotFor(doc: EventDocument, kind: OwnTableKind): RoomPoint | undefined {
+function spotFor(doc: EventDocument, kind: OwnTableKind): RoomPoint {
   if (kind === 'children') return childrensSpot(doc);
-  if (doc.room) return { x: doc.room.width / 2, y: HEAD_ROOM };
+  if (doc.room) return { x: doc.room.width / 2, y: SET_BACK };
   const { minX, maxX, minY } = planBounds(doc);
-  return { x: (minX + maxX) / 2, y: minY - HEAD_ROOM };
+  return { x: (minX + maxX) / 2, y: minY - SET_BACK };
 }
 
 /** "Children’s table", then "Children’s table 2". */
@@ -92,12 +95,7 @@ export function seatHosts(doc: EventDocument, table: Table, hostIds: readonly st
 }
 
 /** Makes the table, last of the event's, and its circle of exactly these guests. Auto-seat seats all but the hosts. */
-export function addOwnTable(
-  doc: EventDocument,
-  order: OwnTableOrder,
-  t: Translate,
-  near?: RoomPoint,
-): EventDocument {
+export function addOwnTable(doc: EventDocument, order: OwnTableOrder, t: Translate): EventDocument {
   const { kind, guestIds, hostIds, seats } = order;
   const named = circleFor(doc, kind, t)
     ? doc
@@ -108,10 +106,12 @@ export function addOwnTable(
 
   const form = kind === 'head' ? ({ shape: 'rect', sides: 'one' } as const) : ({ shape: 'round' } as const);
   let next = filled;
+  let spot = spotFor(doc, kind);
   for (let left = ownTableCount(doc, order, t); left > 0; left--) {
-    const { tables } = addTables(next, { ...form, seats, count: 1 }, t, spotFor(doc, kind) ?? near);
+    const { tables } = addTables(next, { ...form, seats, count: 1 }, t, spot);
     const added = { ...tables[tables.length - 1], name: freeName(next, t(NAMES[kind].table)) };
     next = { ...next, tables: [...next.tables, { ...added, reservedFor: circleId }] };
+    spot = { x: added.x + tableSize(added).width + COMFORTABLE.tables, y: added.y };
   }
   return seatHosts(next, next.tables[doc.tables.length], hostIds);
 }
