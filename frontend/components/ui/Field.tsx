@@ -74,7 +74,8 @@ export function SearchField({ grow, ...field }: SearchFieldProps): ReactElement 
       <Field
         {...field}
         hideLabel
-        placeholder={field.label}
+        // Beside a button, a narrow phone would cut the label short.
+        placeholder={grow ? t('common.search') : field.label}
         role="searchbox"
         autoCorrect={false}
         autoCapitalize="none"

@@ -66,7 +66,7 @@ export const autoSeat = {
     apart: '“%{group}” could not be brought together',
     spare: { one: '%{tables} is not needed.', other: '%{tables} are not needed.' },
     known: 'Everyone knows someone at their table.',
-    knownIfAny: 'Everyone with friends or family here sits with some.',
+    knownIfAny: 'Everyone with friends or family here sits with some of them.',
     stranded: {
       one: '%{count} guest knows nobody at their table.',
       other: '%{count} guests know nobody at their table.',
@@ -139,7 +139,7 @@ export const autoSeat = {
     },
     separatedAt: 'A separation stands in the way at %{tables}.',
     separatedGuest: '%{name} is separated from someone at every table with room.',
-    separatedParty: 'Every table with room for all %{size} seats someone they are separated from.',
+    separatedParty: 'They are separated from someone at every table with room for %{size}.',
     noSeat: 'No other table has a free seat.',
     noRoom: 'No table has room left for all %{size}.',
     tooLarge: '“%{group}” has %{size} people, and the largest table seats %{largest}.',

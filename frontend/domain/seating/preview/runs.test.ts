@@ -86,7 +86,9 @@ describe('the verdict', () => {
 
   test('does not say that everyone knows someone when a guest knows nobody at all', () => {
     const doc = buildEvent({ guests: [...friends('c1', 4), ...times(3)], circles: times(1), tables });
-    expect(verdictOf(previewOf(doc), t).summary).toBe('Everyone with friends or family here sits with some.');
+    expect(verdictOf(previewOf(doc), t).summary).toBe(
+      'Everyone with friends or family here sits with some of them.',
+    );
   });
 
   test('does not count a guest with no chair as seated', () => {
