@@ -7,9 +7,10 @@ import { fullName } from '../guests/names';
 import { headCountOf, namesInColumns, namesInText, type People } from '../guests/namesInText';
 import type { NameChoices } from '../guests/party';
 import { type Name, splitName } from '../guests/splitName';
+import { childrenIn, companionsIn, NOBODY, withoutAges } from './companionCells';
 import type { Target } from './headings';
 import type { RowCells } from './rowCells';
-import { countIn, isReplyWord, replyIn, saysNothing, yesOrNo } from './vocabulary';
+import { countIn, isReplyWord, replyIn, saysNothing } from './vocabulary';
 
 export interface RowPeople extends People {
   /** How many of the named stand in the name cells. What the row says of food is about them. */
@@ -30,33 +31,8 @@ const ABOUT_OTHERS: readonly Target[] = [
   'companionFirstName',
   'companionStatus',
 ];
-const NOBODY: People = { named: [], adults: 0, children: 0, isUnsure: false };
 /** A count that went wrong, which is no companion's name: "1-2", "about 1", "#DIV/0!". */
 const NOT_A_NAME = /[\d#@]|^(NaN|-?inf)$/;
-const LEADING_YES = /^(yes|oui|s[ií]|是)\s*[-–:,，(（]\s*([^)）]+)[)）]?$/i;
-
-/** After a child's name: "Tom (5)", "Mia, 4", "Léo 18 mois". */
-const AGE =
-  /(\p{L}+)[\s,，:(（–-]*(?:(?:aged?|[âÂ]ge) )?\d{1,2} ?(?:y(?:ea)?rs?(?: old)?|y\/?o|mo(?:nths?)?|ans?|mois|años?|meses|岁)?[)）]?(?=\s*$|\s*[,，;、&+/\n]| (?:and|et|y) )/gu;
-
-/** A children's cell with no ages, which would be read as more children. "Yes, 2" and "Mia and 2" are counts. */
-const withoutAges = (cell: string): string =>
-  cell.replace(AGE, (whole, word: string) => (/^\p{Ll}/u.test(word) || yesOrNo(word) ? whole : word));
-
-/** A companions cell holds names, a count, or yes and no. */
-function companionsIn(cell: string, language: Language, choices: NameChoices): People {
-  const reply = replyIn(cell);
-  const isYes =
-    yesOrNo(cell) ??
-    (isReplyWord(cell) ? reply !== 'absent' && !/^(no|not|sans|pas|sin) /i.test(cell) : undefined);
-  const text = LEADING_YES.exec(cell)?.[2] ?? cell;
-  const count = countIn(text) ?? (isYes === undefined ? undefined : Number(isYes));
-  if (count !== undefined) return { ...NOBODY, adults: count };
-  if (saysNothing(cell) || reply === 'absent') return NOBODY;
-  // "Yes, please" names nobody.
-  if (text !== cell && !/^\P{Ll}/u.test(text)) return { ...NOBODY, adults: 1 };
-  return namesInText(text, language, { plurality: choices.pluralities.get(cell), isAboutCompanions: true });
-}
 
 /** Those in the name cells. */
 function hostsOn(cells: RowCells, language: Language, choices: NameChoices): RowPeople {
@@ -94,17 +70,17 @@ export function peopleOn(cells: RowCells, language: Language, choices: NameChoic
     const people = companionsIn(firstName, language, choices);
     return people.named.length > 0 && lastNames[index] ? namesInColumns(firstName, lastNames[index]) : people;
   });
-  const read = (cell: string): People & { cell: string } => ({
-    ...companionsIn(cell, language, choices),
-    cell,
-  });
-  const companions = cells.all('companions').map(read);
+  const companions = cells
+    .all('companions')
+    .map((cell) => ({ ...companionsIn(cell, language, choices), cell }));
   const childLastNames = cells.each('childLastName');
-  const children = cells.each('children').map((written, index) => {
-    const cell = withoutAges(written);
-    const people = read(LEADING_YES.test(cell) ? cell : cell.replace(/^([^\s,]+), ?([^\s,]+)$/, '$1 & $2'));
+  const children = cells.each('children').map((cell, index) => {
+    const people = childrenIn(cell, language, choices);
     const lastName = childLastNames[index];
-    return lastName && people.named.length > 0 ? { ...namesInColumns(cell, lastName), cell } : people;
+    return {
+      ...(lastName && people.named.length > 0 ? namesInColumns(withoutAges(cell), lastName) : people),
+      cell,
+    };
   });
 
   // A list of the party's names often begins with the guest's own.

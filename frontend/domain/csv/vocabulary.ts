@@ -132,7 +132,7 @@ export const ageClassIn = (cell: string): 'child' | 'adult' | undefined =>
 /** The number in "3", "+2", "3.0" or "3 people". */
 export function countIn(cell: string): number | undefined {
   const found =
-    /^\+? ?(\d+(?:[.,]\d+)?(?:e\+\d+)?) ?(?:人|位|people|persons?|guests?|pax|pers\.?|personnes?|personas?)?$/i.exec(
+    /^(?:\+|plus)? ?(\d+(?:[.,]\d+)?(?:e\+\d+)?) ?(?:人|位|people|persons?|guests?|pax|pers\.?|personnes?|personas?)?$/i.exec(
       cell.normalize('NFKC'),
     );
   const count = Number(found?.[1].replace(',', '.'));

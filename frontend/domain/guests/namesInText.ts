@@ -160,8 +160,10 @@ export function namesInText(
       !COMMA.test(next) &&
       !standInsOf(next) &&
       (isOnlyGivenName(parts[0].split(' ')[0]) || (!lacksLastName(next) && !SEPARATOR.test(text)));
-    const reading = opensList ? 'several' : pluralityOf(parts[0], parts[1]);
-    // Companions often go by their first names alone.
+    // Companions often go by their first names alone: "John Brooke, Daisy" and "Tom, Amy".
+    const followsFullName =
+      isAboutCompanions && parts[0].includes(' ') && isOnlyGivenName(parts[0].split(' ')[0]);
+    const reading = opensList || followsFullName ? 'several' : pluralityOf(parts[0], parts[1]);
     const isSeveral = plurality === 'several' || (isAboutCompanions && !parts[0].includes(' '));
     isUnsure ||= reading === 'unsure' && !isSeveral;
     return reading === 'several' || (reading === 'unsure' && isSeveral) ? parts : [piece];
