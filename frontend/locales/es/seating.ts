@@ -73,7 +73,7 @@ export const seating: Messages<'seating'> = {
     lockTable: 'Bloquear mesa',
     unlockTable: 'Desbloquear mesa',
     seatSomeone: 'Sentar a alguien aquí',
-    seatParty: 'Sentar invitado o grupo',
+    seatParty: 'Sentar aquí',
     recalculate: 'Recalcular',
     showOnPlan: 'Ver en el plano',
     lockConfirmed: 'Bloquear los asientos de los confirmados',

@@ -79,7 +79,7 @@ export const seating: Messages<'seating'> = {
     lockTable: 'Verrouiller la table',
     unlockTable: 'Déverrouiller la table',
     seatSomeone: 'Placer quelqu’un ici',
-    seatParty: 'Placer un invité ou un groupe',
+    seatParty: 'Placer ici',
     recalculate: 'Recalculer',
     showOnPlan: 'Voir sur le plan',
     lockConfirmed: 'Verrouiller les places des invités confirmés',
