@@ -1,15 +1,17 @@
 import type { Guest, Table } from '../../event/schema';
 import { chairsAt } from '../chairs';
-import { type Box, fromFrame, shapeOf } from '../geometry';
+import { type Box, distanceToShape, fromFrame, shapeOf } from '../geometry';
 import { takeTable } from './closeUp';
 import { nameSize, type NameTag, placeTag, rowAt, spellingsOf } from './nameTags';
 import { Obstacles } from './obstacles';
 import type { Sketch } from './sketch';
 import { LINE_HEIGHT } from './textWidth';
-import type { PlanView } from './view';
+import { floorInView, type PlanView } from './view';
 
 /** In a row, a chair narrower than this has no space for an upright name. */
 const NARROWEST_UPRIGHT_EMS = 3.6;
+/** About how far from its chair a name ends. */
+const NAME_REACH_EMS = 4;
 
 /** With `onPatches`, each name hides what lies under it. */
 export function drawNameTags(
@@ -52,12 +54,15 @@ export function drawNames(
   for (const { shape } of close) taken.add(shape, closeUp?.table);
   for (const { table, chairs } of seating) takeTable(taken, table, chairs);
   const narrowest = sketch.span(NARROWEST_UPRIGHT_EMS * nameSize(camera.scale));
+  // Close in, most chairs of a table at the picture's edge are off it.
+  const inView = shapeOf(floorInView(view));
+  const reach = sketch.span(NAME_REACH_EMS * nameSize(camera.scale));
   const tags = seating
     .filter(({ table }) => table !== closeUp?.table && (view.litTableIds?.has(table.id) ?? true))
     .flatMap(({ table, chairs }) =>
       chairs.flatMap((chair, index) => {
         const { guest } = chair;
-        if (!guest) return [];
+        if (!guest || distanceToShape(inView, chair) > reach) return [];
         const row = rowAt(chairs, index);
         const place = (isSlanted: boolean): NameTag | null =>
           placeTag({ table, chair, row, isSlanted, spellings: spellingsOf(guest) }, taken, camera.scale);
