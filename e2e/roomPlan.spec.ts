@@ -98,15 +98,19 @@ test("a table's name is kept as it is typed, in one undo step, and a taken one o
   page,
 }) => {
   await openWithTable(page, twoTables(), 'Details');
-  await field(page, 'Name').fill('');
-  await field(page, 'Name').pressSequentially('Old friends');
+  // The field selects its text a moment after it gets the focus, and a script can type sooner.
+  async function typeOver(text) {
+    await field(page, 'Name').focus();
+    await expect.poll(() => page.evaluate(() => `${getSelection()}`)).toBe('Table 1');
+    await page.keyboard.type(text);
+  }
+  await typeOver('Old friends');
   await expectTable(page, { name: 'Old friends' });
   await button(page, 'Undo').tap();
   await expectTable(page, { name: 'Table 1' });
   await expect(button(page, 'Undo')).toBeDisabled();
 
-  await field(page, 'Name').fill('Table ');
-  await field(page, 'Name').pressSequentially('2');
+  await typeOver('Table 2');
   await button(page, 'Swap names with Table 2').tap();
   await expect
     .poll(async () => (await storedEvent(page)).tables.map(({ name }) => name))
