@@ -1,6 +1,5 @@
 import { byId } from '../../event/lookup';
 import type { EventDocument } from '../../event/schema';
-import type { Work } from '../../work';
 import { areCompanions, neighboursOf } from './chairs';
 import {
   byTable,
@@ -88,7 +87,7 @@ function costOf(term: Term, facts: Facts, seated: Seated): number {
 }
 
 /** Works the score out from nothing. It yields after each term, with the number of guests that it looked at. */
-export function* scoring({ facts, home }: Setting, seating: Seating): Work<Score> {
+export function* scoring({ facts, home }: Setting, seating: Seating): Generator<number, Score, void> {
   const seated = { ...seating, sitting: byTable(facts, seating.tableOf) };
   const score = Object.fromEntries(FIGURES.map((figure) => [figure, 0])) as Score;
   for (const rule of SCORED_RULES) {

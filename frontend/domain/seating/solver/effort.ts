@@ -22,7 +22,7 @@ export class Effort {
   }
 
   /** Runs work that yields the steps of each of its pieces. */
-  *counting<Result>(work: Work<Result>, stepsEach = 1): Work<Result> {
+  *counting<Result>(work: Generator<number, Result, void>, stepsEach = 1): Work<Result> {
     for (;;) {
       const piece = work.next();
       if (piece.done) return piece.value;

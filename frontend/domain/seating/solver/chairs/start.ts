@@ -1,5 +1,4 @@
 import { groupBy } from '../../../event/lookup';
-import type { Work } from '../../../work';
 import { adjacentChairs, neighboursOf } from '../../rules/chairs';
 import { byTable, NONE, type Seating, seatingOf } from '../../rules/facts';
 import { acquaintancesOf, partiesOf } from '../../rules/people';
@@ -51,7 +50,7 @@ export function* layOutChairs(
   situation: Situation,
   { before }: Settled,
   order: readonly number[],
-): Work<Seating> {
+): Generator<number, Seating, void> {
   const { facts } = situation;
   const { setOf } = partiesOf(facts);
   const chairOf = filled(before.tableOf.length, NONE);
